@@ -1,0 +1,51 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const INTL_APIS_MISSING_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/coverage', 'apps/mobile/android', 'apps/mobile/ios']),
+  js.configs.recommended,
+  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error', 'max-depth': ['error', 3] } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [tseslint.configs.strictTypeChecked, tseslint.configs.stylisticTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: ['{apps,packages}/*/src/**'], rules: { 'no-console': 'error' } },
+  { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/src/**', 'packages/domain/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...INTL_APIS_MISSING_IN_HERMES.map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes does not implement it.',
+        })),
+      ],
+    },
+  },
+);

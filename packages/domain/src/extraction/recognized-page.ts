@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+const frameSchema = z.object({
+  left: z.number(),
+  top: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+
+const recognizedLineSchema = z.object({ text: z.string(), frame: frameSchema });
+
+/** Frames are in pixels of the page image, from its top-left corner. */
+export const recognizedPageSchema = z.object({
+  width: z.number(),
+  height: z.number(),
+  lines: z.array(recognizedLineSchema),
+});
+
+export type Frame = z.infer<typeof frameSchema>;
+export type RecognizedLine = z.infer<typeof recognizedLineSchema>;
+export type RecognizedPage = z.infer<typeof recognizedPageSchema>;
