@@ -1,0 +1,23 @@
+import type { Readable } from 'node:stream';
+
+export interface StoredFile {
+  key: string;
+  modifiedAt: Date;
+}
+
+export interface OpenedFile {
+  stream: Readable;
+  sizeBytes: number;
+}
+
+/** Keys have the form `{userId}/{documentId}/{fileName}`. */
+export interface FileStore {
+  /** Atomic, and durable once it resolves. Replaces an existing file. */
+  writeFile: (key: string, chunks: readonly Uint8Array[]) => Promise<void>;
+  /** Resolves to `null` when `key` does not exist. */
+  openFile: (key: string) => Promise<OpenedFile | null>;
+  /** A missing `key` is not an error. */
+  deleteFile: (key: string) => Promise<void>;
+  /** `prefix` is empty or ends with a slash. */
+  listFiles: (prefix: string) => AsyncIterable<StoredFile>;
+}
