@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define-translations';
+
+export const errors = defineTranslations({
+  en: {},
+  de: {},
+});

@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define-translations';
+
+export const review = defineTranslations({
+  en: {},
+  de: {},
+});

@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define-translations';
+
+export const scanner = defineTranslations({
+  en: {},
+  de: {},
+});

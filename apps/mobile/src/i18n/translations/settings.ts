@@ -1,0 +1,6 @@
+import { defineTranslations } from '../define-translations';
+
+export const settings = defineTranslations({
+  en: {},
+  de: {},
+});

@@ -1,0 +1,51 @@
+import { defineTranslations } from '../define-translations';
+
+export const validation = defineTranslations({
+  en: {
+    required: 'Fill in this field.',
+    choiceRequired: 'Choose an option.',
+    invalid: 'Check this entry.',
+    wholeNumber: 'Enter a whole number.',
+    tooShort: 'Enter at least {{limit}} characters.',
+    tooLong: 'Enter no more than {{limit}} characters.',
+    tooSmall: 'Enter {{limit}} or more.',
+    tooLarge: 'Enter {{limit}} or less.',
+    tooFew: 'Choose at least {{limit}}.',
+    tooMany: 'Choose no more than {{limit}}.',
+    rules: {
+      endBeforeStart: 'The end month cannot be before the start month.',
+      invalidCode: 'Enter the 6-digit code from the e-mail.',
+      invalidDate: 'Enter a date such as 31/03/2024.',
+      invalidEmail: 'Enter an e-mail address such as name@example.com.',
+      invalidMonth: 'Choose a month.',
+      invalidPin: 'Enter 4 to 6 digits.',
+      invalidTimeZone: 'This time zone is not known.',
+      nullCharacter: 'This text contains an invisible character. Type it instead of pasting it.',
+      validUntilBeforeIssueDate: 'This date cannot be before the issue date.',
+    },
+  },
+  de: {
+    required: 'Füllen Sie dieses Feld aus.',
+    choiceRequired: 'Treffen Sie eine Auswahl.',
+    invalid: 'Prüfen Sie diese Angabe.',
+    wholeNumber: 'Geben Sie eine ganze Zahl ein.',
+    tooShort: 'Geben Sie mindestens {{limit}} Zeichen ein.',
+    tooLong: 'Geben Sie höchstens {{limit}} Zeichen ein.',
+    tooSmall: 'Geben Sie mindestens {{limit}} ein.',
+    tooLarge: 'Geben Sie höchstens {{limit}} ein.',
+    tooFew: 'Wählen Sie mindestens {{limit}} aus.',
+    tooMany: 'Wählen Sie höchstens {{limit}} aus.',
+    rules: {
+      endBeforeStart: 'Das Ende darf nicht vor dem Beginn liegen.',
+      invalidCode: 'Geben Sie den 6-stelligen Code aus der E-Mail ein.',
+      invalidDate: 'Geben Sie ein Datum wie 31.03.2024 ein.',
+      invalidEmail: 'Geben Sie eine E-Mail-Adresse wie name@example.com ein.',
+      invalidMonth: 'Wählen Sie einen Monat aus.',
+      invalidPin: 'Geben Sie 4 bis 6 Ziffern ein.',
+      invalidTimeZone: 'Diese Zeitzone ist nicht bekannt.',
+      nullCharacter:
+        'Dieser Text enthält ein unsichtbares Zeichen. Tippen Sie ihn ein, statt ihn einzufügen.',
+      validUntilBeforeIssueDate: 'Dieses Datum darf nicht vor dem Ausstellungsdatum liegen.',
+    },
+  },
+});
