@@ -1,1 +1,2 @@
+export * from './parse-date-text';
 export * from './recognized-page';
