@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from './icons';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+import { spacing } from './theme/tokens';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** Buttons below the message. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <Illustration icon={icon} />
+      <View style={styles.group}>
+        <Text variant="heading" isCentered>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textMuted" isCentered>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children ? <View style={styles.group}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.xl,
+  },
+  group: { width: '100%', maxWidth: 320, gap: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { InputFrame } from './InputFrame';
+import { createStyles } from './theme/create-styles';
+import { useTheme } from './theme/use-theme';
+
+interface InputProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  isInvalid?: boolean;
+  isHighlighted?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** An outlined text input without a visible label. Forms use `TextField`. */
+export function Input({
+  isInvalid,
+  isHighlighted,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <InputFrame isActive={isFocused} isInvalid={isInvalid} isHighlighted={isHighlighted}>
+      {leading}
+      <TextInput
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+      {trailing}
+    </InputFrame>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing, typography }) => ({
+  // No lineHeight: iOS misaligns the text of a single-line input that has one.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 176,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+}));

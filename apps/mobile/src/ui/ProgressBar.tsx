@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { createStyles } from './theme/create-styles';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  progress: number;
+  /** The name that screen readers announce. */
+  label: string;
+}
+
+export function ProgressBar({ progress, label }: ProgressBarProps) {
+  const styles = useStyles();
+  const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { alignSelf: 'stretch', height: 4, backgroundColor: colors.border },
+  fill: { height: '100%', backgroundColor: colors.accent },
+}));

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Input } from './Input';
+import { spacing } from './theme/tokens';
+
+interface SearchFieldProps {
+  /** The placeholder, and the name that screen readers announce. */
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={
+        <View style={styles.icon}>
+          <Icon name="search" />
+        </View>
+      }
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="x"
+            color="textMuted"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { marginLeft: spacing.md, marginRight: -spacing.xs },
+});

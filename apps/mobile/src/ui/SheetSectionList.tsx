@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { SectionList, StyleSheet, View, type SectionListProps } from 'react-native';
+import { IndexTab } from './IndexTab';
+import { listProps } from './scroll-props';
+import { SheetSegment } from './SheetSegment';
+import { spacing } from './theme/tokens';
+
+interface SheetSectionListProps<Item> extends Omit<
+  SectionListProps<Item, { title: string }>,
+  'renderItem'
+> {
+  renderRow: (item: Item) => ReactNode;
+}
+
+/** A SectionList that draws each section as a sheet. The parent screen must not scroll. */
+export function SheetSectionList<Item>({
+  renderRow,
+  ...sectionListProps
+}: SheetSectionListProps<Item>) {
+  return (
+    <SectionList
+      {...listProps}
+      {...sectionListProps}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => <IndexTab title={section.title} />}
+      renderSectionFooter={() => <View style={styles.sectionFooter} />}
+      renderItem={({ item, index, section }) => (
+        <SheetSegment hasTab isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {renderRow(item)}
+        </SheetSegment>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionFooter: { height: spacing.lg },
+});

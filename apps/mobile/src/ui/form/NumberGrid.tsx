@@ -1,0 +1,73 @@
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Text } from '../Text';
+import { createStyles } from '../theme/create-styles';
+import { useRowStyles } from '../use-row-styles';
+
+const LARGE_FONT_SCALE = 1.3;
+
+interface NumberGridProps {
+  firstNumber: number;
+  cellCount: number;
+  columnCount: number;
+  selectedNumber: number | null;
+  formatLabel: (value: number) => string;
+  onSelect: (value: number) => void;
+}
+
+/** A block of consecutive years or months in a sheet. */
+export function NumberGrid({
+  firstNumber,
+  cellCount,
+  columnCount,
+  selectedNumber,
+  formatLabel,
+  onSelect,
+}: NumberGridProps) {
+  const styles = useStyles();
+  const rowStyles = useRowStyles();
+  const { fontScale } = useWindowDimensions();
+  const widthPercent = 100 / (fontScale > LARGE_FONT_SCALE ? 2 : columnCount);
+  const values = Array.from({ length: cellCount }, (_, index) => firstNumber + index);
+  return (
+    <View style={[rowStyles.separator, styles.grid]}>
+      {values.map((value) => {
+        const isSelected = value === selectedNumber;
+        return (
+          <Pressable
+            key={value}
+            role="button"
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            // The basis is 1% short, so that rounding cannot wrap the last column.
+            style={({ pressed }) => [
+              styles.cell,
+              { flexBasis: `${widthPercent - 1}%` },
+              pressed && rowStyles.pressed,
+              isSelected && styles.selected,
+            ]}
+          >
+            <Text
+              variant={isSelected ? 'rowTitle' : 'body'}
+              color={isSelected ? 'onAccent' : 'text'}
+              isCentered
+              isTabular
+            >
+              {formatLabel(value)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
+  cell: {
+    flexGrow: 1,
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    borderRadius: radii.sheet,
+  },
+  selected: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../BottomSheet';
+import { RadioRow } from '../RadioRow';
+import { SearchField } from '../SearchField';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 10;
+
+export interface SelectOption<Value> {
+  value: Value;
+  label: string;
+  description?: string | null;
+}
+
+interface OptionPickerProps<Value> {
+  title: string;
+  options: readonly SelectOption<Value>[];
+  selectedValue: unknown;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+export function OptionPicker<Value extends string | number | null>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onClose,
+}: OptionPickerProps<Value>) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  const matchingOptions = options.filter(({ label, description }) =>
+    `${label} ${description ?? ''}`.toLowerCase().includes(query.trim().toLowerCase()),
+  );
+  return (
+    <BottomSheet
+      isVisible
+      title={title}
+      onClose={onClose}
+      isFullHeight={isSearchable}
+      header={
+        isSearchable && <SearchField label={t('common.search')} value={query} onChange={setQuery} />
+      }
+    >
+      {matchingOptions.length === 0 ? (
+        <Text color="textMuted" isCentered>
+          {t('common.form.noMatches')}
+        </Text>
+      ) : (
+        <Sheet>
+          {matchingOptions.map(({ value, label, description }) => (
+            <RadioRow
+              key={String(value)}
+              title={label}
+              subtitle={description}
+              isSelected={value === selectedValue}
+              onSelect={() => onSelect(value)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </BottomSheet>
+  );
+}

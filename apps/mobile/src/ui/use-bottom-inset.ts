@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform, type KeyboardEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const IS_IOS = Platform.OS === 'ios';
+
+/**
+ * Returns the height that the keyboard or the system bar covers at the bottom of the window.
+ * Unlike KeyboardAvoidingView's offset from the top, it does not depend on headers or modals.
+ */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  const [keyboardHeight, setKeyboardHeight] = useState(() =>
+    Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
+
+  useEffect(() => {
+    function updateHeight(event: KeyboardEvent, height: number) {
+      if (IS_IOS) Keyboard.scheduleLayoutAnimation(event);
+      setKeyboardHeight(height);
+    }
+    const subscriptions = [
+      Keyboard.addListener(IS_IOS ? 'keyboardWillShow' : 'keyboardDidShow', (event) =>
+        updateHeight(event, event.endCoordinates.height),
+      ),
+      Keyboard.addListener(IS_IOS ? 'keyboardWillHide' : 'keyboardDidHide', (event) =>
+        updateHeight(event, 0),
+      ),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  // The reported height includes the home indicator on iOS, but not Android's navigation bar.
+  return IS_IOS ? Math.max(keyboardHeight, bottom) : keyboardHeight + bottom;
+}
