@@ -21,7 +21,10 @@ function createProject(platform, testMatch) {
     testMatch,
     transform: { '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/setup/transformer.js' },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/fail-on-console.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/fail-on-console.ts',
+      '<rootDir>/test/setup/reset-time-zone.ts',
+    ],
   };
 }
 
