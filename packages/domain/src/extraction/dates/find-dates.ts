@@ -1,6 +1,7 @@
-import { z } from 'zod';
-import type { CalendarDate } from '../../calendar/calendar';
-import { MONTH_NAMES } from './month-names';
+import { addDays, addMonths, type CalendarDate } from '../../calendar/calendar';
+import { ENGLISH_CARDINALS, ENGLISH_ORDINALS, MONTH_NAMES } from '../keywords/calendar-words';
+import type { TextRange } from '../text/keywords';
+import { createNumberWordSource, parseDateParts } from './date-parts';
 
 export interface DateContext {
   referenceDate: CalendarDate;
@@ -8,26 +9,23 @@ export interface DateContext {
   isMonthFirst: boolean;
 }
 
-export interface DateMatch {
+export interface DateMatch extends TextRange {
   date: CalendarDate;
-  startIndex: number;
-  endIndex: number;
 }
 
 interface DateFormat {
   pattern: RegExp;
   /** The order of the day, month and year groups in `pattern`. */
-  order: 'ymd' | 'dmy' | 'mdy' | 'regional';
+  order: 'ymd' | 'dmy' | 'mdy' | 'my' | 'regional';
 }
 
-/** A two-digit year that would be further ahead than this belongs to the previous century. */
-const MAX_YEARS_AHEAD = 15;
-
-export const MONTH_NAME_GROUP = `(${MONTH_NAMES.flat().join('|')})(?![a-z])\\.?`;
-export const FULL_YEAR_GROUP = '((?:19|20|21)\\d\\d)';
+const MONTH_NAME_GROUP = `(${MONTH_NAMES.flat().join('|')})(?![a-z])\\.?`;
+const FULL_YEAR_GROUP = '((?:19|20|21)\\d\\d)';
 const YEAR_GROUP = '((?:19|20|21)?\\d\\d)';
 const NUMBER_GROUP = '(\\d\\d?)';
-const ORDINAL_GROUP = `${NUMBER_GROUP}(?: ?(?:st|nd|rd|th)|["'”°™]{1,2})?`;
+const ORDINAL_GROUP = `${NUMBER_GROUP}(?: ?(?:st|nd|rd|th)|tm|["'”°*]{1,2})?`;
+const DAY_WORD_GROUP = `(${createNumberWordSource(ENGLISH_ORDINALS)}|\\d\\d?)(?:st|nd|rd|th)?`;
+const YEAR_WORD_GROUP = `(${createNumberWordSource(ENGLISH_CARDINALS)})`;
 /** Passports repeat the month in French: `12 APR / AVR 24`. */
 const TRANSLATED_MONTH = '(?: ?/ ?[a-z]{3,4})?';
 
@@ -56,52 +54,65 @@ const DATE_FORMATS = [
   ),
   createFormat('mdy', `(?<![a-z])${MONTH_NAME_GROUP} ?${ORDINAL_GROUP} ?, ?${YEAR_GROUP}`),
   createFormat('dmy', `(?<!\\d )(\\d\\d)[ .](\\d\\d) ${FULL_YEAR_GROUP}`),
+  createFormat(
+    'dmy',
+    `${DAY_WORD_GROUP} (?:day )?(?:of )?${MONTH_NAME_GROUP},? ${FULL_YEAR_GROUP}`,
+  ),
+  createFormat(
+    'dmy',
+    `${DAY_WORD_GROUP} (?:day )?(?:of )?${MONTH_NAME_GROUP}[a-z ,]{1,30}two thousand (?:and )?${YEAR_WORD_GROUP}`,
+  ),
 ];
 
-function parseYear(yearText: string, referenceDate: CalendarDate): number {
-  if (yearText.length === 4) return Number(yearText);
-  const maxYear = Number(referenceDate.slice(0, 4)) + MAX_YEARS_AHEAD;
-  return maxYear - ((maxYear - Number(yearText)) % 100);
-}
-
-function parseMonth(monthText: string): number {
-  const monthIndex = MONTH_NAMES.findIndex((names) => names.includes(monthText));
-  return monthIndex === -1 ? Number(monthText) : monthIndex + 1;
-}
-
-/** `month` is a number or one of `MONTH_NAMES`. Returns `null` for a date that does not exist. */
-export function parseDateParts(
-  { year, month, day }: { year: string; month: string; day: string },
-  referenceDate: CalendarDate,
-): CalendarDate | null {
-  const date = [parseYear(year, referenceDate), parseMonth(month), day]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
-  return z.regexes.date.test(date) ? date : null;
-}
+const MONTH_FORMATS = [
+  createFormat('my', `(?<![a-z])${MONTH_NAME_GROUP}[ ,/-]{0,3}${FULL_YEAR_GROUP}`),
+  createFormat('my', `${NUMBER_GROUP} ?[./-] ?${FULL_YEAR_GROUP}`),
+  createFormat('my', '(\\d\\d) ?/ ?(\\d\\d)'),
+];
 
 function findFormatMatches(text: string, format: DateFormat, context: DateContext): DateMatch[] {
   const regionalOrder = context.isMonthFirst ? 'mdy' : 'dmy';
   const order = format.order === 'regional' ? regionalOrder : format.order;
   return [...text.matchAll(format.pattern)].flatMap((match) => {
-    const getGroup = (letter: string) => match[order.indexOf(letter) + 1] ?? '';
+    const getGroup = (letter: string) => match.slice(1)[order.indexOf(letter)] ?? '1';
     const parts = { year: getGroup('y'), month: getGroup('m'), day: getGroup('d') };
     const date = parseDateParts(parts, context.referenceDate);
     return date ? [{ date, startIndex: match.index, endIndex: match.index + match[0].length }] : [];
   });
 }
 
-/** Returns the complete dates in `foldedText`, from left to right. Spaces must be single. */
-export function findDates(foldedText: string, context: DateContext): DateMatch[] {
-  if (!/\d\d/.test(foldedText)) return [];
+export function hasOverlap(range: TextRange, others: readonly TextRange[]): boolean {
+  return others.some(
+    (other) => other.startIndex < range.endIndex && range.startIndex < other.endIndex,
+  );
+}
+
+/** Replaces the letters that OCR reads for 0 and 1 where they stand next to a digit. */
+function restoreDigits(foldedText: string): string {
+  return foldedText.replace(/(?<=\d)[oil](?![a-z])|(?<![a-z])[oil](?=\d)/g, (letter) =>
+    letter === 'o' ? '0' : '1',
+  );
+}
+
+function findMatches(foldedText: string, formats: DateFormat[], context: DateContext): DateMatch[] {
+  if (!/\d\d|thousand/.test(foldedText)) return [];
+  const text = restoreDigits(foldedText);
   const matches: DateMatch[] = [];
-  for (const format of DATE_FORMATS) {
-    for (const match of findFormatMatches(foldedText, format, context)) {
-      const hasOverlap = matches.some(
-        (other) => other.startIndex < match.endIndex && match.startIndex < other.endIndex,
-      );
-      if (!hasOverlap) matches.push(match);
-    }
+  for (const match of formats.flatMap((format) => findFormatMatches(text, format, context))) {
+    if (!hasOverlap(match, matches)) matches.push(match);
   }
   return matches.sort((left, right) => left.startIndex - right.startIndex);
+}
+
+/** Returns the complete dates in `foldedText`, from left to right. Spaces must be single. */
+export function findDates(foldedText: string, context: DateContext): DateMatch[] {
+  return findMatches(foldedText, DATE_FORMATS, context);
+}
+
+/** Returns the last day of each month that `foldedText` gives with its year, as in `05/2027`. */
+export function findMonthEnds(foldedText: string, context: DateContext): DateMatch[] {
+  return findMatches(foldedText, MONTH_FORMATS, context).map((match) => ({
+    ...match,
+    date: addDays(addMonths(match.date, 1), -1),
+  }));
 }

@@ -1,0 +1,44 @@
+import { DEFAULT_CERT_TYPES, type DefaultCertTypeCode } from '../../documents/default-cert-types';
+import {
+  CERT_TYPE_KEYWORDS,
+  PERMANENT_QUALIFICATIONS,
+  COMPOSITE_CERT_TYPES,
+} from '../keywords/cert-types';
+import { joinFoldedText, type TextLine } from '../layout/text-lines';
+import { rankByScore, sumWeights } from '../text/statistics';
+
+const MIN_LARGE_TEXT_SIZE = 1.2;
+const MIN_SCORE = 1;
+
+function scoreCertType(code: DefaultCertTypeCode, foldedText: string, largeText: string): number {
+  const { schemes, subjects } = CERT_TYPE_KEYWORDS[code];
+  const schemeMatches = schemes.findMatches(foldedText);
+  const subjectMatches = subjects.findMatches(foldedText);
+  const firstIndex = Math.min(
+    schemeMatches[0]?.startIndex ?? foldedText.length,
+    subjectMatches[0]?.startIndex ?? foldedText.length,
+  );
+  // A certificate states its subject before its syllabus.
+  const positionScore = 1 - firstIndex / foldedText.length;
+  return (
+    positionScore +
+    sumWeights([
+      [schemeMatches.length > 0, 3],
+      [subjectMatches.length > 0, 1],
+      [schemes.hasMatch(largeText) || subjects.hasMatch(largeText), 2],
+      [COMPOSITE_CERT_TYPES.includes(code) && schemeMatches.length > 0, 2],
+    ])
+  );
+}
+
+export function findCertType(lines: readonly TextLine[]): DefaultCertTypeCode | null {
+  const foldedText = joinFoldedText(lines);
+  if (PERMANENT_QUALIFICATIONS.hasMatch(foldedText)) return null;
+  const largeText = joinFoldedText(
+    lines.filter(({ relativeSize }) => relativeSize >= MIN_LARGE_TEXT_SIZE),
+  );
+  const codes = DEFAULT_CERT_TYPES.map(({ code }) => code);
+  return (
+    rankByScore(codes, (code) => scoreCertType(code, foldedText, largeText), MIN_SCORE)[0] ?? null
+  );
+}

@@ -1,0 +1,60 @@
+import type { DefaultCertTypeCode } from '../../documents/default-cert-types';
+import { MAX_DOCUMENT_TEXT_LENGTH, type DocumentCategory } from '../../documents/document';
+import { GENERIC_HEADING_WORDS } from '../keywords/categories';
+import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
+import { LEGAL_FORMS } from '../keywords/organisations';
+import { findLineBelow } from '../layout/neighbours';
+import type { TextLine } from '../layout/text-lines';
+import { foldText } from '../text/fold-text';
+import { rankByScore } from '../text/statistics';
+import { cleanFieldText, getWords, isCapitalised } from '../text/words';
+import { findHeadings, joinSpacedLetters } from './headings';
+
+const MAX_SUBJECT_WORD_COUNT = 9;
+const MIN_SUBJECT_SIZE = 1;
+const CONTINUATION_PATTERN = /^(?:u|ii|ue)ber |^(?:fur|fiir|zum|zur|of|in|for) /;
+
+function isShortPhrase({ foldedText }: TextLine): boolean {
+  return (
+    getWords(foldedText).length <= MAX_SUBJECT_WORD_COUNT &&
+    !/(?:[.,:-]| am| an| de[mr]| the)$/.test(foldedText)
+  );
+}
+
+function findSubject(lines: readonly TextLine[], certType: DefaultCertTypeCode): string | null {
+  const { schemes, subjects } = CERT_TYPE_KEYWORDS[certType];
+  const subjectLines = lines
+    .filter(({ foldedText }) => schemes.hasMatch(foldedText) || subjects.hasMatch(foldedText))
+    .filter(
+      (line) =>
+        isShortPhrase(line) && isCapitalised(line.text) && !LEGAL_FORMS.hasMatch(line.foldedText),
+    );
+  const [line] = rankByScore(subjectLines, ({ relativeSize }) => relativeSize, MIN_SUBJECT_SIZE);
+  return line ? cleanFieldText(line.text) : null;
+}
+
+/** Extends a heading by its second line, or a bare "Certificate" by its subject. */
+function completeHeading(line: TextLine, subject: string | null): string {
+  const heading = cleanFieldText(joinSpacedLetters(line.text));
+  const nextLine = findLineBelow(line);
+  if (nextLine && CONTINUATION_PATTERN.test(nextLine.foldedText) && isShortPhrase(nextLine)) {
+    return cleanFieldText(`${heading} ${nextLine.text}`);
+  }
+  const isGeneric = getWords(GENERIC_HEADING_WORDS.removeMatches(foldText(heading))).length === 0;
+  return isGeneric && subject ? `${heading}: ${subject}` : heading;
+}
+
+export function findTitle(
+  lines: readonly TextLine[],
+  category: DocumentCategory | null,
+  certType: DefaultCertTypeCode | null,
+): string | null {
+  const heading = findHeadings(lines).find(
+    (candidate) =>
+      candidate.category === category ||
+      (candidate.category === 'certificate' && category !== 'cv'),
+  );
+  const subject = certType && findSubject(lines, certType);
+  const title = heading ? completeHeading(heading.line, subject) : subject;
+  return title ? title.slice(0, MAX_DOCUMENT_TEXT_LENGTH) : null;
+}

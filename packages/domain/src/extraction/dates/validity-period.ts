@@ -1,0 +1,29 @@
+import { ENGLISH_CARDINALS, GERMAN_CARDINALS } from '../keywords/calendar-words';
+import { VALIDITY_WORDS } from '../keywords/date-labels';
+import { createNumberWordSource, parseNumber } from './date-parts';
+
+const CONTEXT_LENGTH_BEFORE = 50;
+const CONTEXT_LENGTH_AFTER = 40;
+const NUMBER_WORDS = createNumberWordSource([...ENGLISH_CARDINALS, ...GERMAN_CARDINALS]);
+
+/** Matches `24 Monate`, `einem Jahr` and `three (3) years`. */
+const PERIOD_PATTERN = new RegExp(
+  `\\b([1-9]\\d?|${NUMBER_WORDS})(?:e[mns]?)?(?: \\(\\w+\\))?[ -]?(?:(jahr|year)|monat|month)(?:e[ns]?|s)?\\b`,
+  'g',
+);
+
+/** Returns the length in months of a period that shares its sentence with a validity word. */
+export function findValidityMonthCount(foldedText: string): number | null {
+  for (const match of foldedText.matchAll(PERIOD_PATTERN)) {
+    const [period, count = '', yearUnit] = match;
+    const endIndex = match.index + period.length;
+    const textBefore = foldedText.slice(
+      Math.max(0, match.index - CONTEXT_LENGTH_BEFORE),
+      match.index,
+    );
+    const textAfter = foldedText.slice(endIndex, endIndex + CONTEXT_LENGTH_AFTER);
+    const sentence = `${textBefore.replace(/^.*[a-z]{4}\. /, '')} ${textAfter.replace(/[.:].*$/, '')}`;
+    if (VALIDITY_WORDS.hasMatch(sentence)) return parseNumber(count) * (yearUnit ? 12 : 1);
+  }
+  return null;
+}

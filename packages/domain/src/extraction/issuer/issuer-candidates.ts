@@ -1,0 +1,88 @@
+import { CATEGORY_KEYWORDS } from '../keywords/categories';
+import {
+  BUSINESS_WORDS,
+  INSTITUTION_WORDS,
+  ISSUER_LABELS,
+  LEGAL_FORMS,
+  NAME_CONNECTORS,
+} from '../keywords/organisations';
+import { findLineAbove, findLineBelow, findLineLeft, getVerticalGap } from '../layout/neighbours';
+import type { TextLine } from '../layout/text-lines';
+import { getWords } from '../text/words';
+import {
+  findLegalFormEnd,
+  findOrganisationNames,
+  type OrganisationName,
+} from './organisation-names';
+
+export interface IssuerCandidate extends OrganisationName {
+  line: TextLine;
+  /** The last words before the name: in its line, or else in the line to its left or above it. */
+  label: string;
+}
+
+const MAX_LABEL_WORD_COUNT = 5;
+const MAX_WRAPPED_LINE_WORD_COUNT = 5;
+
+/** True for text such as `Akademie GmbH`, which is not a complete name. */
+export function hasOnlyGenericWords(foldedText: string): boolean {
+  const genericKeywords = [INSTITUTION_WORDS, BUSINESS_WORDS, LEGAL_FORMS, NAME_CONNECTORS];
+  return getWords(foldedText.replace(/\S+- /, '')).every((word) =>
+    genericKeywords.some((keywords) => keywords.hasMatch(word)),
+  );
+}
+
+function isNameFragment({ foldedText }: TextLine): boolean {
+  const wordCount = getWords(foldedText).length;
+  return wordCount > 0 && wordCount <= MAX_WRAPPED_LINE_WORD_COUNT && !/[\d:]/.test(foldedText);
+}
+
+/** Returns the second line of a name that a letterhead or a logo wraps. */
+function findNameContinuation(line: TextLine): TextLine | undefined {
+  const nextLine =
+    isNameFragment(line) && findLegalFormEnd(line.text) === -1 ? findLineBelow(line) : undefined;
+  if (!nextLine || !isNameFragment(nextLine)) return undefined;
+  if (
+    getVerticalGap(line.frame, nextLine.frame) > Math.min(line.frame.height, nextLine.frame.height)
+  )
+    return undefined;
+  const isIncomplete =
+    /(?: of| for| and| und| fur|[&-])$/.test(line.foldedText) ||
+    /^(?:of|for|and|und|fur|fiir|zu|&) /.test(nextLine.foldedText) ||
+    [line, nextLine].some(({ foldedText }) => hasOnlyGenericWords(foldedText));
+  const isLabel = ISSUER_LABELS.removeMatches(line.foldedText).replace(/\W/g, '') === '';
+  const hasHeading = () =>
+    CATEGORY_KEYWORDS.some(({ headings }) =>
+      headings.hasMatch(`${line.foldedText} ${nextLine.foldedText}`),
+    );
+  return isIncomplete && !isLabel && !hasHeading() ? nextLine : undefined;
+}
+
+function findLabel(line: TextLine, textBefore: string): string {
+  const getLastWords = (foldedText: string) =>
+    foldedText.trim().split(' ').slice(-MAX_LABEL_WORD_COUNT).join(' ');
+  if (/[a-z]{4}|4c/.test(textBefore)) return getLastWords(textBefore);
+  const neighbour = [findLineLeft(line), findLineAbove(line)].find(
+    (other) =>
+      other &&
+      other.text.length > 3 &&
+      findLegalFormEnd(other.text) === -1 &&
+      !/: \w/.test(other.text),
+  );
+  return getLastWords(neighbour?.foldedText ?? '');
+}
+
+export function findIssuerCandidates(lines: readonly TextLine[]): IssuerCandidate[] {
+  const continuations = new Set<TextLine>();
+  return lines.flatMap((line) => {
+    if (continuations.has(line)) return [];
+    const continuation = findNameContinuation(line);
+    if (continuation) continuations.add(continuation);
+    const text = continuation ? `${line.text} ${continuation.text}` : line.text;
+    return findOrganisationNames(text).map((name) => ({
+      ...name,
+      line,
+      label: findLabel(line, name.textBefore),
+    }));
+  });
+}

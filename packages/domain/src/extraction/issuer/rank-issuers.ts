@@ -1,0 +1,107 @@
+import type { DocumentCategory } from '../../documents/document';
+import { joinSpacedLetters } from '../classification/headings';
+import { CATEGORY_KEYWORDS } from '../keywords/categories';
+import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
+import {
+  BUSINESS_WORDS,
+  CLOSING_PHRASES,
+  EMPLOYER_LABELS,
+  ISSUER_LABELS,
+  ROLE_WORDS,
+  STATE_NAMES,
+  THIRD_PARTY_LABELS,
+} from '../keywords/organisations';
+import { findLineBelow } from '../layout/neighbours';
+import type { TextLine } from '../layout/text-lines';
+import { foldText } from '../text/fold-text';
+import { rankByScore, sumWeights } from '../text/statistics';
+import { getWords } from '../text/words';
+import {
+  findIssuerCandidates,
+  hasOnlyGenericWords,
+  type IssuerCandidate,
+} from './issuer-candidates';
+import { findLegalFormEnd, hasInstitutionWord } from './organisation-names';
+
+export interface RankedIssuer {
+  name: string;
+  /** Whether the evidence suffices to prefill the field, and not only to offer a choice. */
+  isConfident: boolean;
+}
+
+const MIN_CANDIDATE_SCORE = 2;
+const MIN_CONFIDENT_SCORE = 3;
+const LETTERHEAD_HEIGHT = 0.2;
+const FOOTER_TOP = 0.85;
+const ADDRESS_PATTERN =
+  /\b\d{4,5} [a-z]{3}|(?:stra(?:ß|ss|b)e|str\.|weg|platz|gasse|allee|ring|postfach) \d|\d [a-z ]{3,25} (?:street|road|lane|avenue|way|drive|row|st|rd|ave|blvd)\b|\b[a-z]{1,2}\d\d? \d[a-z]{2}\b|, [a-z]{2} \d{5}|www\./;
+
+/** Scores how much `name` reads like an organisation. */
+function scoreName(name: string): number {
+  const foldedName = joinSpacedLetters(foldText(name));
+  const isGeneric = hasOnlyGenericWords(foldedName) && !/^[A-ZÄÖÜ]{3,5}\b/.test(name);
+  if (findLegalFormEnd(name) !== -1) return 5;
+  const isInstitution = hasInstitutionWord(foldedName);
+  const isCourse = () =>
+    Object.values(CERT_TYPE_KEYWORDS).some(
+      ({ schemes, subjects }) => schemes.hasMatch(foldedName) || subjects.hasMatch(foldedName),
+    );
+  return sumWeights([
+    [isInstitution, 4.5],
+    [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.5],
+    [!isInstitution && isCourse(), -2],
+    [isGeneric, getWords(foldedName).length === 1 ? -4 : -1],
+    [/\d\d/.test(name), -3],
+    [ROLE_WORDS.hasMatch(foldedName), -4],
+    [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
+    [getWords(ISSUER_LABELS.removeMatches(foldedName)).length === 0, -8],
+    [CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedName)), -7],
+  ]);
+}
+
+/** Issuers name themselves in the letterhead, in the footer and above the signature. */
+function scorePosition({ line, label, textBefore, isInSentence }: IssuerCandidate): number {
+  if (isInSentence) return -1;
+  const isInLetterhead = line.pageIndex === 0 && line.relativeTop < LETTERHEAD_HEIGHT;
+  const startsLine = getWords(textBefore).length === 0;
+  const isFirstLine =
+    line.pageIndex === 0 && line.pageLines.find(({ text }) => text.length > 3) === line;
+  const hasAddress = () =>
+    [line, findLineBelow(line)].some((other) => other && ADDRESS_PATTERN.test(other.foldedText));
+  return sumWeights([
+    [isInLetterhead && startsLine, 1.5],
+    [isFirstLine && startsLine, 0.75],
+    [line.relativeSize > 1.2, 0.5],
+    [line.relativeTop > FOOTER_TOP, 0.5],
+    [(isInLetterhead || line.relativeTop > FOOTER_TOP) && startsLine && hasAddress(), 1],
+    [CLOSING_PHRASES.hasMatch(label), 1],
+    [ROLE_WORDS.hasMatch(label) && line.relativeTop > 0.4, 1.5],
+  ]);
+}
+
+function scoreLabel({ name, label }: IssuerCandidate, category: DocumentCategory | null): number {
+  const isFromEmployer = category === 'payslip' || category === 'reference' || category === 'other';
+  if (ISSUER_LABELS.hasMatchAtEnd(label.replace(/(?: the| der| die| das)?\W*$/, ''))) return 4;
+  if (THIRD_PARTY_LABELS.hasMatch(label)) return -4;
+  if (EMPLOYER_LABELS.hasMatch(label)) return isFromEmployer ? 2 : -3;
+  return THIRD_PARTY_LABELS.hasMatch(foldText(name)) ? -2 : 0;
+}
+
+/** Returns the possible issuers, best first. A name can occur more than once. */
+export function rankIssuers(
+  lines: readonly TextLine[],
+  category: DocumentCategory | null,
+): RankedIssuer[] {
+  // A CV is written by its owner, and the organisations in it did not issue it.
+  if (category === 'cv') return [];
+  const scoredNames = findIssuerCandidates(lines).map((candidate) => ({
+    name: candidate.name,
+    score: scoreName(candidate.name) + scorePosition(candidate) + scoreLabel(candidate, category),
+  }));
+  return rankByScore(scoredNames, ({ score }) => score, MIN_CANDIDATE_SCORE).map(
+    ({ name, score }) => ({
+      name,
+      isConfident: score >= MIN_CONFIDENT_SCORE,
+    }),
+  );
+}

@@ -1,0 +1,95 @@
+import { defineKeywords } from '../text/keywords';
+
+export const BIRTH_LABELS = defineKeywords(`
+  geboren, geb, gebdatum, geb datum, geb dat, geb tag, geburtsdatum, geburtsdat, geburtstag,
+  geburtsdaten, geburtsjahr, geburt, geburtsdatum und ort, geburtsdatum ort, geburtsort und datum,
+  geburtstag und ort, born, birth, birthdate, birth date, birthday, d o b, date of birth,
+  date de naissance`);
+
+/** What a label says about the date next to it. The first matching entry takes precedence. */
+export const DATE_LABELS = [
+  { role: 'birth', labels: BIRTH_LABELS },
+  {
+    role: 'expiry',
+    labels: defineKeywords(`
+      *gültig bis, gilt bis, gültigkeit bis, gültigkeit endet, gültigkeitsende, gültigkeitsdatum,
+      ende der gültigkeit, ablauf der gültigkeit, ablauf, ablaufdatum, läuft ab, verfällt,
+      verfallsdatum, erlischt, befristet bis, verlängert bis, auffrischung, auffrischung bis,
+      fortbildung bis, wiederholung bis, rezertifizierung, rezertifizierung bis, fällig, fällig bis,
+      nächste untersuchung, nachuntersuchung, nächste prüfung, nächste unterweisung,
+      nächste schulung, nächste fortbildung, nächste belehrung, nächste vorsorge,
+      valid until, valid till, valid to, valid up to, valid through, valid thru, good through,
+      current until, certified until, certified through, in force until, expiry, expiry date,
+      expires, expire, expiring, expiration, expiration date, exp, exp date, renew by, renew before,
+      renewal, renewal date, renewal due, refresher due, recertification, recertification due,
+      recertify by, requalify by, revalidation, revalidation due, next examination`),
+  },
+  {
+    role: 'validFrom',
+    labels: defineKeywords(`
+      gültig ab, gültig vom, gültig von, gültig seit, gilt ab, gilt vom, gültigkeitsbeginn,
+      valid from, effective, effective date, effective from`),
+  },
+  {
+    role: 'expiry',
+    labels: defineKeywords(`
+      gültig, gültigkeit, gültigkeitsdauer, gültigkeitszeitraum, geltungsdauer, valid, validity,
+      validity period, certification period`),
+  },
+  {
+    role: 'unrelated',
+    labels: defineKeywords(`
+      *eintritt*, austritt*, *beginn, fassung, version, revision, rev, revised, formular, vordruck,
+      erstausstellung, erstzertifizierung, erstmals ausgestellt, ihr schreiben, ihre nachricht,
+      antrag, abrechnungszeitraum, start date, starting date, date started, end date, hire,
+      hire date, hired, joined, joining, leaving, leaving date, commenced, admission, enrolment,
+      enrollment, entry, registration, registration date, registered, filed, pay period,
+      period ending, period end, period beginning, week ending, first issued, originally issued,
+      initial certification, certified since`),
+  },
+  {
+    role: 'issue',
+    labels: defineKeywords(`
+      ausgestellt, ausgest, ausstellung, ausstellungsdatum, ausstelldatum, ausstellungstag,
+      ausst datum, ausgabedatum, ausgefertigt, ausfertigung, erteilt, erteilungsdatum, erstellt,
+      erstelldatum, erstellungsdatum, abrechnungsdatum, zertifikatsdatum, zeugnisdatum,
+      bescheiddatum, belegdatum, issue, issued, issue date, issued date, issuing date, issuance, iss,
+      date of certificate, certificate date, report date, statement date, advice date, given`),
+  },
+  {
+    role: 'completion',
+    labels: defineKeywords(`
+      *prüfung, prüfungsdatum, prüfungstag, prüfdatum, geprüft, bestanden, abgeschlossen, absolviert,
+      abschlussdatum, verliehen, teilgenommen, teilnahme, *kurs, kursdatum, kurstag, *lehrgang,
+      lehrgangsdatum, *schulung, schulungsdatum, seminar, seminardatum, *unterweisung, *belehrung,
+      *untersuchung, untersuchungsdatum, veranstaltungsdatum, *termin, *zeitraum, *dauer,
+      completed, completion, completion date, passed, achieved, attended, earned, awarded, award,
+      award date, conferred, granted, graduated, graduation, graduation date, certified,
+      certification, certification date, qualified, assessed, assessment, assessment date, exam,
+      exam date, examination, examination date, test, test date, tested, course, course date,
+      course dates, training, training date, training dates, held`),
+  },
+  {
+    role: 'dateField',
+    labels: defineKeywords(`
+      datum, druckdatum, gedruckt, zahltag, auszahlungsdatum, date, dated, signed, printed, paid,
+      pay day`),
+  },
+] as const;
+
+export type LabelRole = (typeof DATE_LABELS)[number]['role'];
+
+/** Words that can stand between a label and its date. */
+export const FILLER_WORDS = defineKeywords(`
+  am, den, dem, zum, ende, einschließlich, einschl, spätestens, ist, on, the, this, is, end of,
+  at the end of, and including, tt mm jjjj, dd mm yyyy, mm dd yyyy, yyyy mm dd, montag, dienstag,
+  mittwoch, donnerstag, freitag, samstag, sonntag, monday, tuesday, wednesday, thursday, friday,
+  saturday, sunday`);
+
+export const RANGE_END_WORDS = defineKeywords('bis, to, until, till, through, thru');
+export const DEADLINE_WORDS = defineKeywords('bis, vor, until, till, through, by, before');
+
+/** Words that make a nearby date or period the end of the document's validity. */
+export const VALIDITY_WORDS = defineKeywords(`
+  *gültig*, gilt, geltungsdauer, befristet, läuft, verfällt, erlischt, auffrisch*, aufzufrischen,
+  erneuer*, wiederholen, valid, validity, expires, expire, renew*, refresher`);

@@ -1,0 +1,82 @@
+import { defineKeywords } from '../text/keywords';
+
+export const LEGAL_FORMS = defineKeywords(`
+  gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e u, e kfm,
+  partg, mbb, aör, kdör, & co, & söhne, & sohn, & partner, ltd, limited, plc, llp, llc, inc,
+  incorporated, corp, corporation, cic, & sons, & partners, & associates, pty, b v, n v, aps, a/s,
+  s.a, sarl`);
+
+/** Kinds of authorities, schools and associations. */
+export const INSTITUTION_WORDS = defineKeywords(`
+  *akademie, *schule, *schulen, *gymnasium, *kolleg, *universität, *institut, *anstalt, *zentrum,
+  *kammer, ihk, hwk, *innung, *handwerkerschaft, *verband, *verein, *gesellschaft, *genossenschaft,
+  *stiftung, *bildungswerk, *bildungsstätte, *bund, rotes kreuz, johanniter*, malteser*, samariter*,
+  drk, brk, asb, dlrg, slrg, wasserwacht, *feuerwehr, tüv, dekra, wifi, bfi, suva, slv, unfallkasse,
+  amt, *samt, *ramt, *eamt, *tamt, *lamt, *behörde, *ministerium*, *verwaltung, *präsidium,
+  *regierung, *direktion, *hauptmannschaft, magistrat, *agentur, stadt, *hauptstadt, hansestadt,
+  *gemeinde, landkreis, kreis, kanton, *klinik, *kliniken, *klinikum, *krankenhaus, *spital,
+  academy, school, college, university, polytechnic, institute, institution, centre, center,
+  association, federation, society, foundation, council, board, chamber, commission, authority,
+  agency, administration, ministry, department of, department for, office, bureau, trust, guilds,
+  red cross, ambulance, hospital, clinic, city of, county of, dvla, dvsa`);
+
+/** Words that suggest a business when its name has no legal form. */
+export const BUSINESS_WORDS = defineKeywords(`
+  *werk, *werke, *dienst, *dienste, *technik, *bau, *logistik, *gruppe, *praxis, *kanzlei, *büro,
+  *haus, *heim, *erei, *betriebe, *werkstatt, spedition, apotheke, hotel, restaurant, gasthof, cafe,
+  caritas*, diakonie*, sparkasse, *bank, training, services, service, solutions, systems, group,
+  company, consulting, consultancy, partners, engineering, logistics, industries, technologies,
+  construction, manufacturing, healthcare, studio, stores`);
+
+/** Everyday words that end like an entry of `INSTITUTION_WORDS`. */
+export const FALSE_INSTITUTION_WORDS = defineKeywords(
+  '*gesamt, ehrenamt, registered office, head office, ms office, microsoft office',
+);
+
+export const ISSUER_LABELS = defineKeywords(`
+  aussteller, ausgestellt von, ausgestellt durch, ausstellende stelle, *behörde, ermächtigte stelle,
+  ermächtigten stelle, ausbildungsstelle, ausbildungsstätte, *bildungsträger, lehrgangsträger,
+  schulungsträger, *veranstalter, *anbieter, prüfstelle, zertifizierungsstelle, durchgeführt von,
+  durchgeführt durch, issuer, issued by, issuing body, issuing organi*, authority, awarded by,
+  awarding body, certified by, certification body, examining body, provider, provided by,
+  delivered by, conducted by, presented by, offered by, organised by, on behalf of, given at, 4c`);
+
+/** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
+export const EMPLOYER_LABELS = defineKeywords(`
+  arbeitgeber*, dienstgeber*, firma, *betrieb, unternehmen, beschäftigt bei, mitarbeiter der,
+  mitarbeiterin der, employer, employer name, company, company name, employed by, employed at,
+  employed with, employee of`);
+
+export const THIRD_PARTY_LABELS = defineKeywords(`
+  kostenträger, *versicherungsträger, auftraggeber, anerkannt*, akkreditiert*, zugelassen*,
+  ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, konto, finanzamt, amtsgericht,
+  registergericht, dienststelle, einsatzstelle, einsatzort, kunde, *veranstaltungsort, schulungsort,
+  lehrgangsort, kursort, geburtsort, approved, accredited, regulated, recognised, recognized,
+  endorsed, authorised by, authorized by, licensed by, funded, sponsored, member of, client, venue,
+  location, held at, place of birth, tax office, pension`);
+
+/** A phrase with one of these words names a person's function or a part of an organisation. */
+export const ROLE_WORDS = defineKeywords(`
+  herr, herrn, frau, *leiter, *leiterin, *leitung, *führer, *führerin, *führung, vorsitz*,
+  präsident*, *rektor, *rektorin, dekan*, inhaber*, inh, unterschrift, stempel, siegel, *abteilung,
+  fakultät, fachbereich, mr, mrs, ms, miss, dear, manager, director, president, chair*, dean,
+  head of, officer, instructor, trainer, assessor, supervisor, coordinator, secretary, signature,
+  stamp, seal, faculty, name, nr, no, number, seite, page`);
+
+export const STATE_NAMES = defineKeywords(`
+  bundesrepublik, republik, eidgenossenschaft, land, freistaat, europäische union, republic,
+  united kingdom, united states of america, european union, state of`);
+
+export const CLOSING_PHRASES = defineKeywords(
+  'grüße*, gruß, hochachtungsvoll, sincerely, faithfully, regards',
+);
+
+/** Lower-case words that can be part of a name. */
+export const NAME_CONNECTORS = defineKeywords(
+  'für, und, der, des, am, an, im, zu, zur, zum, of, for, and, the, upon',
+);
+
+/** Capitalised words that precede a name without being part of it. */
+export const LEADING_WORDS = defineKeywords(
+  'die, der, das, den, dem, ihr, ihre, unser, unsere, firma, fa, bei, für, wir, at, for, by, from, we',
+);

@@ -1,0 +1,64 @@
+import type { CalendarDate } from '../../calendar/calendar';
+import type { DateMention } from '../dates/date-mentions';
+import { findDates } from '../dates/find-dates';
+import { BIRTH_LABELS } from '../keywords/date-labels';
+import { findLineBelow } from '../layout/neighbours';
+import type { LineRange, TextLine } from '../layout/text-lines';
+import { findFieldValues, findPatternRanges } from './line-ranges';
+
+/** A value that starts with a digit, however garbled: `23.O8.l9g4`, `3. Mal 1988` or `1988`. */
+const GARBLED_DATE_PATTERN =
+  /(?<=^[ .:]*(?:am |on |in )?)[^\s.:]*\d\S*(?:(?: [a-z]{3,9}\.?)? \S*\d\S*){0,2}/;
+
+function splitWrappedMention({ line, startIndex, endIndex }: DateMention): LineRange[] {
+  const lineLength = line.text.length;
+  const nextLine = endIndex > lineLength ? findLineBelow(line) : undefined;
+  const range = { line, startIndex, endIndex: Math.min(endIndex, lineLength) };
+  return nextLine
+    ? [range, { line: nextLine, startIndex: 0, endIndex: endIndex - lineLength - 1 }]
+    : [range];
+}
+
+/** Matches the date without separators, as pay slips and social insurance numbers contain it. */
+function createCompactPattern(date: CalendarDate): RegExp {
+  const [year, month, day] = [
+    `(?:${date.slice(0, 2)})?${date.slice(2, 4)}`,
+    date.slice(5, 7),
+    date.slice(8),
+  ];
+  const orders = [
+    [day, month, year],
+    [year, month, day],
+    [month, day, year],
+  ];
+  return new RegExp(orders.map((parts) => parts.join(' ?')).join('|'), 'g');
+}
+
+function findSpellings(line: TextLine, birthDate: CalendarDate): LineRange[] {
+  // With `birthDate` as the reference, a two-digit year resolves to its century.
+  return [false, true]
+    .flatMap((isMonthFirst) =>
+      findDates(line.foldedText, { referenceDate: birthDate, isMonthFirst }),
+    )
+    .filter(({ date }) => date === birthDate)
+    .map(({ startIndex, endIndex }) => ({ line, startIndex, endIndex }));
+}
+
+/** Returns each value that is labelled as a birth date or equals one of `birthDates`. */
+export function findBirthDateRanges(
+  lines: readonly TextLine[],
+  mentions: readonly DateMention[],
+  birthDates: readonly CalendarDate[],
+): LineRange[] {
+  const compactPatterns = birthDates.map(createCompactPattern);
+  return [
+    ...mentions
+      .filter(({ role, date }) => role === 'birth' || birthDates.includes(date))
+      .flatMap(splitWrappedMention),
+    ...lines.flatMap((line) => [
+      ...birthDates.flatMap((birthDate) => findSpellings(line, birthDate)),
+      ...compactPatterns.flatMap((pattern) => findPatternRanges(line, pattern)),
+      ...findFieldValues(line, BIRTH_LABELS, GARBLED_DATE_PATTERN),
+    ]),
+  ];
+}

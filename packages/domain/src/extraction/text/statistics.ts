@@ -1,0 +1,24 @@
+/** Returns 0 for an empty array. */
+export function getMedian(values: readonly number[]): number {
+  return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)] ?? 0;
+}
+
+/** Returns the items that score at least `minScore`, best first. Ties keep their order. */
+export function rankByScore<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+  minScore: number,
+): Item[] {
+  return items
+    .map((item) => ({ item, score: getScore(item) }))
+    .filter(({ score }) => score >= minScore)
+    .sort((left, right) => right.score - left.score)
+    .map(({ item }) => item);
+}
+
+/** Adds up the weights of the features that are present. */
+export function sumWeights(
+  features: readonly (readonly [isPresent: boolean, weight: number])[],
+): number {
+  return features.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
+}
