@@ -1,5 +1,7 @@
 import type { Redaction } from '@vault/domain';
 
+export const PAGE_IMAGE_MIME_TYPE = 'image/jpeg';
+
 /** The byte range of a template that a download overwrites with the watermark. */
 export interface Placeholder {
   offset: number;

@@ -1,0 +1,16 @@
+import { deflateSync } from 'node:zlib';
+
+// The format shared by templates and overlays. Stored templates depend on these values.
+
+/** The placeholder's coordinate space is a square of this size, centred on the origin. */
+export const PLACEHOLDER_WIDTH = 1000;
+export const PLACEHOLDER_FONT_NAME = 'Glyphless';
+export const PLACEHOLDER_GRAPHICS_STATE_NAME = 'Translucent';
+/** ASCIIHexDecode ignores white space, so a padded stream is still a conforming one. */
+export const PLACEHOLDER_FILTERS = ['ASCIIHexDecode', 'FlateDecode'];
+
+/** Encodes a content stream in exactly `length` bytes. Returns null if it does not fit. */
+export function encodePlaceholderContent(content: string, length: number): Buffer | null {
+  const hex = deflateSync(content).toString('hex');
+  return hex.length < length ? Buffer.from(`${hex.padEnd(length - 1)}>`, 'latin1') : null;
+}

@@ -1,0 +1,69 @@
+import { createUnavailableError } from './pdf-error';
+import type { MergePart, MergeResult, PdfProcessor } from './pdf-processor';
+import { createSemaphore } from './semaphore';
+import { WorkerProcess, type WorkerProcessOptions } from './worker-process';
+import type { PdfTask } from './worker-protocol';
+
+/** A merge holds its parts this many times: in IPC buffers, as input and in the growing output. */
+const MERGE_COPY_COUNT = 8;
+
+interface PdfProcessPoolOptions extends WorkerProcessOptions {
+  processCount: number;
+  maxQueueLength: number;
+}
+
+export function createPdfProcessPool(options: PdfProcessPoolOptions): PdfProcessor {
+  const { processCount, maxQueueLength, timeoutMs, maxMemoryBytes } = options;
+  const idleWorkers = Array.from({ length: processCount }, () => new WorkerProcess(options));
+  const busyWorkers = new Set<WorkerProcess>();
+  const taskSemaphore = createSemaphore({ permitCount: processCount, maxQueueLength, timeoutMs });
+  // Merges are long, so they leave one process for uploads and page images.
+  const mergeSemaphore = createSemaphore({
+    permitCount: Math.max(processCount - 1, 1),
+    maxQueueLength,
+    timeoutMs,
+  });
+  let isClosed = false;
+
+  function runTask<Result>(task: PdfTask, extraMemoryBytes = 0): Promise<Result> {
+    return taskSemaphore.runWithPermit(async () => {
+      if (isClosed) throw createUnavailableError('PDF process pool is closed');
+      const idleWorker = idleWorkers.pop();
+      const worker = idleWorker?.isRunning ? idleWorker : new WorkerProcess(options);
+      busyWorkers.add(worker);
+      try {
+        return await worker.runTask<Result>({
+          task,
+          maxMemoryBytes: maxMemoryBytes + extraMemoryBytes,
+        });
+      } finally {
+        releaseWorker(worker);
+      }
+    });
+  }
+
+  /** A replacement goes to the bottom of the stack, so that warm workers are used first. */
+  function releaseWorker(worker: WorkerProcess): void {
+    busyWorkers.delete(worker);
+    if (worker.isRunning) idleWorkers.push(worker);
+    else if (!isClosed) idleWorkers.unshift(new WorkerProcess(options));
+  }
+
+  function mergePdfs(parts: MergePart[], maxSizeBytes: number | null): Promise<MergeResult> {
+    const inputSizeBytes = parts.reduce((sum, part) => sum + part.templateBytes.length, 0);
+    return mergeSemaphore.runWithPermit(() =>
+      runTask({ type: 'merge', parts, maxSizeBytes }, MERGE_COPY_COUNT * inputSizeBytes),
+    );
+  }
+
+  return {
+    preparePdf: (original, redactions) => runTask({ type: 'prepare', original, redactions }),
+    unlockPdf: (original, password) => runTask({ type: 'unlock', original, password }),
+    renderPage: (pdf, pageIndex) => runTask({ type: 'render', pdf, pageIndex }),
+    mergePdfs,
+    async close() {
+      isClosed = true;
+      await Promise.all([...idleWorkers, ...busyWorkers].map((worker) => worker.terminate()));
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { createUnavailableError, PdfError } from './pdf-error';
+import { MEMORY_LIMIT_SIGNAL, type WorkerMessage, type WorkerRequest } from './worker-protocol';
+
+const START_TIMEOUT_MS = 60_000;
+
+export interface WorkerProcessOptions {
+  workerUrl: URL;
+  execArgv: string[];
+  /** The limit for one step of a task: parsing a file, or rasterising one page or image. */
+  timeoutMs: number;
+  /** The RSS limit of one child process. */
+  maxMemoryBytes: number;
+}
+
+type FinalMessage<Result> = Exclude<WorkerMessage<Result>, { type: 'progress' }>;
+
+/** A child process that runs one task at a time. */
+export class WorkerProcess {
+  readonly #options: WorkerProcessOptions;
+  readonly #child: ChildProcess;
+  readonly #closed: Promise<unknown>;
+
+  constructor(options: WorkerProcessOptions) {
+    this.#options = options;
+    this.#child = fork(options.workerUrl, {
+      execArgv: options.execArgv,
+      env: {},
+      serialization: 'advanced',
+      // Parser warnings can quote document content, which must not reach the logs.
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    });
+    // A failed spawn or send ends in 'close', which rejects the running task.
+    this.#child.on('error', () => this.#child.kill('SIGKILL'));
+    this.#closed = new Promise((resolve) => this.#child.once('close', resolve));
+  }
+
+  get isRunning(): boolean {
+    const { killed, connected, exitCode, signalCode } = this.#child;
+    return connected && !killed && exitCode === null && signalCode === null;
+  }
+
+  async runTask<Result>(request: WorkerRequest): Promise<Result> {
+    const message = await this.#sendRequest<Result>(request);
+    if (message.type === 'exception') {
+      await this.terminate();
+      throw new PdfError('invalid_pdf', message.message);
+    }
+    // WASM memory never shrinks, and one file's usage must not count against the next file.
+    if (message.rssBytes > this.#options.maxMemoryBytes / 2) await this.terminate();
+    if (message.type === 'error')
+      throw new PdfError(message.code, message.message, message.details);
+    return message.result;
+  }
+
+  async terminate(): Promise<void> {
+    this.#child.kill('SIGKILL');
+    await this.#closed;
+  }
+
+  #sendRequest<Result>(request: WorkerRequest): Promise<FinalMessage<Result>> {
+    const child = this.#child;
+    const { timeoutMs } = this.#options;
+    return new Promise((resolve, reject) => {
+      let timer = setTimeout(() => child.kill('SIGKILL'), START_TIMEOUT_MS);
+
+      function handleTimeout(): void {
+        child.kill('SIGKILL');
+        reject(new PdfError('pdf_too_complex', `task exceeded timeoutMs ${timeoutMs}`));
+      }
+      function handleMessage(message: WorkerMessage<Result>): void {
+        clearTimeout(timer);
+        if (message.type === 'progress') {
+          timer = setTimeout(handleTimeout, timeoutMs);
+          return;
+        }
+        child.off('message', handleMessage).off('close', handleClose);
+        resolve(message);
+      }
+      function handleClose(exitCode: number | null, signal: NodeJS.Signals | null): void {
+        clearTimeout(timer);
+        reject(createExitError(request, exitCode, signal));
+      }
+
+      child.on('message', handleMessage).on('close', handleClose).send(request);
+    });
+  }
+}
+
+function createExitError(
+  { maxMemoryBytes }: WorkerRequest,
+  exitCode: number | null,
+  signal: NodeJS.Signals | null,
+): PdfError {
+  return signal === MEMORY_LIMIT_SIGNAL
+    ? new PdfError('pdf_too_complex', `task exceeded maxMemoryBytes ${maxMemoryBytes}`)
+    : createUnavailableError(`PDF worker ended with ${signal ?? `exit code ${String(exitCode)}`}`);
+}

@@ -1,0 +1,90 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { allocateMemory, type Pdfium, viewMemory } from './memory';
+
+/** Symbol, Shift JIS, Hangul, GB2312 and Big5, which the substitutes do not cover. */
+const UNSUPPORTED_CHARSETS = [2, 128, 129, 134, 136];
+const FIXED_PITCH_FLAG = 0x01;
+const ROMAN_FLAG = 0x10;
+const MIN_BOLD_WEIGHT = 600;
+const WHOLE_FILE_TABLE_TAG = 0;
+
+interface FontRequest {
+  name: string;
+  weight: number;
+  isItalic: boolean;
+  pitchFamily: number;
+}
+
+/**
+ * Supplies fonts for text whose font is not embedded. PDFium's built-in ones cover little beyond
+ * Latin-1 and omit other glyphs silently.
+ */
+export function installSubstituteFonts(pdfium: Pdfium): void {
+  const runtime = pdfium.pdfium;
+  // A font handle is an index into this array plus 1, since 0 means "not found".
+  const fonts: { path: string; data: Buffer }[] = [];
+
+  function mapFont(
+    _self: number,
+    weight: number,
+    italic: number,
+    charset: number,
+    pitchFamily: number,
+    namePointer: number,
+  ): number {
+    if (UNSUPPORTED_CHARSETS.includes(charset)) return 0;
+    const name = runtime.UTF8ToString(namePointer);
+    const path = resolveFontPath({ name, weight, isItalic: italic !== 0, pitchFamily });
+    if (!fonts.some((font) => font.path === path)) fonts.push({ path, data: readFileSync(path) });
+    return fonts.findIndex((font) => font.path === path) + 1;
+  }
+
+  function getFontData(
+    _self: number,
+    handle: number,
+    tableTag: number,
+    pointer: number,
+    sizeBytes: number,
+  ): number {
+    const data = fonts[handle - 1]?.data;
+    if (!data || tableTag !== WHOLE_FILE_TABLE_TAG) return 0;
+    if (sizeBytes >= data.length) viewMemory(pdfium, pointer, sizeBytes).set(data);
+    return data.length;
+  }
+
+  // The members of FPDF_SYSFONTINFO, in order. Optional callbacks are null.
+  const fontInfo = Uint32Array.from(
+    Object.values({
+      version: 1,
+      Release: 0,
+      EnumFonts: 0,
+      MapFont: runtime.addFunction(mapFont, 'iiiiiiii'),
+      GetFont: 0,
+      GetFontData: runtime.addFunction(getFontData, 'iiiiii'),
+      GetFaceName: 0,
+      GetFontCharset: 0,
+      DeleteFont: 0,
+    }),
+  );
+  const pointer = allocateMemory(pdfium, fontInfo.byteLength);
+  viewMemory(pdfium, pointer, fontInfo.byteLength).set(new Uint8Array(fontInfo.buffer));
+  pdfium.FPDF_SetSystemFontInfo(pointer);
+}
+
+function resolveFontPath(request: FontRequest): string {
+  const family = selectFamily(request);
+  const isBold = request.weight >= MIN_BOLD_WEIGHT || /bold/i.test(request.name);
+  const isItalic = request.isItalic || /italic|oblique/i.test(request.name);
+  const style = (isBold ? '700Bold' : '400Regular') + (isItalic ? '_Italic' : '');
+  return createRequire(import.meta.url).resolve(
+    `@expo-google-fonts/${family.toLowerCase()}/${style}/${family}_${style}.ttf`,
+  );
+}
+
+/** The families have the metrics of Courier, Times and Helvetica, so lines keep their widths. */
+function selectFamily({ name, pitchFamily }: FontRequest): string {
+  if (pitchFamily & FIXED_PITCH_FLAG || /courier/i.test(name)) return 'Cousine';
+  if (/arial|helvetica/i.test(name)) return 'Arimo';
+  return pitchFamily & ROMAN_FLAG || /times/i.test(name) ? 'Tinos' : 'Arimo';
+}
