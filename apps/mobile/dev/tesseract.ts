@@ -1,12 +1,8 @@
 import type { RecognizedPage } from '@vault/domain';
 import type { ImageLike, Worker } from 'tesseract.js';
 
-export const TESSERACT_LANGUAGES = ['deu', 'eng'];
-
-/** The module specifier of a language's model. Without a `langPath`, tesseract.js uses a CDN. */
-export function getLanguageDataSpecifier(language: string): string {
-  return `@tesseract.js-data/${language}/4.0.0_best_int/${language}.traineddata.gz`;
-}
+/** The German model also reads English, and adding the English model loses umlauts. */
+export const TESSERACT_LANGUAGE = 'deu';
 
 export async function recognizeLines(
   worker: Worker,

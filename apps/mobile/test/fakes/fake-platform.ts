@@ -1,6 +1,7 @@
+import { createFakeNotifications, type FakeNotifications } from '../../dev/fake-notifications';
+import { createFakePurchases, type FakePurchases } from '../../dev/fake-purchases';
 import { createFetchFileTransfer } from '../../dev/fetch-file-transfer';
 import { createMemoryDisk, type MemoryDisk } from '../../dev/memory-disk';
-import { createFakePurchases, type FakePurchases } from '../../dev/fake-purchases';
 import { createMemoryFileSystem } from '../../dev/memory-file-system';
 import type { Platform } from '../../src/platform/platform';
 import { createFakeCamera, type FakeCamera } from './fake-camera';
@@ -12,7 +13,6 @@ import {
 } from './fake-device-authenticator';
 import { createFakeDialogs, type FakeDialogs } from './fake-dialogs';
 import { startFakeNetwork, type FakeNetwork } from './fake-network';
-import { createFakeNotifications, type FakeNotifications } from './fake-notifications';
 import { createFakePdfSource, type FakePdfSource } from './fake-pdf-source';
 import { createFakeSecretStore, type FakeSecretStore } from './fake-secret-store';
 import { createFakeSharing, type FakeSharing } from './fake-sharing';

@@ -1,27 +1,16 @@
-import { copyFile, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { dirname } from 'node:path';
 import type { MemoryDisk } from '../../dev/memory-disk';
-import { getLanguageDataSpecifier, recognizeLines, TESSERACT_LANGUAGES } from '../../dev/tesseract';
+import { recognizeLines, TESSERACT_LANGUAGE } from '../../dev/tesseract';
 import type { TextRecognizer } from '../../src/platform/text-recognizer';
 import { loadTesseract } from './lazy-modules';
 
-async function startWorker() {
-  // tesseract.js reads all languages from one directory, and each has its own package.
-  const langPath = await mkdtemp(join(tmpdir(), 'vault-tessdata-'));
-  try {
-    for (const language of TESSERACT_LANGUAGES) {
-      const sourcePath = require.resolve(getLanguageDataSpecifier(language));
-      await copyFile(sourcePath, join(langPath, basename(sourcePath)));
-    }
-    const { createWorker, OEM } = loadTesseract();
-    return await createWorker(TESSERACT_LANGUAGES, OEM.LSTM_ONLY, {
-      langPath,
-      cacheMethod: 'none',
-    });
-  } finally {
-    await rm(langPath, { recursive: true });
-  }
+function startWorker() {
+  const { createWorker, OEM } = loadTesseract();
+  const modelPath = require.resolve('@tesseract.js-data/deu/4.0.0_best_int/deu.traineddata.gz');
+  return createWorker(TESSERACT_LANGUAGE, OEM.LSTM_ONLY, {
+    langPath: dirname(modelPath),
+    cacheMethod: 'none',
+  });
 }
 
 /** Real recognition, which takes seconds per page. */

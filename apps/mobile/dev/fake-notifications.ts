@@ -1,12 +1,12 @@
 import type { Clock } from '@vault/domain';
 import { Platform } from 'react-native';
-import { createBufferedEmitter } from '../../dev/emitter';
-import { makeAsync } from '../../dev/make-async';
+import { createBufferedEmitter } from './emitter';
+import { makeAsync } from './make-async';
 import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
-} from '../../src/platform/notifications';
+} from '../src/platform/notifications';
 
 interface TimedNotification extends LocalNotification {
   notifyAt: Date;

@@ -1,0 +1,27 @@
+import type { AppState, Device } from '../../src/platform/device';
+import { createEmitter } from '../emitter';
+import { makeAsync } from '../make-async';
+
+export function createBrowserDevice(): Device {
+  const appStateChanges = createEmitter<AppState>();
+  const connectivityChanges = createEmitter<boolean>();
+  document.addEventListener('visibilitychange', () =>
+    appStateChanges.emit(document.hidden ? 'background' : 'active'),
+  );
+  window.addEventListener('online', () => connectivityChanges.emit(true));
+  window.addEventListener('offline', () => connectivityChanges.emit(false));
+
+  return {
+    getLanguageTags: () => [...navigator.languages],
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    onAppStateChange: appStateChanges.subscribe,
+    onConnectivityChange(listener) {
+      listener(navigator.onLine);
+      return connectivityChanges.subscribe(listener);
+    },
+    openSettings: makeAsync(() => window.alert('On a phone, this opens the system settings.')),
+    openUrl: makeAsync((url) => void window.open(url, '_blank', 'noopener')),
+    setKeepAwake: () => undefined,
+    setPrivacyScreen: () => undefined,
+  };
+}
