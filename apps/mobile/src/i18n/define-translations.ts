@@ -1,4 +1,4 @@
-interface TranslationTree {
+export interface TranslationTree {
   [key: string]: string | TranslationTree;
 }
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { useTheme } from './theme/use-theme';
@@ -36,12 +36,8 @@ export function Illustration({ icon }: { icon: IconName }) {
             stroke={colors.accent}
           />
           <Path d="M12 70V60q0-4 4-4h44l8 14z" fill={colors.accent} stroke={colors.accent} />
-          <Rect
-            x={28}
-            y={84}
-            width={44}
-            height={44}
-            rx={4}
+          <Path
+            d="M32 84h36q4 0 4 4v36q0 4-4 4H32q-4 0-4-4V88q0-4 4-4z"
             fill={colors.accentMuted}
             stroke="none"
           />

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +27,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const tabBarHeight = use(TabBarLayoutContext)?.height ?? 0;
   const paddingBottom = Math.max(useBottomInset() - tabBarHeight, 0);
   return (
     <View

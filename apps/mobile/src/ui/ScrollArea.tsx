@@ -1,5 +1,5 @@
 import { useCallback, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { getScrollOffsetToShow } from './scroll-offset';
 import { scrollProps } from './scroll-props';
 import { ScrollTargetContext } from './ScrollTargetContext';
@@ -11,12 +11,12 @@ const TARGET_MARGIN = spacing.lg;
 export function ScrollArea({ children }: { children: ReactNode }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const lastTargetRef = useRef<View>(null);
+  const targetRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 
-  const scrollToTarget = useCallback((target: View) => {
-    if (!contentRef.current) return;
-    lastTargetRef.current = target;
+  const setScrollTarget = useCallback((target: View | null) => {
+    targetRef.current = target;
+    if (!target || !contentRef.current) return;
     target.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const range = { top: top - TARGET_MARGIN, height: height + 2 * TARGET_MARGIN };
       scrollViewRef.current?.scrollTo({ y: getScrollOffsetToShow(range, viewportRef.current) });
@@ -24,9 +24,10 @@ export function ScrollArea({ children }: { children: ReactNode }) {
   }, []);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    const hasShrunk = nativeEvent.layout.height < viewportRef.current.height;
     viewportRef.current.height = nativeEvent.layout.height;
     // The keyboard shrinks the viewport only after the field has received the focus.
-    if (Keyboard.isVisible() && lastTargetRef.current) scrollToTarget(lastTargetRef.current);
+    if (hasShrunk) setScrollTarget(targetRef.current);
   }
 
   return (
@@ -45,7 +46,7 @@ export function ScrollArea({ children }: { children: ReactNode }) {
         collapsable={false}
         style={[scrollProps.contentContainerStyle, styles.content]}
       >
-        <ScrollTargetContext value={scrollToTarget}>{children}</ScrollTargetContext>
+        <ScrollTargetContext value={setScrollTarget}>{children}</ScrollTargetContext>
       </View>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
 import type { View } from 'react-native';
 
-/** Scrolls the enclosing `ScrollArea` to a descendant. `null` outside a `ScrollArea`. */
-export const ScrollTargetContext = createContext<((target: View) => void) | null>(null);
+/** Sets the descendant that the enclosing `ScrollArea` keeps in view, or `null` for none. */
+export const ScrollTargetContext = createContext<((target: View | null) => void) | null>(null);

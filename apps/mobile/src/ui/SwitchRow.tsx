@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Row } from './Row';
@@ -36,9 +36,14 @@ export function SwitchRow({ icon, value, onChange, isDisabled, ...textProps }: S
     >
       {icon && <Icon name={icon} size={24} color="accent" />}
       <RowText {...textProps} />
-      <View aria-hidden>
-        <Switch value={value} onValueChange={onChange} disabled={isDisabled} {...colorProps} />
+      <View aria-hidden style={styles.indicator}>
+        <Switch value={value} {...colorProps} />
       </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The whole row is the control, so the switch only displays the value.
+  indicator: { pointerEvents: 'none' },
+});

@@ -35,11 +35,11 @@ export function TabScreen({ title, subtitle, actions, ...screenProps }: TabScree
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, paddingTop: spacing.xs },
+  actions: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 });

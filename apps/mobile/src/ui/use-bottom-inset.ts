@@ -2,13 +2,12 @@ import { useEffect, useState } from 'react';
 import { Keyboard, Platform, type KeyboardEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const IS_IOS = Platform.OS === 'ios';
-
 /**
  * Returns the height that the keyboard or the system bar covers at the bottom of the window.
  * Unlike KeyboardAvoidingView's offset from the top, it does not depend on headers or modals.
  */
 export function useBottomInset(): number {
+  const isIos = Platform.OS === 'ios';
   const { bottom } = useSafeAreaInsets();
   const [keyboardHeight, setKeyboardHeight] = useState(() =>
     Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
@@ -16,20 +15,20 @@ export function useBottomInset(): number {
 
   useEffect(() => {
     function updateHeight(event: KeyboardEvent, height: number) {
-      if (IS_IOS) Keyboard.scheduleLayoutAnimation(event);
+      if (isIos) Keyboard.scheduleLayoutAnimation(event);
       setKeyboardHeight(height);
     }
     const subscriptions = [
-      Keyboard.addListener(IS_IOS ? 'keyboardWillShow' : 'keyboardDidShow', (event) =>
+      Keyboard.addListener(isIos ? 'keyboardWillShow' : 'keyboardDidShow', (event) =>
         updateHeight(event, event.endCoordinates.height),
       ),
-      Keyboard.addListener(IS_IOS ? 'keyboardWillHide' : 'keyboardDidHide', (event) =>
+      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', (event) =>
         updateHeight(event, 0),
       ),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
+  }, [isIos]);
 
   // The reported height includes the home indicator on iOS, but not Android's navigation bar.
-  return IS_IOS ? Math.max(keyboardHeight, bottom) : keyboardHeight + bottom;
+  return isIos ? Math.max(keyboardHeight, bottom) : keyboardHeight + bottom;
 }

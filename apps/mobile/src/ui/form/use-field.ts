@@ -25,12 +25,17 @@ export function useField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   const { ref: registerHandle, onChange, onBlur } = field;
-  const scrollToTarget = use(ScrollTargetContext);
+  const setScrollTarget = use(ScrollTargetContext);
   const layoutRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   function scrollToField() {
-    if (layoutRef.current) scrollToTarget?.(layoutRef.current);
+    setScrollTarget?.(layoutRef.current);
+  }
+
+  function handleBlur() {
+    setScrollTarget?.(null);
+    onBlur();
   }
 
   // react-hook-form calls focus() on the first invalid field after a failed submit.
@@ -62,6 +67,6 @@ export function useField<Values extends FieldValues, Output>({
       isOptional,
       isHighlighted: stateProps.isHighlighted,
     },
-    inputProps: { ...stateProps, ref: inputRef, onFocus: scrollToField, onBlur },
+    inputProps: { ...stateProps, ref: inputRef, onFocus: scrollToField, onBlur: handleBlur },
   };
 }

@@ -1,9 +1,11 @@
 import { toNestErrors } from '@hookform/resolvers';
 import type { TFunction } from 'i18next';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
   type FieldError,
+  type FieldPath,
   type FieldValues,
   type Resolver,
   type UseFormReturn,
@@ -11,6 +13,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { translateIssue } from './translate-issue';
+
+// The key for an issue without a path. handleSubmit would ignore an error under `root`.
+const FORM_ERROR_PATH = 'form';
+// Distinguishes the resolver's errors from API errors that a screen passes to setError.
+const SCHEMA_ERROR_TYPE = 'schema';
 
 // zodResolver reduces an issue to its code and English message, which loses limits and rule tags.
 function createResolver<Input extends FieldValues, Output>(
@@ -23,8 +30,8 @@ function createResolver<Input extends FieldValues, Output>(
 
     const errorsByPath: Record<string, FieldError> = {};
     for (const issue of result.error.issues) {
-      errorsByPath[issue.path.join('.')] ??= {
-        type: issue.code,
+      errorsByPath[issue.path.join('.') || FORM_ERROR_PATH] ??= {
+        type: SCHEMA_ERROR_TYPE,
         message: translateIssue(issue, t),
       };
     }
@@ -38,5 +45,25 @@ export function useZodForm<Input extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation();
-  return useForm({ defaultValues, resolver: createResolver(schema, t) });
+  const form = useForm({ defaultValues, resolver: createResolver(schema, t) });
+  const { getFieldState, subscribe, trigger } = form;
+
+  // react-hook-form revalidates only the edited field, but setValue or an edit of another field
+  // (startMonth for endBeforeStart) can also correct an error.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ errors = {} }) => {
+          const names = Object.keys(errors) as FieldPath<Input>[];
+          const invalidNames = names.filter(
+            (name) => getFieldState(name).error?.type === SCHEMA_ERROR_TYPE,
+          );
+          if (invalidNames.length > 0) void trigger(invalidNames);
+        },
+      }),
+    [getFieldState, subscribe, trigger],
+  );
+
+  return form;
 }

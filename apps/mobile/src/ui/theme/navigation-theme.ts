@@ -28,13 +28,14 @@ export function getStackScreenOptions({ colors }: Theme): NativeStackNavigationO
   };
 }
 
-export function getTabScreenOptions({ colors, sizes }: Theme): BottomTabNavigationOptions {
+export function getTabScreenOptions({ colors, sizes, spacing }: Theme): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textMuted,
     tabBarStyle: { borderTopWidth: sizes.border, elevation: 0 },
-    tabBarLabelStyle: { fontWeight: '600' },
+    // The negative margin gives long labels the item's padding on a 320 pt screen.
+    tabBarLabelStyle: { fontFamily: 'System', fontWeight: '600', marginHorizontal: -spacing.xs },
     // The bar has a fixed height. iOS offers its large content viewer on a long press instead.
     tabBarAllowFontScaling: false,
     tabBarBadgeStyle: { color: colors.surface, fontWeight: '600' },
