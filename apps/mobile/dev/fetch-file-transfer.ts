@@ -12,8 +12,9 @@ export function createFetchFileTransfer(disk: MemoryDisk): FileTransfer {
     const { url, method, headers, onUploadProgress } = request;
     const body = readRequestBody(request);
     if (body) onUploadProgress?.({ transferredBytes: 0, totalBytes: body.length });
-    // React Native's and Node's declarations of `AbortSignal` are incompatible.
-    const response = await fetch(url, { method, headers, body, signal } as RequestInit);
+    // Not `RequestInit`: React Native's and Node's declarations of `AbortSignal` conflict.
+    const options: object = { method, headers, body, signal };
+    const response = await fetch(url, options);
     if (body) onUploadProgress?.({ transferredBytes: body.length, totalBytes: body.length });
     return response;
   }
