@@ -18,6 +18,8 @@ export interface FileStore {
   openFile: (key: string) => Promise<OpenedFile | null>;
   /** A missing `key` is not an error. */
   deleteFile: (key: string) => Promise<void>;
+  /** Deletes every file whose key starts with `prefix`. */
+  deletePrefix: (prefix: `${string}/`) => Promise<void>;
   /** `prefix` is empty or ends with a slash. */
   listFiles: (prefix: string) => AsyncIterable<StoredFile>;
 }

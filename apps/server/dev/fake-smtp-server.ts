@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+import type { MailContent } from '../src/mail/mailer';
+
+export interface FakeSmtpServer {
+  url: string;
+  /** Newest first. */
+  getMails: (to: string) => MailContent[];
+  close: () => Promise<void>;
+}
+
+/** Accepts every message on a free loopback port and keeps it in memory. */
+export async function startFakeSmtpServer(
+  onMail?: (to: string, mail: MailContent) => void,
+): Promise<FakeSmtpServer> {
+  const mailsByAddress = new Map<string, MailContent[]>();
+
+  function getMails(to: string): MailContent[] {
+    return mailsByAddress.get(to) ?? [];
+  }
+
+  async function storeMail(stream: NodeJS.ReadableStream): Promise<void> {
+    const { to, subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const address = to?.[0]?.address ?? '';
+    mailsByAddress.set(address, [{ subject, text }, ...getMails(address)]);
+    onMail?.(address, { subject, text });
+  }
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, _session, done) {
+      storeMail(stream).then(() => done(), done);
+    },
+  });
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  return {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    getMails,
+    close: () => new Promise((resolve) => smtpServer.close(() => resolve())),
+  };
+}
+
+export function findCode(mail: MailContent | undefined): string | undefined {
+  return mail?.text.match(/^\d{6}$/m)?.[0];
+}

@@ -1,0 +1,42 @@
+import type { Dependencies } from './dependencies';
+import { registerAuthRoutes } from './features/auth/auth.routes';
+import { requireSession } from './features/auth/require-session';
+import { registerSignOutRoutes } from './features/auth/sign-out.routes';
+import { registerBillingRoutes } from './features/billing/billing.routes';
+import { registerCertTypeRoutes } from './features/cert-types/cert-types.routes';
+import { registerDocumentRoutes } from './features/documents/documents.routes';
+import { registerDownloadRoutes } from './features/files/downloads.routes';
+import { registerUnlockRoute } from './features/files/unlock.routes';
+import { registerUploadRoutes } from './features/files/uploads.routes';
+import { registerLinkRoutes } from './features/links/links.routes';
+import { registerPositionRoutes } from './features/positions/positions.routes';
+import { registerProfileRoutes } from './features/profile/profile.routes';
+import { registerSnapshotRoutes } from './features/snapshot/snapshot.routes';
+import { registerHealthRoute } from './http/health';
+import { createHttpServer, type HttpServer } from './http/http-server';
+import { registerOpenApi } from './http/openapi';
+import { registerScope } from './http/scope';
+
+export async function createApp(dependencies: Dependencies): Promise<HttpServer> {
+  const server = createHttpServer(dependencies.logger);
+  await registerOpenApi(server);
+
+  registerHealthRoute(server, dependencies.database);
+  registerAuthRoutes(server, dependencies);
+
+  registerScope(server, (ownerScope) => {
+    requireSession(ownerScope, dependencies);
+    registerSignOutRoutes(ownerScope, dependencies);
+    registerSnapshotRoutes(ownerScope, dependencies);
+    registerProfileRoutes(ownerScope, dependencies);
+    registerPositionRoutes(ownerScope, dependencies);
+    registerCertTypeRoutes(ownerScope, dependencies);
+    registerDocumentRoutes(ownerScope, dependencies);
+    registerUploadRoutes(ownerScope, dependencies);
+    registerDownloadRoutes(ownerScope, dependencies);
+    registerUnlockRoute(ownerScope, dependencies);
+    registerLinkRoutes(ownerScope, dependencies);
+    registerBillingRoutes(ownerScope, dependencies);
+  });
+  return server;
+}

@@ -1,0 +1,59 @@
+import { availableParallelism } from 'node:os';
+import { z } from 'zod';
+import { KEY_LENGTH } from './crypto/encryption';
+import { StartupError } from './startup-error';
+
+const keySchema = z
+  .base64()
+  .transform((base64) => Buffer.from(base64, 'base64'))
+  .refine((key) => key.length === KEY_LENGTH, `expected ${KEY_LENGTH} bytes in base64`);
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+export const configSchema = z.object({
+  HOST: z.string().default('127.0.0.1').describe('Address to listen on.'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('Port to listen on.'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => new URL(url).origin)
+    .describe('Origin under which phones and recipients reach the server.'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).describe('PostgreSQL connection URL.'),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(10).describe('Connections per process.'),
+  STORAGE_DIRECTORY: z.string().describe('Directory of the encrypted files.'),
+  MASTER_KEYS: z
+    .string()
+    .transform((keys) => keys.split(',').map((key) => key.trim()))
+    .pipe(z.tuple([keySchema], keySchema))
+    .describe("Comma-separated keys that wrap the users' data keys. The first is the current one."),
+  SECRET_KEY: keySchema.describe('Key from which token, code and PIN hashes are derived.'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).describe('SMTP server, with its credentials.'),
+  MAIL_FROM: z.string().describe('Sender of all e-mails.'),
+  OPERATOR_NAME: z.string().describe("The operator's legal name, for imprint and privacy notice."),
+  OPERATOR_ADDRESS: z.string().describe("The operator's postal address."),
+  OPERATOR_EMAIL: z.email().describe('Contact for privacy requests and reports of abuse.'),
+  PDF_PROCESS_COUNT: positiveIntegerSchema
+    .default(() => Math.min(Math.max(availableParallelism() - 1, 1), 4))
+    .describe('Child processes that parse PDFs.'),
+  RATE_LIMIT_MULTIPLIER: positiveIntegerSchema.default(1).describe('Scales every rate limit.'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info').describe('Log level.'),
+});
+
+export type Config = z.infer<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Throws a `StartupError` that names each missing or invalid setting, but no value. */
+export function parseSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: Environment,
+): Settings {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries), {
+    error: (issue) => (issue.input === undefined ? 'required' : undefined),
+  });
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(
+    ({ path, message }) => `${String(path[0])} (${message})`,
+  );
+  throw new StartupError(`Invalid configuration: ${problems.join(', ')}`);
+}

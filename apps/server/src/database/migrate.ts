@@ -1,0 +1,23 @@
+import { Migrator } from 'kysely';
+import type { Database } from './database';
+import * as accounts from './migrations/001-accounts';
+import * as records from './migrations/002-records';
+import * as links from './migrations/003-links';
+import * as billing from './migrations/004-billing';
+import * as reminders from './migrations/005-reminders';
+
+// A static list, so that the production bundle contains the migrations.
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-records': records,
+  '003-links': links,
+  '004-billing': billing,
+  '005-reminders': reminders,
+};
+
+/** Safe to run from several processes at once. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

@@ -1,0 +1,105 @@
+import {
+  canAddDocument,
+  computeValidUntil,
+  DEFAULT_DOCUMENT_FIELDS,
+  isPrivateDocument,
+  type DocumentInput,
+  type DocumentPatch,
+} from '@vault/domain';
+import { ApiError } from '../../http/api-error';
+import { enqueueJob } from '../../jobs/job';
+import { listCertTypes } from '../cert-types/cert-types.repository';
+import { BUILD_TEMPLATE_JOB, DELETE_DOCUMENT_FILES_JOB } from '../files/file-job-types';
+import { enqueueTemplateDeletion } from '../files/file-deletion';
+import { addToLiveLinks, removeFromLinks } from '../links/link-contents';
+import { findPosition } from '../positions/positions.repository';
+import { scheduleReminder } from '../reminders/reminders.service';
+import type { MutationContext } from '../sync/mutation';
+import * as repository from './documents.repository';
+
+/** For an existing document, fields that `input` omits keep their values, `isPrivate` included. */
+export async function saveDocument(
+  context: MutationContext,
+  id: string,
+  input: DocumentInput,
+): Promise<void> {
+  const existing = await repository.findDocument(context.transaction, context.user.id, id);
+  await (existing ? patchDocument(context, id, input) : createDocument(context, id, input));
+}
+
+async function createDocument(
+  context: MutationContext,
+  id: string,
+  { linkIds, ...fields }: DocumentInput,
+): Promise<void> {
+  const { transaction, user, tier, now } = context;
+  const documentCount = await repository.countDocuments(transaction, user.id);
+  if (!canAddDocument(tier, documentCount)) {
+    throw new ApiError(
+      'document_limit_reached',
+      `documentCount ${documentCount} has reached maxDocumentCount of tier ${tier}`,
+    );
+  }
+
+  const document = await repository.insertDocument(transaction, {
+    ...DEFAULT_DOCUMENT_FIELDS,
+    validUntil: computeValidUntil(fields, await listCertTypes(transaction, user)),
+    ...fields,
+    id,
+    userId: user.id,
+    positionId: await resolvePositionId(context, fields.positionId ?? null),
+    redactions: JSON.stringify(fields.redactions ?? []),
+    createdAt: now,
+    updatedAt: now,
+  });
+  await addToLiveLinks(context, document, linkIds);
+  await scheduleReminder(context, document);
+}
+
+export async function patchDocument(
+  context: MutationContext,
+  id: string,
+  { linkIds, positionId, redactions, ...fields }: DocumentPatch,
+): Promise<void> {
+  const { transaction, user, now } = context;
+  const previous = await repository.getDocument(transaction, user.id, id);
+
+  // Dropping the template in this transaction ensures that no copy without the new boxes is served.
+  const redactionChanges = redactions && {
+    redactions: JSON.stringify(redactions),
+    redactedFileSha256: fields.redactedFileSha256 ?? previous.fileSha256,
+    template: null,
+  };
+  const document = await repository.updateDocument(transaction, previous, {
+    ...fields,
+    ...redactionChanges,
+    positionId:
+      positionId === undefined ? previous.positionId : await resolvePositionId(context, positionId),
+    updatedAt: now,
+  });
+
+  if (redactions) {
+    await enqueueTemplateDeletion(transaction, previous);
+    await enqueueJob(transaction, BUILD_TEMPLATE_JOB, { userId: user.id, documentId: id });
+  }
+  if (isPrivateDocument(document)) await removeFromLinks(transaction, id);
+  if (document.positionId !== previous.positionId) await addToLiveLinks(context, document, linkIds);
+  await scheduleReminder(context, document);
+}
+
+export async function deleteDocument(
+  { transaction, user }: MutationContext,
+  id: string,
+): Promise<void> {
+  await repository.deleteDocument(transaction, user.id, id);
+  await enqueueJob(transaction, DELETE_DOCUMENT_FILES_JOB, { userId: user.id, documentId: id });
+}
+
+/** A position that was deleted on another phone must not cost the document, so it becomes `null`. */
+async function resolvePositionId(
+  { transaction, user }: MutationContext,
+  positionId: string | null,
+): Promise<string | null> {
+  if (positionId === null) return null;
+  return (await findPosition(transaction, user.id, positionId))?.id ?? null;
+}

@@ -1,0 +1,32 @@
+import { hasOutdatedRedactions } from '@vault/domain';
+import type { Dependencies } from '../../dependencies';
+import { createJobHandler, type JobHandler } from '../../jobs/job';
+import { findDocument } from '../documents/documents.repository';
+import { getUser } from '../users/users.repository';
+import { BUILD_TEMPLATE_JOB, DELETE_DOCUMENT_FILES_JOB, DELETE_FILE_JOB } from './file-job-types';
+import { getDocumentPrefix, getOriginalKey } from './file-keys';
+import { ensureTemplate } from './templates.service';
+
+// Clients choose document ids, so a deleted id can exist again before a deletion job runs. Both
+// deletion jobs therefore check the current row first.
+export function createFileJobHandlers(dependencies: Dependencies): JobHandler[] {
+  const { database, fileStore } = dependencies;
+  return [
+    createJobHandler(BUILD_TEMPLATE_JOB, async ({ userId, documentId }) => {
+      const document = await findDocument(database, userId, documentId);
+      if (!document?.fileSha256 || hasOutdatedRedactions(document)) return;
+      await ensureTemplate(dependencies, await getUser(database, userId), document);
+    }),
+
+    createJobHandler(DELETE_DOCUMENT_FILES_JOB, async ({ userId, documentId }) => {
+      if (await findDocument(database, userId, documentId)) return;
+      await fileStore.deletePrefix(getDocumentPrefix(userId, documentId));
+    }),
+
+    createJobHandler(DELETE_FILE_JOB, async ({ userId, documentId, key }) => {
+      const document = await findDocument(database, userId, documentId);
+      if (document && getOriginalKey(document) === key) return;
+      await fileStore.deleteFile(key);
+    }),
+  ];
+}

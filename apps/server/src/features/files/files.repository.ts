@@ -1,0 +1,56 @@
+import { sql, type Insertable } from 'kysely';
+import type { Database, Tables } from '../../database/database';
+import type { DocumentRow, StoredTemplate, UploadTicketRow } from '../../database/tables/records';
+import { createNotFoundError } from '../../http/api-error';
+
+export async function insertUploadTicket(
+  database: Database,
+  ticket: Insertable<Tables['uploadTickets']>,
+): Promise<void> {
+  await database.insertInto('uploadTickets').values(ticket).execute();
+}
+
+export function deleteUnexpiredTicket(
+  database: Database,
+  userId: string,
+  ticketHash: Buffer,
+  now: Date,
+): Promise<UploadTicketRow | undefined> {
+  return database
+    .deleteFrom('uploadTickets')
+    .where((expression) => expression.and({ ticketHash, userId }))
+    .where('expiresAt', '>', now.toISOString())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function allocateFileVersion(
+  database: Database,
+  { id, userId }: DocumentRow,
+): Promise<number> {
+  const { lastAllocatedFileVersion } = await database
+    .updateTable('documents')
+    .set((expression) => ({
+      lastAllocatedFileVersion: expression('lastAllocatedFileVersion', '+', 1),
+    }))
+    .where((expression) => expression.and({ id, userId }))
+    .returning('lastAllocatedFileVersion')
+    .executeTakeFirstOrThrow(() => createNotFoundError('document', id));
+  return lastAllocatedFileVersion;
+}
+
+/** Resolves to `false` if the row has a template, or another file or redactions than `source`. */
+export async function setMissingTemplate(
+  database: Database,
+  source: DocumentRow,
+  template: StoredTemplate,
+): Promise<boolean> {
+  const { id, fileVersion, fileSha256, redactions } = source;
+  const { numUpdatedRows } = await database
+    .updateTable('documents')
+    .set({ template: JSON.stringify(template) })
+    .where((expression) => expression.and({ id, fileVersion, fileSha256, template: null }))
+    .where(sql<boolean>`"redactions" = ${JSON.stringify(redactions)}::jsonb`)
+    .executeTakeFirst();
+  return numUpdatedRows === 1n;
+}

@@ -1,0 +1,44 @@
+import type { UploadTicketRequest } from '@vault/domain';
+import { generateToken, hashToken } from '../../crypto/tokens';
+import type { UploadTicketRow } from '../../database/tables/records';
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/api-error';
+import { assertFileSize } from '../../http/pdf-body';
+import type { RateLimit } from '../../http/rate-limiter';
+import { getDocument } from '../documents/documents.repository';
+import { deleteUnexpiredTicket, insertUploadTicket } from './files.repository';
+
+const TICKET_LIFETIME_MS = 10 * 60_000;
+const UPLOADS_PER_USER: RateLimit = { name: 'uploadsPerUser', maxCount: 300, windowSeconds: 600 };
+
+export async function createUploadUrl(
+  { database, clock, config, rateLimiter }: Dependencies,
+  userId: string,
+  documentId: string,
+  request: UploadTicketRequest,
+): Promise<string> {
+  await getDocument(database, userId, documentId);
+  assertFileSize(request.sizeBytes);
+  await rateLimiter.consumeLimit(UPLOADS_PER_USER, userId);
+
+  const ticket = generateToken();
+  await insertUploadTicket(database, {
+    ...request,
+    ticketHash: hashToken(ticket),
+    userId,
+    documentId,
+    expiresAt: new Date(clock.getNow().getTime() + TICKET_LIFETIME_MS),
+  });
+  return `${config.PUBLIC_URL}/v1/uploads/${ticket}`;
+}
+
+export async function redeemUploadTicket(
+  { database, clock }: Dependencies,
+  userId: string,
+  ticket: string,
+): Promise<UploadTicketRow> {
+  const row = await deleteUnexpiredTicket(database, userId, hashToken(ticket), clock.getNow());
+  if (!row)
+    throw new ApiError('invalid_upload_ticket', 'The upload ticket is unknown, used or expired');
+  return row;
+}

@@ -1,0 +1,63 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Database, Tables } from '../../database/database';
+import type { LinkRow } from '../../database/tables/links';
+import { createNotFoundError } from '../../http/api-error';
+
+export interface LinkWithContents extends LinkRow {
+  documentIds: string[];
+  positionIds: string[];
+}
+
+function selectLinks(database: Database, userId: string) {
+  return database
+    .selectFrom('links')
+    .selectAll()
+    .select([
+      sql<
+        string[]
+      >`array(select "documentId" from "linkItems" where "linkId" = "links"."id" order by 1)`.as(
+        'documentIds',
+      ),
+      sql<
+        string[]
+      >`array(select "positionId" from "linkPositions" where "linkId" = "links"."id" order by 1)`.as(
+        'positionIds',
+      ),
+    ])
+    .where('userId', '=', userId);
+}
+
+export function listLinks(database: Database, userId: string): Promise<LinkWithContents[]> {
+  return selectLinks(database, userId).orderBy('createdAt', 'desc').orderBy('id').execute();
+}
+
+export function getLink(database: Database, userId: string, id: string): Promise<LinkWithContents> {
+  return selectLinks(database, userId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('link', id));
+}
+
+export async function countUnwithdrawnLinks(database: Database, userId: string): Promise<number> {
+  const { linkCount } = await database
+    .selectFrom('links')
+    .select(({ fn }) => fn.countAll().as('linkCount'))
+    .where((expression) => expression.and({ userId, withdrawnAt: null }))
+    .executeTakeFirstOrThrow();
+  return Number(linkCount);
+}
+
+export async function insertLink(
+  database: Database,
+  link: Insertable<Tables['links']>,
+): Promise<void> {
+  await database.insertInto('links').values(link).execute();
+}
+
+export async function updateLink(
+  database: Database,
+  { id }: LinkRow,
+  changes: Updateable<Tables['links']>,
+): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
+  await database.updateTable('links').set(changes).where('id', '=', id).execute();
+}

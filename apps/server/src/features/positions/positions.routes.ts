@@ -1,0 +1,40 @@
+import { positionInputSchema, positionPatchSchema } from '@vault/domain';
+import type { Dependencies } from '../../dependencies';
+import type { HttpServer } from '../../http/http-server';
+import { idParamsSchema } from '../../http/validation';
+import { mutationRouteSchema, replyToMutation } from '../sync/mutation-reply';
+import { deletePosition } from './positions.repository';
+import { patchPosition, savePosition } from './positions.service';
+
+const routeSchema = { ...mutationRouteSchema, params: idParamsSchema };
+
+export function registerPositionRoutes(server: HttpServer, dependencies: Dependencies): void {
+  server.put(
+    '/v1/positions/:id',
+    {
+      schema: {
+        ...routeSchema,
+        summary: 'Create or replace a position',
+        body: positionInputSchema,
+      },
+    },
+    ({ params, body }, reply) =>
+      replyToMutation(dependencies, reply, (context) => savePosition(context, params.id, body)),
+  );
+
+  server.patch(
+    '/v1/positions/:id',
+    { schema: { ...routeSchema, summary: 'Change a position', body: positionPatchSchema } },
+    ({ params, body }, reply) =>
+      replyToMutation(dependencies, reply, (context) => patchPosition(context, params.id, body)),
+  );
+
+  server.delete(
+    '/v1/positions/:id',
+    { schema: { ...routeSchema, summary: 'Delete a position and keep its documents' } },
+    ({ params }, reply) =>
+      replyToMutation(dependencies, reply, ({ transaction, user }) =>
+        deletePosition(transaction, user.id, params.id),
+      ),
+  );
+}

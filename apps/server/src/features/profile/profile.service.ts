@@ -1,0 +1,13 @@
+import type { ProfilePatch } from '@vault/domain';
+import { scheduleAllReminders } from '../reminders/reminders.service';
+import type { MutationContext } from '../sync/mutation';
+import { updateUser } from '../users/users.repository';
+
+export async function updateProfile(context: MutationContext, patch: ProfilePatch): Promise<void> {
+  if (Object.keys(patch).length === 0) return;
+
+  const user = await updateUser(context.transaction, context.user.id, patch);
+  if (patch.timeZone !== undefined || patch.sendReminderEmails !== undefined) {
+    await scheduleAllReminders({ ...context, user });
+  }
+}

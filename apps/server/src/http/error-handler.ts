@@ -1,0 +1,43 @@
+import { ERROR_STATUS_BY_CODE, type ErrorBody } from '@vault/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { PdfError } from '../pdf/pdf-error';
+import { ApiError } from './api-error';
+
+function toApiError(error: FastifyError | Error): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof PdfError) return new ApiError(error.code, error.message, error.details);
+
+  switch ('statusCode' in error ? error.statusCode : undefined) {
+    case 400:
+      return new ApiError('invalid_request', 'The request is malformed');
+    case 413:
+      return new ApiError('request_too_large', 'The request body exceeds bodyLimit');
+    case 415:
+      return new ApiError('unsupported_media_type', 'Content-Type is not supported');
+    default:
+      return new ApiError('internal_error', 'The server failed to handle the request');
+  }
+}
+
+/** Logs a server fault, sets the status and headers for `error`, and returns its public form. */
+export function prepareErrorReply(error: Error, reply: FastifyReply): ApiError {
+  const apiError = toApiError(error);
+  const status = ERROR_STATUS_BY_CODE[apiError.code];
+  if (status >= 500) reply.log.error({ err: error }, 'Request failed');
+
+  // A download that fails before its first byte has already set these headers.
+  for (const name of ['content-disposition', 'content-length', 'content-type']) {
+    reply.removeHeader(name);
+    reply.raw.removeHeader(name);
+  }
+  if (apiError.details?.retryAfterSeconds) {
+    reply.header('retry-after', apiError.details.retryAfterSeconds);
+  }
+  reply.status(status);
+  return apiError;
+}
+
+export function sendJsonError(error: Error, _request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, details } = prepareErrorReply(error, reply);
+  reply.send({ code, message, details } satisfies ErrorBody);
+}

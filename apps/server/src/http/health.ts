@@ -1,0 +1,15 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Database } from '../database/database';
+import type { HttpServer } from './http-server';
+
+export function registerHealthRoute(server: HttpServer, database: Database): void {
+  server.get(
+    '/health',
+    { schema: { summary: 'Check readiness', response: { 200: z.object({ status: z.string() }) } } },
+    async () => {
+      await sql`select 1`.execute(database);
+      return { status: 'ready' };
+    },
+  );
+}

@@ -1,0 +1,59 @@
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { ApiError } from './api-error';
+import { sendJsonError } from './error-handler';
+import { parseInput } from './validation';
+
+const MAX_JSON_BODY_BYTES = 256 * 1024;
+const SOCKET_IDLE_TIMEOUT_MS = 180_000;
+// Allows an upload of 25 MB at 120 kbit/s.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+  'x-robots-tag': 'noindex',
+};
+
+export type HttpServer = ReturnType<typeof createHttpServer>;
+
+export function createHttpServer(logger: FastifyBaseLogger) {
+  const server = Fastify({
+    loggerInstance: logger,
+    // URLs hold link tokens and upload tickets, so only the route pattern is logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendJsonError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => ({
+    value: parseInput(schema, input),
+  }));
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendJsonError);
+  server.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No route matches the method and path');
+  });
+
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
+  server.addHook(
+    'onResponse',
+    ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+      log.info(
+        { method, route: routeOptions.url, statusCode, elapsedMs: Math.round(elapsedTime) },
+        'Request completed',
+      );
+      done();
+    },
+  );
+  return server;
+}

@@ -1,0 +1,40 @@
+import { MAX_FILE_SIZE_BYTES } from '@vault/domain';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from './api-error';
+import type { HttpServer } from './http-server';
+
+/** Leaves bodies in `scope` unread, so that a handler can refuse a request before it buffers one. */
+export function deferBodyParsing(scope: HttpServer): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
+}
+
+export function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_FILE_SIZE_BYTES) return;
+  throw new ApiError(
+    'file_too_large',
+    `sizeBytes ${sizeBytes} exceeds MAX_FILE_SIZE_BYTES ${MAX_FILE_SIZE_BYTES}`,
+    { sizeBytes },
+  );
+}
+
+export async function readPdfBody(request: FastifyRequest): Promise<Buffer> {
+  assertFileSize(Number(request.headers['content-length'] ?? 0));
+
+  // Destroying the request would close the socket before the client gets the 413.
+  const body: AsyncIterable<Buffer> = request.raw.iterator({ destroyOnReturn: false });
+  const chunks: Buffer[] = [];
+  let sizeBytes = 0;
+  try {
+    for await (const chunk of body) {
+      sizeBytes += chunk.length;
+      assertFileSize(sizeBytes);
+      chunks.push(chunk);
+    }
+  } catch (error) {
+    request.raw.resume();
+    if (error instanceof ApiError) throw error;
+    throw new ApiError('invalid_request', `The request body ended after ${sizeBytes} bytes`);
+  }
+  return Buffer.concat(chunks);
+}

@@ -1,0 +1,22 @@
+import { systemClock } from '@vault/domain';
+import { createApp } from './app';
+import { configSchema, parseSettings } from './config';
+import { createDependencies } from './dependencies';
+import { createLogger } from './logger';
+import { createStoreVerifiers } from './receipts/store-verifiers';
+import { startServer } from './server';
+import { exitWithError } from './startup-error';
+
+async function main(): Promise<void> {
+  const config = parseSettings(configSchema, process.env);
+  const dependencies = await createDependencies({
+    config,
+    clock: systemClock,
+    logger: createLogger(config.LOG_LEVEL, process.stdout),
+    receiptVerifiers: createStoreVerifiers(),
+    pdfWorker: { workerUrl: new URL('pdf-worker.js', import.meta.url), execArgv: [] },
+  });
+  await startServer(await createApp(dependencies), dependencies);
+}
+
+await main().catch(exitWithError);

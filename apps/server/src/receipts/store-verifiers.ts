@@ -1,0 +1,5 @@
+import type { ReceiptVerifiers } from './receipt-verifier';
+
+export function createStoreVerifiers(): ReceiptVerifiers {
+  return { apple: null, google: null };
+}

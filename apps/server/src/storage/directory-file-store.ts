@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import type { FileStore, OpenedFile, StoredFile } from './file-store';
+
+const READ_CHUNK_LENGTH = 256 * 1024;
+
+export function createDirectoryFileStore(rootDirectory: string): FileStore {
+  async function writeFile(key: string, chunks: readonly Uint8Array[]): Promise<void> {
+    const filePath = path.resolve(rootDirectory, key);
+    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    await createDirectoryDurably(path.dirname(filePath));
+    try {
+      await fs.writeFile(temporaryPath, chunks, { mode: 0o600, flush: true });
+      await fs.rename(temporaryPath, filePath);
+    } catch (error) {
+      await fs.rm(temporaryPath, { force: true });
+      throw error;
+    }
+    await flushDirectory(path.dirname(filePath));
+  }
+
+  async function openFile(key: string): Promise<OpenedFile | null> {
+    const handle = await fs.open(path.resolve(rootDirectory, key)).catch(ignoreMissingPath);
+    if (!handle) return null;
+    const { size } = await handle.stat();
+    return {
+      stream: handle.createReadStream({ highWaterMark: READ_CHUNK_LENGTH }),
+      sizeBytes: size,
+    };
+  }
+
+  async function* listFiles(prefix: string): AsyncGenerator<StoredFile> {
+    const names = await fs.readdir(path.resolve(rootDirectory, prefix)).catch(ignoreMissingPath);
+    for (const name of names ?? []) {
+      const key = prefix + name;
+      const stats = await fs.stat(path.resolve(rootDirectory, key)).catch(ignoreMissingPath);
+      if (stats?.isDirectory()) yield* listFiles(`${key}/`);
+      else if (stats) yield { key, modifiedAt: stats.mtime };
+    }
+  }
+
+  return {
+    writeFile,
+    openFile,
+    listFiles,
+    deleteFile: (key) => fs.rm(path.resolve(rootDirectory, key), { force: true }),
+    deletePrefix: (prefix) =>
+      fs.rm(path.resolve(rootDirectory, prefix), { force: true, recursive: true }),
+  };
+}
+
+/** A new directory survives a power loss only after its parent is flushed. */
+async function createDirectoryDurably(directory: string): Promise<void> {
+  const firstCreatedDirectory = await fs.mkdir(directory, { recursive: true, mode: 0o700 });
+  if (firstCreatedDirectory === undefined) return;
+  for (
+    let created = directory;
+    created.startsWith(firstCreatedDirectory);
+    created = path.dirname(created)
+  ) {
+    await flushDirectory(path.dirname(created));
+  }
+}
+
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await fs.open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+function ignoreMissingPath(error: unknown): null {
+  if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
+  throw error;
+}

@@ -1,0 +1,48 @@
+import { decryptChunks, encryptToChunks, ENCRYPTION_OVERHEAD_BYTES } from '../crypto/encryption';
+import type { DataKeyOwner, Keyring } from '../crypto/keyring';
+import type { FileStore } from './file-store';
+
+export interface PlaintextStream {
+  /** Throws before the last chunk when the stored file was modified. */
+  chunks: AsyncIterable<Buffer>;
+  sizeBytes: number;
+  /** Releases the stored file, whether or not `chunks` was read. */
+  close: () => void;
+}
+
+/** Reads and writes the files of a `FileStore` under their owner's data key. */
+export interface EncryptedFiles {
+  writeFile: (owner: DataKeyOwner, key: string, plaintext: Uint8Array) => Promise<void>;
+  openFile: (owner: DataKeyOwner, key: string) => Promise<PlaintextStream>;
+  /** Resolves only after the whole file is verified. */
+  readFile: (owner: DataKeyOwner, key: string) => Promise<Buffer>;
+}
+
+export function createEncryptedFiles(fileStore: FileStore, keyring: Keyring): EncryptedFiles {
+  async function writeFile(owner: DataKeyOwner, key: string, plaintext: Uint8Array): Promise<void> {
+    await fileStore.writeFile(
+      key,
+      await encryptToChunks(keyring.unwrapDataKey(owner), key, plaintext),
+    );
+  }
+
+  async function openFile(owner: DataKeyOwner, key: string): Promise<PlaintextStream> {
+    const dataKey = keyring.unwrapDataKey(owner);
+    const file = await fileStore.openFile(key);
+    if (!file) throw new Error(`FileStore has no file with key ${key}`);
+    return {
+      chunks: decryptChunks(dataKey, key, { chunks: file.stream, length: file.sizeBytes }),
+      sizeBytes: file.sizeBytes - ENCRYPTION_OVERHEAD_BYTES,
+      close: () => file.stream.destroy(),
+    };
+  }
+
+  async function readFile(owner: DataKeyOwner, key: string): Promise<Buffer> {
+    const file = await openFile(owner, key);
+    const chunks: Buffer[] = [];
+    for await (const chunk of file.chunks) chunks.push(chunk);
+    return Buffer.concat(chunks);
+  }
+
+  return { writeFile, openFile, readFile };
+}
