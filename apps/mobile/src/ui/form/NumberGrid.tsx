@@ -1,9 +1,7 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Text } from '../Text';
 import { createStyles } from '../theme/create-styles';
 import { useRowStyles } from '../use-row-styles';
-
-const LARGE_FONT_SCALE = 1.3;
 
 interface NumberGridProps {
   firstNumber: number;
@@ -25,8 +23,8 @@ export function NumberGrid({
 }: NumberGridProps) {
   const styles = useStyles();
   const rowStyles = useRowStyles();
-  const { fontScale } = useWindowDimensions();
-  const widthPercent = 100 / (fontScale > LARGE_FONT_SCALE ? 2 : columnCount);
+  // 1% short, so that rounding cannot wrap the last column. Large text widens and wraps the cells.
+  const minWidthPercent = 100 / columnCount - 1;
   const values = Array.from({ length: cellCount }, (_, index) => firstNumber + index);
   return (
     <View style={[rowStyles.separator, styles.grid]}>
@@ -38,10 +36,9 @@ export function NumberGrid({
             role="button"
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            // The basis is 1% short, so that rounding cannot wrap the last column.
             style={({ pressed }) => [
               styles.cell,
-              { flexBasis: `${widthPercent - 1}%` },
+              { minWidth: `${minWidthPercent}%` },
               pressed && rowStyles.pressed,
               isSelected && styles.selected,
             ]}
@@ -65,6 +62,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
   cell: {
     flexGrow: 1,
+    paddingHorizontal: spacing.sm,
     minHeight: sizes.control,
     justifyContent: 'center',
     borderRadius: radii.sheet,
