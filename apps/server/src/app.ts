@@ -9,6 +9,7 @@ import { registerDownloadRoutes } from './features/files/downloads.routes';
 import { registerUnlockRoute } from './features/files/unlock.routes';
 import { registerUploadRoutes } from './features/files/uploads.routes';
 import { registerLinkRoutes } from './features/links/links.routes';
+import { registerMergeRoute } from './features/merge/merge.routes';
 import { registerPositionRoutes } from './features/positions/positions.routes';
 import { registerProfileRoutes } from './features/profile/profile.routes';
 import { registerSnapshotRoutes } from './features/snapshot/snapshot.routes';
@@ -35,6 +36,7 @@ export async function createApp(dependencies: Dependencies): Promise<HttpServer>
     registerUploadRoutes(ownerScope, dependencies);
     registerDownloadRoutes(ownerScope, dependencies);
     registerUnlockRoute(ownerScope, dependencies);
+    registerMergeRoute(ownerScope, dependencies);
     registerLinkRoutes(ownerScope, dependencies);
     registerBillingRoutes(ownerScope, dependencies);
   });

@@ -17,7 +17,7 @@ export const uploadTicketSchema = z.object({ uploadUrl: z.string() });
 
 export const mergeRequestSchema = z.object({
   documentIds: z.array(idSchema).min(1),
-  maxSizeBytes: z.int().positive().optional(),
+  maxSizeBytes: z.int().positive().nullish(),
 });
 
 export type UploadTicketRequest = z.infer<typeof uploadTicketRequestSchema>;

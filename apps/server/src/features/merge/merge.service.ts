@@ -1,0 +1,105 @@
+import { MAX_MERGE_DOCUMENT_COUNT, MAX_MERGE_PAGE_COUNT } from '@vault/domain';
+import type { DataKeyOwner } from '../../crypto/keyring';
+import type { DocumentRow } from '../../database/tables/records';
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/api-error';
+import type { MergePart, PdfTemplate } from '../../pdf/pdf-processor';
+import { ensureTemplate } from '../files/templates.service';
+
+/** The PDF process holds several copies of its input. */
+const MAX_MERGE_INPUT_BYTES = 128 * 1024 * 1024;
+const REPORTED_DOCUMENT_COUNT = 3;
+
+/**
+ * Joins the sanitised and redacted copies of `documents`, which must not be empty. With
+ * `maxSizeBytes` `null`, no image is recompressed.
+ */
+export async function mergeDocuments(
+  dependencies: Dependencies,
+  owner: DataKeyOwner,
+  documents: DocumentRow[],
+  maxSizeBytes: number | null,
+): Promise<PdfTemplate> {
+  const limitError = findLimitError(documents);
+  if (limitError) throw limitError;
+
+  const parts = await readParts(dependencies, owner, documents);
+  const result = await dependencies.pdfProcessor.mergePdfs(parts, maxSizeBytes);
+  if (result.status === 'merged') return result.template;
+  throw createTooLargeError(documents, result.partSizesBytes);
+}
+
+/** Returns the `merge_limit_exceeded` that `mergeDocuments` would throw, without reading a file. */
+export function findLimitError(
+  documents: Pick<DocumentRow, 'pageCount' | 'sizeBytes'>[],
+): ApiError | undefined {
+  return (
+    findDocumentCountError(documents.length) ??
+    findPageCountError(sumNumbers(documents.map(({ pageCount }) => pageCount ?? 0))) ??
+    findInputSizeError(sumNumbers(documents.map(({ sizeBytes }) => sizeBytes ?? 0)))
+  );
+}
+
+export function findDocumentCountError(documentCount: number): ApiError | undefined {
+  if (documentCount <= MAX_MERGE_DOCUMENT_COUNT) return undefined;
+  return new ApiError(
+    'merge_limit_exceeded',
+    `documentCount ${documentCount} exceeds MAX_MERGE_DOCUMENT_COUNT ${MAX_MERGE_DOCUMENT_COUNT}`,
+  );
+}
+
+function findPageCountError(pageCount: number): ApiError | undefined {
+  if (pageCount <= MAX_MERGE_PAGE_COUNT) return undefined;
+  return new ApiError(
+    'merge_limit_exceeded',
+    `pageCount ${pageCount} exceeds MAX_MERGE_PAGE_COUNT ${MAX_MERGE_PAGE_COUNT}`,
+    { pageCount },
+  );
+}
+
+function findInputSizeError(sizeBytes: number): ApiError | undefined {
+  if (sizeBytes <= MAX_MERGE_INPUT_BYTES) return undefined;
+  return new ApiError(
+    'merge_limit_exceeded',
+    `sizeBytes ${sizeBytes} exceeds MAX_MERGE_INPUT_BYTES ${MAX_MERGE_INPUT_BYTES}`,
+    { sizeBytes },
+  );
+}
+
+async function readParts(
+  dependencies: Dependencies,
+  owner: DataKeyOwner,
+  documents: DocumentRow[],
+): Promise<MergePart[]> {
+  const parts: MergePart[] = [];
+  let inputSizeBytes = 0;
+  for (const document of documents) {
+    const { key } = await ensureTemplate(dependencies, owner, document);
+    const templateBytes = await dependencies.encryptedFiles.readFile(owner, key);
+    parts.push({ title: document.title, templateBytes });
+
+    // A rasterised template can be much larger than the original, whose size was checked.
+    inputSizeBytes += templateBytes.length;
+    const sizeError = findInputSizeError(inputSizeBytes);
+    if (sizeError) throw sizeError;
+  }
+  return parts;
+}
+
+function createTooLargeError(documents: DocumentRow[], partSizesBytes: number[]): ApiError {
+  const sizeBytes = sumNumbers(partSizesBytes);
+  const documentIds = documents
+    .map(({ id }, index) => ({ id, sizeBytes: partSizesBytes[index] ?? 0 }))
+    .sort((left, right) => right.sizeBytes - left.sizeBytes)
+    .slice(0, REPORTED_DOCUMENT_COUNT)
+    .map(({ id }) => id);
+  return new ApiError(
+    'merge_too_large',
+    `The smallest legible result has about ${sizeBytes} bytes, which exceeds maxSizeBytes`,
+    { sizeBytes, documentIds },
+  );
+}
+
+function sumNumbers(numbers: number[]): number {
+  return numbers.reduce((sum, value) => sum + value, 0);
+}
