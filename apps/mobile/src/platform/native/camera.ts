@@ -1,0 +1,61 @@
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import DocumentScanner from 'react-native-document-scanner-plugin';
+import {
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+} from 'react-native-image-picker';
+import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import type { Camera } from '../camera';
+import { convertUriToPath } from './file-uri';
+import { createTemporaryPath } from './temporary-files';
+
+const CAMERA_PERMISSION =
+  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+const IOS_UNSUPPORTED_MESSAGE = 'Document scanning is not supported on this device';
+
+/** Resolves to `null` when the device has no scanner, and to an empty array when cancelled. */
+async function scanImageUris(maxPageCount: number): Promise<string[] | null> {
+  try {
+    const response = await DocumentScanner.scanDocument({ maxNumDocuments: maxPageCount });
+    return response.scannedImages ?? [];
+  } catch (error) {
+    // Android rejects only when Play services cannot start the scanner.
+    if (Platform.OS === 'android') return null;
+    if (error instanceof Error && error.message === IOS_UNSUPPORTED_MESSAGE) return null;
+    throw error;
+  }
+}
+
+// The iOS scanner writes to the Documents directory, which is not temporary.
+async function moveToTemporaryPath(uri: string): Promise<string> {
+  const path = createTemporaryPath('.jpg');
+  await BlobUtil.fs.mv(convertUriToPath(uri), path);
+  return path;
+}
+
+function getPhotoPaths({ assets = [], errorCode, errorMessage }: ImagePickerResponse): string[] {
+  if (errorCode) throw new Error(`Image picker failed with ${errorCode}: ${errorMessage ?? ''}`);
+  return assets.flatMap(({ uri }) => (uri ? [convertUriToPath(uri)] : []));
+}
+
+export const camera: Camera = {
+  requestPermission: async () => (await request(CAMERA_PERMISSION)) === RESULTS.GRANTED,
+  hasPermission: async () => (await check(CAMERA_PERMISSION)) === RESULTS.GRANTED,
+  async scanPages(maxPageCount) {
+    const uris = await scanImageUris(maxPageCount);
+    if (uris === null) return { status: 'unavailable' };
+    if (uris.length === 0) return { status: 'cancelled' };
+    return { status: 'scanned', imagePaths: await Promise.all(uris.map(moveToTemporaryPath)) };
+  },
+  async takePhoto() {
+    const response = await launchCamera({ mediaType: 'photo', saveToPhotos: false });
+    return getPhotoPaths(response)[0] ?? null;
+  },
+  async pickPhotos(maxPhotoCount) {
+    return getPhotoPaths(
+      await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxPhotoCount }),
+    );
+  },
+};

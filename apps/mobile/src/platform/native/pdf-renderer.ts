@@ -1,0 +1,24 @@
+import NativeVault from '../../../modules/vault-native/src/NativeVault';
+import type { PdfRenderer } from '../pdf-renderer';
+import { createTemporaryPath } from './temporary-files';
+
+const JPEG_QUALITY = 85;
+
+export const pdfRenderer: PdfRenderer = {
+  async inspectPdf(path) {
+    const { isLocked, pageCount } = await NativeVault.inspectPdf(path);
+    if (isLocked) return { status: 'passwordRequired' };
+    return pageCount > 0 ? { status: 'readable', pageCount } : { status: 'invalid' };
+  },
+  async renderPage(pdfPath, pageIndex, maxDimension) {
+    const path = createTemporaryPath('.jpg');
+    const size = await NativeVault.renderPdfPage(
+      pdfPath,
+      pageIndex,
+      maxDimension,
+      JPEG_QUALITY,
+      path,
+    );
+    return { path, ...size };
+  },
+};

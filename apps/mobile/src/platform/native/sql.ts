@@ -1,0 +1,38 @@
+import { isSQLCipher, open } from '@op-engineering/op-sqlite';
+import BlobUtil from 'react-native-blob-util';
+import NativeVault from '../../../modules/vault-native/src/NativeVault';
+import type { SqlDriver } from '../sql';
+import { deletePath } from './file-system';
+import { createSqlConnection } from './sql-connection';
+
+const DATABASE_FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
+
+async function getDatabasePath(name: string): Promise<string> {
+  return `${await NativeVault.prepareDatabaseDirectory()}/${name}`;
+}
+
+export const sqlDriver: SqlDriver = {
+  hasDatabase: async (name) => BlobUtil.fs.exists(await getDatabasePath(name)),
+  async openDatabase(name, encryptionKey) {
+    // In either case op-sqlite would store plaintext without an error.
+    if (!isSQLCipher()) throw new Error('op-sqlite was built without SQLCipher');
+    if (encryptionKey === '') throw new Error(`encryptionKey of database "${name}" is empty`);
+
+    const location = await NativeVault.prepareDatabaseDirectory();
+    const connection = createSqlConnection(open({ name, location, encryptionKey }));
+    try {
+      // SQLCipher detects a wrong key only on the first read.
+      await connection.queryRows('SELECT count(*) FROM sqlite_master', []);
+      // A plain fsync does not flush the drive's cache on iOS.
+      await connection.queryRows('PRAGMA fullfsync = ON', []);
+      return connection;
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+  },
+  async deleteDatabase(name) {
+    const path = await getDatabasePath(name);
+    for (const suffix of DATABASE_FILE_SUFFIXES) await deletePath(path + suffix);
+  },
+};
