@@ -3,7 +3,7 @@ import { CATEGORY_KEYWORDS, type CategoryKeywords } from '../keywords/categories
 import { joinFoldedText, type TextLine } from '../layout/text-lines';
 import { rankByScore, sumWeights } from '../text/statistics';
 import { findCertType } from './cert-type';
-import { findHeadings, type Heading } from './headings';
+import { findHeadings, isProminent, type Heading } from './headings';
 
 const MIN_SCORE = 3;
 /** The term score from which one page can make a document of another category private. */
@@ -25,8 +25,9 @@ function scoreTerms(
 }
 
 function scoreHeadings(category: DocumentCategory, headings: readonly Heading[]): number {
+  const [mainHeading] = headings.filter(isProminent);
   // References and official records also call themselves "Zeugnis" or "certificate".
-  if (headings[0]?.category === category) return category === 'certificate' ? 3 : 7;
+  if (mainHeading?.category === category) return category === 'certificate' ? 3 : 7;
   return headings.some((heading) => heading.category === category) ? 2 : 0;
 }
 
@@ -36,7 +37,7 @@ export function findCategory(lines: readonly TextLine[]): DocumentCategory | nul
   const scoreCategory = (keywords: CategoryKeywords) =>
     scoreHeadings(keywords.category, headings) +
     scoreTerms(keywords, foldedText) +
-    sumWeights([[keywords.category === 'certificate' && findCertType(lines) !== null, 3]]);
+    sumWeights([[keywords.category === 'certificate' && findCertType(lines) !== null, 2]]);
   return rankByScore(CATEGORY_KEYWORDS, scoreCategory, MIN_SCORE)[0]?.category ?? null;
 }
 

@@ -4,10 +4,9 @@ import {
   PERMANENT_QUALIFICATIONS,
   COMPOSITE_CERT_TYPES,
 } from '../keywords/cert-types';
-import { joinFoldedText, type TextLine } from '../layout/text-lines';
+import { joinFoldedText, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { rankByScore, sumWeights } from '../text/statistics';
 
-const MIN_LARGE_TEXT_SIZE = 1.2;
 const MIN_SCORE = 1;
 
 function scoreCertType(code: DefaultCertTypeCode, foldedText: string, largeText: string): number {
@@ -35,7 +34,7 @@ export function findCertType(lines: readonly TextLine[]): DefaultCertTypeCode | 
   const foldedText = joinFoldedText(lines);
   if (PERMANENT_QUALIFICATIONS.hasMatch(foldedText)) return null;
   const largeText = joinFoldedText(
-    lines.filter(({ relativeSize }) => relativeSize >= MIN_LARGE_TEXT_SIZE),
+    lines.filter(({ relativeSize }) => relativeSize >= LARGE_TEXT_SIZE),
   );
   const codes = DEFAULT_CERT_TYPES.map(({ code }) => code);
   return (

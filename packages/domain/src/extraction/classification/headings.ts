@@ -1,8 +1,8 @@
 import type { DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS, MENTION_WORDS, NUMBER_LABELS } from '../keywords/categories';
-import type { TextLine } from '../layout/text-lines';
+import { LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../text/statistics';
-import { getWords } from '../text/words';
+import { cleanFieldText, getWords } from '../text/words';
 
 export interface Heading {
   line: TextLine;
@@ -21,7 +21,8 @@ function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
   const text = joinSpacedLetters(line.foldedText);
   const wordCount = getWords(text).length;
   const isSentence = wordCount > 1 && /[a-z]{3}[.,]$/.test(text) && !text.startsWith('to whom');
-  if (wordCount > MAX_HEADING_WORD_COUNT || isSentence) return undefined;
+  const startsInLowerCase = wordCount > 1 && /^[a-zäöü]{3}/.test(cleanFieldText(line.text));
+  if (wordCount > MAX_HEADING_WORD_COUNT || isSentence || startsInLowerCase) return undefined;
   for (const { category, headings } of CATEGORY_KEYWORDS) {
     const [match] = headings.findMatches(text);
     if (!match) continue;
@@ -35,6 +36,11 @@ function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
     return isMention || isLabel ? undefined : category;
   }
   return undefined;
+}
+
+/** A document's own name is large or near its start, unlike an entry of a list. */
+export function isProminent({ line }: Heading): boolean {
+  return line.relativeSize >= LARGE_TEXT_SIZE || line.index <= line.pageLines.length / 2;
 }
 
 function scoreProminence({ line }: Heading): number {

@@ -24,6 +24,7 @@ function isShortPhrase({ foldedText }: TextLine): boolean {
 function findSubject(lines: readonly TextLine[], certType: DefaultCertTypeCode): string | null {
   const { schemes, subjects } = CERT_TYPE_KEYWORDS[certType];
   const subjectLines = lines
+    .filter(({ pageIndex }) => pageIndex === 0)
     .filter(({ foldedText }) => schemes.hasMatch(foldedText) || subjects.hasMatch(foldedText))
     .filter(
       (line) =>

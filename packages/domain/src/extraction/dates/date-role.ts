@@ -5,22 +5,17 @@ import {
   VALIDITY_WORDS,
   type LabelRole,
 } from '../keywords/date-labels';
-import {
-  findLineAbove,
-  findLineBelow,
-  findLineLeft,
-  findLineRight,
-  getVerticalGap,
-} from '../layout/neighbours';
+import { getVerticalGap } from '../layout/frames';
+import { findLineAbove, findLineBelow, findLineLeft, findLineRight } from '../layout/neighbours';
 import type { LineRange, TextLine } from '../layout/text-lines';
 import { rankByScore } from '../text/statistics';
 import { getWords } from '../text/words';
 
 /**
  * Without a label, a date is a `dateline` after the name of a town, `standalone` on its own, and
- * `prose` in a sentence.
+ * `prose` in a sentence. An `issueInSentence` can be about another document.
  */
-export type DateRole = LabelRole | 'dateline' | 'standalone' | 'prose';
+export type DateRole = LabelRole | 'issueInSentence' | 'dateline' | 'standalone' | 'prose';
 
 const MAX_LABEL_WORD_COUNT = 6;
 const MAX_CONTEXT_LENGTH = 80;
@@ -31,7 +26,7 @@ const NUMBERED_FIELD_ROLES: Record<string, DateRole> = { '4a': 'issue', '4b': 'e
 const TOWN =
   '[A-ZÄÖÜ][A-Za-zÀ-ž./()-]+(?: (?:[A-ZÄÖÜ(][A-Za-zÀ-ž./()-]*|am|an|der|im|ob|bei|upon|on|[a-z]\\.)){0,4}';
 const DATELINE_PATTERN = new RegExp(
-  `(?:^[^A-Za-z]*|^\\S{1,2} |[.:|·•-] )${TOWN}(?:, [A-Z][A-Za-z]+)?(?: ?[,;] ?(?:am|d\\.|the|on)?| den|\\. ?(?:den|am)?) ?$|[a-z], den $`,
+  `(?:^[^A-Za-z]*|^\\S{1,2} |[.:|·•-] |[Dd]at(?:e|um) )${TOWN}(?:, [A-Z][A-Za-z]+)?(?: ?[,;] ?(?:am|d\\.|the|on)?| den|\\. ?(?:den|am)?) ?$|[a-z], den $`,
 );
 const TRAILING_TOWN_PATTERN =
   / (?:in|at|zu) [a-zß ./()-]{2,35}(?:, [a-z ]{2,20},)?,? ?(?:am|on|den)?$/;
@@ -68,7 +63,7 @@ function findPrecedingRole(textBefore: string): LabelRole | undefined {
 
 /** A line that has a value of its own is not the label of another line. */
 function findCellRole(line: TextLine | undefined): LabelRole | undefined {
-  return line && !/\d{4}|\d[./]\d|: \w{3}/.test(line.text)
+  return line && !/\d{4}|\d[./]\d|: \w{3}|[a-z]{4} \S{6,}\.$/.test(line.text)
     ? findLabelRole(line.foldedText)
     : undefined;
 }
@@ -102,10 +97,14 @@ export function getDateRole({ line, startIndex, endIndex }: LineRange): DateRole
   const textAfter = line.foldedText.slice(endIndex);
   const inlineRole =
     NUMBERED_FIELD_ROLES[trimPunctuation(textBefore).slice(-2)] ?? findPrecedingRole(textBefore);
+  if (inlineRole === 'issue' && /^\.|^,? [a-z]+ [a-z]+ [a-z]/.test(textAfter))
+    return 'issueInSentence';
   if (inlineRole) return inlineRole;
 
   const isFirstInLine = getWords(trimFiller(textBefore)).length === 0;
-  const continuesAsSentence = /^,? [a-zäöü]{2,} .*\b[a-z]{3}/.test(line.text.slice(endIndex));
+  const continuesAsSentence = /^[,)]* [a-zäöü]{2,} .*\b[a-z]{3}|^ - [a-z]|^ - Present/.test(
+    line.text.slice(endIndex),
+  );
   if (
     !isFirstInLine &&
     !continuesAsSentence &&

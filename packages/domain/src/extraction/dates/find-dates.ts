@@ -46,7 +46,7 @@ const DATE_FORMATS = [
   createFormat('dmy', `${NUMBER_GROUP} ?\\. ?${NUMBER_GROUP} ?\\. ?${YEAR_GROUP}`),
   createFormat(
     'mdy',
-    `(?<![a-z])${MONTH_NAME_GROUP}[ -]?${ORDINAL_GROUP} ?[,. -] ?${FULL_YEAR_GROUP}`,
+    `(?<![a-z])${MONTH_NAME_GROUP}[ -]{0,3}${ORDINAL_GROUP} ?[,. -] ?${FULL_YEAR_GROUP}`,
   ),
   createFormat(
     'dmy',

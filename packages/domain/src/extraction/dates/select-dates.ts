@@ -15,13 +15,17 @@ export interface DateEvidence {
 /** Exceeds the 15 years between the issue and the expiry of a driving licence. */
 const MIN_HOLDER_AGE = 16;
 
-/** Best evidence first. */
-const ISSUE_ROLES: DateRole[] = ['issue', 'dateline', 'dateField', 'standalone'];
+/** Best evidence first. Within a group, the latest date applies. */
+const ISSUE_ROLE_GROUPS: DateRole[][] = [
+  ['issue'],
+  ['dateline', 'dateField'],
+  ['issueInSentence', 'standalone'],
+];
 /** A certificate without a date of issue is dated by its course or examination. */
-const CERTIFICATE_ISSUE_ROLES: DateRole[] = [...ISSUE_ROLES, 'completion', 'validFrom'];
+const CERTIFICATE_ROLE_GROUPS: DateRole[][] = [...ISSUE_ROLE_GROUPS, ['completion'], ['validFrom']];
 
-function getDates(mentions: readonly DateMention[], role: DateRole): CalendarDate[] {
-  return mentions.filter((mention) => mention.role === role).map(({ date }) => date);
+function getDates(mentions: readonly DateMention[], ...roles: DateRole[]): CalendarDate[] {
+  return mentions.filter(({ role }) => roles.includes(role)).map(({ date }) => date);
 }
 
 function getLatestDate(dates: readonly CalendarDate[]): CalendarDate | null {
@@ -48,9 +52,10 @@ export function selectIssueDate(
   const plausibleMentions = mentions.filter(
     ({ date }) => date <= referenceDate && (birthDate === null || date > birthDate),
   );
-  const roles = category === 'certificate' ? CERTIFICATE_ISSUE_ROLES : ISSUE_ROLES;
+  const roleGroups = category === 'certificate' ? CERTIFICATE_ROLE_GROUPS : ISSUE_ROLE_GROUPS;
   return (
-    roles.map((role) => getLatestDate(getDates(plausibleMentions, role))).find(Boolean) ?? null
+    roleGroups.map((roles) => getLatestDate(getDates(plausibleMentions, ...roles))).find(Boolean) ??
+    null
   );
 }
 

@@ -5,8 +5,10 @@ import {
   ISSUER_LABELS,
   LEGAL_FORMS,
   NAME_CONNECTORS,
+  REGISTRY_LABELS,
 } from '../keywords/organisations';
-import { findLineAbove, findLineBelow, findLineLeft, getVerticalGap } from '../layout/neighbours';
+import { getVerticalGap } from '../layout/frames';
+import { findLineAbove, findLineBelow, findLineLeft, findLineRight } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import { getWords } from '../text/words';
 import {
@@ -49,13 +51,18 @@ function findNameContinuation(line: TextLine): TextLine | undefined {
   const isIncomplete =
     /(?: of| for| and| und| fur|[&-])$/.test(line.foldedText) ||
     /^(?:of|for|and|und|fur|fiir|zu|&) /.test(nextLine.foldedText) ||
-    [line, nextLine].some(({ foldedText }) => hasOnlyGenericWords(foldedText));
+    hasOnlyGenericWords(line.foldedText) !== hasOnlyGenericWords(nextLine.foldedText);
   const isLabel = ISSUER_LABELS.removeMatches(line.foldedText).replace(/\W/g, '') === '';
   const hasHeading = () =>
     CATEGORY_KEYWORDS.some(({ headings }) =>
       headings.hasMatch(`${line.foldedText} ${nextLine.foldedText}`),
     );
   return isIncomplete && !isLabel && !hasHeading() ? nextLine : undefined;
+}
+
+/** Registry forms print `Standesamt` as a label and the town as its value. */
+function findOfficeTown(line: TextLine): TextLine | undefined {
+  return REGISTRY_LABELS.removeMatches(line.foldedText) === '' ? findLineRight(line) : undefined;
 }
 
 function findLabel(line: TextLine, textBefore: string): string {
@@ -76,7 +83,7 @@ export function findIssuerCandidates(lines: readonly TextLine[]): IssuerCandidat
   const continuations = new Set<TextLine>();
   return lines.flatMap((line) => {
     if (continuations.has(line)) return [];
-    const continuation = findNameContinuation(line);
+    const continuation = findOfficeTown(line) ?? findNameContinuation(line);
     if (continuation) continuations.add(continuation);
     const text = continuation ? `${line.text} ${continuation.text}` : line.text;
     return findOrganisationNames(text).map((name) => ({

@@ -16,13 +16,18 @@ export interface OrganisationName {
   name: string;
   /** The folded text of the line up to the name. */
   textBefore: string;
+  /** The folded text of the line after the name. */
+  textAfter: string;
   isInSentence: boolean;
 }
 
 const MAX_NAME_WORD_COUNT = 10;
 const MAX_NAME_LENGTH = 100;
+/** A line with this many lower-case words is part of a sentence. */
+const MIN_PROSE_WORD_COUNT = 3;
+const SENTENCE_START_PATTERN = /^(?:Eine?|und|der|des|im|am|and|the|of)$/;
 const SEGMENT_SEPARATOR =
-  / [-+*/»«=~.] | ?[|·•] ?|[:;] |,(?! (?:Inc|LLC|Ltd)) | \(|(?<=[a-z]{5})\. /;
+  / [-+*/»«=~.] | ?[|·•*] ?|(?<= by| durch| behalf of) |[:;] |,(?! (?:Inc|LLC|Ltd)) | \(|(?<=[a-z]{5}|[A-Z]{3})\. /;
 
 function isKeyword(word: string, keywords: Keywords): boolean {
   return keywords.removeMatches(foldText(word)).replace('.', '') === '';
@@ -99,16 +104,27 @@ function isLowerCaseName(words: string[]): boolean {
   return words.length <= 3 && hasMarker && words.slice(0, -1).every((word) => word.length > 3);
 }
 
+function isNameOnly(words: string[]): boolean {
+  if (words.length > MAX_NAME_WORD_COUNT || SENTENCE_START_PATTERN.test(words[0] ?? ''))
+    return false;
+  return words.every(isNameWord) || isLowerCaseName(words);
+}
+
 /** Splits `text` at punctuation and returns each part that can be the name of an organisation. */
 export function findOrganisationNames(text: string): OrganisationName[] {
-  return text.split(SEGMENT_SEPARATOR).flatMap((segment) => {
+  const isProse = (text.match(/ [a-zäöü]{2,}(?= )/g)?.length ?? 0) >= MIN_PROSE_WORD_COUNT;
+  return text.split(SEGMENT_SEPARATOR).flatMap((segment, segmentIndex) => {
     const words = cleanFieldText(segment).split(' ');
-    const isInSentence =
-      words.length > MAX_NAME_WORD_COUNT || !(words.every(isNameWord) || isLowerCaseName(words));
-    const name = isInSentence ? findNameInSentence(words) : trimName(words);
-    if (!/[A-Za-zÀ-ž]{3}/.test(name) || name.length > MAX_NAME_LENGTH) return [];
-    const nameIndex =
-      text.indexOf(segment) + Math.max(0, segment.indexOf(name.split(' ', 1).join('')));
-    return [{ name, textBefore: foldText(text.slice(0, nameIndex)), isInSentence }];
+    const isWholeSegment = isNameOnly(words);
+    const name = isWholeSegment ? trimName(words) : findNameInSentence(words);
+    const hasOwnWord = /[a-z]{3}/.test(LEGAL_FORMS.removeMatches(foldText(name)));
+    if (!hasOwnWord || name.length > MAX_NAME_LENGTH || text.includes(`${name}:`)) return [];
+    const nameIndex = text.indexOf(text.includes(name) ? name : segment, text.indexOf(segment));
+    return {
+      name,
+      textBefore: foldText(text.slice(0, nameIndex)),
+      textAfter: foldText(text.slice(nameIndex + name.length)),
+      isInSentence: !isWholeSegment || (isProse && segmentIndex > 0),
+    };
   });
 }

@@ -4,18 +4,21 @@ import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
 import {
   BUSINESS_WORDS,
+  CERTIFYING_VERBS,
   CLOSING_PHRASES,
   EMPLOYER_LABELS,
   ISSUER_LABELS,
+  LEGAL_FORMS,
   ROLE_WORDS,
   STATE_NAMES,
   THIRD_PARTY_LABELS,
 } from '../keywords/organisations';
 import { findLineBelow } from '../layout/neighbours';
-import type { TextLine } from '../layout/text-lines';
+import { joinFoldedText, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { foldText } from '../text/fold-text';
 import { rankByScore, sumWeights } from '../text/statistics';
 import { getWords } from '../text/words';
+import { hasAddress, isRecipientLine } from './addresses';
 import {
   findIssuerCandidates,
   hasOnlyGenericWords,
@@ -29,12 +32,10 @@ export interface RankedIssuer {
   isConfident: boolean;
 }
 
-const MIN_CANDIDATE_SCORE = 2;
+const MIN_CANDIDATE_SCORE = 2.5;
 const MIN_CONFIDENT_SCORE = 3;
 const LETTERHEAD_HEIGHT = 0.2;
 const FOOTER_TOP = 0.85;
-const ADDRESS_PATTERN =
-  /\b\d{4,5} [a-z]{3}|(?:stra(?:ß|ss|b)e|str\.|weg|platz|gasse|allee|ring|postfach) \d|\d [a-z ]{3,25} (?:street|road|lane|avenue|way|drive|row|st|rd|ave|blvd)\b|\b[a-z]{1,2}\d\d? \d[a-z]{2}\b|, [a-z]{2} \d{5}|www\./;
 
 /** Scores how much `name` reads like an organisation. */
 function scoreName(name: string): number {
@@ -66,25 +67,38 @@ function scorePosition({ line, label, textBefore, isInSentence }: IssuerCandidat
   const startsLine = getWords(textBefore).length === 0;
   const isFirstLine =
     line.pageIndex === 0 && line.pageLines.find(({ text }) => text.length > 3) === line;
-  const hasAddress = () =>
-    [line, findLineBelow(line)].some((other) => other && ADDRESS_PATTERN.test(other.foldedText));
+  const startsAddress = startsLine && (hasAddress(line) || hasAddress(findLineBelow(line)));
   return sumWeights([
     [isInLetterhead && startsLine, 1.5],
     [isFirstLine && startsLine, 0.75],
-    [line.relativeSize > 1.2, 0.5],
+    [line.relativeSize >= LARGE_TEXT_SIZE, 0.5],
     [line.relativeTop > FOOTER_TOP, 0.5],
-    [(isInLetterhead || line.relativeTop > FOOTER_TOP) && startsLine && hasAddress(), 1],
+    [startsAddress, 1],
+    [isRecipientLine(line), -5],
     [CLOSING_PHRASES.hasMatch(label), 1],
     [ROLE_WORDS.hasMatch(label) && line.relativeTop > 0.4, 1.5],
   ]);
 }
 
-function scoreLabel({ name, label }: IssuerCandidate, category: DocumentCategory | null): number {
+function scoreLabel(
+  { name, label, textAfter }: IssuerCandidate,
+  category: DocumentCategory | null,
+): number {
   const isFromEmployer = category === 'payslip' || category === 'reference' || category === 'other';
-  if (ISSUER_LABELS.hasMatchAtEnd(label.replace(/(?: the| der| die| das)?\W*$/, ''))) return 4;
+  const labelParts = label
+    .split('/')
+    .map((part) => part.replace(/(?: the| der| die| das)?\W*$/, ''));
+  if (labelParts.some((part) => ISSUER_LABELS.hasMatchAtEnd(part))) return 4;
+  if (CERTIFYING_VERBS.hasMatchAtStart(textAfter.trimStart())) return 3;
   if (THIRD_PARTY_LABELS.hasMatch(label)) return -4;
   if (EMPLOYER_LABELS.hasMatch(label)) return isFromEmployer ? 2 : -3;
   return THIRD_PARTY_LABELS.hasMatch(foldText(name)) ? -2 : 0;
+}
+
+/** An issuer's name recurs in its logo, its footer and its web address. */
+function scoreRepetition(name: string, documentLetters: string): number {
+  const letters = getWords(LEGAL_FORMS.removeMatches(foldText(name))).join('');
+  return documentLetters.indexOf(letters) === documentLetters.lastIndexOf(letters) ? 0 : 0.75;
 }
 
 /** Returns the possible issuers, best first. A name can occur more than once. */
@@ -94,9 +108,14 @@ export function rankIssuers(
 ): RankedIssuer[] {
   // A CV is written by its owner, and the organisations in it did not issue it.
   if (category === 'cv') return [];
+  const documentLetters = getWords(joinFoldedText(lines)).join('');
   const scoredNames = findIssuerCandidates(lines).map((candidate) => ({
     name: candidate.name,
-    score: scoreName(candidate.name) + scorePosition(candidate) + scoreLabel(candidate, category),
+    score:
+      scoreName(candidate.name) +
+      scorePosition(candidate) +
+      scoreLabel(candidate, category) +
+      scoreRepetition(candidate.name, documentLetters),
   }));
   return rankByScore(scoredNames, ({ score }) => score, MIN_CANDIDATE_SCORE).map(
     ({ name, score }) => ({

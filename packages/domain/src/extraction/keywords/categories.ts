@@ -78,7 +78,7 @@ const CV: CategoryKeywords = {
     schulbildung, bildungsweg, persönliche daten, persönliche angaben, sprachkenntnisse,
     muttersprache, hobbys, hobbies, work experience, professional experience, employment history,
     work history, career history, career summary, professional summary, personal profile,
-    personal statement, key skills, references available, available on request`),
+    personal statement, personal information, personal skills, mother tongue, education and training, key skills, references available, available on request`),
   weakTerms: defineKeywords(`
     ausbildung, weiterbildung*, studium, *kenntnisse, sprachen, interessen, familienstand, profil,
     kontakt, heute, experience, education, skills, languages, interests, profile, summary, objective,
@@ -101,7 +101,7 @@ const REFERENCE: CategoryKeywords = {
   strongTerms: defineKeywords(`
     zufriedenheit, vorgesetzte*, eigenen wunsch, in unserem unternehmen, in unserem haus*,
     in unserem betrieb, in unser, bei uns, bei mir, aufgabengebiet, aufgabenbereich, arbeitsweise,
-    wir bedauern, alles gute, verlässt uns, lebensweg, berufsweg, empfehle, recommend, was employed,
+    seine leistungen, ihre leistungen, sein verhalten, ihr verhalten, in jeder hinsicht, arbeitsverhältnis endet, wir bedauern, alles gute, verlässt uns, lebensweg, berufsweg, empfehle, recommend, was employed,
     been employed, is employed, worked, my supervision, hesitation, reservation, his duties,
     her duties, an asset, have known`),
   weakTerms: defineKeywords(`
@@ -125,10 +125,10 @@ const OTHER: CategoryKeywords = {
     rechnungsnummer, rechnungs nr, rechnungsbetrag, rechnungsdatum, mwst, umsatzsteuer, zahlbar,
     probezeit, kündigungsfrist*, vertragsparteien, ihre bewerbung, bewerbe, vorstellungsgespräch*,
     ihre anmeldung, invoice number, invoice no, invoice date, amount due, total due, subtotal,
-    notice period, probation*, your application, to apply for, interview, pleased to offer,
+    notice period, probationary, your application, to apply for, interview, pleased to offer,
     your booking`),
   weakTerms: defineKeywords(
-    'sehr geehrte*, bitte, bringen sie, *urlaub*, dear, please, vat, bring',
+    'sehr geehrte*, bitte, bringen sie, *urlaub*, freundliche*, hiermit, dear, please, regards, yours, vat, bring',
   ),
 };
 
@@ -138,17 +138,17 @@ const CERTIFICATE: CategoryKeywords = {
     *zertifikat, *urkunde, *bescheinigung, *bestätigung, *nachweis, *zeugnis, *ausweis, *schein,
     *diplom, *pass, *abzeichen, gesellenbrief, meisterbrief, facharbeiterbrief, lehrbrief, brevet,
     notenspiegel, leistungsübersicht, certificate, certification, diploma, licence, license, card,
-    transcript, award, statement of attainment, statement of results, record of training,
+    transcript, award, statement of attainment, statement of results, statement of completion, statement of participation, record of training,
     training record, record of achievement, school report, year report, report card`),
   strongTerms: defineKeywords(`
     teilgenommen, bestanden*, erfolgreich absolviert, erfolgreich abgeschlossen,
     erfolgreichen abschluss, unterrichtseinheiten, prüfungsausschuss*, prüfungskommission, verleiht,
     verliehen, akademischen grad, gesamtnote, durchschnittsnote, unterwiesen, successfully completed,
     has completed, has passed, has attended, has achieved, awarded, conferred, presented to,
-    degree of, head teacher`),
+    degree of, admitted to the degree, with honours, online course, head teacher, ausgebildet, unterrichtsstunden`),
   weakTerms: defineKeywords(`
     *lehrgang*, *prüfung*, *schulung*, seminar*, *kurs, teilnahme, teilnehmer*, gültig bis,
-    ausbilder*, schulleit*, certify, certifies, course, training, instructor, trainer, assessor,
+    ausbilder*, schulleit*, *bescheinig*, *zertifikat, befähigung, berechtigt, inhalte, theorie, certificate, certify, certifies, completed, learner, bachelor, diploma, chancellor, course, training, instructor, trainer, assessor,
     examination, grade, valid until, expiry, expires`),
 };
 

@@ -51,7 +51,7 @@ export const DATE_LABELS = [
     role: 'issue',
     labels: defineKeywords(`
       ausgestellt, ausgest, ausstellung, ausstellungsdatum, ausstelldatum, ausstellungstag,
-      ausst datum, ausgabedatum, ausgefertigt, ausfertigung, erteilt, erteilungsdatum, erstellt,
+      ausst datum, ausgabedatum, ausgabetag, der ausgabe, ausgegeben, ausgefertigt, ausfertigung, erteilt, erteilungsdatum, erstellt,
       erstelldatum, erstellungsdatum, abrechnungsdatum, zertifikatsdatum, zeugnisdatum,
       bescheiddatum, belegdatum, issue, issued, issue date, issued date, issuing date, issuance, iss,
       date of certificate, certificate date, report date, statement date, advice date, given`),
@@ -67,7 +67,7 @@ export const DATE_LABELS = [
       award date, conferred, granted, graduated, graduation, graduation date, certified,
       certification, certification date, qualified, assessed, assessment, assessment date, exam,
       exam date, examination, examination date, test, test date, tested, course, course date,
-      course dates, training, training date, training dates, held`),
+      course dates, training, training date, training dates, held, datum der, datum des, date of`),
   },
   {
     role: 'dateField',

@@ -4,7 +4,7 @@ export const LEGAL_FORMS = defineKeywords(`
   gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e u, e kfm,
   partg, mbb, aör, kdör, & co, & söhne, & sohn, & partner, ltd, limited, plc, llp, llc, inc,
   incorporated, corp, corporation, cic, & sons, & partners, & associates, pty, b v, n v, aps, a/s,
-  s.a, sarl`);
+  s.a, sarl, s.p.a, s.r.l, dac, oy, & kollegen`);
 
 /** Kinds of authorities, schools and associations. */
 export const INSTITUTION_WORDS = defineKeywords(`
@@ -17,7 +17,7 @@ export const INSTITUTION_WORDS = defineKeywords(`
   *gemeinde, landkreis, kreis, kanton, *klinik, *kliniken, *klinikum, *krankenhaus, *spital,
   academy, school, college, university, polytechnic, institute, institution, centre, center,
   association, federation, society, foundation, council, board, chamber, commission, authority,
-  agency, administration, ministry, department of, department for, office, bureau, trust, guilds,
+  agency, administration, ministry, department of, department for, office, bureau, trust, guild, guilds, health department,
   red cross, ambulance, hospital, clinic, city of, county of, dvla, dvsa`);
 
 /** Words that suggest a business when its name has no legal form. */
@@ -39,7 +39,7 @@ export const ISSUER_LABELS = defineKeywords(`
   schulungsträger, *veranstalter, *anbieter, prüfstelle, zertifizierungsstelle, durchgeführt von,
   durchgeführt durch, issuer, issued by, issuing body, issuing organi*, authority, awarded by,
   awarding body, certified by, certification body, examining body, provider, provided by,
-  delivered by, conducted by, presented by, offered by, organised by, on behalf of, given at, 4c`);
+  delivered by, conducted by, presented by, offered by, organised by, organized by, on behalf of, given at, 4c`);
 
 /** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
 export const EMPLOYER_LABELS = defineKeywords(`
@@ -50,7 +50,7 @@ export const EMPLOYER_LABELS = defineKeywords(`
 export const THIRD_PARTY_LABELS = defineKeywords(`
   kostenträger, *versicherungsträger, auftraggeber, anerkannt*, akkreditiert*, zugelassen*,
   ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, konto, finanzamt, amtsgericht,
-  registergericht, dienststelle, einsatzstelle, einsatzort, kunde, *veranstaltungsort, schulungsort,
+  registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei, erstellt durch, erstellt mit, haftend*, komplementär*, c/o, customer, accrediting, previously, dienststelle, einsatzstelle, einsatzort, kunde, *veranstaltungsort, schulungsort,
   lehrgangsort, kursort, geburtsort, approved, accredited, regulated, recognised, recognized,
   endorsed, authorised by, authorized by, licensed by, funded, sponsored, member of, client, venue,
   location, held at, place of birth, tax office, pension`);
@@ -60,7 +60,7 @@ export const ROLE_WORDS = defineKeywords(`
   herr, herrn, frau, *leiter, *leiterin, *leitung, *führer, *führerin, *führung, vorsitz*,
   präsident*, *rektor, *rektorin, dekan*, inhaber*, inh, unterschrift, stempel, siegel, *abteilung,
   fakultät, fachbereich, mr, mrs, ms, miss, dear, manager, director, president, chair*, dean,
-  head of, officer, instructor, trainer, assessor, supervisor, coordinator, secretary, signature,
+  head of, headmaster, headteacher, head teacher, principal, registrar, chancellor, examiner, ausbilder, ausbilderin, prüfer, prüferin, officer, instructor, trainer, assessor, supervisor, coordinator, secretary, signature,
   stamp, seal, faculty, name, nr, no, number, seite, page`);
 
 export const STATE_NAMES = defineKeywords(`
@@ -80,3 +80,12 @@ export const NAME_CONNECTORS = defineKeywords(
 export const LEADING_WORDS = defineKeywords(
   'die, der, das, den, dem, ihr, ihre, unser, unsere, firma, fa, bei, für, wir, at, for, by, from, we',
 );
+
+/** The subject of these verbs is the issuer. */
+export const CERTIFYING_VERBS = defineKeywords(`
+  bescheinigt, bestätigt, verleiht, erteilt, ist ein, ist eine, hereby, certifies, confirms, confers,
+  awards, has conferred, has confirmed, is a, is an, is pleased`);
+
+export const GREETINGS = defineKeywords('sehr geehrte*, guten tag, dear');
+
+export const REGISTRY_LABELS = defineKeywords('standesamt, zivilstandsamt');

@@ -1,6 +1,6 @@
-import type { Frame } from '../recognized-page';
 import { rankByScore } from '../text/statistics';
-import { getCentreY, isSameRow, type TextLine } from './text-lines';
+import { getCentreY, getHorizontalGap, getVerticalGap, isSameRow } from './frames';
+import type { TextLine } from './text-lines';
 
 /** How many lines before and after a line are searched. It keeps a page's cost linear. */
 const SEARCH_RADIUS = 24;
@@ -16,21 +16,6 @@ function getNearbyLines({ pageLines, index, frame }: TextLine): TextLine[] {
     .filter(
       (other) => other.index !== index && other.frame.height > MIN_HEIGHT_RATIO * frame.height,
     );
-}
-
-/** Negative when the frames overlap horizontally. */
-function getHorizontalGap(first: Frame, second: Frame): number {
-  return (
-    Math.max(first.left, second.left) -
-    Math.min(first.left + first.width, second.left + second.width)
-  );
-}
-
-/** Negative when the frames overlap vertically. */
-export function getVerticalGap(first: Frame, second: Frame): number {
-  return (
-    Math.max(first.top, second.top) - Math.min(first.top + first.height, second.top + second.height)
-  );
 }
 
 function findInRow(line: TextLine, direction: 1 | -1): TextLine | undefined {

@@ -3,8 +3,8 @@ import { getMedian, rankByScore } from '../text/statistics';
 
 /** Shorter lines are often noise, and their frames do not show the direction of the text. */
 const MIN_LINE_LENGTH = 6;
-const LARGEST_LINE_WEIGHT = 3;
-const MAX_UPSIDE_DOWN_SCORE = -5;
+const LARGEST_LINE_WEIGHTS = [3, 2, 2];
+const MAX_UPSIDE_DOWN_SCORE = -7;
 
 export function getMeasurableLines(page: RecognizedPage): RecognizedLine[] {
   return page.lines.filter(({ text }) => text.length >= MIN_LINE_LENGTH);
@@ -40,18 +40,27 @@ function countAlignedEdges(edges: number[], tolerance: number): number {
     .filter((edge, index) => edge - (edges[index - 1] ?? -Infinity) <= tolerance).length;
 }
 
+function scoreLargestLines(page: RecognizedPage): number {
+  // Signatures and stamps are large too, but OCR rarely reads a long word in them.
+  const wordLines = page.lines.filter(({ text }) => /[A-Za-z]{7}/.test(text));
+  const largestLines = rankByScore(wordLines, estimateTextSize, 0);
+  return LARGEST_LINE_WEIGHTS.reduce((score, weight, index) => {
+    const top = largestLines[index]?.frame.top ?? page.height / 2;
+    return score + weight * Math.sign(page.height / 2 - top);
+  }, 0);
+}
+
 /** Positive when lines share their left edges and the largest text is in the upper half. */
 function scoreUprightness(page: RecognizedPage): number {
   const lines = getMeasurableLines(page);
   const tolerance = getMedian(lines.map(({ frame }) => frame.height)) / 4;
   const leftEdges = lines.map(({ frame }) => frame.left);
   const rightEdges = lines.map(({ frame }) => frame.left + frame.width);
-  const [largestLine] = rankByScore(lines, estimateTextSize, 0);
-  const isLargestLineLow = largestLine !== undefined && largestLine.frame.top > page.height / 2;
+
   return (
     countAlignedEdges(leftEdges, tolerance) -
     countAlignedEdges(rightEdges, tolerance) +
-    (isLargestLineLow ? -LARGEST_LINE_WEIGHT : LARGEST_LINE_WEIGHT)
+    scoreLargestLines(page)
   );
 }
 

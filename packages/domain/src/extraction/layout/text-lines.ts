@@ -2,12 +2,17 @@ import type { Frame, RecognizedLine, RecognizedPage } from '../recognized-page';
 import { foldText } from '../text/fold-text';
 import type { TextRange } from '../text/keywords';
 import { getMedian } from '../text/statistics';
+import { getCentreY, getEnclosingFrame, getHorizontalGap, isSameRow } from './frames';
 import { estimateTextSize, rotateUpright } from './orientation';
 
 /** Longer than any printed line. It bounds the cost of every pattern that runs on a line. */
-export const MAX_LINE_LENGTH = 400;
+const MAX_LINE_LENGTH = 400;
+
+/** The `relativeSize` from which a line stands out from the body text. */
+export const LARGE_TEXT_SIZE = 1.2;
 
 export interface TextLine {
+  /** The line as recognised, with its frame on the page as displayed. */
   source: RecognizedLine;
   /** NFKC-normalised, with single spaces and plain hyphens. */
   text: string;
@@ -28,13 +33,7 @@ export interface LineRange extends TextRange {
   line: TextLine;
 }
 
-export function getCentreY(frame: Frame): number {
-  return frame.top + frame.height / 2;
-}
-
-export function isSameRow(first: Frame, second: Frame): boolean {
-  return Math.abs(getCentreY(first) - getCentreY(second)) < 0.3 * (first.height + second.height);
-}
+type Line = Pick<TextLine, 'source' | 'text' | 'frame'>;
 
 function normaliseText(text: string): string {
   const plainText = text
@@ -44,7 +43,34 @@ function normaliseText(text: string): string {
   return plainText.trim().slice(0, MAX_LINE_LENGTH);
 }
 
-function sortInReadingOrder<Line extends RecognizedLine>(lines: Line[]): Line[] {
+function joinLines(first: RecognizedLine, second: RecognizedLine): RecognizedLine {
+  return {
+    text: `${first.text} ${second.text}`,
+    frame: getEnclosingFrame(first.frame, second.frame),
+  };
+}
+
+/** OCR splits a line at a wide space, even inside a date. `row` is sorted from left to right. */
+function joinFragments(row: Line[]): Line[] {
+  const lines: Line[] = [];
+  for (const line of row) {
+    const previous = lines.at(-1);
+    const isFragment =
+      previous !== undefined &&
+      previous.text.length + line.text.length < MAX_LINE_LENGTH &&
+      Math.abs(getHorizontalGap(previous.frame, line.frame)) <
+        Math.min(previous.frame.height, line.frame.height);
+    if (!isFragment) lines.push(line);
+    else
+      lines[lines.length - 1] = {
+        ...joinLines(previous, line),
+        source: joinLines(previous.source, line.source),
+      };
+  }
+  return lines;
+}
+
+function sortInReadingOrder(lines: Line[]): Line[] {
   const compareLeft = (first: Line, second: Line) => first.frame.left - second.frame.left;
   const compareTop = (first: Line, second: Line) =>
     getCentreY(first.frame) - getCentreY(second.frame);
@@ -56,7 +82,7 @@ function sortInReadingOrder<Line extends RecognizedLine>(lines: Line[]): Line[] 
     if (row?.[0] && isSameRow(row[0].frame, line.frame)) row.push(line);
     else rows.push([line]);
   }
-  return rows.flatMap((row) => row.sort(compareLeft));
+  return rows.flatMap((row) => joinFragments(row.sort(compareLeft)));
 }
 
 /** Returns the lines that contain a letter or a digit, in reading order. */

@@ -8,7 +8,7 @@ import { findFieldValues, findPatternRanges } from './line-ranges';
 
 /** A value that starts with a digit, however garbled: `23.O8.l9g4`, `3. Mal 1988` or `1988`. */
 const GARBLED_DATE_PATTERN =
-  /(?<=^[ .:]*(?:am |on |in )?)[^\s.:]*\d\S*(?:(?: [a-z]{3,9}\.?)? \S*\d\S*){0,2}/;
+  /(?<=^[ .:]*(?:am |on |in )?)[^\s.:]*\d\S*(?:(?: [a-z]{3,9}\.?)? \S*\d\S*){0,2}(?<![,;)])/;
 
 function splitWrappedMention({ line, startIndex, endIndex }: DateMention): LineRange[] {
   const lineLength = line.text.length;

@@ -23,6 +23,7 @@ const CHARACTER_PATTERNS: Record<string, string> = {
   ß: '(?:ß|ss|f?b)',
   i: '[il1]',
   l: '[il1]',
+  m: '(?:m|rn)',
   ' ': '[ .,/-]{0,3}',
   "'": "['’]?",
   '.': '\\.',
