@@ -34,6 +34,8 @@ module.exports = {
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
   ],
+  globalSetup: '<rootDir>/test/setup/global-setup.ts',
+  globalTeardown: '<rootDir>/test/setup/global-teardown.ts',
   // React Native loads its components lazily, so the first render includes their transformation.
   testTimeout: 120_000,
 };

@@ -5,7 +5,6 @@ import type { AddressInfo } from 'node:net';
 import { createFakePlatform, type FakePlatform } from './fake-platform';
 
 let api: Server;
-let apiUrl: string;
 let platform: FakePlatform;
 let receivedBodies: string[];
 
@@ -19,7 +18,7 @@ beforeEach(async () => {
     request.on('end', () => response.end('stored'));
   });
   await once(api.listen(0, '127.0.0.1'), 'listening');
-  apiUrl = `http://127.0.0.1:${(api.address() as AddressInfo).port}`;
+  const apiUrl = `http://127.0.0.1:${(api.address() as AddressInfo).port}`;
   platform = await createFakePlatform({ apiUrl });
 });
 
@@ -34,7 +33,7 @@ async function transferFile(idleTimeoutMs: number) {
   const responsePath = platform.disk.createFile('response', Buffer.from('previous'));
   const status = await platform.fileTransfer.sendRequest({
     method: 'PUT',
-    url: `${apiUrl}/files/1`,
+    url: `${platform.apiUrl}/files/1`,
     headers: {},
     body: { filePath: platform.disk.createFile('upload', Buffer.from('abcd')) },
     responsePath,

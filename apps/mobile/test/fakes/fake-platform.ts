@@ -46,7 +46,6 @@ export async function createFakePlatform({ apiUrl }: { apiUrl: string }): Promis
   const clock = createFakeClock();
   const device = createFakeDevice();
   const disk = createMemoryDisk();
-  const fileTransfer = createFetchFileTransfer(disk);
   const network = await startFakeNetwork(apiUrl, device);
   const sqlDriver = createFakeSqlDriver(disk);
 
@@ -59,11 +58,7 @@ export async function createFakePlatform({ apiUrl }: { apiUrl: string }): Promis
     dialogs: createFakeDialogs(),
     disk,
     fileSystem: createMemoryFileSystem(disk),
-    fileTransfer: {
-      // An `uploadUrl` names the API's own address, which would bypass the proxy.
-      sendRequest: (request) =>
-        fileTransfer.sendRequest({ ...request, url: request.url.replace(apiUrl, network.url) }),
-    },
+    fileTransfer: createFetchFileTransfer(disk),
     imageEncoder: createSharpImageEncoder(disk),
     network,
     notifications: createFakeNotifications(clock),

@@ -1,0 +1,3 @@
+export default async function stopTestApi(): Promise<void> {
+  await globalThis.testServerProcess?.stop();
+}
