@@ -38,5 +38,47 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key ("linkId", "positionId")
     );
     create index on "linkPositions" ("positionId");
+
+    create table "linkActivity" (
+      "linkId" uuid primary key references "links" on delete cascade,
+      "visitorCount" integer not null,
+      "pinLockedUntil" timestamptz,
+      "firstAccessAt" timestamptz
+    );
+
+    -- "documentId" has no foreign key because an event outlives its document.
+    create table "accessEvents" (
+      "linkId" uuid not null references "linkActivity" on delete cascade,
+      "id" bigint generated always as identity,
+      "documentId" uuid,
+      "action" text not null,
+      "at" timestamptz not null,
+      "visitorNumber" integer not null,
+      "viewerLabel" text,
+      primary key ("linkId", "id")
+    );
+    create index on "accessEvents" ("linkId", "at") where "action" = 'pinFail';
+
+    create table "fairContacts" (
+      "id" uuid primary key default gen_random_uuid(),
+      "sequenceNumber" bigint generated always as identity,
+      "linkId" uuid not null references "links" on delete cascade,
+      "company" text not null,
+      "name" text not null,
+      "email" text not null,
+      "note" text,
+      "at" timestamptz not null,
+      unique ("linkId", "email")
+    );
+    create index on "fairContacts" ("linkId", "sequenceNumber");
+
+    create table "fairVisitors" (
+      "linkId" uuid not null,
+      "visitorNumber" integer not null,
+      "contactId" uuid not null references "fairContacts" on delete cascade,
+      "contactLabel" text not null,
+      primary key ("linkId", "visitorNumber")
+    );
+    create index on "fairVisitors" ("contactId");
   `.execute(database);
 }

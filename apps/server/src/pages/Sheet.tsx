@@ -1,0 +1,20 @@
+import type { ComponentChildren } from 'preact';
+
+interface SheetProps {
+  /** The text of the index tab. */
+  tab: string;
+  /** Set it when `children` have no heading of their own. */
+  isTabHeading?: boolean;
+  id?: string;
+  /** Each child element is one padded row. */
+  children: ComponentChildren;
+}
+
+export function Sheet({ tab, isTabHeading, id, children }: SheetProps) {
+  return (
+    <section id={id}>
+      {isTabHeading ? <h2 class="tab">{tab}</h2> : <p class="tab">{tab}</p>}
+      <div class="sheet">{children}</div>
+    </section>
+  );
+}

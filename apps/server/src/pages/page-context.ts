@@ -1,0 +1,26 @@
+import type { Locale } from '@vault/domain';
+import type { FastifyRequest } from 'fastify';
+import type { Config } from '../config';
+import { getRequestLocale } from '../http/request-locale';
+
+export interface Operator {
+  name: string;
+  address: string;
+  email: string;
+}
+
+export interface PageContext {
+  locale: Locale;
+  operator: Operator;
+}
+
+export function getPageContext(request: FastifyRequest, config: Config): PageContext {
+  return {
+    locale: getRequestLocale(request),
+    operator: {
+      name: config.OPERATOR_NAME,
+      address: config.OPERATOR_ADDRESS,
+      email: config.OPERATOR_EMAIL,
+    },
+  };
+}
