@@ -1,10 +1,9 @@
-import { isPasscodeAuthAvailable } from 'react-native-keychain';
 import NativeVault from '../../../modules/vault-native/src/NativeVault';
 import type { DeviceAuthenticator } from '../device-authenticator';
 
+// react-native-keychain does not fit: it ignores the passcode before Android 11, and an open prompt
+// blocks all other secrets on Android.
 export const deviceAuthenticator: DeviceAuthenticator = {
-  // Both platforms require a passcode before biometrics can be enrolled.
-  isAvailable: isPasscodeAuthAvailable,
-  // A prompt from react-native-keychain would block all other secrets on Android while it is open.
+  isAvailable: () => NativeVault.canAuthenticateUser(),
   authenticateUser: ({ title, cancelLabel }) => NativeVault.authenticateUser(title, cancelLabel),
 };

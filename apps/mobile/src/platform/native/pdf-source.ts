@@ -24,7 +24,7 @@ async function pickPdf(): Promise<ImportedFile | null> {
 export function createPdfSource(): PdfSource & IncomingPdfs {
   // The app registers no URL scheme, so every URL that `Linking` reports is a shared file.
   const incomingPdfs = receiveIncomingPdfs({
-    getInitialUri: async () => (await Linking.getInitialURL()) ?? null,
+    getInitialUri: () => Linking.getInitialURL(),
     onUri: (listener) => Linking.addEventListener('url', ({ url }) => listener(url)),
     importFile,
   });
