@@ -1,0 +1,3 @@
+declare module 'xcode' {
+  export function project(pbxprojPath: string): { parseSync: () => { hash: unknown } };
+}
