@@ -24,6 +24,7 @@ export const ERROR_STATUS_BY_CODE = {
   file_too_large: 413,
   request_too_large: 413,
   unsupported_media_type: 415,
+  account_limit_reached: 422,
   document_private: 422,
   invalid_pdf: 422,
   invalid_receipt: 422,

@@ -3,9 +3,13 @@ import type { Link } from './link';
 
 type RedactionState = Pick<VaultDocument, 'redactions' | 'redactedFileSha256' | 'fileSha256'>;
 
-/** Whether the boxes were drawn on another file than the current one, as after Replace. */
+/**
+ * Whether `redactions` belong to another file than the current one, as after Replace. An empty list
+ * counts too: sent ahead of a replacement, it must not uncover the file that is still stored.
+ */
 export function hasOutdatedRedactions(document: RedactionState): boolean {
-  return document.redactions.length > 0 && document.redactedFileSha256 !== document.fileSha256;
+  const isBoundToFile = document.redactions.length > 0 || document.redactedFileSha256 !== null;
+  return isBoundToFile && document.redactedFileSha256 !== document.fileSha256;
 }
 
 /** Whether recipients get `document` through the links in which it is selected. */

@@ -1,5 +1,7 @@
 import type { Snapshot } from '../api/snapshot';
+import { resolveCertTypes, type CertType } from '../documents/cert-type';
 import { createDocument, deleteDocument, updateDocument } from './document-mutations';
+import type { ProfilePatch } from '../profile/profile';
 import type { Mutation } from './mutation';
 
 export interface QueuedMutation {
@@ -9,7 +11,8 @@ export interface QueuedMutation {
 
 /**
  * Predicts the snapshot that the server has after `queuedMutations`. Unchanged records and lists
- * keep their identity. A mutation that `snapshot` already contains changes nothing.
+ * keep their identity. A mutation that `snapshot` already contains changes nothing. `updatedAt`,
+ * the order of positions and new `reminders` are left to the server.
  */
 export function applyMutations(
   snapshot: Snapshot,
@@ -26,11 +29,11 @@ function getChanges(
   { mutation, createdAt }: QueuedMutation,
 ): Partial<Snapshot> {
   const { recordId } = mutation;
-  const { profile, positions, certTypes } = snapshot;
+  const { positions } = snapshot;
 
   switch (mutation.type) {
     case 'updateProfile':
-      return { profile: { ...profile, ...mutation.body } };
+      return updateProfile(snapshot, mutation.body);
     case 'createPosition':
       if (positions.some(({ id }) => id === recordId)) return {};
       return {
@@ -51,15 +54,27 @@ function getChanges(
     case 'deleteDocument':
       return deleteDocument(snapshot, recordId);
     case 'saveCertType':
-      return {
-        certTypes: [
-          ...certTypes.filter(({ code }) => code !== recordId),
-          { code: recordId, ...mutation.body },
-        ],
-      };
+      return replaceCertType(snapshot, recordId, [{ code: recordId, ...mutation.body }]);
     case 'deleteCertType':
-      return { certTypes: certTypes.filter(({ code }) => code !== recordId) };
+      return replaceCertType(snapshot, recordId, []);
   }
+}
+
+function updateProfile({ profile, certTypes }: Snapshot, patch: ProfilePatch): Partial<Snapshot> {
+  return {
+    profile: { ...profile, ...patch },
+    certTypes: patch.locale ? resolveCertTypes(certTypes, patch.locale) : certTypes,
+  };
+}
+
+/** A default type without a replacement returns to its default period. */
+function replaceCertType(
+  { certTypes, profile }: Snapshot,
+  code: string,
+  replacements: CertType[],
+): Partial<Snapshot> {
+  const otherCertTypes = certTypes.filter((certType) => certType.code !== code);
+  return { certTypes: resolveCertTypes([...otherCertTypes, ...replacements], profile.locale) };
 }
 
 function deletePosition(snapshot: Snapshot, positionId: string): Partial<Snapshot> {

@@ -46,7 +46,10 @@ export function updateDocument(
   const previous = snapshot.documents.find(({ id }) => id === documentId);
   if (!previous) return {};
 
-  const updated = unlinkMissingPosition(snapshot, { ...previous, ...fields });
+  const fileBinding = fields.redactions && {
+    redactedFileSha256: fields.redactedFileSha256 ?? previous.fileSha256,
+  };
+  const updated = unlinkMissingPosition(snapshot, { ...previous, ...fields, ...fileBinding });
   const documents = snapshot.documents.map((document) =>
     document === previous ? updated : document,
   );
@@ -63,6 +66,7 @@ export function deleteDocument(snapshot: Snapshot, documentId: string): Partial<
   return {
     documents: snapshot.documents.filter(({ id }) => id !== documentId),
     links: removeFromLinks(snapshot.links, documentId),
+    reminders: snapshot.reminders.filter((reminder) => reminder.documentId !== documentId),
   };
 }
 

@@ -38,6 +38,7 @@ export const idSchema = z.uuid().toLowerCase();
 
 export const emailSchema = z
   .string()
+  .refine((email) => !/[\r\n]/.test(email), { ...tagRule('invalidEmail'), abort: true })
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, { abort: true })

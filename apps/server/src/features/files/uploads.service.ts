@@ -57,11 +57,26 @@ async function writeVersion(
   const { database, encryptedFiles, pdfProcessor } = dependencies;
   const prepared = await pdfProcessor.preparePdf(pdf, []);
   const fileVersion = await allocateFileVersion(database, document);
-  const [template] = await Promise.all([
-    writeTemplate(dependencies, user, { ...document, fileVersion }, prepared.template),
-    encryptedFiles.writeFile(user, getOriginalKey({ ...document, fileVersion }), pdf),
-  ]);
-  return { fileVersion, fileSha256, sizeBytes: pdf.length, isSigned: prepared.isSigned, template };
+  const version = { ...document, fileVersion };
+  const writes = [
+    writeTemplate(dependencies, user, version, prepared.template),
+    encryptedFiles.writeFile(user, getOriginalKey(version), pdf),
+  ] as const;
+  try {
+    const [template] = await Promise.all(writes);
+    return {
+      fileVersion,
+      fileSha256,
+      sizeBytes: pdf.length,
+      isSigned: prepared.isSigned,
+      template,
+    };
+  } catch (error) {
+    const [templateWrite] = await Promise.allSettled(writes);
+    const template = templateWrite.status === 'fulfilled' ? templateWrite.value : null;
+    await enqueueVersionDeletion(database, { ...version, template });
+    throw error;
+  }
 }
 
 async function commitVersion(
@@ -87,10 +102,19 @@ async function commitVersion(
     mimeType: PDF_MIME_TYPE,
     pageCount: version.template.pageSizes.length,
     template: hasRedactions ? null : JSON.stringify(version.template),
-    // Boxes that were sent before any file belong to the first one.
-    redactedFileSha256: previous.redactedFileSha256 ?? (hasRedactions ? version.fileSha256 : null),
+    redactedFileSha256: getRedactedFileSha256(previous, version.fileSha256),
     updatedAt: now,
   });
+}
+
+function getRedactedFileSha256(
+  { redactions, redactedFileSha256 }: DocumentRow,
+  newFileSha256: string,
+): string | null {
+  // Boxes that were sent before any file belong to the first one.
+  if (redactions.length > 0) return redactedFileSha256 ?? newFileSha256;
+  // "No boxes on another file" must not withhold the new file.
+  return redactedFileSha256 === newFileSha256 ? newFileSha256 : null;
 }
 
 function assertAnnouncedSize(ticket: UploadTicketRow, sizeBytes: number): void {
