@@ -19,7 +19,7 @@ import { registerOpenApi } from './http/openapi';
 import { registerScope } from './http/scope';
 
 export async function createApp(dependencies: Dependencies): Promise<HttpServer> {
-  const server = createHttpServer(dependencies.logger);
+  const server = createHttpServer(dependencies.logger, dependencies.config.TRUSTED_PROXIES);
   await registerOpenApi(server);
 
   registerHealthRoute(server, dependencies.database);

@@ -8,6 +8,7 @@ const keySchema = z
   .transform((base64) => Buffer.from(base64, 'base64'))
   .refine((key) => key.length === KEY_LENGTH, `expected ${KEY_LENGTH} bytes in base64`);
 
+const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
 export const configSchema = z.object({
@@ -17,12 +18,14 @@ export const configSchema = z.object({
     .url({ protocol: /^https?$/ })
     .transform((url) => new URL(url).origin)
     .describe('Origin under which phones and recipients reach the server.'),
+  TRUSTED_PROXIES: listSchema
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+    .default([])
+    .describe('Comma-separated addresses or CIDR ranges of the proxies that set X-Forwarded-For.'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).describe('PostgreSQL connection URL.'),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10).describe('Connections per process.'),
   STORAGE_DIRECTORY: z.string().describe('Directory of the encrypted files.'),
-  MASTER_KEYS: z
-    .string()
-    .transform((keys) => keys.split(',').map((key) => key.trim()))
+  MASTER_KEYS: listSchema
     .pipe(z.tuple([keySchema], keySchema))
     .describe("Comma-separated keys that wrap the users' data keys. The first is the current one."),
   SECRET_KEY: keySchema.describe('Key from which token, code and PIN hashes are derived.'),

@@ -6,6 +6,7 @@ import { createKeyring, type Keyring } from './crypto/keyring';
 import { createDatabase, createPool, type Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { assertDatabaseReachable } from './database/reachability';
+import { createConcurrencyLimiter, type ConcurrencyLimiter } from './http/concurrency-limiter';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import { migrateJobQueue } from './jobs/job-runner';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
@@ -29,6 +30,7 @@ export interface EntryPointOptions {
 }
 
 export interface Dependencies extends Omit<EntryPointOptions, 'pdfWorker'> {
+  concurrencyLimiter: ConcurrencyLimiter;
   database: Database;
   encryptedFiles: EncryptedFiles;
   fileStore: FileStore;
@@ -56,6 +58,7 @@ export async function createDependencies({
   const fileStore = createDirectoryFileStore(config.STORAGE_DIRECTORY);
   return {
     ...options,
+    concurrencyLimiter: createConcurrencyLimiter(),
     database,
     encryptedFiles: createEncryptedFiles(fileStore, keyring),
     fileStore,

@@ -1,7 +1,8 @@
 import type { Dependencies } from './dependencies';
+import { createCleanupJobHandler } from './features/cleanup/cleanup.jobs';
 import { createFileJobHandlers } from './features/files/files.jobs';
 import type { JobHandler } from './jobs/job';
 
 export function createJobHandlers(dependencies: Dependencies): JobHandler[] {
-  return [...createFileJobHandlers(dependencies)];
+  return [createCleanupJobHandler(dependencies), ...createFileJobHandlers(dependencies)];
 }

@@ -26,6 +26,8 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // The type parsers depend on these formats, whatever the database's defaults are.
+    options: '-c TimeZone=UTC -c DateStyle=ISO',
     types,
   });
 

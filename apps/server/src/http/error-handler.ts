@@ -12,6 +12,8 @@ function toApiError(error: FastifyError | Error): ApiError {
       return new ApiError('invalid_request', 'The request is malformed');
     case 413:
       return new ApiError('request_too_large', 'The request body exceeds bodyLimit');
+    case 414:
+      return new ApiError('not_found', 'A path parameter exceeds maxParamLength');
     case 415:
       return new ApiError('unsupported_media_type', 'Content-Type is not supported');
     default:

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/database';
+import { ApiError } from './api-error';
 import type { HttpServer } from './http-server';
 
 export function registerHealthRoute(server: HttpServer, database: Database): void {
@@ -8,7 +9,11 @@ export function registerHealthRoute(server: HttpServer, database: Database): voi
     '/health',
     { schema: { summary: 'Check readiness', response: { 200: z.object({ status: z.string() }) } } },
     async () => {
-      await sql`select 1`.execute(database);
+      try {
+        await sql`select 1`.execute(database);
+      } catch {
+        throw new ApiError('service_unavailable', 'The database is unreachable');
+      }
       return { status: 'ready' };
     },
   );

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
@@ -21,7 +22,7 @@ const SECURITY_HEADERS = {
 
 export type HttpServer = ReturnType<typeof createHttpServer>;
 
-export function createHttpServer(logger: FastifyBaseLogger) {
+export function createHttpServer(logger: FastifyBaseLogger, trustedProxies: string[]) {
   const server = Fastify({
     loggerInstance: logger,
     // URLs hold link tokens and upload tickets, so only the route pattern is logged.
@@ -29,7 +30,10 @@ export function createHttpServer(logger: FastifyBaseLogger) {
     bodyLimit: MAX_JSON_BODY_BYTES,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: sendJsonError,
+    trustProxy: trustedProxies,
+    // A malformed URL fails before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      sendJsonError(error, request, reply.headers(SECURITY_HEADERS)),
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => ({
@@ -41,8 +45,10 @@ export function createHttpServer(logger: FastifyBaseLogger) {
     throw new ApiError('not_found', 'No route matches the method and path');
   });
 
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onRequest', ({ raw }, reply, done) => {
     reply.headers(SECURITY_HEADERS);
+    // Many clients send a default Content-Type without a body, which Fastify would refuse.
+    if (!hasBody(raw.headers)) delete raw.headers['content-type'];
     done();
   });
   server.addHook(
@@ -56,4 +62,8 @@ export function createHttpServer(logger: FastifyBaseLogger) {
     },
   );
   return server;
+}
+
+function hasBody(headers: IncomingHttpHeaders): boolean {
+  return 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
 }

@@ -1,7 +1,8 @@
 import fastifySwagger from '@fastify/swagger';
-import { errorBodySchema } from '@vault/domain';
+import { errorBodySchema, PDF_MIME_TYPE } from '@vault/domain';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { HttpServer } from './http-server';
+import { binarySchema } from './send-pdf';
 
 /** Documents the routes that are registered afterwards, at `GET /openapi.json`. */
 export async function registerOpenApi(server: HttpServer): Promise<void> {
@@ -14,6 +15,7 @@ export async function registerOpenApi(server: HttpServer): Promise<void> {
     transform(route) {
       const schema = { ...route.schema };
       schema.response = Object.assign({ default: errorBodySchema }, schema.response);
+      if (schema.consumes?.includes(PDF_MIME_TYPE)) schema.body = binarySchema;
       return jsonSchemaTransform({ ...route, schema });
     },
   });

@@ -1,12 +1,19 @@
-import { MAX_FILE_SIZE_BYTES } from '@vault/domain';
+import { MAX_FILE_SIZE_BYTES, PDF_MIME_TYPE } from '@vault/domain';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
+import type { ConcurrencyLimit } from './concurrency-limiter';
 import type { HttpServer } from './http-server';
+
+/** The body of a queued request stays unread, so it takes no memory. */
+export const PDF_BODIES_PER_USER: ConcurrencyLimit = { name: 'pdfBodiesPerUser', maxCount: 8 };
 
 /** Leaves bodies in `scope` unread, so that a handler can refuse a request before it buffers one. */
 export function deferBodyParsing(scope: HttpServer): void {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, consumes: [PDF_MIME_TYPE] };
+  });
 }
 
 export function assertFileSize(sizeBytes: number): void {

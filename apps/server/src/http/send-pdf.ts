@@ -6,8 +6,10 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { PlaintextStream } from '../storage/encrypted-files';
 
+export const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
+
 export const pdfResponse = {
-  200: { description: 'The PDF', content: { [PDF_MIME_TYPE]: { schema: z.unknown() } } },
+  200: { description: 'The PDF', content: { [PDF_MIME_TYPE]: { schema: binarySchema } } },
 };
 
 export function setDownloadName(reply: FastifyReply, title: string, extension: string): void {

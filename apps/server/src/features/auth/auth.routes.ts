@@ -15,6 +15,7 @@ import { sendCode } from './one-time-codes';
 import { refreshSession } from './sessions.service';
 
 const SIGN_INS_PER_IP: RateLimit = { name: 'signInsPerIp', maxCount: 400, windowSeconds: 600 };
+const REFRESHES_PER_IP: RateLimit = { name: 'refreshesPerIp', maxCount: 2000, windowSeconds: 600 };
 
 const tokensResponse = { 200: sessionTokensSchema };
 
@@ -75,6 +76,9 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
         response: tokensResponse,
       },
     },
-    (request) => refreshSession(dependencies, request.body),
+    async (request) => {
+      await dependencies.rateLimiter.consumeLimit(REFRESHES_PER_IP, request.ip);
+      return refreshSession(dependencies, request.body);
+    },
   );
 }

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
 import { mutationRouteSchema, replyToMutation } from '../sync/mutation-reply';
-import { deleteCertType, upsertCertType } from './cert-types.repository';
+import { deleteCertType } from './cert-types.repository';
+import { saveCertType } from './cert-types.service';
 
 const routeSchema = { ...mutationRouteSchema, params: z.object({ code: certTypeCodeSchema }) };
 
@@ -18,8 +19,8 @@ export function registerCertTypeRoutes(server: HttpServer, dependencies: Depende
       },
     },
     ({ params, body }, reply) =>
-      replyToMutation(dependencies, reply, ({ transaction, user }) =>
-        upsertCertType(transaction, user.id, { code: params.code, ...body }),
+      replyToMutation(dependencies, reply, (context) =>
+        saveCertType(context, { code: params.code, ...body }),
       ),
   );
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   canAddDocument,
   computeValidUntil,
@@ -16,6 +17,9 @@ import { findPosition } from '../positions/positions.repository';
 import { scheduleReminder } from '../reminders/reminders.service';
 import type { MutationContext } from '../sync/mutation';
 import * as repository from './documents.repository';
+
+/** Bounds the snapshot on the paid tier, which has no plan limit. */
+const MAX_DOCUMENT_COUNT = 25_000;
 
 /** For an existing document, fields that `input` omits keep their values, `isPrivate` included. */
 export async function saveDocument(
@@ -38,6 +42,12 @@ async function createDocument(
     throw new ApiError(
       'document_limit_reached',
       `documentCount ${documentCount} has reached maxDocumentCount of tier ${tier}`,
+    );
+  }
+  if (documentCount >= MAX_DOCUMENT_COUNT) {
+    throw new ApiError(
+      'account_limit_reached',
+      `documentCount has reached MAX_DOCUMENT_COUNT ${MAX_DOCUMENT_COUNT}`,
     );
   }
 
@@ -64,21 +74,22 @@ export async function patchDocument(
   const { transaction, user, now } = context;
   const previous = await repository.getDocument(transaction, user.id, id);
 
-  // Dropping the template in this transaction ensures that no copy without the new boxes is served.
+  const hasNewBoxes = redactions && !isDeepStrictEqual(redactions, previous.redactions);
   const redactionChanges = redactions && {
     redactions: JSON.stringify(redactions),
     redactedFileSha256: fields.redactedFileSha256 ?? previous.fileSha256,
-    template: null,
   };
   const document = await repository.updateDocument(transaction, previous, {
     ...fields,
     ...redactionChanges,
+    // Dropped in this transaction, so that no copy without the new boxes is served.
+    ...(hasNewBoxes && { template: null }),
     positionId:
       positionId === undefined ? previous.positionId : await resolvePositionId(context, positionId),
     updatedAt: now,
   });
 
-  if (redactions) {
+  if (hasNewBoxes) {
     await enqueueTemplateDeletion(transaction, previous);
     await enqueueJob(transaction, BUILD_TEMPLATE_JOB, { userId: user.id, documentId: id });
   }

@@ -24,6 +24,20 @@ export function deleteUnexpiredTicket(
     .executeTakeFirst();
 }
 
+/** Sums `sizeBytes` over the owner's documents, without the given one. */
+export async function sumOtherFileSizes(
+  database: Database,
+  { id, userId }: DocumentRow,
+): Promise<number> {
+  const { sizeBytes } = await database
+    .selectFrom('documents')
+    .select(({ fn }) => fn.sum('sizeBytes').as('sizeBytes'))
+    .where('userId', '=', userId)
+    .where('id', '!=', id)
+    .executeTakeFirstOrThrow();
+  return Number(sizeBytes);
+}
+
 export async function allocateFileVersion(
   database: Database,
   { id, userId }: DocumentRow,

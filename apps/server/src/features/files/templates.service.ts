@@ -4,11 +4,16 @@ import type { DataKeyOwner } from '../../crypto/keyring';
 import type { DocumentRow, StoredTemplate } from '../../database/tables/records';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
+import type { RateLimit } from '../../http/rate-limiter';
 import type { PdfTemplate } from '../../pdf/pdf-processor';
 import { getDocument } from '../documents/documents.repository';
 import { enqueueTemplateDeletion } from './file-deletion';
 import { getOriginalKey, getTemplateKey } from './file-keys';
 import { setMissingTemplate } from './files.repository';
+
+const BUILDS_PER_DOCUMENT: ConcurrencyLimit = { name: 'buildsPerDocument', maxCount: 1 };
+const BUILDS_PER_USER: RateLimit = { name: 'buildsPerUser', maxCount: 300, windowSeconds: 600 };
 
 export interface TemplateFile extends StoredTemplate {
   key: string;
@@ -49,7 +54,9 @@ export async function ensureTemplate(
   if (document.template)
     return { ...document.template, key: getTemplateKey(document, document.template.id) };
 
-  await buildTemplate(dependencies, owner, document);
+  await dependencies.concurrencyLimiter.runWithLimit(BUILDS_PER_DOCUMENT, document.id, () =>
+    buildMissingTemplate(dependencies, owner, document.id),
+  );
   return ensureTemplate(
     dependencies,
     owner,
@@ -57,12 +64,17 @@ export async function ensureTemplate(
   );
 }
 
-async function buildTemplate(
+/** Reads the row again, so that requests which queued behind a build do not repeat it. */
+async function buildMissingTemplate(
   dependencies: Dependencies,
   owner: DataKeyOwner,
-  document: DocumentRow,
+  documentId: string,
 ): Promise<void> {
-  const { database, encryptedFiles, pdfProcessor } = dependencies;
+  const { database, encryptedFiles, pdfProcessor, rateLimiter } = dependencies;
+  const document = await getDocument(database, owner.id, documentId);
+  if (document.template || hasOutdatedRedactions(document)) return;
+  await rateLimiter.consumeLimit(BUILDS_PER_USER, owner.id);
+
   const original = await encryptedFiles.readFile(owner, getOriginalKey(document));
   const prepared = await pdfProcessor.preparePdf(original, document.redactions);
   const template = await writeTemplate(dependencies, owner, document, prepared.template);

@@ -3,7 +3,7 @@ import { PDF_PASSWORD_HEADER } from '@vault/domain';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
-import { deferBodyParsing, readPdfBody } from '../../http/pdf-body';
+import { deferBodyParsing, PDF_BODIES_PER_USER, readPdfBody } from '../../http/pdf-body';
 import type { RateLimit } from '../../http/rate-limiter';
 import { registerScope } from '../../http/scope';
 import { pdfResponse, sendPdfBytes } from '../../http/send-pdf';
@@ -13,7 +13,7 @@ const UNLOCKS_PER_USER: RateLimit = { name: 'unlocksPerUser', maxCount: 120, win
 
 export function registerUnlockRoute(
   server: HttpServer,
-  { pdfProcessor, rateLimiter }: Dependencies,
+  { concurrencyLimiter, pdfProcessor, rateLimiter }: Dependencies,
 ): void {
   registerScope(server, (scope) => {
     deferBodyParsing(scope);
@@ -29,9 +29,14 @@ export function registerUnlockRoute(
         },
       },
       async (request, reply) => {
-        await rateLimiter.consumeLimit(UNLOCKS_PER_USER, getSession(request).user.id);
+        const { user } = getSession(request);
+        await rateLimiter.consumeLimit(UNLOCKS_PER_USER, user.id);
         const password = unescape(request.headers[PDF_PASSWORD_HEADER]);
-        const unlockedPdf = await pdfProcessor.unlockPdf(await readPdfBody(request), password);
+        const unlockedPdf = await concurrencyLimiter.runWithLimit(
+          PDF_BODIES_PER_USER,
+          user.id,
+          async () => pdfProcessor.unlockPdf(await readPdfBody(request), password),
+        );
         return sendPdfBytes(reply, 'unlocked', unlockedPdf);
       },
     );

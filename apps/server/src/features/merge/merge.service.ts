@@ -3,11 +3,13 @@ import type { DataKeyOwner } from '../../crypto/keyring';
 import type { DocumentRow } from '../../database/tables/records';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
 import type { MergePart, PdfTemplate } from '../../pdf/pdf-processor';
 import { ensureTemplate } from '../files/templates.service';
 
 /** The PDF process holds several copies of its input. */
 const MAX_MERGE_INPUT_BYTES = 128 * 1024 * 1024;
+const MERGES_PER_OWNER: ConcurrencyLimit = { name: 'mergesPerOwner', maxCount: 1 };
 const REPORTED_DOCUMENT_COUNT = 3;
 
 /**
@@ -23,8 +25,10 @@ export async function mergeDocuments(
   const limitError = findLimitError(documents);
   if (limitError) throw limitError;
 
-  const parts = await readParts(dependencies, owner, documents);
-  const result = await dependencies.pdfProcessor.mergePdfs(parts, maxSizeBytes);
+  const { concurrencyLimiter, pdfProcessor } = dependencies;
+  const result = await concurrencyLimiter.runWithLimit(MERGES_PER_OWNER, owner.id, async () =>
+    pdfProcessor.mergePdfs(await readParts(dependencies, owner, documents), maxSizeBytes),
+  );
   if (result.status === 'merged') return result.template;
   throw createTooLargeError(documents, result.partSizesBytes);
 }
