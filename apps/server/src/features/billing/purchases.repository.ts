@@ -37,3 +37,12 @@ export function findLongestPurchase(database: Database, userId: string) {
     .limit(1)
     .executeTakeFirst();
 }
+
+export function listPurchases(database: Database, userId: string) {
+  return database
+    .selectFrom('purchases')
+    .select(['billingProvider', 'plan', 'expiresAt', 'isRevoked', 'verifiedAt'])
+    .where('userId', '=', userId)
+    .orderBy('verifiedAt', 'desc')
+    .execute();
+}

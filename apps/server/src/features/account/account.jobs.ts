@@ -1,0 +1,27 @@
+import type { Dependencies } from '../../dependencies';
+import { createJobHandler, type JobHandler } from '../../jobs/job';
+import {
+  DELETE_ACCOUNT_FILES_JOB,
+  DELETE_ACCOUNT_JOB,
+  SEND_EMAIL_CHANGE_MAIL_JOB,
+} from './account-job-types';
+import { deleteAccount } from './deletion.service';
+import { createEmailChangeMail } from './email-change-mail';
+
+export function createAccountJobHandlers(dependencies: Dependencies): JobHandler[] {
+  const { config, fileStore, mailer } = dependencies;
+  return [
+    createJobHandler(DELETE_ACCOUNT_JOB, ({ userId }) => deleteAccount(dependencies, userId)),
+
+    createJobHandler(DELETE_ACCOUNT_FILES_JOB, ({ userId }) =>
+      fileStore.deletePrefix(`${userId}/`),
+    ),
+
+    createJobHandler(SEND_EMAIL_CHANGE_MAIL_JOB, ({ previousEmail, newEmail, locale }) =>
+      mailer.sendMail(
+        previousEmail,
+        createEmailChangeMail(locale, { newEmail, operatorEmail: config.OPERATOR_EMAIL }),
+      ),
+    ),
+  ];
+}
