@@ -40,6 +40,7 @@ function buildBundle(platform: string) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   // -output-source-map moves the debug information out of the bytecode.
   const hermesOptions = ['-O', '-w', '-emit-binary', '-output-source-map'];
