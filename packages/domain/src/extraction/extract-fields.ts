@@ -4,7 +4,7 @@ import { findCategory, findPrivatePageCategory } from './classification/category
 import { findCertType } from './classification/cert-type';
 import { findTitle } from './classification/title';
 import { findDateMentions } from './dates/date-mentions';
-import { selectBirthDate, selectIssueDate, selectValidUntil } from './dates/select-dates';
+import { selectDates } from './dates/select-dates';
 import { rankIssuers } from './issuer/rank-issuers';
 import { getTextLines, joinFoldedText, type TextLine } from './layout/text-lines';
 import type { RecognizedPage } from './recognized-page';
@@ -52,20 +52,16 @@ function analyseDocument(pages: readonly RecognizedPage[], referenceDate: Calend
     .filter((_, pageIndex) => pageIndex < LEADING_PAGE_COUNT || pageIndex === pages.length - 1)
     .flat();
   const category = findDocumentCategory(lines, linesByPage);
+  const certType = category === 'certificate' ? findCertType(lines) : null;
   const mentions = findDateMentions(lines, referenceDate);
-  const evidence = { mentions, category, referenceDate, foldedText: joinFoldedText(lines) };
-  const birthDate = selectBirthDate(mentions, referenceDate);
-  const issueDate = selectIssueDate(evidence, birthDate);
-  const validUntil = selectValidUntil(evidence, issueDate);
-  return {
-    lines,
-    category,
+  const dates = selectDates({
     mentions,
-    birthDate,
-    issueDate,
-    validUntil,
-    issuers: rankIssuers(lines, category),
-  };
+    category,
+    certType,
+    referenceDate,
+    foldedText: joinFoldedText(lines),
+  });
+  return { ...dates, lines, category, certType, mentions, issuers: rankIssuers(lines, category) };
 }
 
 /** Reads the fields of a German or English document. The order of a page's lines is irrelevant. */
@@ -73,11 +69,11 @@ export function extractFields(
   pages: readonly RecognizedPage[],
   { referenceDate }: ExtractionOptions,
 ): ExtractedFields {
-  const { lines, category, issuers, birthDate, issueDate, validUntil } = analyseDocument(
+  const { lines, category, certType, issuers, birthDate, issueDate, validUntil } = analyseDocument(
     pages,
     referenceDate,
   );
-  const certType = category === 'certificate' ? findCertType(lines) : null;
+
   return {
     title: findTitle(lines, category, certType),
     issuer: issuers[0]?.isConfident ? issuers[0].name : null,

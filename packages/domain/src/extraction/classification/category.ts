@@ -1,14 +1,21 @@
 import { isPrivateCategory, type DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS, type CategoryKeywords } from '../keywords/categories';
 import { joinFoldedText, type TextLine } from '../layout/text-lines';
-import { rankByScore, sumWeights } from '../text/statistics';
+import { rankByScore } from '../text/statistics';
 import { findCertType } from './cert-type';
 import { findHeadings, isProminent, type Heading } from './headings';
 
 const MIN_SCORE = 3;
 /** The term score from which one page can make a document of another category private. */
 const MIN_PRIVATE_PAGE_SCORE = 4;
-const AMOUNT_PATTERN = /\d[.,]\d\d(?![.,/]?\d|\.| ?uhr)/g;
+/** The weight of pay slip terms, indexed by the count of amounts in the text. */
+const PAYSLIP_FACTORS = [0.4, 1, 1];
+const MAX_PAYSLIP_FACTOR = 1.5;
+const CERT_TYPE_SCORE = 3;
+const AMOUNT_PATTERN = /\d[.,] ?\d\d(?![.,/]?\d|\.| ?uhr)|[$£€] ?\d|\d ?€/g;
+/** Matches `2016 - 2018`, `03/2020 - present` and `seit 08/2022`, but no range of full dates. */
+const CAREER_PERIOD_PATTERN =
+  /(?<!\d[./]\d\d?[./])\b(?:19|20)\d\d ?(?:-|to|bis) ?(?:(?:\d\d[./]|[a-z]{3,9} )?(?:19|20)\d\d\b|present|now|date|heute|aktuell)|\b(?:seit|since) \d\d[./]\d{4}/g;
 const MACHINE_READABLE_ZONE_PATTERN = /[a-z\d]<<[a-z\d<]*<<|\d{7}[mfx<]\d{7}/;
 
 function scoreTerms(
@@ -17,11 +24,18 @@ function scoreTerms(
 ): number {
   const score =
     2 * strongTerms.countDistinctMatches(foldedText) + weakTerms.countDistinctMatches(foldedText);
-  if (category === 'id' && MACHINE_READABLE_ZONE_PATTERN.test(foldedText)) return score + 8;
-  if (category !== 'payslip') return score;
-  // A payroll course or a payroll clerk's reference has the terms, but not the amounts.
-  const amountCount = foldedText.match(AMOUNT_PATTERN)?.length ?? 0;
-  return amountCount >= 2 ? 1.5 * score : score / 3;
+  const countMatches = (pattern: RegExp) => foldedText.match(pattern)?.length ?? 0;
+  switch (category) {
+    case 'id':
+      return MACHINE_READABLE_ZONE_PATTERN.test(foldedText) ? score + 8 : score;
+    case 'payslip':
+      // A payroll course or a payroll clerk's reference has the terms, but not the amounts.
+      return score * (PAYSLIP_FACTORS[countMatches(AMOUNT_PATTERN)] ?? MAX_PAYSLIP_FACTOR);
+    case 'cv':
+      return score >= 2 ? score + 3 * Math.min(countMatches(CAREER_PERIOD_PATTERN), 3) : score;
+    default:
+      return score;
+  }
 }
 
 function scoreHeadings(category: DocumentCategory, headings: readonly Heading[]): number {
@@ -37,7 +51,7 @@ export function findCategory(lines: readonly TextLine[]): DocumentCategory | nul
   const scoreCategory = (keywords: CategoryKeywords) =>
     scoreHeadings(keywords.category, headings) +
     scoreTerms(keywords, foldedText) +
-    sumWeights([[keywords.category === 'certificate' && findCertType(lines) !== null, 2]]);
+    (keywords.category === 'certificate' && findCertType(lines) ? CERT_TYPE_SCORE : 0);
   return rankByScore(CATEGORY_KEYWORDS, scoreCategory, MIN_SCORE)[0]?.category ?? null;
 }
 

@@ -1,5 +1,6 @@
 import type { DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS, MENTION_WORDS, NUMBER_LABELS } from '../keywords/categories';
+import { findLineRight } from '../layout/neighbours';
 import { LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../text/statistics';
 import { cleanFieldText, getWords } from '../text/words';
@@ -9,6 +10,7 @@ export interface Heading {
   category: DocumentCategory;
 }
 
+const HEADER_LINE_COUNT = 5;
 const MAX_HEADING_WORD_COUNT = 10;
 const MAX_WORD_COUNT_BEFORE_KEYWORD = 5;
 
@@ -20,7 +22,8 @@ export function joinSpacedLetters(text: string): string {
 function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
   const text = joinSpacedLetters(line.foldedText);
   const wordCount = getWords(text).length;
-  const isSentence = wordCount > 1 && /[a-z]{3}[.,]$/.test(text) && !text.startsWith('to whom');
+  const isSentence =
+    wordCount > 1 && /[a-z]{3}[.,]$| (?:to|that)$/.test(text) && !text.startsWith('to whom');
   const startsInLowerCase = wordCount > 1 && /^[a-zäöü]{3}/.test(cleanFieldText(line.text));
   if (wordCount > MAX_HEADING_WORD_COUNT || isSentence || startsInLowerCase) return undefined;
   for (const { category, headings } of CATEGORY_KEYWORDS) {
@@ -38,9 +41,10 @@ function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
   return undefined;
 }
 
-/** A document's own name is large or near its start, unlike an entry of a list. */
+/** A document's own name is large or near its start, unlike a list entry or a field label. */
 export function isProminent({ line }: Heading): boolean {
-  return line.relativeSize >= LARGE_TEXT_SIZE || line.index <= line.pageLines.length / 2;
+  if (line.relativeSize >= LARGE_TEXT_SIZE || line.index < HEADER_LINE_COUNT) return true;
+  return line.index <= line.pageLines.length / 2 && !findLineRight(line);
 }
 
 function scoreProminence({ line }: Heading): number {

@@ -3,6 +3,7 @@ import { MAX_DOCUMENT_TEXT_LENGTH, type DocumentCategory } from '../../documents
 import { GENERIC_HEADING_WORDS } from '../keywords/categories';
 import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
 import { LEGAL_FORMS } from '../keywords/organisations';
+import { getVerticalGap } from '../layout/frames';
 import { findLineBelow } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import { foldText } from '../text/fold-text';
@@ -11,7 +12,8 @@ import { cleanFieldText, getWords, isCapitalised } from '../text/words';
 import { findHeadings, joinSpacedLetters } from './headings';
 
 const MAX_SUBJECT_WORD_COUNT = 9;
-const MIN_SUBJECT_SIZE = 1;
+const MIN_SUBJECT_SIZE = 1.1;
+const MIN_WRAPPED_HEADING_SIZE = 1.7;
 const CONTINUATION_PATTERN = /^(?:u|ii|ue)ber |^(?:fur|fiir|zum|zur|of|in|for) /;
 
 function isShortPhrase({ foldedText }: TextLine): boolean {
@@ -34,11 +36,19 @@ function findSubject(lines: readonly TextLine[], certType: DefaultCertTypeCode):
   return line ? cleanFieldText(line.text) : null;
 }
 
+function isContinuation(line: TextLine, nextLine: TextLine): boolean {
+  const isWrapped =
+    getWords(line.foldedText).length > 1 &&
+    Math.min(line.relativeSize, nextLine.relativeSize) >= MIN_WRAPPED_HEADING_SIZE &&
+    getVerticalGap(line.frame, nextLine.frame) < line.frame.height;
+  return isShortPhrase(nextLine) && (isWrapped || CONTINUATION_PATTERN.test(nextLine.foldedText));
+}
+
 /** Extends a heading by its second line, or a bare "Certificate" by its subject. */
 function completeHeading(line: TextLine, subject: string | null): string {
   const heading = cleanFieldText(joinSpacedLetters(line.text));
   const nextLine = findLineBelow(line);
-  if (nextLine && CONTINUATION_PATTERN.test(nextLine.foldedText) && isShortPhrase(nextLine)) {
+  if (nextLine && isContinuation(line, nextLine)) {
     return cleanFieldText(`${heading} ${nextLine.text}`);
   }
   const isGeneric = getWords(GENERIC_HEADING_WORDS.removeMatches(foldText(heading))).length === 0;

@@ -2,14 +2,16 @@ import type { CalendarDate } from '../../calendar/calendar';
 import { RANGE_END_WORDS } from '../keywords/date-labels';
 import { findLineBelow } from '../layout/neighbours';
 import type { LineRange, TextLine } from '../layout/text-lines';
-import { getDateRole, trimFiller, type DateRole } from './date-role';
+import { hasOverlap } from '../text/ranges';
+import { getDateRole, type DateRole } from './date-role';
 import {
+  findCompactDates,
   findDates,
   findMonthEnds,
-  hasOverlap,
   type DateContext,
   type DateMatch,
 } from './find-dates';
+import { trimFiller } from './label-roles';
 import { findMachineReadableDates } from './machine-readable-zone';
 
 /** `endIndex` exceeds the length of the line when the date continues on the line below. */
@@ -22,6 +24,10 @@ const MAX_CONTINUATION_LENGTH = 60;
 const MONTH_FIRST_PATTERN = /\b(?:0?[1-9]|1[0-2])([/-])(?:1[3-9]|2\d|3[01])\1(?:19|20)?\d\d\b/;
 const DAY_FIRST_PATTERN = /\b(?:1[3-9]|2\d|3[01])([/-])(?:0?[1-9]|1[0-2])\1(?:19|20)?\d\d\b/;
 const US_ORIGIN_PATTERN = /[A-Za-z], [A-Z]{2},? \d{5}\b|\b(?:OSHA|FICA|USCIS|Medicare)\b/;
+
+/** Matches the text before the last date of `11.06. - 12.06.2025` or `3 to 5 May 2025`. */
+const SHORT_RANGE_START_PATTERN =
+  /(?:^| )\d\d?(?:\.\d\d?)?(?:\.|st|nd|rd|th)? ?(?:-|\/|bis|bis zum|und|to|and) ?$/;
 
 /** The role of the date that ends a range, by the role of the date that starts it. */
 const RANGE_END_ROLES: Partial<Record<DateRole, DateRole>> = {
@@ -75,24 +81,22 @@ function applyRangeRoles(mentions: DateMention[]): DateMention[] {
   });
 }
 
-/** Matches the text before the last date of `11.06. - 12.06.2025` or `3 to 5 May 2025`. */
-const SHORT_RANGE_START_PATTERN =
-  /(?:^| )\d\d?(?:\.\d\d?)?(?:\.|st|nd|rd|th)? ?(?:-|\/|bis|bis zum|und|to|and) ?$/;
-
 function createMention(line: TextLine, match: DateMatch): DateMention {
-  const rangeStart = SHORT_RANGE_START_PATTERN.test(line.foldedText.slice(0, match.startIndex));
-  return { ...match, line, role: rangeStart ? 'completion' : getDateRole({ ...match, line }) };
+  const endsShortRange = SHORT_RANGE_START_PATTERN.test(line.foldedText.slice(0, match.startIndex));
+  return { ...match, line, role: endsShortRange ? 'completion' : getDateRole({ ...match, line }) };
 }
 
 function findLineMentions(line: TextLine, context: DateContext): DateMention[] {
   const dates = findDates(line.foldedText, context);
   dates.push(...findWrappedDates(line, context).filter((match) => !hasOverlap(match, dates)));
-  const expiryMonths = findMonthEnds(line.foldedText, context)
-    .filter((match) => !hasOverlap(match, dates))
-    .map((match) => createMention(line, match));
+  const createOtherMentions = (matches: DateMatch[]) =>
+    matches.filter((match) => !hasOverlap(match, dates)).map((match) => createMention(line, match));
+  const months = createOtherMentions(findMonthEnds(line.foldedText, context));
+  const compactDates = createOtherMentions(findCompactDates(line.foldedText, context));
   return [
     ...applyRangeRoles(dates.map((match) => createMention(line, match))),
-    ...applyRangeRoles(expiryMonths).filter(({ role }) => role === 'expiry'),
+    ...applyRangeRoles(months).filter(({ role }) => role === 'expiry'),
+    ...compactDates.filter(({ role }) => role === 'birth' || role === 'issue' || role === 'expiry'),
     ...findMachineReadableDates(line.foldedText, context.referenceDate).map((match) => ({
       ...match,
       line,

@@ -1,6 +1,6 @@
 import { addDays, addMonths, type CalendarDate } from '../../calendar/calendar';
 import { ENGLISH_CARDINALS, ENGLISH_ORDINALS, MONTH_NAMES } from '../keywords/calendar-words';
-import type { TextRange } from '../text/keywords';
+import { removeOverlaps, type TextRange } from '../text/ranges';
 import { createNumberWordSource, parseDateParts } from './date-parts';
 
 export interface DateContext {
@@ -70,6 +70,8 @@ const MONTH_FORMATS = [
   createFormat('my', '(\\d\\d) ?/ ?(\\d\\d)'),
 ];
 
+const COMPACT_FORMATS = [createFormat('dmy', `(\\d\\d)[ .]?(\\d\\d)[ .]?${YEAR_GROUP}`)];
+
 function findFormatMatches(text: string, format: DateFormat, context: DateContext): DateMatch[] {
   const regionalOrder = context.isMonthFirst ? 'mdy' : 'dmy';
   const order = format.order === 'regional' ? regionalOrder : format.order;
@@ -79,12 +81,6 @@ function findFormatMatches(text: string, format: DateFormat, context: DateContex
     const date = parseDateParts(parts, context.referenceDate);
     return date ? [{ date, startIndex: match.index, endIndex: match.index + match[0].length }] : [];
   });
-}
-
-export function hasOverlap(range: TextRange, others: readonly TextRange[]): boolean {
-  return others.some(
-    (other) => other.startIndex < range.endIndex && range.startIndex < other.endIndex,
-  );
 }
 
 /** Replaces the letters that OCR reads for 0 and 1 where they stand next to a digit. */
@@ -97,11 +93,8 @@ function restoreDigits(foldedText: string): string {
 function findMatches(foldedText: string, formats: DateFormat[], context: DateContext): DateMatch[] {
   if (!/\d\d|thousand/.test(foldedText)) return [];
   const text = restoreDigits(foldedText);
-  const matches: DateMatch[] = [];
-  for (const match of formats.flatMap((format) => findFormatMatches(text, format, context))) {
-    if (!hasOverlap(match, matches)) matches.push(match);
-  }
-  return matches.sort((left, right) => left.startIndex - right.startIndex);
+  const matches = formats.flatMap((format) => findFormatMatches(text, format, context));
+  return removeOverlaps(matches).sort((left, right) => left.startIndex - right.startIndex);
 }
 
 /** Returns the complete dates in `foldedText`, from left to right. Spaces must be single. */
@@ -115,4 +108,9 @@ export function findMonthEnds(foldedText: string, context: DateContext): DateMat
     ...match,
     date: addDays(addMonths(match.date, 1), -1),
   }));
+}
+
+/** Returns the numbers that can be dates with separators missing: `230894`, `23 08 94`. */
+export function findCompactDates(foldedText: string, context: DateContext): DateMatch[] {
+  return findMatches(foldedText, COMPACT_FORMATS, context);
 }

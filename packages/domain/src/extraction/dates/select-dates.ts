@@ -3,11 +3,19 @@ import type { DocumentCategory } from '../../documents/document';
 import { getYear } from './date-parts';
 import type { DateMention } from './date-mentions';
 import type { DateRole } from './date-role';
-import { findValidityMonthCount } from './validity-period';
+import { inferExpiryRoles } from './unlabelled-expiry';
+import { findValidityPeriod } from './validity-period';
 
-export interface DateEvidence {
+interface SelectedDates {
+  birthDate: CalendarDate | null;
+  issueDate: CalendarDate | null;
+  validUntil: CalendarDate | null;
+}
+
+interface DateEvidence {
   mentions: readonly DateMention[];
   category: DocumentCategory | null;
+  certType: string | null;
   foldedText: string;
   referenceDate: CalendarDate;
 }
@@ -16,13 +24,17 @@ export interface DateEvidence {
 const MIN_HOLDER_AGE = 16;
 
 /** Best evidence first. Within a group, the latest date applies. */
-const ISSUE_ROLE_GROUPS: DateRole[][] = [
-  ['issue'],
-  ['dateline', 'dateField'],
-  ['issueInSentence', 'standalone'],
-];
-/** A certificate without a date of issue is dated by its course or examination. */
-const CERTIFICATE_ROLE_GROUPS: DateRole[][] = [...ISSUE_ROLE_GROUPS, ['completion'], ['validFrom']];
+function getIssueRoleGroups(category: DocumentCategory | null): DateRole[][] {
+  // Every other date in a CV belongs to a position or a certificate.
+  if (category === 'cv') return [['dateline', 'dateField']];
+  const groups: DateRole[][] = [
+    ['issue'],
+    ['dateline', 'dateField'],
+    ['issueInSentence', 'standalone'],
+  ];
+  // A certificate without a date of issue is dated by its course or examination.
+  return category === 'certificate' ? [...groups, ['completion'], ['validFrom']] : groups;
+}
 
 function getDates(mentions: readonly DateMention[], ...roles: DateRole[]): CalendarDate[] {
   return mentions.filter(({ role }) => roles.includes(role)).map(({ date }) => date);
@@ -45,33 +57,58 @@ export function selectBirthDate(
   return getYear(latestDate) - getYear(earliestDate) >= MIN_HOLDER_AGE ? earliestDate : null;
 }
 
-export function selectIssueDate(
-  { mentions, category, referenceDate }: DateEvidence,
-  birthDate: CalendarDate | null,
-): CalendarDate | null {
-  const plausibleMentions = mentions.filter(
-    ({ date }) => date <= referenceDate && (birthDate === null || date > birthDate),
-  );
-  const roleGroups = category === 'certificate' ? CERTIFICATE_ROLE_GROUPS : ISSUE_ROLE_GROUPS;
+function selectIssueDate({ mentions, category, referenceDate }: DateEvidence): CalendarDate | null {
+  const pastMentions = mentions.filter(({ date }) => date <= referenceDate);
   return (
-    roleGroups.map((roles) => getLatestDate(getDates(plausibleMentions, ...roles))).find(Boolean) ??
-    null
+    getIssueRoleGroups(category)
+      .map((roles) => getLatestDate(getDates(pastMentions, ...roles)))
+      .find(Boolean) ?? null
   );
 }
 
-/** Returns the printed end of validity, or `issueDate` plus a printed period. */
-export function selectValidUntil(
-  { mentions, category, foldedText, referenceDate }: DateEvidence,
+function computePeriodEnd(
+  { mentions, foldedText }: DateEvidence,
+  issueDate: CalendarDate,
+): CalendarDate | null {
+  const period = findValidityPeriod(foldedText);
+  if (!period) return null;
+  const completionDate = getLatestDate(
+    getDates(mentions, 'completion').filter((date) => date <= issueDate),
+  );
+  return addMonths(
+    period.startsAtCompletion ? (completionDate ?? issueDate) : issueDate,
+    period.monthCount,
+  );
+}
+
+function selectValidUntil(
+  evidence: DateEvidence,
   issueDate: CalendarDate | null,
 ): CalendarDate | null {
+  const { mentions, category } = evidence;
   // These categories do not expire; a validity in their text belongs to another document.
   if (category === 'cv' || category === 'reference' || category === 'payslip') return null;
-  const laterMentions = mentions.filter(({ date }) => issueDate === null || date > issueDate);
-  const labelledDate = getLatestDate(getDates(laterMentions, 'expiry'));
-  if (labelledDate) return labelledDate;
-  if (category === 'other') return null;
-  const monthCount = findValidityMonthCount(foldedText);
-  if (issueDate && monthCount) return addMonths(issueDate, monthCount);
-  if (category === null) return null;
-  return getLatestDate(getDates(mentions, 'standalone').filter((date) => date > referenceDate));
+  const labelledDate = getLatestDate(
+    getDates(mentions, 'expiry').filter((date) => issueDate === null || date > issueDate),
+  );
+  // A period in a contract or a letter is a deadline, such as a notice period.
+  if (labelledDate || issueDate === null || category === 'other') return labelledDate;
+  return computePeriodEnd(evidence, issueDate);
+}
+
+export function selectDates(evidence: DateEvidence): SelectedDates {
+  const birthDate = selectBirthDate(evidence.mentions, evidence.referenceDate);
+  const laterMentions = evidence.mentions.filter(
+    ({ date }) => birthDate === null || date > birthDate,
+  );
+  const hasExpiry = evidence.category === 'id' || evidence.certType !== null;
+  const mentions = hasExpiry
+    ? inferExpiryRoles(laterMentions, evidence.referenceDate)
+    : laterMentions;
+  const issueDate = selectIssueDate({ ...evidence, mentions });
+  return {
+    birthDate,
+    issueDate,
+    validUntil: selectValidUntil({ ...evidence, mentions }, issueDate),
+  };
 }

@@ -6,14 +6,23 @@ const CONTEXT_LENGTH_BEFORE = 50;
 const CONTEXT_LENGTH_AFTER = 40;
 const NUMBER_WORDS = createNumberWordSource([...ENGLISH_CARDINALS, ...GERMAN_CARDINALS]);
 
+const COMPLETION_START_PATTERN =
+  /\b(?:ab|nach|from|after) [a-z ]*(?:fung|kurs|lehrgang|schulung|assessment|course|completion|exam|test|training)/;
+
 /** Matches `24 Monate`, `einem Jahr` and `three (3) years`. */
 const PERIOD_PATTERN = new RegExp(
   `\\b([1-9]\\d?|${NUMBER_WORDS})(?:e[mns]?)?(?: \\(\\w+\\))?[ -]?(?:(jahr|year)|monat|month)(?:e[ns]?|s)?\\b`,
   'g',
 );
 
-/** Returns the length in months of a period that shares its sentence with a validity word. */
-export function findValidityMonthCount(foldedText: string): number | null {
+interface ValidityPeriod {
+  monthCount: number;
+  /** Whether the period runs from the course or the examination instead of the date of issue. */
+  startsAtCompletion: boolean;
+}
+
+/** Returns the first period that shares its sentence with a validity word. */
+export function findValidityPeriod(foldedText: string): ValidityPeriod | null {
   for (const match of foldedText.matchAll(PERIOD_PATTERN)) {
     const [period, count = '', yearUnit] = match;
     const endIndex = match.index + period.length;
@@ -23,7 +32,11 @@ export function findValidityMonthCount(foldedText: string): number | null {
     );
     const textAfter = foldedText.slice(endIndex, endIndex + CONTEXT_LENGTH_AFTER);
     const sentence = `${textBefore.replace(/^.*[a-z]{4}\. /, '')} ${textAfter.replace(/[.:].*$/, '')}`;
-    if (VALIDITY_WORDS.hasMatch(sentence)) return parseNumber(count) * (yearUnit ? 12 : 1);
+    if (!VALIDITY_WORDS.hasMatch(sentence)) continue;
+    return {
+      monthCount: parseNumber(count) * (yearUnit ? 12 : 1),
+      startsAtCompletion: COMPLETION_START_PATTERN.test(textAfter),
+    };
   }
   return null;
 }

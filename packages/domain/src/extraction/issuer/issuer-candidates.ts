@@ -1,11 +1,15 @@
 import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import {
   BUSINESS_WORDS,
+  CLOSING_PHRASES,
+  EMPLOYER_LABELS,
   INSTITUTION_WORDS,
   ISSUER_LABELS,
   LEGAL_FORMS,
   NAME_CONNECTORS,
   REGISTRY_LABELS,
+  ROLE_WORDS,
+  THIRD_PARTY_LABELS,
 } from '../keywords/organisations';
 import { getVerticalGap } from '../layout/frames';
 import { findLineAbove, findLineBelow, findLineLeft, findLineRight } from '../layout/neighbours';
@@ -25,6 +29,14 @@ export interface IssuerCandidate extends OrganisationName {
 
 const MAX_LABEL_WORD_COUNT = 5;
 const MAX_WRAPPED_LINE_WORD_COUNT = 5;
+const MAX_WRAP_GAP_IN_LINES = 1.5;
+const LABEL_KEYWORDS = [
+  ISSUER_LABELS,
+  EMPLOYER_LABELS,
+  THIRD_PARTY_LABELS,
+  CLOSING_PHRASES,
+  ROLE_WORDS,
+];
 
 /** True for text such as `Akademie GmbH`, which is not a complete name. */
 export function hasOnlyGenericWords(foldedText: string): boolean {
@@ -45,7 +57,8 @@ function findNameContinuation(line: TextLine): TextLine | undefined {
     isNameFragment(line) && findLegalFormEnd(line.text) === -1 ? findLineBelow(line) : undefined;
   if (!nextLine || !isNameFragment(nextLine)) return undefined;
   if (
-    getVerticalGap(line.frame, nextLine.frame) > Math.min(line.frame.height, nextLine.frame.height)
+    getVerticalGap(line.frame, nextLine.frame) >
+    MAX_WRAP_GAP_IN_LINES * Math.min(line.frame.height, nextLine.frame.height)
   )
     return undefined;
   const isIncomplete =
@@ -65,18 +78,20 @@ function findOfficeTown(line: TextLine): TextLine | undefined {
   return REGISTRY_LABELS.removeMatches(line.foldedText) === '' ? findLineRight(line) : undefined;
 }
 
+function getLastWords(foldedText: string): string {
+  return foldedText.trim().split(' ').slice(-MAX_LABEL_WORD_COUNT).join(' ');
+}
+
+function isLabelLine(line: TextLine | undefined): boolean {
+  if (!line || findLegalFormEnd(line.text) !== -1 || /: \w/.test(line.text)) return false;
+  return LABEL_KEYWORDS.some((keywords) => keywords.hasMatch(getLastWords(line.foldedText)));
+}
+
 function findLabel(line: TextLine, textBefore: string): string {
-  const getLastWords = (foldedText: string) =>
-    foldedText.trim().split(' ').slice(-MAX_LABEL_WORD_COUNT).join(' ');
-  if (/[a-z]{4}|4c/.test(textBefore)) return getLastWords(textBefore);
-  const neighbour = [findLineLeft(line), findLineAbove(line)].find(
-    (other) =>
-      other &&
-      other.text.length > 3 &&
-      findLegalFormEnd(other.text) === -1 &&
-      !/: \w/.test(other.text),
+  if (/[a-z]{4}|4c|c[/l]o /.test(textBefore)) return getLastWords(textBefore);
+  return getLastWords(
+    [findLineLeft(line), findLineAbove(line)].find(isLabelLine)?.foldedText ?? '',
   );
-  return getLastWords(neighbour?.foldedText ?? '');
 }
 
 export function findIssuerCandidates(lines: readonly TextLine[]): IssuerCandidate[] {

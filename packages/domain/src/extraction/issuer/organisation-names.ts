@@ -1,12 +1,14 @@
 import {
   BUSINESS_WORDS,
+  EMPLOYER_LABELS,
   FALSE_INSTITUTION_WORDS,
   INSTITUTION_WORDS,
+  ISSUER_LABELS,
   LEADING_WORDS,
   LEGAL_FORMS,
   NAME_CONNECTORS,
-  EMPLOYER_LABELS,
-  ISSUER_LABELS,
+  NAMED_INSTITUTIONS,
+  PHRASE_START_WORDS,
 } from '../keywords/organisations';
 import { foldText } from '../text/fold-text';
 import type { Keywords } from '../text/keywords';
@@ -25,16 +27,21 @@ const MAX_NAME_WORD_COUNT = 10;
 const MAX_NAME_LENGTH = 100;
 /** A line with this many lower-case words is part of a sentence. */
 const MIN_PROSE_WORD_COUNT = 3;
-const SENTENCE_START_PATTERN = /^(?:Eine?|und|der|des|im|am|and|the|of)$/;
+
+/** Rejects the word `limited` and the country code `GBR`. */
+const LEGAL_FORM_CASE_PATTERN = /^(?!GBR$).*(?:[A-Z]|plc|gmbh)/;
 const SEGMENT_SEPARATOR =
-  / [-+*/»«=~.] | ?[|·•*] ?|(?<= by| durch| behalf of) |[:;] |,(?! (?:Inc|LLC|Ltd)) | \(|(?<=[a-z]{5}|[A-Z]{3})\. /;
+  / [-+*/»«=~.] | ?[|·•*] ?|(?<= by| durch|t von| behalf of|\b4c\.?) |[:;] | (?=(?:Seite|Page|Blatt) \d|Tel\b|Dat(?:um|e):)|,(?! (?:Inc|LLC|Ltd)) | \(|(?<=[a-z]{5}|[A-Z]{3})\. /;
 
 function isKeyword(word: string, keywords: Keywords): boolean {
   return keywords.removeMatches(foldText(word)).replace('.', '') === '';
 }
 
 export function hasInstitutionWord(foldedText: string): boolean {
-  return INSTITUTION_WORDS.hasMatch(FALSE_INSTITUTION_WORDS.removeMatches(foldedText));
+  return (
+    NAMED_INSTITUTIONS.hasMatch(foldedText) ||
+    INSTITUTION_WORDS.hasMatch(FALSE_INSTITUTION_WORDS.removeMatches(foldedText))
+  );
 }
 
 /** Returns the index after a legal form such as `GmbH & Co. KG`, or -1. It must follow a word. */
@@ -43,7 +50,7 @@ export function findLegalFormEnd(text: string): number {
     ({ startIndex, endIndex }) =>
       startIndex > 2 &&
       text[startIndex - 1] === ' ' &&
-      /[A-Z]|plc/.test(text.slice(startIndex, endIndex)),
+      LEGAL_FORM_CASE_PATTERN.test(text.slice(startIndex, endIndex)),
   );
   const lastAdjacentMatch = matches.find(
     ({ endIndex }, index) => (matches[index + 1]?.startIndex ?? Infinity) > endIndex + 25,
@@ -105,8 +112,12 @@ function isLowerCaseName(words: string[]): boolean {
 }
 
 function isNameOnly(words: string[]): boolean {
-  if (words.length > MAX_NAME_WORD_COUNT || SENTENCE_START_PATTERN.test(words[0] ?? ''))
-    return false;
+  const [firstWord = ''] = words;
+  const startsPhrase = isKeyword(
+    firstWord,
+    isCapitalised(firstWord) ? PHRASE_START_WORDS : NAME_CONNECTORS,
+  );
+  if (words.length > MAX_NAME_WORD_COUNT || startsPhrase) return false;
   return words.every(isNameWord) || isLowerCaseName(words);
 }
 

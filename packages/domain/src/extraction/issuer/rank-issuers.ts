@@ -7,10 +7,13 @@ import {
   CERTIFYING_VERBS,
   CLOSING_PHRASES,
   EMPLOYER_LABELS,
+  HOLDER_LABELS,
   ISSUER_LABELS,
   LEGAL_FORMS,
+  NAMED_INSTITUTIONS,
   ROLE_WORDS,
   STATE_NAMES,
+  STREET_WORDS,
   THIRD_PARTY_LABELS,
 } from '../keywords/organisations';
 import { findLineBelow } from '../layout/neighbours';
@@ -26,7 +29,7 @@ import {
 } from './issuer-candidates';
 import { findLegalFormEnd, hasInstitutionWord } from './organisation-names';
 
-export interface RankedIssuer {
+interface RankedIssuer {
   name: string;
   /** Whether the evidence suffices to prefill the field, and not only to offer a choice. */
   isConfident: boolean;
@@ -36,11 +39,17 @@ const MIN_CANDIDATE_SCORE = 2.5;
 const MIN_CONFIDENT_SCORE = 3;
 const LETTERHEAD_HEIGHT = 0.2;
 const FOOTER_TOP = 0.85;
+const SIGNATURE_LINE_COUNT = 4;
+
+/** These documents come from an employer and start with its letterhead, not with a course title. */
+function isLetterCategory(category: DocumentCategory | null): boolean {
+  return category === 'payslip' || category === 'reference' || category === 'other';
+}
 
 /** Scores how much `name` reads like an organisation. */
 function scoreName(name: string): number {
   const foldedName = joinSpacedLetters(foldText(name));
-  const isGeneric = hasOnlyGenericWords(foldedName) && !/^[A-ZÄÖÜ]{3,5}\b/.test(name);
+  const isGeneric = hasOnlyGenericWords(foldedName) && !NAMED_INSTITUTIONS.hasMatch(foldedName);
   if (findLegalFormEnd(name) !== -1) return 5;
   const isInstitution = hasInstitutionWord(foldedName);
   const isCourse = () =>
@@ -52,7 +61,7 @@ function scoreName(name: string): number {
     [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.5],
     [!isInstitution && isCourse(), -2],
     [isGeneric, getWords(foldedName).length === 1 ? -4 : -1],
-    [/\d\d/.test(name), -3],
+    [/\d\d| \d/.test(name) || STREET_WORDS.hasMatchAtEnd(foldedName), -4],
     [ROLE_WORDS.hasMatch(foldedName), -4],
     [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
     [getWords(ISSUER_LABELS.removeMatches(foldedName)).length === 0, -8],
@@ -61,37 +70,42 @@ function scoreName(name: string): number {
 }
 
 /** Issuers name themselves in the letterhead, in the footer and above the signature. */
-function scorePosition({ line, label, textBefore, isInSentence }: IssuerCandidate): number {
+function scorePosition(
+  { line, label, textBefore, isInSentence }: IssuerCandidate,
+  category: DocumentCategory | null,
+): number {
   if (isInSentence) return -1;
   const isInLetterhead = line.pageIndex === 0 && line.relativeTop < LETTERHEAD_HEIGHT;
+  const isAtEnd =
+    line.relativeTop > FOOTER_TOP || line.index >= line.pageLines.length - SIGNATURE_LINE_COUNT;
   const startsLine = getWords(textBefore).length === 0;
   const isFirstLine =
     line.pageIndex === 0 && line.pageLines.find(({ text }) => text.length > 3) === line;
   const startsAddress = startsLine && (hasAddress(line) || hasAddress(findLineBelow(line)));
   return sumWeights([
     [isInLetterhead && startsLine, 1.5],
-    [isFirstLine && startsLine, 0.75],
+    [isFirstLine && startsLine && category !== null, isLetterCategory(category) ? 1.5 : 0.75],
     [line.relativeSize >= LARGE_TEXT_SIZE, 0.5],
-    [line.relativeTop > FOOTER_TOP, 0.5],
+    [!isInLetterhead && isAtEnd, 1.25],
     [startsAddress, 1],
     [isRecipientLine(line), -5],
     [CLOSING_PHRASES.hasMatch(label), 1],
-    [ROLE_WORDS.hasMatch(label) && line.relativeTop > 0.4, 1.5],
+    [ROLE_WORDS.hasMatch(label) && line.index > line.pageLines.length / 2, 1],
   ]);
 }
 
 function scoreLabel(
-  { name, label, textAfter }: IssuerCandidate,
+  { name, label, textBefore, textAfter }: IssuerCandidate,
   category: DocumentCategory | null,
 ): number {
-  const isFromEmployer = category === 'payslip' || category === 'reference' || category === 'other';
   const labelParts = label
     .split('/')
     .map((part) => part.replace(/(?: the| der| die| das)?\W*$/, ''));
-  if (labelParts.some((part) => ISSUER_LABELS.hasMatchAtEnd(part))) return 4;
+  if (labelParts.some((part) => ISSUER_LABELS.hasMatchAtEnd(part))) return 5;
   if (CERTIFYING_VERBS.hasMatchAtStart(textAfter.trimStart())) return 3;
   if (THIRD_PARTY_LABELS.hasMatch(label)) return -4;
-  if (EMPLOYER_LABELS.hasMatch(label)) return isFromEmployer ? 2 : -3;
+  if (EMPLOYER_LABELS.hasMatch(label)) return isLetterCategory(category) ? 2 : -3;
+  if (HOLDER_LABELS.hasMatch(textBefore) && !isLetterCategory(category)) return -3;
   return THIRD_PARTY_LABELS.hasMatch(foldText(name)) ? -2 : 0;
 }
 
@@ -113,7 +127,7 @@ export function rankIssuers(
     name: candidate.name,
     score:
       scoreName(candidate.name) +
-      scorePosition(candidate) +
+      scorePosition(candidate, category) +
       scoreLabel(candidate, category) +
       scoreRepetition(candidate.name, documentLetters),
   }));

@@ -27,13 +27,13 @@ const PAYSLIP: CategoryKeywords = {
   strongTerms: defineKeywords(`
     *brutto*, nettolohn, nettoverdienst, nettoentgelt, nettobezug, nettobezüge, nettogehalt,
     auszahlung*, lohnsteuer, kirchensteuer, solidaritätszuschlag, steuerklasse, stkl, lohnart,
-    grundgehalt, grundlohn, monatslohn, monatsgehalt, tabellenentgelt, *abzüge, abrechnungsmonat,
-    abrechnungszeitraum, ahv, alv, nbu, bvg, quellensteuer, gross, net pay, take home, basic pay,
+    ausbildungsvergütung, lehrlingseinkommen, sv nummer, steuer id, kinderfreibetr*, beitragsgruppe, jahreswerte, grundgehalt, grundlohn, monatslohn, monatsgehalt, tabellenentgelt, *abzüge, abrechnungsmonat,
+    abrechnungszeitraum, ahv, alv, nbu, bvg, quellensteuer, gross, net pay, take home, taxable pay, total pay, net salary, net wages, net check, basic salary, base salary, income tax, ni number, ni no, basic pay,
     deductions, tax code, paye, ytd, year to date, pay period, pay date, tax period, fica,
     withholding`),
   weakTerms: defineKeywords(`
-    netto, gehalt, lohn, stundenlohn, *zuschlag, *zulage, personalnummer, personal nr, pers nr,
-    *versicherung, lst, sv, kv, rv, entgeltgruppe, überweisung*, pensionskasse, net, earnings,
+    netto*, *gehalt, *lohn, *entgelt, *vergütung, *bezüge, *besoldung, *geld, überstunden, krankenkasse, eintritt, *zuschlag, *zulage, personalnummer, personal nr, pers nr,
+    *versicherung, lst, sv, kv, rv, entgeltgruppe, überweis*, pensionskasse, employee, payroll, pay, paid, bonus, allowance, holiday, net, earnings,
     salary, wages, overtime, hours, tax, national insurance, ni, pension, social security, medicare`),
 };
 
@@ -51,22 +51,22 @@ const IDENTITY_DOCUMENT: CategoryKeywords = {
     passport, passeport, identity card, identification card, national id, carte d'identite,
     driving licence, driver's license, driver license, residence permit, residence card,
     resident card, residence document, work permit, employment authorization, blue card,
-    immigration status, disability card, disability id, disabled person's, blue badge,
+    immigration status, disability card, disability id, for disabled people, for disabled persons, disability certificate, certificate of disability, aufenthaltsrecht, duldung, disabled person's, blue badge,
     birth certificate, certificate of birth, certification of birth, live birth, entry of birth,
-    birth record, record of birth, certified copy of an entry, marriage certificate,
+    birth record, vital record, record of birth, certified copy of an entry, marriage certificate,
     certificate of naturali*, certificate of citizenship, social security card`),
   strongTerms: defineKeywords(`
     augenfarbe, künstlername, art des titels, erwerbstätigkeit gestattet, erwerbstätigkeit erlaubt,
-    aufenthg, ausländerbehörde, migrationsamt, grad der behinderung, gdb, merkzeichen,
+    aufenthg, aufenthaltstitel, aufenthaltserlaubnis, aufenthaltsbewilligung, niederlassungserlaubnis, begleitperson, nachteilsausgleich*, abstammung, geburtenbuch, ausländerbehörde, migrationsamt, grad der behinderung, gdb, merkzeichen,
     *schwerbehindert*, versorgungsamt, sozialministeriumservice, standesamt*, standesbeamt*,
-    zivilstandsamt, geburtenregister, colour of eyes, eyes, type of permit, leave to remain,
+    zivilstandsamt, geburtenregister, colour of eyes, eyes, type of permit, residence permit, biometric, permission to stay, public funds, sight impaired, registered disabled, degree of disability, leave to remain,
     leave to enter, settled status, work permitted, uscis, resident since, passport office, dvla,
     severely disabled, register office, registrar of births, births and deaths,
     registration district, vital records, vital statistics, state registrar, maiden`),
   weakTerms: defineKeywords(`
     bundesrepublik deutschland, republik österreich, schweizerische eidgenossenschaft,
     staatsangehörigkeit, geschlecht, vornamen, geburtsname, geburtsort, größe, *behörde, mutter,
-    vater, kind, nationality, sex, given names, place of birth, height, authority, mother*, father*,
+    vater, kind, eltern, heimatort, *behinderung, disabled, disability, citizen, nationality, sex, given names, place of birth, height, authority, mother*, father*,
     child, informant, united kingdom, united states of america, home office, 4a, 4b, 4c`),
 };
 
@@ -74,7 +74,7 @@ const CV: CategoryKeywords = {
   category: 'cv',
   headings: defineKeywords('*lebenslauf, kurzprofil, curriculum vitae, cv, resume'),
   strongTerms: defineKeywords(`
-    berufserfahrung, berufliche erfahrung*, berufspraxis, *werdegang, berufliche stationen,
+    berufserfahrung, berufliche erfahrung*, berufspraxis, praktische erfahrung*, berufstätigkeit, grundkenntnisse, verhandlungssicher, *werdegang, berufliche stationen,
     schulbildung, bildungsweg, persönliche daten, persönliche angaben, sprachkenntnisse,
     muttersprache, hobbys, hobbies, work experience, professional experience, employment history,
     work history, career history, career summary, professional summary, personal profile,
@@ -101,13 +101,13 @@ const REFERENCE: CategoryKeywords = {
   strongTerms: defineKeywords(`
     zufriedenheit, vorgesetzte*, eigenen wunsch, in unserem unternehmen, in unserem haus*,
     in unserem betrieb, in unser, bei uns, bei mir, aufgabengebiet, aufgabenbereich, arbeitsweise,
-    seine leistungen, ihre leistungen, sein verhalten, ihr verhalten, in jeder hinsicht, arbeitsverhältnis endet, wir bedauern, alles gute, verlässt uns, lebensweg, berufsweg, empfehle, recommend, was employed,
-    been employed, is employed, worked, my supervision, hesitation, reservation, his duties,
-    her duties, an asset, have known`),
+    seine leistungen, ihre leistungen, sein verhalten, ihr verhalten, in jeder hinsicht, arbeitsverhältnis endet, wir bedauern, alles gute, verlässt uns, lebensweg, berufsweg, für die zukunft, berufliche zukunft, weiterhin viel erfolg, unseres teams, ungekündigt*, ausscheiden, scheidet, einsatzbereitschaft, eigeninitiative, auffassungsgabe, einwandfrei, soziales jahr, *freiwilligendienst*, empfehle, recommend, was employed,
+    been employed, is employed, worked, been working, our company, our team, was our, i found, my supervision, hesitation, reservation, his duties,
+    her duties, an asset, reported to me, endorsement, in support of, with us, leaves us, own request, every success, future endeavo*, his conduct, her conduct, have known`),
   weakTerms: defineKeywords(`
     stets, jederzeit, tätig, beschäftigt, angestellt, aufgaben, *arbeitsverhältnis*,
-    dienstverhältnis*, praktikum*, verhalten, kollegen, zuverlässig*, pünktlich*, wir danken,
-    wünsche*, employment, employee, colleague*, reliable, responsibilities, responsible for, joined,
+    dienstverhältnis*, *praktikum*, verhalten, kollegen, zuverlässig*, pünktlich*, wir danken,
+    wünsche*, wir, unser*, er, ihm, ihn, seine*, war, eingesetzt, *mitarbeit, zusammenarbeit, engagement, engagiert*, freundlich, hilfsbereit, gewissenhaft*, sorgfältig*, selbstständig*, zufrieden, geschätzt, beliebt, erledigte, arbeitete, he, she, his, her, him, honest, punctual, hard working, diligent, full time, part time, internship, employment, employee, colleague*, reliable, responsibilities, responsible for, joined,
     position, role, wish, sincerely, faithfully`),
 };
 
@@ -125,10 +125,10 @@ const OTHER: CategoryKeywords = {
     rechnungsnummer, rechnungs nr, rechnungsbetrag, rechnungsdatum, mwst, umsatzsteuer, zahlbar,
     probezeit, kündigungsfrist*, vertragsparteien, ihre bewerbung, bewerbe, vorstellungsgespräch*,
     ihre anmeldung, invoice number, invoice no, invoice date, amount due, total due, subtotal,
-    notice period, probationary, your application, to apply for, interview, pleased to offer,
+    notice period, probationary, your application, to apply for, interview, to offer you, your first day, invite you, we regret, laden sie, bringen sie, reserviert, erhalten sie, kündige, kündigen,
     your booking`),
   weakTerms: defineKeywords(
-    'sehr geehrte*, bitte, bringen sie, *urlaub*, freundliche*, hiermit, dear, please, regards, yours, vat, bring',
+    'sehr geehrte*, guten tag, bitte, ihnen, *urlaub*, you, your, freundliche*, hiermit, dear, please, regards, yours, vat, bring',
   ),
 };
 
@@ -138,16 +138,16 @@ const CERTIFICATE: CategoryKeywords = {
     *zertifikat, *urkunde, *bescheinigung, *bestätigung, *nachweis, *zeugnis, *ausweis, *schein,
     *diplom, *pass, *abzeichen, gesellenbrief, meisterbrief, facharbeiterbrief, lehrbrief, brevet,
     notenspiegel, leistungsübersicht, certificate, certification, diploma, licence, license, card,
-    transcript, award, statement of attainment, statement of results, statement of completion, statement of participation, record of training,
+    transcript, award, statement of attainment, bachelor of, master of, doctor of, statement of results, statement of completion, statement of participation, record of training,
     training record, record of achievement, school report, year report, report card`),
   strongTerms: defineKeywords(`
     teilgenommen, bestanden*, erfolgreich absolviert, erfolgreich abgeschlossen,
     erfolgreichen abschluss, unterrichtseinheiten, prüfungsausschuss*, prüfungskommission, verleiht,
     verliehen, akademischen grad, gesamtnote, durchschnittsnote, unterwiesen, successfully completed,
     has completed, has passed, has attended, has achieved, awarded, conferred, presented to,
-    degree of, admitted to the degree, with honours, online course, head teacher, ausgebildet, unterrichtsstunden`),
+    gpa, ects, degree of, admitted to the degree, with honours, online course, head teacher, ausgebildet, belehrt, unterrichtsstunden, schuljahr, schulabschluss, participated, successfully attended`),
   weakTerms: defineKeywords(`
-    *lehrgang*, *prüfung*, *schulung*, seminar*, *kurs, teilnahme, teilnehmer*, gültig bis,
+    *lehrgang*, *ausbildung, *fortbildung, weiterbildung, *unterweisung, besucht, absolviert, punkte, note, befriedigend, dguv, qualification, assessed, assessment, exam, passed, attended, competent, candidate, results, *prüfung*, *schulung*, seminar*, *kurs, teilnahme, teilnehmer*, gültig bis,
     ausbilder*, schulleit*, *bescheinig*, *zertifikat, befähigung, berechtigt, inhalte, theorie, certificate, certify, certifies, completed, learner, bachelor, diploma, chancellor, course, training, instructor, trainer, assessor,
     examination, grade, valid until, expiry, expires`),
 };

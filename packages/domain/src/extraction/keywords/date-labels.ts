@@ -16,13 +16,13 @@ export const DATE_LABELS = [
       ende der gültigkeit, ablauf der gültigkeit, ablauf, ablaufdatum, läuft ab, verfällt,
       verfallsdatum, erlischt, befristet bis, verlängert bis, auffrischung, auffrischung bis,
       fortbildung bis, wiederholung bis, rezertifizierung, rezertifizierung bis, fällig, fällig bis,
-      nächste untersuchung, nachuntersuchung, nächste prüfung, nächste unterweisung,
+      nächste, nächster, nächste wiederholung, nächste untersuchung, nachuntersuchung, nächste prüfung, nächste unterweisung,
       nächste schulung, nächste fortbildung, nächste belehrung, nächste vorsorge,
       valid until, valid till, valid to, valid up to, valid through, valid thru, good through,
       current until, certified until, certified through, in force until, expiry, expiry date,
       expires, expire, expiring, expiration, expiration date, exp, exp date, renew by, renew before,
-      renewal, renewal date, renewal due, refresher due, recertification, recertification due,
-      recertify by, requalify by, revalidation, revalidation due, next examination`),
+      renewal, renewal date, recertification,
+      recertify by, requalify by, revalidation, due, retest, re evaluation, next, next examination`),
   },
   {
     role: 'validFrom',
@@ -39,7 +39,7 @@ export const DATE_LABELS = [
   {
     role: 'unrelated',
     labels: defineKeywords(`
-      *eintritt*, austritt*, *beginn, fassung, version, revision, rev, revised, formular, vordruck,
+      *eintritt*, beurkund*, ersterteilung, austritt*, *beginn, fassung, version, revision, rev, revised, formular, vordruck,
       erstausstellung, erstzertifizierung, erstmals ausgestellt, ihr schreiben, ihre nachricht,
       antrag, abrechnungszeitraum, start date, starting date, date started, end date, hire,
       hire date, hired, joined, joining, leaving, leaving date, commenced, admission, enrolment,
@@ -53,14 +53,14 @@ export const DATE_LABELS = [
       ausgestellt, ausgest, ausstellung, ausstellungsdatum, ausstelldatum, ausstellungstag,
       ausst datum, ausgabedatum, ausgabetag, der ausgabe, ausgegeben, ausgefertigt, ausfertigung, erteilt, erteilungsdatum, erstellt,
       erstelldatum, erstellungsdatum, abrechnungsdatum, zertifikatsdatum, zeugnisdatum,
-      bescheiddatum, belegdatum, issue, issued, issue date, issued date, issuing date, issuance, iss,
+      bescheiddatum, belegdatum, rechnungsdatum, briefdatum, issue, issued, issue date, issued date, issuing date, issuance, iss,
       date of certificate, certificate date, report date, statement date, advice date, given`),
   },
   {
     role: 'completion',
     labels: defineKeywords(`
       *prüfung, prüfungsdatum, prüfungstag, prüfdatum, geprüft, bestanden, abgeschlossen, absolviert,
-      abschlussdatum, verliehen, teilgenommen, teilnahme, *kurs, kursdatum, kurstag, *lehrgang,
+      abschlussdatum, verliehen, teilgenommen, teilnahme, *kurs, kursdatum, kursdaten, kurstag, *lehrgang,
       lehrgangsdatum, *schulung, schulungsdatum, seminar, seminardatum, *unterweisung, *belehrung,
       *untersuchung, untersuchungsdatum, veranstaltungsdatum, *termin, *zeitraum, *dauer,
       completed, completion, completion date, passed, achieved, attended, earned, awarded, award,
@@ -87,9 +87,20 @@ export const FILLER_WORDS = defineKeywords(`
   saturday, sunday`);
 
 export const RANGE_END_WORDS = defineKeywords('bis, to, until, till, through, thru');
-export const DEADLINE_WORDS = defineKeywords('bis, vor, until, till, through, by, before');
+export const DEADLINE_WORDS = defineKeywords(
+  'bis, vor, until, till, through, by, before, later than',
+);
 
 /** Words that make a nearby date or period the end of the document's validity. */
 export const VALIDITY_WORDS = defineKeywords(`
   *gültig*, gilt, geltungsdauer, befristet, läuft, verfällt, erlischt, auffrisch*, aufzufrischen,
-  erneuer*, wiederholen, valid, validity, expires, expire, renew*, refresher`);
+  erneuer*, nächste, wiederholen, valid, validity, expires, expire, renew*, refresher, revalidat*, recertif*, requalif*, in effect, in force, current`);
+export const PREPOSITIONS = defineKeywords(
+  'vom, bis, zum, seit, dem, ab, from, to, until, since, of, and',
+);
+export const EXPIRY_VERBS = defineKeywords(
+  'läuft, verliert, erlischt, verfällt, lapse, lapses, ceases',
+);
+export const ATTESTATION_WORDS = defineKeywords(
+  'ausgestellt, ausgefertigt, erstellt, given, witness, dated, sealed, issued',
+);

@@ -8,17 +8,22 @@ export const LEGAL_FORMS = defineKeywords(`
 
 /** Kinds of authorities, schools and associations. */
 export const INSTITUTION_WORDS = defineKeywords(`
-  *akademie, *schule, *schulen, *gymnasium, *kolleg, *universität, *institut, *anstalt, *zentrum,
+  *akademie, *schule, *schulen, *gymnasium, *kolleg, *universität, *institut, *anstalt, *zentrum, *centrum,
   *kammer, ihk, hwk, *innung, *handwerkerschaft, *verband, *verein, *gesellschaft, *genossenschaft,
-  *stiftung, *bildungswerk, *bildungsstätte, *bund, rotes kreuz, johanniter*, malteser*, samariter*,
-  drk, brk, asb, dlrg, slrg, wasserwacht, *feuerwehr, tüv, dekra, wifi, bfi, suva, slv, unfallkasse,
+  *stiftung, *bildungswerk, *bildungsstätte, *bund, *feuerwehr, unfallkasse, vhs,
   amt, *samt, *ramt, *eamt, *tamt, *lamt, *behörde, *ministerium*, *verwaltung, *präsidium,
   *regierung, *direktion, *hauptmannschaft, magistrat, *agentur, stadt, *hauptstadt, hansestadt,
   *gemeinde, landkreis, kreis, kanton, *klinik, *kliniken, *klinikum, *krankenhaus, *spital,
   academy, school, college, university, polytechnic, institute, institution, centre, center,
   association, federation, society, foundation, council, board, chamber, commission, authority,
   agency, administration, ministry, department of, department for, office, bureau, trust, guild, guilds, health department,
-  red cross, ambulance, hospital, clinic, city of, county of, dvla, dvsa`);
+  ambulance, hospital, clinic, city of, county of`);
+
+/** National bodies, whose names are complete without a place or a legal form. */
+export const NAMED_INSTITUTIONS = defineKeywords(`
+  rotes kreuz, johanniter*, malteser*, samariter*, drk, brk, asb, dlrg, slrg, wasserwacht, tüv,
+  dekra, wifi, bfi, suva, slv, refa, bundeswehr, sozialministeriumservice, red cross, dvla, dvsa,
+  hmpo, uscis, nhs, citb, nebosh, iosh, rlss`);
 
 /** Words that suggest a business when its name has no legal form. */
 export const BUSINESS_WORDS = defineKeywords(`
@@ -26,18 +31,18 @@ export const BUSINESS_WORDS = defineKeywords(`
   *haus, *heim, *erei, *betriebe, *werkstatt, spedition, apotheke, hotel, restaurant, gasthof, cafe,
   caritas*, diakonie*, sparkasse, *bank, training, services, service, solutions, systems, group,
   company, consulting, consultancy, partners, engineering, logistics, industries, technologies,
-  construction, manufacturing, healthcare, studio, stores`);
+  construction, manufacturing, healthcare, surgery, learning, safety, studio, stores`);
 
 /** Everyday words that end like an entry of `INSTITUTION_WORDS`. */
 export const FALSE_INSTITUTION_WORDS = defineKeywords(
-  '*gesamt, ehrenamt, registered office, head office, ms office, microsoft office',
+  '*gesamt, eidgenossenschaft, board of trustees, board of regents, board of directors, ehrenamt, registered office, head office, ms office, microsoft office',
 );
 
 export const ISSUER_LABELS = defineKeywords(`
   aussteller, ausgestellt von, ausgestellt durch, ausstellende stelle, *behörde, ermächtigte stelle,
   ermächtigten stelle, ausbildungsstelle, ausbildungsstätte, *bildungsträger, lehrgangsträger,
-  schulungsträger, *veranstalter, *anbieter, prüfstelle, zertifizierungsstelle, durchgeführt von,
-  durchgeführt durch, issuer, issued by, issuing body, issuing organi*, authority, awarded by,
+  schulungsträger, *veranstalter, organisator, *anbieter, prüfstelle, zertifizierungsstelle, durchgeführt von,
+  durchgeführt durch, issuer, issued by, issuing authority, autorite, ausstellende behörde, issuing body, issuing organi*, authority, awarded by,
   awarding body, certified by, certification body, examining body, provider, provided by,
   delivered by, conducted by, presented by, offered by, organised by, organized by, on behalf of, given at, 4c`);
 
@@ -50,7 +55,7 @@ export const EMPLOYER_LABELS = defineKeywords(`
 export const THIRD_PARTY_LABELS = defineKeywords(`
   kostenträger, *versicherungsträger, auftraggeber, anerkannt*, akkreditiert*, zugelassen*,
   ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, konto, finanzamt, amtsgericht,
-  registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei, erstellt durch, erstellt mit, haftend*, komplementär*, c/o, customer, accrediting, previously, dienststelle, einsatzstelle, einsatzort, kunde, *veranstaltungsort, schulungsort,
+  registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei, erstellt durch, erstellt mit, haftend*, komplementär*, c/o, unternehmen der, tochter*, part of, subsidiary, customer, accrediting, previously, dienststelle, einsatzstelle, einsatzort, kunde, *veranstaltungsort, schulungsort,
   lehrgangsort, kursort, geburtsort, approved, accredited, regulated, recognised, recognized,
   endorsed, authorised by, authorized by, licensed by, funded, sponsored, member of, client, venue,
   location, held at, place of birth, tax office, pension`);
@@ -73,12 +78,12 @@ export const CLOSING_PHRASES = defineKeywords(
 
 /** Lower-case words that can be part of a name. */
 export const NAME_CONNECTORS = defineKeywords(
-  'für, und, der, des, am, an, im, zu, zur, zum, of, for, and, the, upon',
+  'für, von, und, der, des, am, an, im, zu, zur, zum, of, for, and, the, upon',
 );
 
 /** Capitalised words that precede a name without being part of it. */
 export const LEADING_WORDS = defineKeywords(
-  'die, der, das, den, dem, ihr, ihre, unser, unsere, firma, fa, bei, für, wir, at, for, by, from, we',
+  'die, der, das, den, dem, ihr, ihre, unser, unsere, firma, fa, bei, für, wir, zwischen, between, at, for, by, from, we',
 );
 
 /** The subject of these verbs is the issuer. */
@@ -89,3 +94,16 @@ export const CERTIFYING_VERBS = defineKeywords(`
 export const GREETINGS = defineKeywords('sehr geehrte*, guten tag, dear');
 
 export const REGISTRY_LABELS = defineKeywords('standesamt, zivilstandsamt');
+
+/** A phrase that starts with one of these words only contains a name, as "Member of the …" does. */
+export const PHRASE_START_WORDS = defineKeywords(`
+  ein, eine, mitarbeiter*, mitglied, student*, überweisung, member, part, employee`);
+
+export const STREET_WORDS = defineKeywords(
+  '*straße, *str, *weg, *platz, *gasse, *allee, street, road, lane, avenue, row, drive',
+);
+
+/** A name that follows one of these words in its line is that of the holder or their employer. */
+export const HOLDER_LABELS = defineKeywords(
+  'teilnehmer*, geb, geboren, participant, candidate, delegate, awarded to, presented to, certify that, born',
+);

@@ -1,4 +1,4 @@
-import { rankByScore } from '../text/statistics';
+import { findBest } from '../text/statistics';
 import { getCentreY, getHorizontalGap, getVerticalGap, isSameRow } from './frames';
 import type { TextLine } from './text-lines';
 
@@ -27,7 +27,7 @@ function findInRow(line: TextLine, direction: 1 | -1): TextLine | undefined {
       getGap(other) > -line.frame.height &&
       getOffset(other) < 0.4 * (other.frame.height + line.frame.height) + MAX_SKEW * getGap(other),
   );
-  return rankByScore(candidates, (other) => -getGap(other) - 10 * getOffset(other), -Infinity)[0];
+  return findBest(candidates, (other) => -getGap(other) - 10 * getOffset(other));
 }
 
 function findInColumn(line: TextLine, direction: 1 | -1): TextLine | undefined {
@@ -39,7 +39,7 @@ function findInColumn(line: TextLine, direction: 1 | -1): TextLine | undefined {
       getVerticalGap(frame, line.frame) <
         MAX_VERTICAL_GAP_IN_LINES * Math.max(frame.height, line.frame.height),
   );
-  return rankByScore(candidates, ({ frame }) => -getVerticalGap(frame, line.frame), -Infinity)[0];
+  return findBest(candidates, ({ frame }) => -getVerticalGap(frame, line.frame));
 }
 
 export function findLineLeft(line: TextLine): TextLine | undefined {

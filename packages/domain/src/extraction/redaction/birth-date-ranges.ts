@@ -8,7 +8,7 @@ import { findFieldValues, findPatternRanges } from './line-ranges';
 
 /** A value that starts with a digit, however garbled: `23.O8.l9g4`, `3. Mal 1988` or `1988`. */
 const GARBLED_DATE_PATTERN =
-  /(?<=^[ .:]*(?:am |on |in )?)[^\s.:]*\d\S*(?:(?: [a-z]{3,9}\.?)? \S*\d\S*){0,2}(?<![,;)])/;
+  /(?<=^[ .:]*(?:am |on |in )?)[^\s.:(]*\d\S*(?:(?: [a-z]{3,9}\.?)? \S*\d\S*){0,2}(?<![,;)])/;
 
 function splitWrappedMention({ line, startIndex, endIndex }: DateMention): LineRange[] {
   const lineLength = line.text.length;
@@ -44,6 +44,19 @@ function findSpellings(line: TextLine, birthDate: CalendarDate): LineRange[] {
     .map(({ startIndex, endIndex }) => ({ line, startIndex, endIndex }));
 }
 
+/** Returns the values of birth labels that OCR garbled, or that give only a year. */
+function findUnreadableValues(
+  lines: readonly TextLine[],
+  mentions: readonly DateMention[],
+): LineRange[] {
+  const readLines = new Set(
+    mentions.filter(({ role }) => role === 'birth').map(({ line }) => line),
+  );
+  return lines
+    .flatMap((line) => findFieldValues(line, BIRTH_LABELS, GARBLED_DATE_PATTERN))
+    .filter(({ line }) => !readLines.has(line));
+}
+
 /** Returns each value that is labelled as a birth date or equals one of `birthDates`. */
 export function findBirthDateRanges(
   lines: readonly TextLine[],
@@ -55,10 +68,10 @@ export function findBirthDateRanges(
     ...mentions
       .filter(({ role, date }) => role === 'birth' || birthDates.includes(date))
       .flatMap(splitWrappedMention),
+    ...findUnreadableValues(lines, mentions),
     ...lines.flatMap((line) => [
       ...birthDates.flatMap((birthDate) => findSpellings(line, birthDate)),
       ...compactPatterns.flatMap((pattern) => findPatternRanges(line, pattern)),
-      ...findFieldValues(line, BIRTH_LABELS, GARBLED_DATE_PATTERN),
     ]),
   ];
 }

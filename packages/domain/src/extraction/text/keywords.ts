@@ -1,9 +1,5 @@
 import { foldText } from './fold-text';
-
-export interface TextRange {
-  startIndex: number;
-  endIndex: number;
-}
+import type { TextRange } from './ranges';
 
 /** Each method takes the result of `foldText`. */
 export interface Keywords {

@@ -16,6 +16,13 @@ export function rankByScore<Item>(
     .map(({ item }) => item);
 }
 
+export function findBest<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item | undefined {
+  return rankByScore(items, getScore, -Infinity)[0];
+}
+
 /** Adds up the weights of the features that are present. */
 export function sumWeights(
   features: readonly (readonly [isPresent: boolean, weight: number])[],
