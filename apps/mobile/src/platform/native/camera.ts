@@ -54,8 +54,12 @@ export const camera: Camera = {
     return getPhotoPaths(response)[0] ?? null;
   },
   async pickPhotos(maxPhotoCount) {
-    return getPhotoPaths(
-      await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxPhotoCount }),
-    );
+    const response = await launchImageLibrary({
+      mediaType: 'photo',
+      selectionLimit: maxPhotoCount,
+      // Skips a lossy, full-size conversion of HEIC, which the image encoder reads itself.
+      assetRepresentationMode: 'current',
+    });
+    return getPhotoPaths(response);
   },
 };
