@@ -30,6 +30,7 @@ const BASE_STYLES = `
   small, footer { display: block; font-size: 0.875rem; color: var(--muted); }
   footer a { display: inline-block; margin-right: 16px; padding: 12px 0; color: inherit; }
   img { display: block; width: 100%; height: auto; border: 1px solid var(--border); }
+  .notice { padding: 12px 16px; border-radius: 4px; background: var(--tab); }
   .multiline { white-space: pre-line; }
   .narrow { width: 100%; max-width: 28rem; margin: 6vh auto auto; }
 `;

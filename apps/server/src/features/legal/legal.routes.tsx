@@ -1,0 +1,31 @@
+import type { Config } from '../../config';
+import type { HttpServer } from '../../http/http-server';
+import { getPageContext } from '../../pages/page-context';
+import { registerPageScope } from '../../pages/page-scope';
+import { sendPage } from '../../pages/send-page';
+import { PAGE_TEXTS } from '../../pages/texts';
+import { IMPRINT } from './imprint';
+import { LegalPage } from './LegalPage';
+import { PRIVACY_NOTICE } from './privacy-notice';
+import { TERMS } from './terms';
+
+const LEGAL_PAGES = [
+  { name: 'imprint', sections: IMPRINT },
+  { name: 'privacy', sections: PRIVACY_NOTICE },
+  { name: 'terms', sections: TERMS },
+] as const;
+
+export function registerLegalRoutes(server: HttpServer, config: Config): void {
+  registerPageScope(server, config, (scope) => {
+    for (const { name, sections } of LEGAL_PAGES) {
+      scope.get(`/${name}`, (request, reply) => {
+        const context = getPageContext(request, config);
+        const title = PAGE_TEXTS[context.locale][name];
+        return sendPage(
+          reply,
+          <LegalPage context={context} title={title} sections={sections[context.locale]} />,
+        );
+      });
+    }
+  });
+}

@@ -1,0 +1,76 @@
+import type { Position, PositionType } from '@vault/domain';
+import type pg from 'pg';
+import type { UserRow } from '../../../database/tables/accounts';
+import type { LinkRow } from '../../../database/tables/links';
+import type { DocumentRow } from '../../../database/tables/records';
+
+export type SharedPosition = Omit<Position, 'note' | 'updatedAt'>;
+
+export type SelectedDocument = Pick<DocumentRow, 'id' | 'title' | 'issuer' | 'issueDate'> &
+  Pick<DocumentRow, 'category' | 'isPrivate' | 'redactions' | 'redactedFileSha256'> &
+  Pick<DocumentRow, 'fileSha256' | 'fileVersion' | 'pageCount' | 'sizeBytes' | 'template'> & {
+    positionId: string | null;
+    positionType: PositionType | null;
+  };
+
+export type SharedLink = Pick<LinkRow, 'id' | 'userId' | 'label' | 'recipientName' | 'message'> &
+  Pick<LinkRow, 'expiresAt' | 'lastDay' | 'withdrawnAt' | 'pinHash' | 'notifyOnFirstAccess'> &
+  Pick<LinkRow, 'watermark' | 'hideAge' | 'hideGender' | 'isFair' | 'fairName'> &
+  Pick<UserRow, 'displayName' | 'headline' | 'contactEmail' | 'contactPhone' | 'birthDate'> &
+  Pick<UserRow, 'gender' | 'timeZone' | 'plan' | 'planExpiresAt' | 'wrappedDataKey'> & {
+    pinLockedUntil: string | null;
+    firstAccessAt: string | null;
+  };
+
+type SharedLinkRow = SharedLink & { documents: SelectedDocument[]; positions: SharedPosition[] };
+
+function buildQueryText(itemCondition: string): string {
+  return `
+    select
+      "links"."id", "userId", "label", "recipientName", "message", "expiresAt", "lastDay",
+      "withdrawnAt", "pinHash", "notifyOnFirstAccess", "watermark", "hideAge", "hideGender",
+      "isFair", "fairName", "displayName", "headline", "contactEmail", "contactPhone", "birthDate",
+      "gender", "timeZone", "plan", "planExpiresAt", "wrappedDataKey", "pinLockedUntil",
+      "firstAccessAt",
+      (
+        select coalesce(json_agg("document"), '[]') from (
+          select
+            "id", "title", "issuer", "issueDate", "category", "isPrivate", "redactions",
+            "redactedFileSha256", "fileSha256", "fileVersion", "pageCount", "sizeBytes", "template",
+            "positionId", (select "type" from "positions" where "id" = "positionId") as "positionType"
+          from "linkItems" join "documents" on "id" = "documentId"
+          where "linkId" = "links"."id" and "userId" = "links"."userId" and ${itemCondition}
+          order by "issueDate" desc nulls last, "createdAt", "id"
+        ) as "document"
+      ) as "documents",
+      (
+        select coalesce(json_agg("position"), '[]') from (
+          select "id", "type", "title", "organisation", "startMonth", "endMonth"
+          from "linkPositions" join "positions" on "id" = "positionId"
+          where "linkId" = "links"."id" and "userId" = "links"."userId"
+        ) as "position"
+      ) as "positions"
+    from "links"
+    join "users" on "users"."id" = "userId"
+    left join "linkActivity" on "linkId" = "links"."id"
+    where "tokenHash" = $1
+  `;
+}
+
+// Planning this query takes longer than running it, and Kysely cannot name a prepared statement.
+const ALL_DOCUMENTS_QUERY = { name: 'sharedLink', text: buildQueryText('true') };
+const ONE_DOCUMENT_QUERY = { name: 'sharedDocument', text: buildQueryText('"documentId" = $2') };
+
+/** Reads one consistent, unchecked state. `documentId` limits `documents` to that one. */
+export async function findSharedLink(
+  pool: pg.Pool,
+  tokenHash: Buffer,
+  documentId: string | undefined,
+): Promise<SharedLinkRow | undefined> {
+  const { rows } = await pool.query<SharedLinkRow>(
+    documentId === undefined
+      ? { ...ALL_DOCUMENTS_QUERY, values: [tokenHash] }
+      : { ...ONE_DOCUMENT_QUERY, values: [tokenHash, documentId] },
+  );
+  return rows[0];
+}

@@ -1,0 +1,44 @@
+import type { FastifyReply } from 'fastify';
+import type { Config } from '../../config';
+import { ApiError } from '../../http/api-error';
+import { sendJsonError } from '../../http/error-handler';
+import { MessagePage } from '../../pages/MessagePage';
+import { getPageContext } from '../../pages/page-context';
+import { sendErrorPage } from '../../pages/page-scope';
+import { sendPage } from '../../pages/send-page';
+import { PinRequiredError } from './access/authorize-visit';
+import { sendPinPage } from './access/pin.routes';
+import { getLockSeconds } from './access/pin.service';
+import { RECIPIENT_TEXTS } from './views/texts';
+
+/** The one reply for every link and document that is not available, whatever the reason. */
+export function sendUnavailablePage(reply: FastifyReply, config: Config): FastifyReply {
+  const context = getPageContext(reply.request, config);
+  const texts = RECIPIENT_TEXTS[context.locale].unavailable;
+  return sendPage(reply.status(404), <MessagePage context={context} {...texts} />);
+}
+
+export function sendRecipientError(reply: FastifyReply, config: Config, error: Error): void {
+  const context = getPageContext(reply.request, config);
+  const code = error instanceof ApiError ? error.code : undefined;
+
+  if (error instanceof PinRequiredError) {
+    const { link, linkPath, now } = error.attempt;
+    const lockSeconds = getLockSeconds(link.pinLockedUntil, now);
+    const isLinkPage = reply.request.routeOptions.url === '/s/:token';
+    sendPinPage(reply.status(isLinkPage ? 200 : 403), { context, linkPath, lockSeconds });
+  } else if (code === 'not_found') {
+    sendUnavailablePage(reply, config);
+  } else if (code === 'merge_limit_exceeded') {
+    const texts = RECIPIENT_TEXTS[context.locale].mergeLimit;
+    sendPage(reply.status(422), <MessagePage context={context} {...texts} />);
+  } else {
+    sendErrorPage(reply, context, error);
+  }
+}
+
+/** For a URL that the router cannot parse, such as a link that a mail client has damaged. */
+export function sendUrlError(reply: FastifyReply, config: Config, error: Error): void {
+  if (reply.request.url.startsWith('/s/')) sendUnavailablePage(reply, config);
+  else sendJsonError(error, reply.request, reply);
+}

@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { RateLimit } from '../../../http/rate-limiter';
+import type { PdfTemplate } from '../../../pdf/pdf-processor';
+import { getDocuments } from '../../documents/documents.repository';
+import { findLimitError, mergeDocuments } from '../../merge/merge.service';
+import {
+  authorizeVisit,
+  createUnavailableError,
+  type LinkRequest,
+  type Visit,
+} from '../access/authorize-visit';
+import { groupDocuments } from '../document-groups';
+import type { RecipientDependencies } from '../recipient-dependencies';
+import { runVisitorPdfWork } from './pdf-work';
+import { buildMissingTemplate, getLinkOwner } from './shared-file';
+
+const MERGES_PER_LINK: RateLimit = { name: 'mergesPerLink', maxCount: 20, windowSeconds: 600 };
+
+/** Returns the visible documents as one unstamped PDF, which all visitors of the link share. */
+export async function getMergedPdf(
+  dependencies: RecipientDependencies,
+  request: LinkRequest,
+): Promise<{ visit: Visit; template: PdfTemplate }> {
+  const visit = await authorizeVisit(dependencies, request);
+  const { link, documents } = visit;
+  if (documents.length === 0) throw createUnavailableError();
+  const limitError = findLimitError(documents);
+  if (limitError) throw limitError;
+
+  const pendingDocument = documents.find(({ template }) => template === null);
+  if (pendingDocument) {
+    await buildMissingTemplate(dependencies, link, pendingDocument.id);
+    return getMergedPdf(dependencies, request);
+  }
+
+  const parts = listParts(visit);
+  const template = await dependencies.mergedPdfCache.getOrCompute(parts, () =>
+    mergeParts(dependencies, visit),
+  );
+
+  // The owner can withdraw the link, or hide or redact a document, during the merge.
+  const currentVisit = await authorizeVisit(dependencies, request);
+  if (isDeepStrictEqual(listParts(currentVisit), parts)) return { visit: currentVisit, template };
+  return getMergedPdf(dependencies, request);
+}
+
+/** Everything on which the merged PDF depends, in the order of the page. */
+function listParts(visit: Visit) {
+  return groupDocuments(visit)
+    .flatMap(({ documents }) => documents)
+    .map(({ id, title, fileVersion, template }) => ({ id, title, fileVersion, template }));
+}
+
+async function mergeParts(dependencies: RecipientDependencies, visit: Visit): Promise<PdfTemplate> {
+  const { link } = visit;
+  await dependencies.rateLimiter.consumeLimit(MERGES_PER_LINK, link.id);
+
+  const parts = listParts(visit);
+  const rows = await getDocuments(
+    dependencies.database,
+    link.userId,
+    parts.map(({ id }) => id),
+  );
+  // A row can be newer than the access check, so the authorised version overrides it.
+  const documents = rows.map((row, index) => ({ ...row, ...parts[index] }));
+  return runVisitorPdfWork(dependencies, link.id, () =>
+    mergeDocuments(dependencies, getLinkOwner(link), documents, null),
+  );
+}

@@ -1,0 +1,51 @@
+import { buffer } from 'node:stream/consumers';
+import type { RateLimit } from '../../../http/rate-limiter';
+import type { Watermark } from '../../../pdf/watermark';
+import { createUnavailableError, type LinkRequest } from '../access/authorize-visit';
+import type { RecipientDependencies } from '../recipient-dependencies';
+import { runVisitorPdfWork } from './pdf-work';
+import { authorizeFileVisit, openTemplate, type FileVisit } from './shared-file';
+import { resolveWatermark, stampPdf } from './stamping';
+
+/** Allows 50 fair visitors behind one address 40 pages each, all with their own watermark. */
+const RENDERS_PER_CLIENT: RateLimit = {
+  name: 'rendersPerClient',
+  maxCount: 2000,
+  windowSeconds: 3600,
+};
+
+/** Renders a page of the bytes that Download would send. */
+export async function getPageImage(
+  dependencies: RecipientDependencies,
+  request: LinkRequest,
+  pageIndex: number,
+): Promise<Uint8Array> {
+  const { database, pageImageCache, rateLimiter } = dependencies;
+  const visit = await authorizeFileVisit(dependencies, request);
+  const { link, template } = visit;
+  if (!template.pageSizes[pageIndex]) throw createUnavailableError();
+
+  const watermark = await resolveWatermark(database, visit, visit.visitor.number);
+  const image = await pageImageCache.getOrCompute([template.id, pageIndex, watermark], async () => {
+    await rateLimiter.consumeLimit(RENDERS_PER_CLIENT, `${link.id} ${request.ip}`);
+    return runVisitorPdfWork(dependencies, link.id, () =>
+      renderPage(dependencies, visit, pageIndex, watermark),
+    );
+  });
+
+  // The owner can withdraw the link or redact the document while the page waits to be rendered.
+  const currentVisit = await authorizeFileVisit(dependencies, request);
+  if (currentVisit.template.id === template.id) return image;
+  return getPageImage(dependencies, request, pageIndex);
+}
+
+async function renderPage(
+  dependencies: RecipientDependencies,
+  visit: FileVisit,
+  pageIndex: number,
+  watermark: Watermark | null,
+): Promise<Uint8Array> {
+  const file = await openTemplate(dependencies, visit);
+  const { chunks } = stampPdf(dependencies, file, visit.template.placeholder, watermark);
+  return dependencies.pdfProcessor.renderPage(await buffer(chunks).finally(file.close), pageIndex);
+}

@@ -1,0 +1,31 @@
+import type { Dependencies } from '../../dependencies';
+import type { HttpServer } from '../../http/http-server';
+import { registerPageScope } from '../../pages/page-scope';
+import { registerPreviewRoute } from './access/owner-preview.routes';
+import { registerPinRoute } from './access/pin.routes';
+import { sendRecipientError, sendUnavailablePage } from './error-pages';
+import { registerSharedDownloadRoutes, registerViewRoutes } from './files/files.routes';
+import { registerContactFormRoute, registerLinkPageRoutes } from './link-page.routes';
+import { createRecipientDependencies } from './recipient-dependencies';
+import { limitRequestsPerAddress } from './request-limit';
+
+/** Everything under `/s/`. */
+export function registerRecipientRoutes(server: HttpServer, dependencies: Dependencies): void {
+  const { config } = dependencies;
+  const recipientDependencies = createRecipientDependencies(dependencies);
+
+  registerPageScope(server, config, (scope) => {
+    limitRequestsPerAddress(scope, config.RATE_LIMIT_MULTIPLIER);
+    scope.setErrorHandler((error: Error, _request, reply) =>
+      sendRecipientError(reply, config, error),
+    );
+
+    registerLinkPageRoutes(scope, recipientDependencies);
+    registerContactFormRoute(scope, recipientDependencies);
+    registerViewRoutes(scope, recipientDependencies);
+    registerSharedDownloadRoutes(scope, recipientDependencies);
+    registerPinRoute(scope, dependencies);
+    registerPreviewRoute(scope, dependencies);
+    scope.all('/s/*', (_request, reply) => sendUnavailablePage(reply, config));
+  });
+}
