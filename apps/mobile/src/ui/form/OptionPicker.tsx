@@ -1,3 +1,4 @@
+import { foldText } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../BottomSheet';
@@ -33,7 +34,7 @@ export function OptionPicker<Value extends string | number | null>({
   const [query, setQuery] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   const matchingOptions = options.filter(({ label, description }) =>
-    `${label} ${description ?? ''}`.toLowerCase().includes(query.trim().toLowerCase()),
+    foldText(`${label} ${description ?? ''}`).includes(foldText(query.trim())),
   );
   return (
     <BottomSheet

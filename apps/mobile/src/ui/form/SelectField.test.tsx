@@ -37,7 +37,7 @@ it.each([
   expect(onSubmit).toHaveBeenCalledWith({ certType: expected });
 });
 
-it.each(['führer', ' FÜHRER '])('finds only "Führerschein" for "%s"', async (query) => {
+it.each(['führer', ' FÜHRER ', 'fuhrer'])('finds only "Führerschein" for "%s"', async (query) => {
   await renderSelectField(null);
 
   await pressButton('Type');
