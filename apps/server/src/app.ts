@@ -1,4 +1,5 @@
 import type { Dependencies } from './dependencies';
+import { registerAccountRoutes } from './features/account/account.routes';
 import { registerAuthRoutes } from './features/auth/auth.routes';
 import { requireSession } from './features/auth/require-session';
 import { registerSignOutRoutes } from './features/auth/sign-out.routes';
@@ -38,6 +39,7 @@ export async function createApp(dependencies: Dependencies): Promise<HttpServer>
     registerUnlockRoute(ownerScope, dependencies);
     registerMergeRoute(ownerScope, dependencies);
     registerLinkRoutes(ownerScope, dependencies);
+    registerAccountRoutes(ownerScope, dependencies);
     registerBillingRoutes(ownerScope, dependencies);
   });
   return server;

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { AccountDeletionTables } from './tables/account-deletions';
 import type { AccountTables } from './tables/accounts';
 import type { BillingTables } from './tables/billing';
 import type { LinkTables } from './tables/links';
@@ -10,7 +11,12 @@ import type { ReminderTables } from './tables/reminders';
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
 
-export type Tables = AccountTables & RecordTables & LinkTables & BillingTables & ReminderTables;
+export type Tables = AccountTables &
+  RecordTables &
+  LinkTables &
+  BillingTables &
+  ReminderTables &
+  AccountDeletionTables;
 /** The connection pool or a transaction. */
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;

@@ -5,6 +5,7 @@ import * as records from './migrations/002-records';
 import * as links from './migrations/003-links';
 import * as billing from './migrations/004-billing';
 import * as reminders from './migrations/005-reminders';
+import * as accountDeletions from './migrations/006-account-deletions';
 
 // A static list, so that the production bundle contains the migrations.
 const MIGRATIONS = {
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '003-links': links,
   '004-billing': billing,
   '005-reminders': reminders,
+  '006-account-deletions': accountDeletions,
 };
 
 /** Safe to run from several processes at once. */
