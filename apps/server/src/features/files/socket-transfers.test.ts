@@ -1,0 +1,133 @@
+import { once } from 'node:events';
+import { request, type ClientRequest, type IncomingMessage } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { beforeEach, expect, it, vi } from 'vitest';
+import {
+  createDocumentWithoutFile,
+  createUser,
+  requestUploadUrl,
+  uploadFile,
+  type Owner,
+} from '../../../test/factories';
+import { createTextPdf } from '../../../test/pdf/create-pdf';
+import { getOutcome } from '../../../test/responses';
+import { flipBitInFile, getOriginalPath, listStoredFileNames } from '../../../test/stored-data';
+import { createTestServer } from '../../../test/test-server';
+
+const server = await createTestServer();
+const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
+const pdf = await createTextPdf(['Certificate']);
+
+let owner: Owner;
+let documentId: string;
+beforeEach(async () => {
+  owner = await createUser(server);
+  documentId = (await createDocumentWithoutFile(owner)).id;
+});
+
+/** Inserts white space before `startxref`, which moves no object. */
+function padPdf(sizeBytes: number): Buffer {
+  const offset = pdf.lastIndexOf('startxref');
+  return Buffer.concat([
+    pdf.subarray(0, offset),
+    Buffer.alloc(sizeBytes - pdf.length, '\n'),
+    pdf.subarray(offset),
+  ]);
+}
+
+/** Without a `content-length` in `headers`, the body is chunked. */
+async function startUpload(sizeBytes: number, headers = {}): Promise<ClientRequest> {
+  const { pathname } = new URL(await requestUploadUrl(owner, documentId, { sizeBytes }));
+  const upload = request(origin + pathname, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${owner.accessToken}`, ...headers },
+  });
+  upload.flushHeaders();
+  return upload;
+}
+
+async function finishUpload(upload: ClientRequest, body: Buffer): Promise<string> {
+  const [response] = await Promise.all([
+    new Promise<IncomingMessage>((resolve) => upload.once('response', resolve)),
+    once(upload.end(body), 'finish'),
+  ]);
+  return getOutcome({ statusCode: Number(response.statusCode), body: await text(response) });
+}
+
+async function waitUntilTicketsAreRedeemed(): Promise<void> {
+  const tickets = server.dependencies.database
+    .selectFrom('uploadTickets')
+    .selectAll()
+    .where('userId', '=', owner.userId);
+  await vi.waitUntil(async () => (await tickets.execute()).length === 0, {
+    timeout: 30_000,
+    interval: 5,
+  });
+}
+
+async function abortUpload(upload: ClientRequest): Promise<void> {
+  await once(upload.destroy(), 'error');
+}
+
+async function downloadOriginal(): Promise<Buffer> {
+  const headers = { authorization: `Bearer ${owner.accessToken}` };
+  const response = await fetch(`${origin}/v1/documents/${documentId}/file`, { headers });
+  return Buffer.from(await response.arrayBuffer());
+}
+
+it('returns a chunked upload of exactly 25 MB byte for byte', async () => {
+  const largePdf = padPdf(26_214_400);
+
+  expect(await finishUpload(await startUpload(26_214_400), largePdf)).toBe('200');
+  expect((await downloadOriginal()).equals(largePdf)).toBe(true);
+});
+
+it.each([
+  ['with Content-Length', { 'content-length': 26_214_401 }],
+  ['chunked', {}],
+])('refuses 25 MB plus one byte, %s, and stores nothing', async (_name, headers) => {
+  const upload = await startUpload(26_214_400, headers);
+
+  expect(await finishUpload(upload, padPdf(26_214_401))).toBe('413 file_too_large');
+  expect(await listStoredFileNames(owner)).toEqual([]);
+});
+
+it('delivers the 413 to a client that keeps sending', async () => {
+  expect(await finishUpload(await startUpload(1000), padPdf(60_000_000))).toBe(
+    '413 file_too_large',
+  );
+});
+
+it.each(['application/pdf', 'application/x-www-form-urlencoded', 'application/json'])(
+  'accepts a PDF that is sent as %s',
+  async (contentType) => {
+    const upload = await startUpload(pdf.length, { 'content-type': contentType });
+
+    expect(await finishUpload(upload, pdf)).toBe('200');
+  },
+);
+
+it('completes an upload whose ticket expires during the transfer', async () => {
+  const upload = await startUpload(pdf.length);
+  await waitUntilTicketsAreRedeemed();
+  server.clock.advanceBy({ minutes: 20 });
+
+  expect(await finishUpload(upload, pdf)).toBe('200');
+});
+
+it('stores only the retry after 10 aborted uploads, whose first half is a valid PDF', async () => {
+  const uploads = await Promise.all(Array.from({ length: 10 }, () => startUpload(2 * pdf.length)));
+  for (const upload of uploads) upload.write(pdf);
+  await waitUntilTicketsAreRedeemed();
+  await Promise.all(uploads.map(abortUpload));
+
+  expect(await finishUpload(await startUpload(5000), padPdf(5000))).toBe('200');
+  expect(await listStoredFileNames(owner)).toEqual(['1.pdf', '1.template']);
+});
+
+it('never completes the download of a modified file', async () => {
+  await uploadFile(owner, documentId, padPdf(2_000_000));
+  await flipBitInFile(getOriginalPath(owner, documentId), 100);
+
+  await expect(downloadOriginal()).rejects.toThrow('terminated');
+});
