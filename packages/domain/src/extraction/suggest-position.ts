@@ -1,6 +1,6 @@
 import { getCalendarMonth, getMonthIndex, type CalendarDate } from '../calendar/calendar';
 import type { Position } from '../timeline/position';
-import { hasOnlyGenericWords } from './issuer/issuer-candidates';
+import { hasOnlyGenericWords } from './issuer/name-markers';
 import { LEGAL_FORMS, NAME_CONNECTORS } from './keywords/organisations';
 import { foldText } from './text/fold-text';
 

@@ -1,7 +1,7 @@
 import { isPrivateCategory, type DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS, type CategoryKeywords } from '../keywords/categories';
 import { joinFoldedText, type TextLine } from '../layout/text-lines';
-import { rankByScore } from '../text/statistics';
+import { rankByScore } from '../scoring';
 import { findCertType } from './cert-type';
 import { findHeadings, isProminent, type Heading } from './headings';
 

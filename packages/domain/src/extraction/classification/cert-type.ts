@@ -5,7 +5,7 @@ import {
   COMPOSITE_CERT_TYPES,
 } from '../keywords/cert-types';
 import { joinFoldedText, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
-import { rankByScore, sumWeights } from '../text/statistics';
+import { rankByScore, sumWeights } from '../scoring';
 
 const MIN_SCORE = 1;
 

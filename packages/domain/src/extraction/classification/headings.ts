@@ -2,7 +2,7 @@ import type { DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS, MENTION_WORDS, NUMBER_LABELS } from '../keywords/categories';
 import { findLineRight } from '../layout/neighbours';
 import { LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
-import { rankByScore } from '../text/statistics';
+import { rankByScore } from '../scoring';
 import { cleanFieldText, getWords } from '../text/words';
 
 export interface Heading {

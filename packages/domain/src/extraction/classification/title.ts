@@ -7,7 +7,7 @@ import { getVerticalGap } from '../layout/frames';
 import { findLineBelow } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import { foldText } from '../text/fold-text';
-import { rankByScore } from '../text/statistics';
+import { rankByScore } from '../scoring';
 import { cleanFieldText, getWords, isCapitalised } from '../text/words';
 import { findHeadings, joinSpacedLetters } from './headings';
 

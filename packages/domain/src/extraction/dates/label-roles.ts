@@ -3,7 +3,7 @@ import { getVerticalGap } from '../layout/frames';
 import { findLineAbove, findLineBelow, findLineRight } from '../layout/neighbours';
 import type { LineRange, TextLine } from '../layout/text-lines';
 import { removeOverlaps } from '../text/ranges';
-import { findBest } from '../text/statistics';
+import { findBest } from '../scoring';
 import { getWords } from '../text/words';
 
 const MAX_LABEL_WORD_COUNT = 7;

@@ -1,12 +1,8 @@
 import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import {
-  BUSINESS_WORDS,
   CLOSING_PHRASES,
   EMPLOYER_LABELS,
-  INSTITUTION_WORDS,
   ISSUER_LABELS,
-  LEGAL_FORMS,
-  NAME_CONNECTORS,
   REGISTRY_LABELS,
   ROLE_WORDS,
   THIRD_PARTY_LABELS,
@@ -15,11 +11,8 @@ import { getVerticalGap } from '../layout/frames';
 import { findLineAbove, findLineBelow, findLineLeft, findLineRight } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import { getWords } from '../text/words';
-import {
-  findLegalFormEnd,
-  findOrganisationNames,
-  type OrganisationName,
-} from './organisation-names';
+import { findLegalFormEnd, hasOnlyGenericWords } from './name-markers';
+import { findOrganisationNames, type OrganisationName } from './organisation-names';
 
 export interface IssuerCandidate extends OrganisationName {
   line: TextLine;
@@ -27,6 +20,8 @@ export interface IssuerCandidate extends OrganisationName {
   label: string;
 }
 
+/** Only this many lines at the start and at the end of a page are searched. */
+const EDGE_LINE_COUNT = 40;
 const MAX_LABEL_WORD_COUNT = 5;
 const MAX_WRAPPED_LINE_WORD_COUNT = 5;
 const MAX_WRAP_GAP_IN_LINES = 1.5;
@@ -37,14 +32,6 @@ const LABEL_KEYWORDS = [
   CLOSING_PHRASES,
   ROLE_WORDS,
 ];
-
-/** True for text such as `Akademie GmbH`, which is not a complete name. */
-export function hasOnlyGenericWords(foldedText: string): boolean {
-  const genericKeywords = [INSTITUTION_WORDS, BUSINESS_WORDS, LEGAL_FORMS, NAME_CONNECTORS];
-  return getWords(foldedText.replace(/\S+- /, '')).every((word) =>
-    genericKeywords.some((keywords) => keywords.hasMatch(word)),
-  );
-}
 
 function isNameFragment({ foldedText }: TextLine): boolean {
   const wordCount = getWords(foldedText).length;
@@ -94,9 +81,13 @@ function findLabel(line: TextLine, textBefore: string): string {
   );
 }
 
+function isNearPageEdge({ index, pageLines }: TextLine): boolean {
+  return index < EDGE_LINE_COUNT || index >= pageLines.length - EDGE_LINE_COUNT;
+}
+
 export function findIssuerCandidates(lines: readonly TextLine[]): IssuerCandidate[] {
   const continuations = new Set<TextLine>();
-  return lines.flatMap((line) => {
+  return lines.filter(isNearPageEdge).flatMap((line) => {
     if (continuations.has(line)) return [];
     const continuation = findOfficeTown(line) ?? findNameContinuation(line);
     if (continuation) continuations.add(continuation);

@@ -1,18 +1,16 @@
 import {
   BUSINESS_WORDS,
   EMPLOYER_LABELS,
-  FALSE_INSTITUTION_WORDS,
   INSTITUTION_WORDS,
   ISSUER_LABELS,
   LEADING_WORDS,
   LEGAL_FORMS,
   NAME_CONNECTORS,
-  NAMED_INSTITUTIONS,
   PHRASE_START_WORDS,
 } from '../keywords/organisations';
 import { foldText } from '../text/fold-text';
-import type { Keywords } from '../text/keywords';
 import { cleanFieldText, isCapitalised } from '../text/words';
+import { cutAfterLegalForm, isKeyword, isMarkerWord } from './name-markers';
 
 export interface OrganisationName {
   name: string;
@@ -28,42 +26,18 @@ const MAX_NAME_LENGTH = 100;
 /** A line with this many lower-case words is part of a sentence. */
 const MIN_PROSE_WORD_COUNT = 3;
 
-/** Rejects the word `limited` and the country code `GBR`. */
-const LEGAL_FORM_CASE_PATTERN = /^(?!GBR$).*(?:[A-Z]|plc|gmbh)/;
-const SEGMENT_SEPARATOR =
-  / [-+*/»«=~.] | ?[|·•*] ?|(?<= by| durch|t von| behalf of|\b4c\.?) |[:;] | (?=(?:Seite|Page|Blatt) \d|Tel\b|Dat(?:um|e):)|,(?! (?:Inc|LLC|Ltd)) | \(|(?<=[a-z]{5}|[A-Z]{3})\. /;
-
-function isKeyword(word: string, keywords: Keywords): boolean {
-  return keywords.removeMatches(foldText(word)).replace('.', '') === '';
-}
-
-export function hasInstitutionWord(foldedText: string): boolean {
-  return (
-    NAMED_INSTITUTIONS.hasMatch(foldedText) ||
-    INSTITUTION_WORDS.hasMatch(FALSE_INSTITUTION_WORDS.removeMatches(foldedText))
-  );
-}
-
-/** Returns the index after a legal form such as `GmbH & Co. KG`, or -1. It must follow a word. */
-export function findLegalFormEnd(text: string): number {
-  const matches = LEGAL_FORMS.findMatches(foldText(text)).filter(
-    ({ startIndex, endIndex }) =>
-      startIndex > 2 &&
-      text[startIndex - 1] === ' ' &&
-      LEGAL_FORM_CASE_PATTERN.test(text.slice(startIndex, endIndex)),
-  );
-  const lastAdjacentMatch = matches.find(
-    ({ endIndex }, index) => (matches[index + 1]?.startIndex ?? Infinity) > endIndex + 25,
-  );
-  return lastAdjacentMatch?.endIndex ?? -1;
-}
-
-function cutAfterLegalForm(text: string): string {
-  const endIndex = findLegalFormEnd(text);
-  if (endIndex === -1) return text.replace(/(?<=[a-z]{4})\.$/, '');
-  const name = text.slice(0, endIndex);
-  return text[endIndex] === '.' && /(?:\. ?\w|Inc|Co|Corp)$/.test(name) ? `${name}.` : name;
-}
+const SEGMENT_SEPARATORS = [
+  // OCR reads a centred dot as any of these.
+  / [-+/»«=~.] | ?[|·•*] ?/,
+  /[:;] | \(|,(?! (?:Inc|LLC|Ltd)) /,
+  // A full stop, unless it ends an abbreviation.
+  /(?<=[a-z]{5}|[A-Z]{3})\. /,
+  // The end of a label that has no colon: `issued by`, `ausgestellt von`.
+  /(?<= by| durch|t von| behalf of|\b4c\.?) /,
+  // The start of another column that OCR joined to the line.
+  / (?=(?:Seite|Page|Blatt) \d|Tel\b|(?:Nr|Az)\.|Dat(?:um|e):)/,
+];
+const SEGMENT_SEPARATOR = new RegExp(SEGMENT_SEPARATORS.map(({ source }) => source).join('|'));
 
 function isNameWord(word: string): boolean {
   return (
@@ -85,11 +59,7 @@ function trimName(words: string[]): string {
 
 /** Returns the capitalised words around the first word that marks an organisation. */
 function findNameInSentence(words: string[]): string {
-  const anchorIndex = words.findIndex(
-    (word) =>
-      (isCapitalised(word) && hasInstitutionWord(foldText(word))) ||
-      findLegalFormEnd(`Name ${word}`) !== -1,
-  );
+  const anchorIndex = words.findIndex(isMarkerWord);
   if (anchorIndex === -1) return '';
   const extendsName = (word: string, index: number) =>
     (isCapitalised(word) && !isKeyword(word, EMPLOYER_LABELS)) ||

@@ -19,15 +19,11 @@ import {
 import { findLineBelow } from '../layout/neighbours';
 import { joinFoldedText, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { foldText } from '../text/fold-text';
-import { rankByScore, sumWeights } from '../text/statistics';
+import { rankByScore, sumWeights } from '../scoring';
 import { getWords } from '../text/words';
 import { hasAddress, isRecipientLine } from './addresses';
-import {
-  findIssuerCandidates,
-  hasOnlyGenericWords,
-  type IssuerCandidate,
-} from './issuer-candidates';
-import { findLegalFormEnd, hasInstitutionWord } from './organisation-names';
+import { findIssuerCandidates, type IssuerCandidate } from './issuer-candidates';
+import { findLegalFormEnd, hasInstitutionWord, hasOnlyGenericWords } from './name-markers';
 
 interface RankedIssuer {
   name: string;
@@ -58,7 +54,7 @@ function scoreName(name: string): number {
     );
   return sumWeights([
     [isInstitution, 4.5],
-    [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.5],
+    [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.75],
     [!isInstitution && isCourse(), -2],
     [isGeneric, getWords(foldedName).length === 1 ? -4 : -1],
     [/\d\d| \d/.test(name) || STREET_WORDS.hasMatchAtEnd(foldedName), -4],

@@ -1,4 +1,4 @@
-import { findBest } from '../text/statistics';
+import { findBest } from '../scoring';
 import { getCentreY, getHorizontalGap, getVerticalGap, isSameRow } from './frames';
 import type { TextLine } from './text-lines';
 

@@ -1,5 +1,6 @@
 import type { Frame, RecognizedLine, RecognizedPage } from '../recognized-page';
-import { getMedian, rankByScore } from '../text/statistics';
+import { rankByScore } from '../scoring';
+import { getMedian } from './quantiles';
 
 /** Shorter lines are often noise, and their frames do not show the direction of the text. */
 const MIN_LINE_LENGTH = 6;

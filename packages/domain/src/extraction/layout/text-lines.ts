@@ -1,7 +1,7 @@
 import type { Frame, RecognizedLine, RecognizedPage } from '../recognized-page';
 import { foldText } from '../text/fold-text';
 import type { TextRange } from '../text/ranges';
-import { getMedian } from '../text/statistics';
+import { getMedian } from './quantiles';
 import { getCentreY, getEnclosingFrame, getHorizontalGap, isSameRow } from './frames';
 import { estimateTextSize, rotateUpright } from './orientation';
 

@@ -1,8 +1,3 @@
-/** Returns 0 for an empty array. */
-export function getMedian(values: readonly number[]): number {
-  return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)] ?? 0;
-}
-
 /** Returns the items that score at least `minScore`, best first. Ties keep their order. */
 export function rankByScore<Item>(
   items: readonly Item[],
