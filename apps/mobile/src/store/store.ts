@@ -1,0 +1,64 @@
+import { configureStore, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+import type { LocalData } from '../database/local-data';
+import type { Failure } from '../errors/app-error';
+
+/** What the sync engine is doing. Not persisted. */
+export interface SyncActivity {
+  isConnected: boolean;
+  /** Why the last attempt failed, while the engine retries with backoff. */
+  recordFailure: Failure | null;
+  uploadFailure: Failure | null;
+  /** `progress` is from 0 to 1. */
+  activeUpload: { documentId: string; progress: number } | null;
+}
+
+const INITIAL_DATA: LocalData = {
+  server: null,
+  outbox: [],
+  uploads: [],
+  fileSha256s: [],
+  unreachableSince: null,
+};
+const INITIAL_ACTIVITY: SyncActivity = {
+  isConnected: true,
+  recordFailure: null,
+  uploadFailure: null,
+  activeUpload: null,
+};
+
+const dataSlice = createSlice({
+  name: 'data',
+  initialState: INITIAL_DATA,
+  reducers: { dataCommitted: (_state, { payload }: PayloadAction<LocalData>) => payload },
+});
+
+const activitySlice = createSlice({
+  name: 'activity',
+  initialState: INITIAL_ACTIVITY,
+  reducers: {
+    activityChanged(state, { payload }: PayloadAction<Partial<SyncActivity>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { dataCommitted } = dataSlice.actions;
+export const { activityChanged } = activitySlice.actions;
+
+export function createStore(data: LocalData) {
+  const store = configureStore({
+    reducer: { data: dataSlice.reducer, activity: activitySlice.reducer },
+    // The development checks would walk every record on each action. Immer freezes the state.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+  store.dispatch(dataCommitted(data));
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type RootState = ReturnType<AppStore['getState']>;
+
+export const useAppSelector = useSelector.withTypes<RootState>();

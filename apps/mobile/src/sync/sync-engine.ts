@@ -1,0 +1,114 @@
+import { createRetryLoop } from '../async/retry-loop';
+import { AppError, toFailure } from '../errors/app-error';
+import type { AccountServices } from '../store/local-store';
+import { clearRefusals } from '../store/record-edits';
+import { activityChanged } from '../store/store';
+import { watchState } from '../store/watch-state';
+import { saveDeviceSettings } from './device-settings';
+import { downloadMissingFiles } from './download-files';
+import { findNextEntry, findReadyUploads } from './queue-order';
+import { syncRecords } from './sync-records';
+import { uploadFiles } from './upload-files';
+
+export interface SyncEngine {
+  /** Sends the outbox and stores a snapshot that was requested after this call. */
+  syncRecords: () => Promise<void>;
+  /** Like `syncRecords`, but also rejects when an edit of one of `recordIds` remains unsent. */
+  flushRecords: (recordIds: string[]) => Promise<void>;
+  /** Sends a record's refused or waiting items again now. */
+  retryRecord: (recordId: string) => Promise<void>;
+  stopSync: () => void;
+}
+
+/** Records, uploads and downloads have separate loops, so a large file never delays an edit. */
+export function startSyncEngine(services: AccountServices): SyncEngine {
+  const { platform, store } = services;
+  // Once per foreground, so that two phones in different zones do not overwrite each other forever.
+  let areDeviceSettingsDue = true;
+
+  const recordLoop = createRetryLoop(() =>
+    trackFailure(services, 'recordFailure', async () => {
+      await syncRecords(services);
+      if (areDeviceSettingsDue) await saveDeviceSettings(services);
+      areDeviceSettingsDue = false;
+    }),
+  );
+  const uploadLoop = createRetryLoop(() =>
+    trackFailure(services, 'uploadFailure', () => uploadFiles(services, recordLoop.requestRun)),
+  );
+  const downloadLoop = createRetryLoop(() => downloadMissingFiles(services));
+  const loops = [recordLoop, uploadLoop, downloadLoop];
+
+  function requestAllRuns(): void {
+    for (const loop of loops) loop.requestRun();
+  }
+
+  const subscriptions = [
+    watchState(
+      store,
+      ({ data }) => findNextEntry(data.outbox),
+      (entry) => {
+        if (entry) recordLoop.requestRun();
+      },
+    ),
+    watchState(store, ({ data }) => findReadyUploads(data), uploadLoop.requestRun),
+    watchState(
+      store,
+      ({ data, activity }) => [data.server, activity.recordFailure],
+      downloadLoop.requestRun,
+    ),
+    platform.device.onConnectivityChange((isConnected) => {
+      store.dispatch(activityChanged({ isConnected }));
+      if (isConnected) requestAllRuns();
+    }),
+    platform.device.onAppStateChange((appState) => {
+      if (appState !== 'active') return;
+      areDeviceSettingsDue = true;
+      requestAllRuns();
+    }),
+  ];
+  requestAllRuns();
+
+  return {
+    syncRecords: recordLoop.runTask,
+    async flushRecords(recordIds) {
+      await recordLoop.runTask();
+      assertRecordsSent(services, recordIds);
+    },
+    async retryRecord(recordId) {
+      await clearRefusals(services, recordId);
+      requestAllRuns();
+    },
+    stopSync() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const loop of loops) loop.stopLoop();
+    },
+  };
+}
+
+async function trackFailure(
+  { store }: AccountServices,
+  field: 'recordFailure' | 'uploadFailure',
+  task: () => Promise<void>,
+): Promise<void> {
+  try {
+    await task();
+    store.dispatch(activityChanged({ [field]: null }));
+  } catch (error) {
+    store.dispatch(activityChanged({ [field]: toFailure(error) }));
+    throw error;
+  }
+}
+
+function assertRecordsSent({ store }: AccountServices, recordIds: string[]): void {
+  const unsent = store
+    .getState()
+    .data.outbox.find(
+      ({ mutation, isAcknowledged }) => !isAcknowledged && recordIds.includes(mutation.recordId),
+    );
+  if (unsent)
+    throw new AppError(
+      'changes_not_synced',
+      `recordId ${unsent.mutation.recordId} has an unsent edit`,
+    );
+}
