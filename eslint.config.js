@@ -33,6 +33,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // React Navigation's param lists must be type aliases, which have implicit index signatures.
+    files: ['apps/mobile/src/**/*routes.ts'],
+    rules: { '@typescript-eslint/consistent-type-definitions': 'off' },
+  },
   { files: ['{apps,packages}/*/src/**'], rules: { 'no-console': 'error' } },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {

@@ -13,6 +13,8 @@ import { reminders } from './translations/reminders';
 import { review } from './translations/review';
 import { scanner } from './translations/scanner';
 import { settings } from './translations/settings';
+import { start } from './translations/start';
+import { sync } from './translations/sync';
 import { timeline } from './translations/timeline';
 import { validation } from './translations/validation';
 import { vault } from './translations/vault';
@@ -33,6 +35,8 @@ export function getTranslations(locale: Locale) {
     review: review[locale],
     scanner: scanner[locale],
     settings: settings[locale],
+    start: start[locale],
+    sync: sync[locale],
     timeline: timeline[locale],
     validation: validation[locale],
     vault: vault[locale],

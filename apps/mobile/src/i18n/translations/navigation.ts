@@ -1,6 +1,46 @@
 import { defineTranslations } from '../define-translations';
 
 export const navigation = defineTranslations({
-  en: {},
-  de: {},
+  en: {
+    titles: {
+      Tabs: 'Career Vault',
+      Timeline: 'Timeline',
+      Vault: 'Vault',
+      Links: 'Links',
+      Reminders: 'Reminders',
+      Profile: 'Profile',
+      PositionForm: 'Position',
+      PositionDetail: 'Position',
+      Scanner: 'Scanner',
+      DocumentDetail: 'Document',
+      Redaction: 'Black out',
+      ApplicationPdf: 'Application PDF',
+      LinkDetail: 'Link',
+      Plans: 'Plans',
+    },
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you entered here has not been saved.',
+    keepEditing: 'Keep editing',
+  },
+  de: {
+    titles: {
+      Tabs: 'Career Vault',
+      Timeline: 'Werdegang',
+      Vault: 'Tresor',
+      Links: 'Links',
+      Reminders: 'Fristen',
+      Profile: 'Profil',
+      PositionForm: 'Station',
+      PositionDetail: 'Station',
+      Scanner: 'Scanner',
+      DocumentDetail: 'Dokument',
+      Redaction: 'Schwärzen',
+      ApplicationPdf: 'Bewerbungs-PDF',
+      LinkDetail: 'Link',
+      Plans: 'Tarife',
+    },
+    discardTitle: 'Änderungen verwerfen?',
+    discardMessage: 'Ihre Eingaben wurden noch nicht gespeichert.',
+    keepEditing: 'Weiter bearbeiten',
+  },
 });

@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { PositionDetailScreen } from '../features/timeline/PositionDetailScreen';
+import { PositionFormScreen } from '../features/timeline/PositionFormScreen';
+import type { RootStackParamList } from '../navigation/routes';
+import { getStackScreenOptions } from '../ui/theme/navigation-theme';
+import { useTheme } from '../ui/theme/use-theme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+
+  return (
+    <Stack.Navigator
+      screenOptions={({ route }) => ({
+        ...getStackScreenOptions(theme),
+        title: t(`navigation.titles.${route.name}`),
+      })}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Screen name="PositionForm" component={PositionFormScreen} />
+      <Stack.Screen name="PositionDetail" component={PositionDetailScreen} />
+    </Stack.Navigator>
+  );
+}

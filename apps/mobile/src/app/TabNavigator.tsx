@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { TimelineScreen } from '../features/timeline/TimelineScreen';
+import type { TabParamList } from '../navigation/routes';
+import type { IconName } from '../ui/icons';
+import { TabBarIcon } from '../ui/TabBarIcon';
+import { getTabScreenOptions } from '../ui/theme/navigation-theme';
+import { useTheme } from '../ui/theme/use-theme';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+  Timeline: 'milestone',
+  Vault: 'folder-lock',
+  Links: 'link',
+  Reminders: 'bell',
+  Profile: 'user',
+};
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        ...getTabScreenOptions(theme),
+        title: t(`navigation.titles.${route.name}`),
+        tabBarButtonTestID: `tab-${route.name}`,
+        tabBarIcon: ({ focused }) => (
+          <TabBarIcon name={TAB_ICONS[route.name]} isFocused={focused} />
+        ),
+      })}
+    >
+      <Tab.Screen name="Timeline" component={TimelineScreen} />
+    </Tab.Navigator>
+  );
+}

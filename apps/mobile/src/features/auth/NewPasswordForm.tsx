@@ -1,0 +1,60 @@
+import { MIN_PASSWORD_LENGTH, passwordResetSchema, type PasswordReset } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { requestCode } from '../../api/auth-api';
+import { ActionButton } from '../../errors/ActionButton';
+import { useAction } from '../../errors/use-action';
+import { usePlatform } from '../../platform/PlatformContext';
+import { TextField } from '../../ui/form/TextField';
+import { useZodForm } from '../../ui/form/use-zod-form';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { SheetContent } from '../../ui/SheetContent';
+import { Text } from '../../ui/Text';
+import { CODE_INPUT_PROPS } from './input-props';
+import { ResendCodeButton } from './ResendCodeButton';
+
+interface NewPasswordFormProps {
+  /** The address to which a code was just sent. */
+  email: string;
+  onSubmit: (reset: PasswordReset) => Promise<void>;
+}
+
+export function NewPasswordForm({ email, onSubmit }: NewPasswordFormProps) {
+  const { t } = useTranslation();
+  const platform = usePlatform();
+  const form = useZodForm(passwordResetSchema, { email, code: '', password: '' });
+  const saveAction = useAction(form.handleSubmit(onSubmit));
+
+  const footer = (
+    <ActionButton
+      label={t('auth.savePassword')}
+      action={saveAction}
+      unreachableTitle={t('auth.unavailable')}
+    />
+  );
+  return (
+    <Screen footer={footer}>
+      <Sheet>
+        <SheetContent>
+          <Text>{t('auth.codeSent', { email })}</Text>
+          <TextField
+            control={form.control}
+            name="code"
+            label={t('auth.code')}
+            {...CODE_INPUT_PROPS}
+          />
+          <TextField
+            control={form.control}
+            name="password"
+            label={t('auth.newPassword')}
+            hint={t('auth.newPasswordHint', { minLength: MIN_PASSWORD_LENGTH })}
+            isPassword
+            autoComplete="new-password"
+            onSubmitEditing={() => saveAction.start()}
+          />
+        </SheetContent>
+      </Sheet>
+      <ResendCodeButton sendCode={() => requestCode(platform, email)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { FailureBanner } from '../../errors/FailureBanner';
+import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectPosition, selectPositionDocuments } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { SheetContent } from '../../ui/SheetContent';
+import { SheetSectionList } from '../../ui/SheetSectionList';
+import { Text } from '../../ui/Text';
+import { DocumentRow } from '../vault/DocumentRow';
+import { useDeletePosition } from './use-delete-position';
+import { usePeriodFormatter } from './use-period-formatter';
+
+export function PositionDetailScreen({ navigation, route }: ScreenProps<'PositionDetail'>) {
+  const { t } = useTranslation();
+  const formatPeriod = usePeriodFormatter();
+  const { positionId } = route.params;
+  const position = useAppSelector((state) => selectPosition(state, positionId));
+  const documents = useAppSelector((state) => selectPositionDocuments(state, positionId));
+  const deleteAction = useDeletePosition(positionId);
+  if (!position) return <MissingRecordScreen />;
+
+  const header = (
+    <>
+      <Sheet title={formatPeriod(position)}>
+        <SheetContent>
+          <Text variant="heading">{position.title}</Text>
+          <Text color="textMuted">
+            {[t(`timeline.types.${position.type}`), position.organisation]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+          {position.note ? <Text>{position.note}</Text> : null}
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="pencil"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('PositionForm', { positionId })}
+            />
+            <Button
+              variant="destructive"
+              icon="trash"
+              label={t('common.delete')}
+              onPress={deleteAction.start}
+            />
+          </ButtonRow>
+        </SheetContent>
+      </Sheet>
+      <FailureBanner failure={deleteAction.failure} />
+    </>
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      footer={
+        <Button
+          icon="scan-line"
+          label={t('timeline.addDocument')}
+          onPress={() => navigation.navigate('Scanner', { positionId })}
+        />
+      }
+    >
+      <SheetSectionList
+        sections={documents.length > 0 ? [{ title: t('timeline.documents'), data: documents }] : []}
+        renderRow={(document) => <DocumentRow document={document} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Banner
+            tone="danger"
+            title={t('timeline.missingEvidence')}
+            message={t('timeline.missingEvidenceHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { getChangedFields, type Position, type PositionInput } from '@vault/domain';
+import { v4 as generateUuid } from 'uuid';
+import type { AccountServices } from '../../store/local-store';
+import { saveMutation } from '../../store/record-edits';
+
+/** `original` is the position as the form first showed it, so untouched fields are not sent. */
+export function savePosition(
+  services: AccountServices,
+  original: Position | undefined,
+  input: PositionInput,
+): Promise<void> {
+  if (!original)
+    return saveMutation(services, {
+      type: 'createPosition',
+      recordId: generateUuid(),
+      body: input,
+    });
+  return saveMutation(services, {
+    type: 'updatePosition',
+    recordId: original.id,
+    body: getChangedFields(original, input),
+  });
+}

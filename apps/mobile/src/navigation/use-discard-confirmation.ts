@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../platform/PlatformContext';
+
+/**
+ * Asks before the screen closes with unsaved input, by button, gesture or Android's back key. Call
+ * the returned function after saving, to close it without the question.
+ */
+export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
+  const { t } = useTranslation();
+  const { dialogs } = usePlatform();
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+
+  async function confirmRemoval(action: NavigationAction): Promise<void> {
+    const isConfirmed =
+      isSavedRef.current ||
+      (await dialogs.requestConfirmation({
+        title: t('navigation.discardTitle'),
+        message: t('navigation.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('navigation.keepEditing'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) navigation.dispatch(action);
+  }
+
+  usePreventRemove(hasUnsavedInput, ({ data }) => void confirmRemoval(data.action));
+
+  return () => {
+    isSavedRef.current = true;
+  };
+}
