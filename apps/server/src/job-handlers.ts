@@ -1,5 +1,6 @@
 import type { Dependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/account/account.jobs';
+import { createFirstAccessMailHandler } from './features/access-log/first-access';
 import { createCleanupJobHandler } from './features/cleanup/cleanup.jobs';
 import { createFileJobHandlers } from './features/files/files.jobs';
 import type { JobHandler } from './jobs/job';
@@ -8,6 +9,7 @@ export function createJobHandlers(dependencies: Dependencies): JobHandler[] {
   return [
     createCleanupJobHandler(dependencies),
     ...createAccountJobHandlers(dependencies),
+    createFirstAccessMailHandler(dependencies),
     ...createFileJobHandlers(dependencies),
   ];
 }

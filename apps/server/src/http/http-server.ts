@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyReply } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { ApiError } from './api-error';
@@ -22,7 +22,11 @@ const SECURITY_HEADERS = {
 
 export type HttpServer = ReturnType<typeof createHttpServer>;
 
-export function createHttpServer(logger: FastifyBaseLogger, trustedProxies: string[]) {
+export function createHttpServer(
+  logger: FastifyBaseLogger,
+  trustedProxies: string[],
+  sendUrlError: (error: Error, reply: FastifyReply) => void,
+) {
   const server = Fastify({
     loggerInstance: logger,
     // URLs hold link tokens and upload tickets, so only the route pattern is logged.
@@ -32,8 +36,8 @@ export function createHttpServer(logger: FastifyBaseLogger, trustedProxies: stri
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies,
     // A malformed URL fails before any hook runs.
-    frameworkErrors: (error, request, reply) =>
-      sendJsonError(error, request, reply.headers(SECURITY_HEADERS)),
+    frameworkErrors: (error, _request, reply) =>
+      sendUrlError(error, reply.headers(SECURITY_HEADERS)),
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => ({
