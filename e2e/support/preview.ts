@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { join } from 'node:path';
 
-const SAMPLES_DIRECTORY = join(import.meta.dirname, '../../apps/mobile/test/fixtures/samples');
+const SAMPLES_DIRECTORY = join(import.meta.dirname, '../../samples');
 
 export async function openPreview(page: Page): Promise<void> {
   const url = process.env.TEST_PREVIEW_URL;
