@@ -1,3 +1,4 @@
+import { FileIndexerProvider } from '../indexing/FileIndexerProvider';
 import { ThemedNavigationContainer } from '../navigation/ThemedNavigationContainer';
 import { selectHasSnapshot } from '../store/selectors';
 import { useAppSelector } from '../store/store';
@@ -9,8 +10,10 @@ export function SignedInApp() {
   if (!hasSnapshot) return <FirstSyncScreen />;
 
   return (
-    <ThemedNavigationContainer>
-      <RootNavigator />
-    </ThemedNavigationContainer>
+    <FileIndexerProvider>
+      <ThemedNavigationContainer>
+        <RootNavigator />
+      </ThemedNavigationContainer>
+    </FileIndexerProvider>
   );
 }
