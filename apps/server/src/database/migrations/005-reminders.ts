@@ -9,8 +9,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       "leadDays" integer not null,
       "notifyAt" timestamptz not null,
       "isDismissed" boolean not null,
-      "emailSentAt" timestamptz
+      "emailDueAt" timestamptz,
+      "emailAttemptCount" integer not null default 0
     );
     create index on "reminders" ("userId");
+    create index on "reminders" ("emailDueAt") where "emailDueAt" is not null;
+
+    create table "reminderEmails" (
+      "documentId" uuid not null references "documents" on delete cascade,
+      "validUntil" date not null,
+      "sentAt" timestamptz not null,
+      primary key ("documentId", "validUntil")
+    );
   `.execute(database);
 }

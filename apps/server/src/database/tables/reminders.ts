@@ -1,6 +1,7 @@
+import type { Generated } from 'kysely';
 import type { Timestamp } from './columns';
 
-/** Derived from documents by `scheduleReminders`. */
+/** Derived from a document and its owner by `getReminderSchedule`. */
 interface RemindersTable {
   documentId: string;
   userId: string;
@@ -8,9 +9,13 @@ interface RemindersTable {
   leadDays: number;
   notifyAt: Timestamp;
   isDismissed: boolean;
-  emailSentAt: Timestamp | null;
+  /** The next attempt to send. `null` when no e-mail is pending, which keeps its index small. */
+  emailDueAt: Timestamp | null;
+  emailAttemptCount: Generated<number>;
 }
 
 export interface ReminderTables {
   reminders: RemindersTable;
+  /** Outlives a change of `validUntil`, so that returning to a date does not repeat its e-mail. */
+  reminderEmails: { documentId: string; validUntil: string; sentAt: Timestamp };
 }
