@@ -1,10 +1,10 @@
-import type { Entitlement, ReceiptInput } from '@vault/domain';
+import type { BillingProvider, Entitlement, ReceiptInput } from '@vault/domain';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import { runMutation } from '../sync/mutation';
-import { getEntitlement } from '../users/entitlement';
-import { updateUser } from '../users/users.repository';
-import { findLongestPurchase, upsertPurchase } from './purchases.repository';
+import type { ReceiptVerifier, StoreNotification } from '../../receipts/receipt-verifier';
+import { createStoreUnavailableError } from '../../receipts/store-request';
+import { findPurchase } from './purchases.repository';
+import { claimPurchase, updatePurchase } from './purchases.service';
 
 export async function redeemReceipt(
   dependencies: Dependencies,
@@ -12,21 +12,39 @@ export async function redeemReceipt(
   receipt: ReceiptInput,
 ): Promise<Entitlement> {
   const { billingProvider } = receipt;
-  const verifier = dependencies.receiptVerifiers[billingProvider];
-  if (!verifier)
-    throw new ApiError('store_unavailable', `billingProvider ${billingProvider} is not configured`);
-  const purchase = await verifier.verifyReceipt(receipt);
+  const purchase = await getVerifier(dependencies, billingProvider).verifyReceipt(receipt);
+  if (!purchase) throw new ApiError('invalid_receipt', 'receipt is not a purchase of a plan');
+  return claimPurchase(dependencies, userId, { ...purchase, billingProvider });
+}
 
-  return runMutation(dependencies, userId, async ({ transaction, now }) => {
-    const purchaserId = await upsertPurchase(transaction, { ...purchase, billingProvider, userId });
-    if (purchaserId !== userId)
-      throw new ApiError('purchase_in_use', 'The purchase belongs to another account');
+export async function handleNotification(
+  dependencies: Dependencies,
+  billingProvider: BillingProvider,
+  notification: StoreNotification,
+): Promise<void> {
+  const verifier = getVerifier(dependencies, billingProvider);
+  const purchase = await verifier.verifyNotification(notification);
+  if (purchase) await updatePurchase(dependencies, { ...purchase, billingProvider });
+}
 
-    const longest = await findLongestPurchase(transaction, userId);
-    const user = await updateUser(transaction, userId, {
-      plan: longest?.plan ?? null,
-      planExpiresAt: longest?.expiresAt ?? null,
-    });
-    return getEntitlement(user, now);
-  });
+export async function recheckPurchase(dependencies: Dependencies, id: string): Promise<void> {
+  const stored = await findPurchase(dependencies.database, id);
+  if (!stored) return;
+  const { billingProvider } = stored;
+  const purchase = await getVerifier(dependencies, billingProvider).fetchPurchase(stored);
+  if (purchase) await updatePurchase(dependencies, { ...purchase, billingProvider });
+}
+
+export async function acknowledgePurchase(dependencies: Dependencies, id: string): Promise<void> {
+  const stored = await findPurchase(dependencies.database, id);
+  if (stored) await getVerifier(dependencies, stored.billingProvider).acknowledgePurchase(stored);
+}
+
+function getVerifier(
+  { receiptVerifiers }: Dependencies,
+  billingProvider: BillingProvider,
+): ReceiptVerifier {
+  const verifier = receiptVerifiers[billingProvider];
+  if (verifier) return verifier;
+  throw createStoreUnavailableError(`billingProvider ${billingProvider} is not configured`);
 }

@@ -1,11 +1,37 @@
+import { idSchema, type BillingProvider } from '@vault/domain';
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../database/database';
+import type { PurchaseRow } from '../../database/tables/billing';
 
-/** Keeps a newer state and another account's purchase. Returns the id of the account that has it. */
+export function findPurchase(database: Database, id: string): Promise<PurchaseRow | undefined> {
+  return database.selectFrom('purchases').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function findPurchaseByStoreId(
+  database: Database,
+  billingProvider: BillingProvider,
+  purchaseId: string | null,
+): Promise<PurchaseRow | undefined> {
+  if (purchaseId === null) return undefined;
+  return database
+    .selectFrom('purchases')
+    .selectAll()
+    .where((expression) => expression.and({ billingProvider, purchaseId }))
+    .executeTakeFirst();
+}
+
+/** A client chooses `purchaserId`, so it can be any text. */
+export async function findPurchaser(database: Database, purchaserId: string | null) {
+  const { data: id } = idSchema.safeParse(purchaserId);
+  if (!id) return undefined;
+  return database.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst();
+}
+
+/** Keeps a newer state and another account's purchase. Returns the row that is then stored. */
 export async function upsertPurchase(
   database: Database,
   purchase: Insertable<Tables['purchases']>,
-): Promise<string> {
+): Promise<PurchaseRow | undefined> {
   await database
     .insertInto('purchases')
     .values(purchase)
@@ -17,31 +43,44 @@ export async function upsertPurchase(
         .whereRef('purchases.verifiedAt', '<=', 'excluded.verifiedAt'),
     )
     .execute();
-
-  const { billingProvider, purchaseId } = purchase;
-  const { userId } = await database
-    .selectFrom('purchases')
-    .select('userId')
-    .where((expression) => expression.and({ billingProvider, purchaseId }))
-    .executeTakeFirstOrThrow();
-  return userId;
+  return findPurchaseByStoreId(database, purchase.billingProvider, purchase.purchaseId);
 }
 
-/** Returns the unrevoked purchase that expires last; a lifetime purchase never does. */
+export async function deletePurchaseUnlessNewer(
+  database: Database,
+  id: string,
+  verifiedAt: Date,
+): Promise<void> {
+  await database
+    .deleteFrom('purchases')
+    .where('id', '=', id)
+    .where('verifiedAt', '<=', verifiedAt.toISOString())
+    .execute();
+}
+
+/** Returns the active, unreplaced purchase that expires last; a lifetime purchase never does. */
 export function findLongestPurchase(database: Database, userId: string) {
   return database
     .selectFrom('purchases')
-    .select(['plan', 'expiresAt'])
-    .where((expression) => expression.and({ userId, isRevoked: false }))
-    .orderBy('expiresAt', (order) => order.desc().nullsFirst())
+    .leftJoin('purchases as replacements', (join) =>
+      join
+        .onRef('replacements.replacedPurchaseId', '=', 'purchases.purchaseId')
+        .onRef('replacements.billingProvider', '=', 'purchases.billingProvider'),
+    )
+    .select(['purchases.plan', 'purchases.expiresAt'])
+    .where('purchases.userId', '=', userId)
+    .where('purchases.isActive', '=', true)
+    .where('replacements.id', 'is', null)
+    .orderBy('purchases.expiresAt', (order) => order.desc().nullsFirst())
     .limit(1)
     .executeTakeFirst();
 }
 
+/** Omits the stores' ids, because a Google purchase token is a credential. */
 export function listPurchases(database: Database, userId: string) {
   return database
     .selectFrom('purchases')
-    .select(['billingProvider', 'plan', 'expiresAt', 'isRevoked', 'verifiedAt'])
+    .select(['billingProvider', 'plan', 'expiresAt', 'isActive', 'verifiedAt'])
     .where('userId', '=', userId)
     .orderBy('verifiedAt', 'desc')
     .execute();
