@@ -1,6 +1,9 @@
+import type { CodeCredentials } from '@vault/domain';
 import type { Transaction } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
+import { consumeCode } from '../auth/one-time-codes';
+import { findUserByEmail } from '../users/users.repository';
 import { DELETE_ACCOUNT_FILES_JOB } from './account-job-types';
 
 // Longer than the request timeout.
@@ -27,6 +30,17 @@ export async function deleteAccount(
   });
   // A backup lacks the accountDeletions rows that were written after it; the log has them.
   logger.warn({ userId, deletedAt }, 'Account deleted');
+}
+
+/** Resolves to `false` when `email` has no account. */
+export async function deleteAccountWithCode(
+  dependencies: Dependencies,
+  { email, code }: CodeCredentials,
+): Promise<boolean> {
+  await consumeCode(dependencies, { email, code, purpose: 'accountDeletion' });
+  const user = await findUserByEmail(dependencies.database, email);
+  if (user) await deleteAccount(dependencies, user.id);
+  return user !== undefined;
 }
 
 /** Foreign keys cascade to every table but `oneTimeCodes`, which is keyed by address. */

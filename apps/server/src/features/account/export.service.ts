@@ -2,8 +2,11 @@ import { snapshotSchema, type Snapshot } from '@vault/domain';
 import type { UserRow } from '../../database/tables/accounts';
 import type { Dependencies } from '../../dependencies';
 import { listPurchases } from '../billing/purchases.repository';
+import { listUserContacts } from '../contacts/contacts.repository';
 import { getOriginalKey } from '../files/file-keys';
+import { listReminders } from '../reminders/reminders.repository';
 import { readSnapshot } from '../snapshot/snapshot.service';
+import { createAccessLogEntry } from './export-access-log';
 import { createExportPaths } from './export-paths';
 import { createZipStream, type ZipEntry, type ZipStream } from './zip-stream';
 
@@ -17,6 +20,7 @@ export async function createExport(dependencies: Dependencies, user: UserRow): P
   const recordsJson = Buffer.from(JSON.stringify({ exportedAt, ...records }, null, 2));
 
   return createZipStream([
+    await createAccessLogEntry(dependencies.database, user.id, exportedAt),
     {
       path: 'records.json',
       sizeBytes: recordsJson.length,
@@ -40,6 +44,9 @@ async function readRecords(dependencies: Dependencies, userId: string) {
       ...document,
       filePath: pathsById.get(document.id) ?? null,
     })),
+    // The snapshot omits reminders on the free tier.
+    reminders: await listReminders(dependencies.database, userId),
+    contacts: await listUserContacts(dependencies.database, userId),
     purchases: await listPurchases(dependencies.database, userId),
   };
 }
