@@ -5,6 +5,7 @@ import { deflateSync } from 'node:zlib';
 /** The placeholder's coordinate space is a square of this size, centred on the origin. */
 export const PLACEHOLDER_WIDTH = 1000;
 export const PLACEHOLDER_FONT_NAME = 'Glyphless';
+export const PLACEHOLDER_GLYPH_WIDTH_EM = 0.5;
 export const PLACEHOLDER_GRAPHICS_STATE_NAME = 'Translucent';
 /** ASCIIHexDecode ignores white space, so a padded stream is still a conforming one. */
 export const PLACEHOLDER_FILTERS = ['ASCIIHexDecode', 'FlateDecode'];

@@ -3,7 +3,7 @@ export async function* stampChunks(
   chunks: AsyncIterable<Buffer>,
   offset: number,
   overlay: Buffer,
-): AsyncGenerator<Buffer> {
+): AsyncGenerator<Buffer, void> {
   const overlayEnd = offset + overlay.length;
   let chunkStart = 0;
   for await (const chunk of chunks) {

@@ -1,6 +1,7 @@
 import type { Font, Glyph } from 'fontkit';
 import {
   PLACEHOLDER_FONT_NAME,
+  PLACEHOLDER_GLYPH_WIDTH_EM,
   PLACEHOLDER_GRAPHICS_STATE_NAME,
   PLACEHOLDER_WIDTH,
 } from './placeholder';
@@ -8,13 +9,22 @@ import type { TextRun } from './text-runs';
 
 const TEXT_WIDTH = 0.8 * PLACEHOLDER_WIDTH;
 const STROKE_WIDTH_EM = 0.025;
+const PATH_OPERATORS = {
+  moveTo: 'm',
+  lineTo: 'l',
+  quadraticCurveTo: 'c',
+  bezierCurveTo: 'c',
+  closePath: 'h',
+};
 
 /** Returns operators that draw `runs` as centred paths: black with a white edge, for dark pages. */
 export function drawOutlines(font: Font, runs: TextRun[]): string {
   const operators: string[] = [];
   let width = 0;
   for (const { text, direction } of runs) {
-    const { glyphs, positions } = font.layout(text, [], undefined, undefined, direction);
+    // The font's left-to-right scripts need no shaper, and fontkit's throws on some Tifinagh.
+    const script = direction === 'ltr' ? 'latn' : undefined;
+    const { glyphs, positions } = font.layout(text, [], script, undefined, direction);
     for (const [index, glyph] of glyphs.entries()) {
       const { xOffset = 0, yOffset = 0, xAdvance = 0 } = positions[index] ?? {};
       const origin = formatIntegers([width + xOffset, yOffset]);
@@ -39,18 +49,21 @@ export function drawOutlines(font: Font, runs: TextRun[]): string {
  * pdf.js, read the character codes, which are UTF-16 code units in visual order.
  */
 export function drawInvisibleText(runs: TextRun[], sentence: string): string {
-  const fontSize = (TEXT_WIDTH / sentence.length).toFixed(3);
-  const visualText = runs
-    .map(({ text, direction }) =>
-      direction === 'rtl' ? Array.from(text).reverse().join('') : text,
-    )
-    .join('');
+  const fontSize = (TEXT_WIDTH / (sentence.length * PLACEHOLDER_GLYPH_WIDTH_EM)).toFixed(3);
   return [
     `/Span <</ActualText <feff${encodeUtf16Hex(sentence)}>>> BDC`,
     `BT 3 Tr /${PLACEHOLDER_FONT_NAME} ${fontSize} Tf ${-TEXT_WIDTH / 2} 0 Td`,
-    `<${encodeUtf16Hex(visualText)}> Tj`,
+    ...runs.map(showRun),
     'ET EMC',
   ].join('\n');
+}
+
+function showRun({ text, direction }: TextRun): string {
+  // One character code cannot represent a surrogate pair.
+  const characters = Array.from(text, (character) => (character.length > 1 ? '\ufffd' : character));
+  return direction === 'ltr'
+    ? `<${encodeUtf16Hex(characters.join(''))}> Tj`
+    : `/ReversedChars BMC <${encodeUtf16Hex(characters.reverse().join(''))}> Tj EMC`;
 }
 
 function formatGlyphPath(glyph: Glyph): string {
@@ -63,14 +76,6 @@ function formatGlyphPath(glyph: Glyph): string {
   }
   return operators.join(' ');
 }
-
-const PATH_OPERATORS = {
-  moveTo: 'm',
-  lineTo: 'l',
-  quadraticCurveTo: 'c',
-  bezierCurveTo: 'c',
-  closePath: 'h',
-};
 
 /** PDF has no operator for the quadratic curves of TrueType. */
 function convertToCubic(start: number[], quadraticCurve: number[]): number[] {

@@ -7,7 +7,7 @@ import { splitIntoRuns, type TextRun } from './text-runs';
 import { drawInvisibleText, drawOutlines } from './watermark-content';
 import { loadWatermarkFont } from './watermark-font';
 
-export interface Watermark {
+interface Watermark {
   recipientName: string;
   date: CalendarDate;
 }

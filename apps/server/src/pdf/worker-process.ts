@@ -27,8 +27,7 @@ export class WorkerProcess {
       execArgv: options.execArgv,
       env: {},
       serialization: 'advanced',
-      // Parser warnings can quote document content, which must not reach the logs.
-      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
     // A failed spawn or send ends in 'close', which rejects the running task.
     this.#child.on('error', () => this.#child.kill('SIGKILL'));

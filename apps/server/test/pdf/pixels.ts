@@ -13,7 +13,11 @@ export interface Point {
   y: number;
 }
 
+export const BLACK = [0, 0, 0];
+export const RED = [255, 0, 0];
+
 const MIN_CHANNEL_DIFFERENCE = 24;
+const COLOR_TOLERANCE = 64;
 
 export async function decodeImage(image: Uint8Array): Promise<PagePixels> {
   const { data, info } = await sharp(image)
@@ -36,7 +40,9 @@ export function findChangedPoints(before: PagePixels, after: PagePixels): Point[
 /** Returns the positions whose colour is close to `rgb`. */
 export function findColorPoints(pixels: PagePixels, rgb: number[]): Point[] {
   return findPoints(pixels, (offset) =>
-    rgb.every((value, channel) => Math.abs((pixels.data[offset + channel] ?? 0) - value) < 64),
+    rgb.every(
+      (value, channel) => Math.abs((pixels.data[offset + channel] ?? 0) - value) < COLOR_TOLERANCE,
+    ),
   );
 }
 

@@ -68,3 +68,13 @@ export function renderPagePixels(
     return { width, height, data: context.getImageData(0, 0, width, height).data };
   });
 }
+
+export function extractBookmarks(pdf: Uint8Array): Promise<{ title: string; pageIndex: number }[]> {
+  return readPdf(pdf, async (document) => {
+    const bookmarks = (await document.getOutline()).map(async ({ title, dest }) => {
+      const [pageRef] = dest as [{ num: number; gen: number }];
+      return { title, pageIndex: await document.getPageIndex(pageRef) };
+    });
+    return Promise.all(bookmarks);
+  });
+}

@@ -32,6 +32,8 @@ async function handleRequest({ task, maxMemoryBytes }: WorkerRequest): Promise<v
   } catch (error) {
     sendMessage(serializeError(error));
   }
+  // The next request can have a higher limit, and occupies memory before it is handled.
+  watchdog.setMemoryLimit(Infinity);
 }
 
 function runTask(task: PdfTask): Promise<unknown> {

@@ -5,6 +5,7 @@ import { validatePageCount } from '../page-count';
 import type { TaskContext } from '../task-context';
 import { createResolver } from '../template/objects';
 import {
+  PLACEHOLDER_LENGTH,
   registerPlaceholder,
   replacePlaceholder,
   saveTemplate,
@@ -66,6 +67,6 @@ async function copyPart(pdf: PDF, { title, templateBytes }: MergePart): Promise<
     title,
     pageRef: firstPage.ref,
     pages: pages.map((page) => page.dict),
-    sizeBytes: templateBytes.length,
+    sizeBytes: templateBytes.length - PLACEHOLDER_LENGTH,
   };
 }

@@ -1,11 +1,21 @@
 import { PdfError } from '../../pdf-error';
-import { allocateMemory, freeMemory, type Pdfium, viewMemory } from './memory';
+import type { PageSize } from '../../pdf-processor';
+import {
+  allocateMemory,
+  copyToMemory,
+  freeMemory,
+  type Pdfium,
+  readFloats,
+  viewMemory,
+} from './memory';
 
 const FPDF_ERR_PASSWORD = 4;
 
 export interface PdfiumDocument {
   pdfium: Pdfium;
   handle: number;
+  /** The form fill environment, without which PDFium does not draw form fields. */
+  formHandle: number;
   pageCount: number;
 }
 
@@ -15,13 +25,20 @@ export async function withDocument<Result>(
   { bytes, password }: { bytes: Uint8Array; password?: string },
   operation: (document: PdfiumDocument) => Result | Promise<Result>,
 ): Promise<Result> {
-  const pointer = allocateMemory(pdfium, bytes.length);
-  viewMemory(pdfium, pointer, bytes.length).set(bytes);
+  const pointer = copyToMemory(pdfium, bytes);
   const handle = pdfium.FPDF_LoadMemDocument(pointer, bytes.length, password ?? '');
+  if (handle === 0) {
+    freeMemory(pdfium, pointer);
+    throw createLoadError(pdfium.FPDF_GetLastError(), password);
+  }
+  const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
+  const formHandle = pdfium.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
+  const pageCount = pdfium.FPDF_GetPageCount(handle);
   try {
-    if (handle === 0) throw createLoadError(pdfium.FPDF_GetLastError(), password);
-    return await operation({ pdfium, handle, pageCount: pdfium.FPDF_GetPageCount(handle) });
+    return await operation({ pdfium, handle, formHandle, pageCount });
   } finally {
+    pdfium.PDFiumExt_ExitFormFillEnvironment(formHandle);
+    pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
     pdfium.FPDF_CloseDocument(handle);
     freeMemory(pdfium, pointer);
   }
@@ -38,7 +55,7 @@ function createLoadError(errorCode: number, password: string | undefined): PdfEr
 
 /** Parses a page's content for the duration of `operation`. */
 export function withPage<Result>(
-  { pdfium, handle }: PdfiumDocument,
+  { pdfium, handle, formHandle }: PdfiumDocument,
   pageIndex: number,
   operation: (page: number) => Result,
 ): Result {
@@ -48,8 +65,16 @@ export function withPage<Result>(
   try {
     return operation(page);
   } finally {
+    pdfium.FORM_OnBeforeClosePage(page, formHandle);
     pdfium.FPDF_ClosePage(page);
   }
+}
+
+export function getPageSize({ pdfium, handle }: PdfiumDocument, pageIndex: number): PageSize {
+  const [width = 0, height = 0] = readFloats(pdfium, 2, (pointer) =>
+    pdfium.FPDF_GetPageSizeByIndexF(handle, pageIndex, pointer),
+  );
+  return { width, height };
 }
 
 /** `FPDF_GetSignatureCount` includes unsigned fields, which have no contents. */

@@ -3,17 +3,18 @@ import { type Bitmap, BYTES_PER_PIXEL } from '../bitmap';
 import { type PdfiumDocument, withPage } from './document';
 import { viewMemory } from './memory';
 
+const FPDF_ANNOT = 0x01;
 const OPAQUE_WHITE = 0xffffffff;
 /** Selects RGBA instead of BGRA. */
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
 
-/** Renders the page as displayed, with Rotate and CropBox applied, but without annotations. */
+/** Renders the page as displayed, with Rotate, CropBox, annotations and form fields. */
 export function renderBitmap(
   document: PdfiumDocument,
   pageIndex: number,
   longSidePixels: number,
 ): Bitmap {
-  const { pdfium } = document;
+  const { pdfium, formHandle } = document;
   return withPage(document, pageIndex, (page) => {
     const pageWidth = pdfium.FPDF_GetPageWidthF(page);
     const pageHeight = pdfium.FPDF_GetPageHeightF(page);
@@ -26,7 +27,9 @@ export function renderBitmap(
       throw new PdfError('pdf_too_complex', `FPDFBitmap_Create failed for ${width}x${height}`);
     }
     pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
-    pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, FPDF_REVERSE_BYTE_ORDER);
+    const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
+    pdfium.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
+    pdfium.FPDF_FFLDraw(formHandle, bitmap, page, 0, 0, width, height, 0, flags);
     const pointer = pdfium.FPDFBitmap_GetBuffer(bitmap);
     const pixels = viewMemory(pdfium, pointer, width * height * BYTES_PER_PIXEL).slice();
     pdfium.FPDFBitmap_Destroy(bitmap);

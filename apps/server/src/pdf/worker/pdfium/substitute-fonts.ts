@@ -1,20 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { allocateMemory, type Pdfium, viewMemory } from './memory';
+import { copyToMemory, type Pdfium, viewMemory } from './memory';
 
+/** These have the metrics of Helvetica, Times and Courier, so lines keep their widths. */
+const FAMILIES = ['Arimo', 'Tinos', 'Cousine'];
+const STYLES = ['400Regular', '400Regular_Italic', '700Bold', '700Bold_Italic'];
 /** Symbol, Shift JIS, Hangul, GB2312 and Big5, which the substitutes do not cover. */
 const UNSUPPORTED_CHARSETS = [2, 128, 129, 134, 136];
 const FIXED_PITCH_FLAG = 0x01;
 const ROMAN_FLAG = 0x10;
 const MIN_BOLD_WEIGHT = 600;
 const WHOLE_FILE_TABLE_TAG = 0;
-
-interface FontRequest {
-  name: string;
-  weight: number;
-  isItalic: boolean;
-  pitchFamily: number;
-}
 
 /**
  * Supplies fonts for text whose font is not embedded. PDFium's built-in ones cover little beyond
@@ -23,7 +19,9 @@ interface FontRequest {
 export function installSubstituteFonts(pdfium: Pdfium): void {
   const runtime = pdfium.pdfium;
   // A font handle is an index into this array plus 1, since 0 means "not found".
-  const fonts: { path: string; data: Buffer }[] = [];
+  const fonts = FAMILIES.flatMap((family) =>
+    STYLES.map((style) => ({ family, style, data: readFont(family, style) })),
+  );
 
   function mapFont(
     _self: number,
@@ -35,9 +33,9 @@ export function installSubstituteFonts(pdfium: Pdfium): void {
   ): number {
     if (UNSUPPORTED_CHARSETS.includes(charset)) return 0;
     const name = runtime.UTF8ToString(namePointer);
-    const path = resolveFontPath({ name, weight, isItalic: italic !== 0, pitchFamily });
-    if (!fonts.some((font) => font.path === path)) fonts.push({ path, data: readFileSync(path) });
-    return fonts.findIndex((font) => font.path === path) + 1;
+    const family = selectFamily(name, pitchFamily);
+    const style = selectStyle(name, weight, italic !== 0);
+    return fonts.findIndex((font) => font.family === family && font.style === style) + 1;
   }
 
   function getFontData(
@@ -67,23 +65,21 @@ export function installSubstituteFonts(pdfium: Pdfium): void {
       DeleteFont: 0,
     }),
   );
-  const pointer = allocateMemory(pdfium, fontInfo.byteLength);
-  viewMemory(pdfium, pointer, fontInfo.byteLength).set(new Uint8Array(fontInfo.buffer));
-  pdfium.FPDF_SetSystemFontInfo(pointer);
+  pdfium.FPDF_SetSystemFontInfo(copyToMemory(pdfium, fontInfo));
 }
 
-function resolveFontPath(request: FontRequest): string {
-  const family = selectFamily(request);
-  const isBold = request.weight >= MIN_BOLD_WEIGHT || /bold/i.test(request.name);
-  const isItalic = request.isItalic || /italic|oblique/i.test(request.name);
-  const style = (isBold ? '700Bold' : '400Regular') + (isItalic ? '_Italic' : '');
-  return createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/${family.toLowerCase()}/${style}/${family}_${style}.ttf`,
-  );
+function readFont(family: string, style: string): Buffer {
+  const specifier = `@expo-google-fonts/${family.toLowerCase()}/${style}/${family}_${style}.ttf`;
+  return readFileSync(createRequire(import.meta.url).resolve(specifier));
 }
 
-/** The families have the metrics of Courier, Times and Helvetica, so lines keep their widths. */
-function selectFamily({ name, pitchFamily }: FontRequest): string {
+function selectStyle(name: string, weight: number, hasItalicFlag: boolean): string {
+  const isBold = weight >= MIN_BOLD_WEIGHT || /bold/i.test(name);
+  const isItalic = hasItalicFlag || /italic|oblique/i.test(name);
+  return (isBold ? '700Bold' : '400Regular') + (isItalic ? '_Italic' : '');
+}
+
+function selectFamily(name: string, pitchFamily: number): string {
   if (pitchFamily & FIXED_PITCH_FLAG || /courier/i.test(name)) return 'Cousine';
   if (/arial|helvetica/i.test(name)) return 'Arimo';
   return pitchFamily & ROMAN_FLAG || /times/i.test(name) ? 'Tinos' : 'Arimo';

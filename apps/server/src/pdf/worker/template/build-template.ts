@@ -1,6 +1,6 @@
-import { PDF } from '@libpdf/core';
-import { PdfError } from '../../pdf-error';
+import type { PDF } from '@libpdf/core';
 import type { PdfTemplate } from '../../pdf-processor';
+import { preserveMatrixPrecision } from './fidelity';
 import { drawAnnotations } from './flatten-annotations';
 import { createResolver } from './objects';
 import { appendContent } from './page-content';
@@ -8,22 +8,15 @@ import { flattenPageTree } from './page-tree';
 import { drawPlaceholder, registerPlaceholder, saveTemplate } from './placeholder-object';
 import { sanitizePdf } from './sanitize-pdf';
 
-/** `bytes` is an unencrypted PDF in which PDFium counted `expectedPageCount` pages. */
-export async function buildTemplate(
-  bytes: Uint8Array,
-  expectedPageCount: number,
-): Promise<PdfTemplate> {
-  const pdf = await PDF.load(bytes);
+/** Flattens and sanitises `pdf` in place, adds the placeholder and saves it. */
+export function buildTemplate(pdf: PDF): Promise<PdfTemplate> {
   const pages = pdf.getPages();
-  if (pages.length !== expectedPageCount) {
-    const message = `page tree has ${pages.length} pages, expectedPageCount is ${expectedPageCount}`;
-    throw new PdfError('invalid_pdf', message);
-  }
   flattenPageTree(pdf);
 
   const resolve = createResolver(pdf);
   const annotationOperators = pages.map(({ dict }) => drawAnnotations(pdf, dict));
   sanitizePdf(pdf);
+  preserveMatrixPrecision(pdf);
 
   const placeholder = registerPlaceholder(pdf);
   for (const { dict, index } of pages) {

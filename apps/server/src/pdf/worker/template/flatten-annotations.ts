@@ -29,9 +29,9 @@ export function drawAnnotations(pdf: PDF, page: PdfDict): string {
 function drawAnnotation(pdf: PDF, page: PdfDict, annotation: PdfDict): string | null {
   const resolve = createResolver(pdf);
   const flags = annotation.getNumber('F', resolve)?.value ?? 0;
-  const isPopup = annotation.getName('Subtype', resolve)?.value === 'Popup';
+  const subtype = annotation.getName('Subtype', resolve)?.value;
   const appearance = getAppearance(annotation, resolve);
-  if (!appearance || isPopup || flags & (HIDDEN_FLAG | NO_VIEW_FLAG)) return null;
+  if (!appearance || subtype === 'Popup' || flags & (HIDDEN_FLAG | NO_VIEW_FLAG)) return null;
 
   const target = getBox(annotation, 'Rect', resolve);
   const boundingBox = getBox(appearance, 'BBox', resolve);
@@ -40,9 +40,9 @@ function drawAnnotation(pdf: PDF, page: PdfDict, annotation: PdfDict): string | 
   if (!target || !source) return null;
 
   convertToFormXObject(pdf, appearance, annotation);
-  // With NoRotate, the annotation stays upright and pivots on its top-left corner.
-  const rotationDegrees =
-    flags & NO_ROTATE_FLAG ? getPageGeometry(page, resolve).rotationDegrees : 0;
+  // On a rotated page, an upright annotation pivots on its top-left corner.
+  const isUpright = subtype === 'Text' || (flags & NO_ROTATE_FLAG) !== 0;
+  const rotationDegrees = isUpright ? getPageGeometry(page, resolve).rotationDegrees : 0;
   return [
     'q',
     formatTranslation(target.left, target.bottom + target.height),

@@ -8,6 +8,7 @@ import {
   type PdfRef,
   PdfString,
 } from '@libpdf/core';
+import { PLACEHOLDER_GLYPH_WIDTH_EM } from '../../placeholder';
 import { loadWatermarkFont } from '../../watermark-font';
 import { createNumberArray } from './objects';
 
@@ -39,6 +40,7 @@ export function registerGlyphlessFont(pdf: PDF): PdfRef {
       Ordering: PdfString.fromString('Identity'),
       Supplement: PdfNumber.of(0),
     }),
+    DW: PdfNumber.of(PLACEHOLDER_GLYPH_WIDTH_EM * 1000),
     CIDToGIDMap: pdf.createStream({ Filter: PdfName.FlateDecode }, COMPRESSED_GLYPH_MAP),
     FontDescriptor: registerFontDescriptor(pdf),
   });

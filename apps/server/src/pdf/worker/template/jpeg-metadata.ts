@@ -28,7 +28,8 @@ export function stripJpegMetadata(jpeg: Buffer): Buffer {
     }
     offset = findMarker(jpeg, segmentEnd);
   }
-  const lastPart = jpeg.subarray(partStart, offset + MARKER_LENGTH);
+  const imageEnd = jpeg[offset + 1] === EOI ? offset + MARKER_LENGTH : jpeg.length;
+  const lastPart = jpeg.subarray(partStart, imageEnd);
   return retainedParts.length === 0 ? lastPart : Buffer.concat([...retainedParts, lastPart]);
 }
 

@@ -9,6 +9,18 @@ import {
   PdfStream,
 } from '@libpdf/core';
 
+/** The dictionaries under these keys map names that the PDF's producer chose. */
+export const NAME_MAP_KEYS = [
+  'Font',
+  'XObject',
+  'ExtGState',
+  'ColorSpace',
+  'Pattern',
+  'Shading',
+  'Properties',
+  'CharProcs',
+];
+
 export type Resolver = (ref: PdfRef) => PdfObject | null;
 
 export function createResolver(pdf: PDF): Resolver {

@@ -31,7 +31,9 @@ import { addXObject, getXObjects } from './page-content';
 /** Marks the placeholder's stream, so that a merge can find it. */
 export const PLACEHOLDER_KEY = 'VaultPlaceholder';
 
-const PLACEHOLDER_LENGTH = 24_576;
+export const PLACEHOLDER_LENGTH = 24_576;
+/** Limits the font size on a narrow page, such as a receipt, whose edges would clip the text. */
+const MAX_WIDTH_TO_SHORT_SIDE_RATIO = 3;
 const FILL_OPACITY = 0.22;
 const STROKE_OPACITY = 0.35;
 
@@ -69,7 +71,8 @@ export function drawPlaceholder(
 ): string {
   const { box, rotationDegrees, displayedSize } = getPageGeometry(page, resolve);
   const diagonalDegrees = (Math.atan2(displayedSize.height, displayedSize.width) * 180) / Math.PI;
-  const scale = Math.hypot(box.width, box.height) / PLACEHOLDER_WIDTH;
+  const maxWidth = MAX_WIDTH_TO_SHORT_SIDE_RATIO * Math.min(box.width, box.height);
+  const scale = Math.min(Math.hypot(box.width, box.height), maxWidth) / PLACEHOLDER_WIDTH;
   return [
     'q',
     formatTranslation(box.left + box.width / 2, box.bottom + box.height / 2),

@@ -1,10 +1,12 @@
 import { type PDF, PdfArray, PdfDict, PdfName, PdfStream } from '@libpdf/core';
 import { stripJpegMetadata } from './jpeg-metadata';
+import { stripJpxMetadata } from './jpx-metadata';
 import {
   createResolver,
   decodeStream,
   getFilterNames,
   getItems,
+  NAME_MAP_KEYS,
   type Resolver,
   retainKeys,
   viewAsBuffer,
@@ -41,17 +43,6 @@ const METADATA_KEYS = [
   'PTEX.FileName',
   'PTEX.InfoDict',
 ];
-/** The dictionaries under these keys map arbitrary names, which can equal a metadata key. */
-const NAME_MAP_KEYS = [
-  'Font',
-  'XObject',
-  'ExtGState',
-  'ColorSpace',
-  'Pattern',
-  'Shading',
-  'Properties',
-  'CharProcs',
-];
 
 /** Removes all but page content and web links. Saving then omits the unreachable objects. */
 export function sanitizePdf(pdf: PDF): void {
@@ -59,11 +50,12 @@ export function sanitizePdf(pdf: PDF): void {
   retainKeys(pdf.getCatalog(), CATALOG_KEYS);
   for (const page of pdf.getPages()) sanitizePage(pdf, page.dict);
   visitDictionaries([pdf.getCatalog()], resolve, (dict, parentKey) => {
+    // A resource's name can equal a metadata key.
     if (NAME_MAP_KEYS.includes(parentKey)) return;
     for (const key of METADATA_KEYS) dict.delete(key);
     // In a download that is uploaded again, the earlier watermark is ordinary content.
     dict.delete(PLACEHOLDER_KEY);
-    if (dict instanceof PdfStream) sanitizeJpegStream(dict, resolve);
+    if (dict instanceof PdfStream) sanitizeImage(dict, resolve);
   });
 }
 
@@ -86,11 +78,16 @@ function copyWebLink(annotation: PdfDict, resolve: Resolver): PdfDict | null {
   return link;
 }
 
-function sanitizeJpegStream(stream: PdfStream, resolve: Resolver): void {
-  const filterIndex = getFilterNames(stream, resolve).indexOf('DCTDecode');
-  if (filterIndex === -1) return;
-  const parameters = getItems(stream, 'DecodeParms', resolve)[filterIndex];
-  stream.setData(stripJpegMetadata(viewAsBuffer(decodeStream(stream, resolve, filterIndex))));
-  stream.set('Filter', PdfName.of('DCTDecode'));
+function sanitizeImage(stream: PdfStream, resolve: Resolver): void {
+  const outerFilters = getFilterNames(stream, resolve);
+  const imageFilter = outerFilters.pop();
+  if (imageFilter !== 'DCTDecode' && imageFilter !== 'JPXDecode') return;
+  const image = viewAsBuffer(decodeStream(stream, resolve, outerFilters.length));
+  const stripped = imageFilter === 'DCTDecode' ? stripJpegMetadata(image) : stripJpxMetadata(image);
+  if (stripped.length === image.length) return;
+
+  const parameters = getItems(stream, 'DecodeParms', resolve)[outerFilters.length];
+  stream.setData(stripped);
+  stream.set('Filter', PdfName.of(imageFilter));
   if (parameters instanceof PdfDict) stream.set('DecodeParms', parameters);
 }

@@ -1,11 +1,10 @@
 import { PDF } from '@libpdf/core';
 import type { Redaction } from '@vault/domain';
-import type { PageSize, PdfTemplate } from '../pdf-processor';
+import type { PageSize } from '../pdf-processor';
 import { type Bitmap, BYTES_PER_PIXEL, encodeJpeg } from './bitmap';
-import { withDocument } from './pdfium/document';
+import { getPageSize, type PdfiumDocument } from './pdfium/document';
 import { renderBitmap } from './pdfium/render-bitmap';
 import type { TaskContext } from './task-context';
-import { buildTemplate } from './template/build-template';
 
 const PIXELS_PER_POINT = 200 / 72;
 /** A5 and A3 at 200 dpi. */
@@ -14,27 +13,26 @@ const MAX_LONG_SIDE_PIXELS = 3308;
 const JPEG_QUALITY = 75;
 
 /**
- * Builds a new template from pixels alone. Pages without a box are rasterised too, because their
- * resources can hold an image or a font subset that a redacted page uses.
+ * Builds a new PDF from pixels alone, with `redactions` blacked out before encoding. Pages without
+ * a box are rasterised too, because their resources can hold an image that a redacted page uses.
  */
-export async function redactTemplate(
-  { pdfium, reportProgress }: TaskContext,
-  template: PdfTemplate,
+export async function rasterizeDocument(
+  { reportProgress }: TaskContext,
+  document: PdfiumDocument,
   redactions: Redaction[],
-): Promise<PdfTemplate> {
+): Promise<PDF> {
   const pdf = PDF.create();
-  await withDocument(pdfium, { bytes: template.bytes }, async (document) => {
-    for (const [pageIndex, pageSize] of template.pageSizes.entries()) {
-      const bitmap = renderBitmap(document, pageIndex, getLongSidePixels(pageSize));
-      for (const redaction of redactions) {
-        if (redaction.pageIndex === pageIndex) fillBlack(bitmap, redaction);
-      }
-      const image = pdf.embedJpeg(await encodeJpeg(bitmap, JPEG_QUALITY));
-      pdf.addPage(pageSize).drawImage(image, { x: 0, y: 0, ...pageSize });
-      reportProgress();
+  for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex++) {
+    const pageSize = getPageSize(document, pageIndex);
+    const bitmap = renderBitmap(document, pageIndex, getLongSidePixels(pageSize));
+    for (const redaction of redactions) {
+      if (redaction.pageIndex === pageIndex) fillBlack(bitmap, redaction);
     }
-  });
-  return buildTemplate(await pdf.save(), template.pageSizes.length);
+    const image = pdf.embedJpeg(await encodeJpeg(bitmap, JPEG_QUALITY));
+    pdf.addPage(pageSize).drawImage(image, { x: 0, y: 0, ...pageSize });
+    reportProgress();
+  }
+  return pdf;
 }
 
 function getLongSidePixels({ width, height }: PageSize): number {

@@ -1,0 +1,33 @@
+import { setTimeout } from 'node:timers/promises';
+import type { WorkerMessage, WorkerRequest } from '../../src/pdf/worker-protocol';
+import { startWatchdog } from '../../src/pdf/worker/watchdog';
+
+// A child process for the pool's tests. The password of an `unlock` task selects its behaviour.
+
+const watchdog = startWatchdog();
+process.on('message', (request: WorkerRequest) => void handleRequest(request));
+
+async function handleRequest({ task, maxMemoryBytes }: WorkerRequest): Promise<void> {
+  watchdog.setMemoryLimit(maxMemoryBytes);
+  sendMessage({ type: 'progress' });
+  const command = task.type === 'unlock' ? task.password : 'reportProgressForever';
+  if (command === 'blockEventLoop') Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
+  if (command === 'reportProgressFor3Seconds') await reportProgress(3000);
+  if (command === 'reportProgressForever') await reportProgress(Infinity);
+
+  const state = { pid: process.pid, variableNames: Object.keys(process.env) };
+  const rssBytes = command === 'reportHighRss' ? maxMemoryBytes : 0;
+  sendMessage({ type: 'result', result: Buffer.from(JSON.stringify(state)), rssBytes });
+}
+
+async function reportProgress(durationMs: number): Promise<void> {
+  const intervalMs = 100;
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += intervalMs) {
+    await setTimeout(intervalMs);
+    sendMessage({ type: 'progress' });
+  }
+}
+
+function sendMessage(message: WorkerMessage<Uint8Array>): void {
+  process.send?.(message);
+}
