@@ -1,10 +1,12 @@
 import type { Dependencies } from './dependencies';
-import { registerAccountRoutes } from './features/account/account.routes';
 import { registerAccessLogRoutes } from './features/access-log/access-log.routes';
+import { registerAccountRoutes } from './features/account/account.routes';
+import { registerDeletionPageRoutes } from './features/account/deletion-page/deletion-page.routes';
 import { registerAuthRoutes } from './features/auth/auth.routes';
 import { requireSession } from './features/auth/require-session';
 import { registerSignOutRoutes } from './features/auth/sign-out.routes';
 import { registerBillingRoutes } from './features/billing/billing.routes';
+import { registerStoreNotificationRoute } from './features/billing/store-notifications.routes';
 import { registerCertTypeRoutes } from './features/cert-types/cert-types.routes';
 import { registerContactRoutes } from './features/contacts/contacts.routes';
 import { registerDocumentRoutes } from './features/documents/documents.routes';
@@ -35,7 +37,9 @@ export async function createApp(dependencies: Dependencies): Promise<HttpServer>
   registerHealthRoute(server, dependencies.database);
   registerAuthRoutes(server, dependencies);
   registerRecipientRoutes(server, dependencies);
-  registerLegalRoutes(server, dependencies.config);
+  registerLegalRoutes(server, config);
+  registerDeletionPageRoutes(server, dependencies);
+  registerStoreNotificationRoute(server, dependencies);
 
   registerScope(server, (ownerScope) => {
     requireSession(ownerScope, dependencies);

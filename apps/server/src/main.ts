@@ -3,7 +3,8 @@ import { createApp } from './app';
 import { configSchema, parseSettings } from './config';
 import { createDependencies } from './dependencies';
 import { createLogger } from './logger';
-import { createStoreVerifiers } from './receipts/store-verifiers';
+import { createConfiguredVerifiers } from './receipts/configured-verifiers';
+import { STORE_URLS } from './receipts/store-urls';
 import { startServer } from './server';
 import { exitWithError } from './startup-error';
 
@@ -13,7 +14,7 @@ async function main(): Promise<void> {
     config,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL, process.stdout),
-    receiptVerifiers: createStoreVerifiers(),
+    receiptVerifiers: createConfiguredVerifiers(process.env, STORE_URLS, systemClock),
     pdfWorker: { workerUrl: new URL('pdf-worker.js', import.meta.url), execArgv: [] },
   });
   await startServer(await createApp(dependencies), dependencies);

@@ -8,8 +8,6 @@ import {
   type ReminderSource,
 } from './reminders.repository';
 
-export { listReminders } from './reminders.repository';
-
 /** Call after `document` is written. */
 export async function scheduleReminder(
   context: MutationContext,

@@ -7,7 +7,7 @@ import { listDocuments } from '../documents/documents.repository';
 import { toLinkRecord } from '../links/link-record';
 import { listLinks } from '../links/links.repository';
 import { listPositions } from '../positions/positions.repository';
-import { listReminders } from '../reminders/reminders.service';
+import { listReminders } from '../reminders/reminders.repository';
 import { getEntitlement } from '../users/entitlement';
 import { getUser } from '../users/users.repository';
 
