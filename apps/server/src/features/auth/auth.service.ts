@@ -77,7 +77,7 @@ export async function resetPassword(
   });
 }
 
-function findOrCreateUser(
+export function findOrCreateUser(
   { clock, keyring }: Dependencies,
   transaction: Transaction,
   email: string,

@@ -13,6 +13,8 @@ import { getOriginalKey } from './file-keys';
 import { allocateFileVersion } from './files.repository';
 import { writeTemplate } from './templates.service';
 
+type Ticket = Pick<UploadTicketRow, 'documentId' | 'sizeBytes' | 'baseFileVersion'>;
+
 interface WrittenVersion {
   fileVersion: number;
   fileSha256: string;
@@ -26,7 +28,7 @@ interface WrittenVersion {
 export async function storeUpload(
   dependencies: Dependencies,
   user: UserRow,
-  ticket: UploadTicketRow,
+  ticket: Ticket,
   pdf: Buffer,
 ): Promise<DocumentRow> {
   assertAnnouncedSize(ticket, pdf.length);
@@ -81,7 +83,7 @@ async function writeVersion(
 
 async function commitVersion(
   { transaction, user, now }: MutationContext,
-  ticket: UploadTicketRow,
+  ticket: Ticket,
   version: WrittenVersion,
 ): Promise<DocumentRow> {
   const previous = await getDocument(transaction, user.id, ticket.documentId);
@@ -117,7 +119,7 @@ function getRedactedFileSha256(
   return redactedFileSha256 === newFileSha256 ? newFileSha256 : null;
 }
 
-function assertAnnouncedSize(ticket: UploadTicketRow, sizeBytes: number): void {
+function assertAnnouncedSize(ticket: Ticket, sizeBytes: number): void {
   if (sizeBytes === ticket.sizeBytes) return;
   const code = sizeBytes > ticket.sizeBytes ? 'request_too_large' : 'invalid_request';
   throw new ApiError(
@@ -126,10 +128,7 @@ function assertAnnouncedSize(ticket: UploadTicketRow, sizeBytes: number): void {
   );
 }
 
-function assertBaseFileVersion(
-  { baseFileVersion }: UploadTicketRow,
-  { fileVersion }: DocumentRow,
-): void {
+function assertBaseFileVersion({ baseFileVersion }: Ticket, { fileVersion }: DocumentRow): void {
   if (baseFileVersion === null || baseFileVersion === fileVersion) return;
   throw new ApiError(
     'file_version_conflict',
