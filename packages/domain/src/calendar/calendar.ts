@@ -31,9 +31,10 @@ export function getCalendarMonth(date: CalendarDate): CalendarMonth {
   return date.slice(0, 'yyyy-mm'.length);
 }
 
-/** Returns the instant at which clocks in `timeZone` show `hour`:00 on `date`. */
+/** Returns the first instant at which clocks in `timeZone` show `hour`:00 on `date`. */
 export function getInstantAtHour(date: CalendarDate, hour: number, timeZone: string): Date {
-  return parseDate(date, timeZone).set({ hour }).toJSDate();
+  const candidates = parseDate(date, timeZone).set({ hour }).getPossibleOffsets();
+  return new Date(Math.min(...candidates.map((candidate) => candidate.toMillis())));
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
