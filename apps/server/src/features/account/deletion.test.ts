@@ -1,0 +1,132 @@
+import { expect, it } from 'vitest';
+import {
+  assertSuccess,
+  createDocument,
+  createLink,
+  createUser,
+  sendRequest,
+  signIn,
+  type Owner,
+} from '../../../test/factories';
+import { runDueJobs, runJob } from '../../../test/jobs';
+import { getOutcome } from '../../../test/responses';
+import { listStoredFileNames } from '../../../test/stored-data';
+import { createTestServer, TEST_START_TIME } from '../../../test/test-server';
+
+const server = await createTestServer();
+
+function deleteAccount(owner: Owner) {
+  return sendRequest(owner, 'DELETE', '/v1/account');
+}
+
+function refreshSession({ refreshToken }: Owner) {
+  return server.app.inject().post('/v1/auth/refresh').body({ refreshToken, requestId: '1' });
+}
+
+it('refuses the access token of another phone at once', async () => {
+  const owner = await createUser(server);
+
+  await deleteAccount(await signIn(server, owner.email));
+
+  expect(getOutcome(await sendRequest(owner, 'GET', '/v1/snapshot'))).toBe('401 unauthorized');
+});
+
+it('refuses the refresh token at once', async () => {
+  const owner = await createUser(server);
+
+  await deleteAccount(owner);
+
+  expect(getOutcome(await refreshSession(owner))).toBe('401 unauthorized');
+});
+
+it('stops serving a link and its cached page image at once', async () => {
+  const owner = await createUser(server);
+  const { id } = await createDocument(owner);
+  const link = await createLink(owner, { documentIds: [id] });
+  const viewer = await server.app.inject(`${link.url}/documents/${id}`);
+  const imageUrl = String(/<img[^>]* src="([^"]+)"/.exec(viewer.body)?.[1]);
+  assertSuccess(await server.app.inject(imageUrl));
+
+  await deleteAccount(owner);
+
+  expect((await server.app.inject(link.url)).statusCode).toBe(404);
+  expect((await server.app.inject(imageUrl)).statusCode).toBe(404);
+});
+
+it.each([
+  [600, '204'],
+  [601, '403 recent_sign_in_required'],
+])('answers %i seconds after the sign-in with %s', async (seconds, expectedOutcome) => {
+  const owner = await createUser(server);
+  server.clock.advanceBy({ seconds });
+
+  expect(getOutcome(await deleteAccount(owner))).toBe(expectedOutcome);
+});
+
+it('does not count a refresh as a sign-in', async () => {
+  const owner = await createUser(server);
+  server.clock.advanceBy({ hours: 1 });
+  const { accessToken } = (await refreshSession(owner)).json<{ accessToken: string }>();
+
+  const response = await deleteAccount({ ...owner, accessToken });
+
+  expect(getOutcome(response)).toBe('403 recent_sign_in_required');
+});
+
+it("keeps another account's files", async () => {
+  const other = await createUser(server);
+  const { id } = await createDocument(other);
+
+  await deleteAccount(await createUser(server));
+  await runDueJobs(server);
+
+  expect(getOutcome(await sendRequest(other, 'GET', `/v1/documents/${id}/file`))).toBe('200');
+});
+
+it('enqueues a second file deletion for requests that were in progress', async () => {
+  // Far in the future, so that the second job is not due by the real clock.
+  server.clock.setNow('2100-01-01T00:00:00Z');
+  const owner = await createUser(server);
+  await deleteAccount(owner);
+  await runDueJobs(server);
+  await server.dependencies.fileStore.writeFile(`${owner.userId}/late/1.pdf`, [Buffer.alloc(1)]);
+
+  server.clock.advanceBy({ hours: 1 });
+  await runDueJobs(server);
+
+  expect(await listStoredFileNames(owner)).toEqual([]);
+});
+
+it('records only the user id and the time', async () => {
+  const owner = await createUser(server);
+
+  await deleteAccount(owner);
+
+  const rows = await server.dependencies.database
+    .selectFrom('accountDeletions')
+    .selectAll()
+    .execute();
+  expect(rows).toContainEqual({ userId: owner.userId, deletedAt: TEST_START_TIME });
+});
+
+it('logs the user id and the time', async () => {
+  const owner = await createUser(server);
+
+  await deleteAccount(owner);
+
+  expect(server.logLines.join('')).toContain(
+    `"userId":"${owner.userId}","deletedAt":"${TEST_START_TIME}","msg":"Account deleted"`,
+  );
+});
+
+it('deletes a restored account through the job deleteAccount, which can run twice', async () => {
+  const owner = await createUser(server);
+  await createDocument(owner);
+
+  await runJob(server, 'deleteAccount', { userId: owner.userId });
+  await runJob(server, 'deleteAccount', { userId: owner.userId });
+  await runDueJobs(server);
+
+  expect(getOutcome(await refreshSession(owner))).toBe('401 unauthorized');
+  expect(await listStoredFileNames(owner)).toEqual([]);
+});

@@ -1,0 +1,153 @@
+import { rm } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { unzipSync, type Unzipped } from 'fflate';
+import { expect, it } from 'vitest';
+import { createVisitedFairLink } from '../../../test/billing/account-data';
+import {
+  assertSuccess,
+  createDocument,
+  createDocumentWithoutFile,
+  createLink,
+  createPosition,
+  createProUser,
+  createUser,
+  sendFakeReceipt,
+  sendRequest,
+  type Owner,
+} from '../../../test/factories';
+import { createTextPdf } from '../../../test/pdf/create-pdf';
+import { getOutcome } from '../../../test/responses';
+import { flipBitInFile, getOriginalPath, setRateLimitCount } from '../../../test/stored-data';
+import { createTestServer } from '../../../test/test-server';
+import { insertAccessEvents } from '../access-log/access-log.repository';
+import { getUser } from '../users/users.repository';
+import { createExport } from './export.service';
+
+const server = await createTestServer();
+const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
+
+function requestExport(owner: Owner) {
+  return sendRequest(owner, 'GET', '/v1/account/export');
+}
+
+async function exportFiles(owner: Owner): Promise<Unzipped> {
+  return unzipSync(assertSuccess(await requestExport(owner)).rawPayload);
+}
+
+function parseJson(file: Uint8Array | undefined): unknown {
+  return JSON.parse(new TextDecoder().decode(file));
+}
+
+async function insertOpenEvents(linkId: string, eventCount: number, at: string): Promise<void> {
+  const event = { action: 'open', documentId: null, visitorNumber: 1, viewerLabel: 'Zoë' } as const;
+  const events = Array.from({ length: eventCount }, () => ({ ...event, at: new Date(at) }));
+  await insertAccessEvents(server.dependencies.database, linkId, events);
+}
+
+it('holds each original, private ones included, byte for byte under a unique name', async () => {
+  const owner = await createUser(server);
+  const [firstPdf, secondPdf] = [await createTextPdf(['First']), await createTextPdf(['Second'])];
+  await createDocument(owner, { title: 'Prüfung 1/2', pdf: firstPdf });
+  server.clock.advanceBy({ seconds: 1 });
+  await createDocument(owner, { title: 'Prüfung 1/2', pdf: secondPdf, isPrivate: true });
+
+  const files = await exportFiles(owner);
+
+  expect(files['documents/Prüfung 1-2.pdf']).toEqual(new Uint8Array(firstPdf));
+  expect(files['documents/Prüfung 1-2 (2).pdf']).toEqual(new Uint8Array(secondPdf));
+});
+
+it('holds all records after a downgrade', async () => {
+  const owner = await createProUser(server);
+  await createPosition(owner, { note: 'Night shifts' });
+  const { id } = await createDocument(owner, { title: 'First aid', validUntil: '2027-04-10' });
+  await createVisitedFairLink(owner, [id]);
+  await sendFakeReceipt(owner, 'revoked');
+
+  const files = await exportFiles(owner);
+
+  expect(parseJson(files['records.json'])).toMatchObject({
+    profile: { email: owner.email, tier: 'free' },
+    positions: [{ note: 'Night shifts' }],
+    documents: [{ id, filePath: 'documents/First aid.pdf' }],
+    links: [{ fairName: 'Jobmesse' }],
+    reminders: [{ documentId: id }],
+    contacts: [{ name: 'Jane Doe' }],
+    purchases: [{ plan: 'lifetime', isActive: false }],
+  });
+  expect(parseJson(files['access-log.json'])).toMatchObject([{ action: 'open' }]);
+});
+
+it('lists a document that has no stored file', async () => {
+  const owner = await createUser(server);
+  const { id } = await createDocumentWithoutFile(owner);
+
+  const files = await exportFiles(owner);
+
+  expect(parseJson(files['records.json'])).toMatchObject({ documents: [{ id, filePath: null }] });
+});
+
+it('holds nothing of another account', async () => {
+  const other = await createProUser(server);
+  await createVisitedFairLink(other, [(await createDocument(other)).id]);
+
+  const files = await exportFiles(await createUser(server));
+
+  expect(Object.keys(files)).toEqual(['access-log.json', 'records.json']);
+  expect(parseJson(files['access-log.json'])).toEqual([]);
+  expect(parseJson(files['records.json'])).toMatchObject({ contacts: [], purchases: [] });
+});
+
+it('holds no key or hash', async () => {
+  const owner = await createProUser(server);
+  await createLink(owner, { pin: '123456' });
+
+  const response = assertSuccess(await requestExport(owner));
+
+  expect(response.body).not.toMatch(/Hash|wrappedDataKey|encryptedToken|authId|purchaseId/);
+});
+
+it('announces its exact length', async () => {
+  const owner = await createUser(server);
+  await createDocument(owner, { title: 'Диплом' });
+
+  const { headers, rawPayload } = assertSuccess(await requestExport(owner));
+
+  expect(Number(headers['content-length'])).toBe(rawPayload.length);
+});
+
+it('holds a long access log without the events that arrive during the download', async () => {
+  const owner = await createProUser(server);
+  const olderLink = await createLink(owner);
+  server.clock.setNow('2027-01-07T11:01:00Z');
+  await insertOpenEvents((await createLink(owner)).id, 5000, '2027-01-07T11:01:00Z');
+  const user = await getUser(server.dependencies.database, owner.userId);
+  const { stream } = await createExport(server.dependencies, user);
+
+  await insertOpenEvents(olderLink.id, 1, '2027-01-07T11:01:01Z');
+
+  expect(parseJson(unzipSync(await buffer(stream))['access-log.json'])).toHaveLength(5000);
+});
+
+it.each<[string, (filePath: string) => Promise<void>]>([
+  ['modified', (filePath) => flipBitInFile(filePath, 100)],
+  ['missing', (filePath) => rm(filePath)],
+])('fails the download when a stored file is %s', async (_description, damageFile) => {
+  const owner = await createUser(server);
+  await damageFile(getOriginalPath(owner, (await createDocument(owner)).id));
+  const headers = { authorization: `Bearer ${owner.accessToken}` };
+
+  const download = fetch(`${origin}/v1/account/export`, { headers }).then((response) =>
+    response.arrayBuffer(),
+  );
+
+  await expect(download).rejects.toThrow(TypeError);
+});
+
+it('refuses the 21st export in an hour', async () => {
+  const owner = await createUser(server);
+  await requestExport(owner);
+  await setRateLimitCount(server, 'exportsPerUser', 20);
+
+  expect(getOutcome(await requestExport(owner))).toBe('429 rate_limited');
+});
