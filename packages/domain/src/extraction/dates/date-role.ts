@@ -2,12 +2,13 @@ import {
   ATTESTATION_WORDS,
   DEADLINE_WORDS,
   EXPIRY_VERBS,
+  IMPRINT_WORDS,
   PREPOSITIONS,
   VALIDITY_WORDS,
   type LabelRole,
 } from '../keywords/date-labels';
 import { findLineAbove, findLineLeft } from '../layout/neighbours';
-import type { LineRange } from '../layout/text-lines';
+import { isInLetterhead, type LineRange } from '../layout/text-lines';
 import { getWords } from '../text/words';
 import {
   findCellRole,
@@ -56,7 +57,7 @@ function getSentenceRole(textBefore: string, textAfter: string): DateRole {
 function getDatelineRole(range: LineRange): DateRole {
   // Forms print the place and the date of birth in the manner of a dateline.
   const roles = [
-    findLabelRole(range.line.foldedText.slice(0, range.startIndex)),
+    findLabelRole(range.line.foldedText.slice(0, range.startIndex).replace(/^.*\d/, '')),
     findCellRole(findLineLeft(range.line)) ?? findColumnRole(range),
   ];
   return roles.includes('birth') ? 'birth' : 'dateline';
@@ -69,6 +70,18 @@ function getWrappedRole({ line, startIndex, endIndex }: LineRange, isAlone: bool
   const role = findPrecedingRole(textBefore) ?? getSentenceRole(textBefore, textAfter);
   const endsSentence = textAfter === '.' || PREPOSITIONS.hasMatchAtEnd(textBefore.trimEnd());
   return role === 'prose' && isAlone && !endsSentence ? 'standalone' : role;
+}
+
+/** Classifies a date that follows words other than a label, and that no sentence continues. */
+function getRoleAfterWords(range: LineRange): DateRole {
+  const { line, startIndex, endIndex } = range;
+  const textBefore = line.text.slice(0, startIndex);
+  if (IMPRINT_WORDS.hasMatch(line.foldedText)) return 'unrelated';
+  if (DATELINE_PATTERN.test(textBefore)) return getDatelineRole(range);
+  const endsLine = endIndex === line.text.length;
+  if (endsLine && BARE_NAME_PATTERN.test(textBefore)) return findColumnRole(range) ?? 'completion';
+  if (endsLine && textBefore === 'vom ' && isInLetterhead(line)) return 'standalone';
+  return getWrappedRole(range, endsLine && textBefore.endsWith(', '));
 }
 
 /** Classifies the date at `range` by the text before it, or else by the lines around it. */
@@ -86,12 +99,8 @@ export function getDateRole(range: LineRange): DateRole {
   if (inlineRole === 'dateField' && /[a-z] dated $/.test(printedTextBefore)) return 'prose';
   if (inlineRole) return inlineRole;
 
-  if (getWords(trimFiller(textBefore)).length > 0) {
-    if (!isContinued && DATELINE_PATTERN.test(printedTextBefore)) return getDatelineRole(range);
-    if (textAfter === '' && BARE_NAME_PATTERN.test(printedTextBefore))
-      return findColumnRole(range) ?? 'completion';
-    return getWrappedRole(range, false);
-  }
+  if (getWords(trimFiller(textBefore)).length > 0)
+    return isContinued ? getWrappedRole(range, false) : getRoleAfterWords(range);
   const columnRole = isContinued ? undefined : findColumnRole(range);
   return findCellRole(findLineLeft(line)) ?? columnRole ?? getWrappedRole(range, !isContinued);
 }

@@ -13,8 +13,9 @@ export const MAX_CONTEXT_LENGTH = 80;
 const SPECIFIC_ROLES: LabelRole[] = ['birth', 'expiry', 'validFrom', 'unrelated', 'issue'];
 const TRAILING_TOWN_PATTERN =
   / (?:in|at|zu) [a-zß ./()-]{2,35}(?:, [a-z ]{2,20},)?,? ?(?:am|on|den)?$/;
+const BIRTH_NAME_OR_PLACE_PATTERN = /\bgeb\. (?!dat|tag)[a-z]{3,}|^place of birth:?$/;
 /** Matches a line that has a value of its own or ends a sentence. */
-const NON_LABEL_PATTERN = /\d{4}|\d[./]\d|: \w{3}|[a-z]{4} \S{6,}\.$/;
+const NON_LABEL_PATTERN = /\d{4}|\d[./]\d|: \w{3}|\w (?:jahr|year|monat|month)|[a-z]{4} \S{6,}\.$/;
 
 /** Removes what can stand between a label and its date from the end of `foldedText`. */
 export function trimFiller(foldedText: string): string {
@@ -28,7 +29,9 @@ export function findLabelRole(foldedText: string): LabelRole | undefined {
   const isShort = foldedText
     .split('/')
     .every((part) => getWords(part).length <= MAX_LABEL_WORD_COUNT);
-  return isShort ? DATE_LABELS.find(({ labels }) => labels.hasMatch(foldedText))?.role : undefined;
+  if (!isShort) return undefined;
+  const text = foldedText.replace(BIRTH_NAME_OR_PLACE_PATTERN, '');
+  return DATE_LABELS.find(({ labels }) => labels.hasMatch(text))?.role;
 }
 
 /** Finds a label at the end of `textBefore`, as in `geboren am` or `born in Leeds on`. */

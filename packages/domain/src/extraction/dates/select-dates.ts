@@ -29,7 +29,8 @@ function getIssueRoleGroups(category: DocumentCategory | null): DateRole[][] {
   if (category === 'cv') return [['dateline', 'dateField']];
   const groups: DateRole[][] = [
     ['issue'],
-    ['dateline', 'dateField'],
+    ['dateline'],
+    ['dateField'],
     ['issueInSentence', 'standalone'],
   ];
   // A certificate without a date of issue is dated by its course or examination.
@@ -44,6 +45,13 @@ function getLatestDate(dates: readonly CalendarDate[]): CalendarDate | null {
   return [...dates].sort(compareIsoStrings).at(-1) ?? null;
 }
 
+function canBeBirthDate({ role, line }: DateMention): boolean {
+  // In the upper half of a page, `Nina Frei, 29.09.2001` only resembles a dateline.
+  if (role === 'dateline') return line.index < line.pageLines.length / 2;
+  // On a dense card, the expiry label of the next row can be mistaken for a caption.
+  return role === 'standalone' || (role === 'expiry' && !/[a-z]{4}/.test(line.foldedText));
+}
+
 export function selectBirthDate(
   mentions: readonly DateMention[],
   referenceDate: CalendarDate,
@@ -52,7 +60,10 @@ export function selectBirthDate(
   if (labelledDate) return labelledDate;
   // Cards number their fields instead of labelling them, so only its age shows the birth date.
   const latestDate = getLatestDate(mentions.map(({ date }) => date));
-  const [earliestDate] = getDates(mentions, 'standalone').sort(compareIsoStrings);
+  const [earliestDate] = mentions
+    .filter(canBeBirthDate)
+    .map(({ date }) => date)
+    .sort(compareIsoStrings);
   if (!earliestDate || !latestDate || earliestDate > referenceDate) return null;
   return getYear(latestDate) - getYear(earliestDate) >= MIN_HOLDER_AGE ? earliestDate : null;
 }

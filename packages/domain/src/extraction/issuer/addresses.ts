@@ -42,9 +42,10 @@ export function isRecipientLine(line: TextLine): boolean {
   if (!isInWindow || hasAddress(line) || !collectBlockLines(line, findLineBelow).some(hasAddress))
     return false;
   const blockStart = collectBlockLines(line, findLineAbove).at(-1) ?? line;
+  // A date above the block is not a letterhead.
   const followsLetterhead = line.pageLines
     .slice(0, blockStart.index)
-    .some(({ text }) => text.length > 3);
+    .some(({ text }) => /^\D{8}/.test(text) && !/(?:19|20)\d\d$/.test(text));
   return (
     followsLetterhead &&
     line.pageLines.some(({ foldedText }) => GREETINGS.hasMatchAtStart(foldedText))

@@ -11,7 +11,7 @@ import { getVerticalGap } from '../layout/frames';
 import { findLineAbove, findLineBelow, findLineLeft, findLineRight } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import { getWords } from '../text/words';
-import { findLegalFormEnd, hasOnlyGenericWords } from './name-markers';
+import { findLegalFormEnd, hasInstitutionWord, hasOnlyGenericWords } from './name-markers';
 import { findOrganisationNames, type OrganisationName } from './organisation-names';
 
 export interface IssuerCandidate extends OrganisationName {
@@ -51,7 +51,9 @@ function findNameContinuation(line: TextLine): TextLine | undefined {
   const isIncomplete =
     /(?: of| for| and| und| fur|[&-])$/.test(line.foldedText) ||
     /^(?:of|for|and|und|fur|fiir|zu|&) /.test(nextLine.foldedText) ||
-    hasOnlyGenericWords(line.foldedText) !== hasOnlyGenericWords(nextLine.foldedText);
+    (hasOnlyGenericWords(nextLine.foldedText)
+      ? !hasInstitutionWord(line.foldedText)
+      : hasOnlyGenericWords(line.foldedText));
   const isLabel = ISSUER_LABELS.removeMatches(line.foldedText).replace(/\W/g, '') === '';
   const hasHeading = () =>
     CATEGORY_KEYWORDS.some(({ headings }) =>

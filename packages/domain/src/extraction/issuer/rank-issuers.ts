@@ -16,8 +16,13 @@ import {
   STREET_WORDS,
   THIRD_PARTY_LABELS,
 } from '../keywords/organisations';
-import { findLineBelow } from '../layout/neighbours';
-import { joinFoldedText, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
+import { findLineAbove, findLineBelow } from '../layout/neighbours';
+import {
+  isInLetterhead,
+  joinFoldedText,
+  LARGE_TEXT_SIZE,
+  type TextLine,
+} from '../layout/text-lines';
 import { foldText } from '../text/fold-text';
 import { rankByScore, sumWeights } from '../scoring';
 import { getWords } from '../text/words';
@@ -33,7 +38,7 @@ interface RankedIssuer {
 
 const MIN_CANDIDATE_SCORE = 2.5;
 const MIN_CONFIDENT_SCORE = 3;
-const LETTERHEAD_HEIGHT = 0.2;
+
 const FOOTER_TOP = 0.85;
 const SIGNATURE_LINE_COUNT = 4;
 
@@ -65,13 +70,22 @@ function scoreName(name: string): number {
   ]);
 }
 
+/** Certificates print the holder's employer directly below the holder's name. */
+function isBelowHolder(line: TextLine): boolean {
+  const lineAbove = findLineAbove(line);
+  if (!lineAbove) return false;
+  const introduction =
+    lineAbove.relativeSize >= LARGE_TEXT_SIZE ? findLineAbove(lineAbove) : lineAbove;
+  return HOLDER_LABELS.hasMatch(introduction?.foldedText ?? '');
+}
+
 /** Issuers name themselves in the letterhead, in the footer and above the signature. */
 function scorePosition(
   { line, label, textBefore, isInSentence }: IssuerCandidate,
   category: DocumentCategory | null,
 ): number {
   if (isInSentence) return -1;
-  const isInLetterhead = line.pageIndex === 0 && line.relativeTop < LETTERHEAD_HEIGHT;
+
   const isAtEnd =
     line.relativeTop > FOOTER_TOP || line.index >= line.pageLines.length - SIGNATURE_LINE_COUNT;
   const startsLine = getWords(textBefore).length === 0;
@@ -79,12 +93,13 @@ function scorePosition(
     line.pageIndex === 0 && line.pageLines.find(({ text }) => text.length > 3) === line;
   const startsAddress = startsLine && (hasAddress(line) || hasAddress(findLineBelow(line)));
   return sumWeights([
-    [isInLetterhead && startsLine, 1.5],
+    [isInLetterhead(line) && startsLine, 1.5],
     [isFirstLine && startsLine && category !== null, isLetterCategory(category) ? 1.5 : 0.75],
     [line.relativeSize >= LARGE_TEXT_SIZE, 0.5],
-    [!isInLetterhead && isAtEnd, 1.25],
+    [!isInLetterhead(line) && isAtEnd, 1.25],
     [startsAddress, 1],
     [isRecipientLine(line), -5],
+    [category === 'certificate' && isBelowHolder(line), -3],
     [CLOSING_PHRASES.hasMatch(label), 1],
     [ROLE_WORDS.hasMatch(label) && line.index > line.pageLines.length / 2, 1],
   ]);
@@ -106,9 +121,16 @@ function scoreLabel(
 }
 
 /** An issuer's name recurs in its logo, its footer and its web address. */
-function scoreRepetition(name: string, documentLetters: string): number {
-  const letters = getWords(LEGAL_FORMS.removeMatches(foldText(name))).join('');
-  return documentLetters.indexOf(letters) === documentLetters.lastIndexOf(letters) ? 0 : 0.75;
+function createRepetitionScorer(foldedText: string): (name: string) => number {
+  const documentLetters = getWords(foldedText).join('');
+  const hostName = /www\.([a-z-]{5,})/.exec(foldedText)?.[1]?.replaceAll('-', '');
+  return (name) => {
+    const letters = getWords(LEGAL_FORMS.removeMatches(foldText(name))).join('');
+    return sumWeights([
+      [documentLetters.indexOf(letters) !== documentLetters.lastIndexOf(letters), 0.75],
+      [hostName !== undefined && letters.startsWith(hostName), 1.5],
+    ]);
+  };
 }
 
 /** Returns the possible issuers, best first. A name can occur more than once. */
@@ -118,14 +140,14 @@ export function rankIssuers(
 ): RankedIssuer[] {
   // A CV is written by its owner, and the organisations in it did not issue it.
   if (category === 'cv') return [];
-  const documentLetters = getWords(joinFoldedText(lines)).join('');
+  const scoreRepetition = createRepetitionScorer(joinFoldedText(lines));
   const scoredNames = findIssuerCandidates(lines).map((candidate) => ({
     name: candidate.name,
     score:
       scoreName(candidate.name) +
       scorePosition(candidate, category) +
       scoreLabel(candidate, category) +
-      scoreRepetition(candidate.name, documentLetters),
+      scoreRepetition(candidate.name),
   }));
   return rankByScore(scoredNames, ({ score }) => score, MIN_CANDIDATE_SCORE).map(
     ({ name, score }) => ({

@@ -34,7 +34,7 @@ const PAYSLIP: CategoryKeywords = {
   weakTerms: defineKeywords(`
     netto*, *gehalt, *lohn, *entgelt, *vergütung, *bezüge, *besoldung, *geld, überstunden, krankenkasse, eintritt, *zuschlag, *zulage, personalnummer, personal nr, pers nr,
     *versicherung, lst, sv, kv, rv, entgeltgruppe, überweis*, pensionskasse, employee, payroll, pay, paid, bonus, allowance, holiday, net, earnings,
-    salary, wages, overtime, hours, tax, national insurance, ni, pension, social security, medicare`),
+    salary, wages, overtime, hours, hourly, tips, federal, tax, national insurance, ni, pension, social security, medicare`),
 };
 
 const IDENTITY_DOCUMENT: CategoryKeywords = {
@@ -78,9 +78,9 @@ const CV: CategoryKeywords = {
     schulbildung, bildungsweg, persönliche daten, persönliche angaben, sprachkenntnisse,
     muttersprache, hobbys, hobbies, work experience, professional experience, employment history,
     work history, career history, career summary, professional summary, personal profile,
-    personal statement, personal information, personal skills, mother tongue, education and training, key skills, references available, available on request`),
+    angaben zur person, about me, über mich, personal statement, personal information, personal skills, mother tongue, education and training, key skills, references available, available on request`),
   weakTerms: defineKeywords(`
-    ausbildung, weiterbildung*, studium, *kenntnisse, sprachen, interessen, familienstand, profil,
+    ausbildung, weiterbildung*, studium, *kenntnisse, sprachen, interessen, familienstand, verheiratet, ledig, profil,
     kontakt, heute, experience, education, skills, languages, interests, profile, summary, objective,
     certifications, qualifications, references, present`),
 };
@@ -103,11 +103,11 @@ const REFERENCE: CategoryKeywords = {
     in unserem betrieb, in unser, bei uns, bei mir, aufgabengebiet, aufgabenbereich, arbeitsweise,
     seine leistungen, ihre leistungen, sein verhalten, ihr verhalten, in jeder hinsicht, arbeitsverhältnis endet, wir bedauern, alles gute, verlässt uns, lebensweg, berufsweg, für die zukunft, berufliche zukunft, weiterhin viel erfolg, unseres teams, ungekündigt*, ausscheiden, scheidet, einsatzbereitschaft, eigeninitiative, auffassungsgabe, einwandfrei, soziales jahr, *freiwilligendienst*, empfehle, recommend, was employed,
     been employed, is employed, worked, been working, our company, our team, was our, i found, my supervision, hesitation, reservation, his duties,
-    her duties, an asset, reported to me, endorsement, in support of, with us, leaves us, own request, every success, future endeavo*, his conduct, her conduct, have known`),
+    her duties, an asset, i supervised, i taught, i managed, rehire, commend, reported to me, endorsement, in support of, with us, leaves us, own request, every success, future endeavo*, his conduct, her conduct, have known`),
   weakTerms: defineKeywords(`
     stets, jederzeit, tätig, beschäftigt, angestellt, aufgaben, *arbeitsverhältnis*,
     dienstverhältnis*, *praktikum*, verhalten, kollegen, zuverlässig*, pünktlich*, wir danken,
-    wünsche*, wir, unser*, er, ihm, ihn, seine*, war, eingesetzt, *mitarbeit, zusammenarbeit, engagement, engagiert*, freundlich, hilfsbereit, gewissenhaft*, sorgfältig*, selbstständig*, zufrieden, geschätzt, beliebt, erledigte, arbeitete, he, she, his, her, him, honest, punctual, hard working, diligent, full time, part time, internship, employment, employee, colleague*, reliable, responsibilities, responsible for, joined,
+    wünsche*, wir, unser*, er, ihm, ihn, seine*, war, eingesetzt, *mitarbeit, zusammenarbeit, engagement, engagiert*, freundlich, hilfsbereit, gewissenhaft*, sorgfältig*, selbstständig*, zufrieden, geschätzt, beliebt, erledigte, arbeitete, he, she, his, her, him, outstanding, excellent, honest, punctual, hard working, diligent, full time, part time, internship, employment, employee, colleague*, reliable, responsibilities, responsible for, joined,
     position, role, wish, sincerely, faithfully`),
 };
 
@@ -118,13 +118,13 @@ const OTHER: CategoryKeywords = {
     angebot, rechnung, quittung, mahnung, kontoauszug, anmeldung, anmeldebestätigung,
     buchungsbestätigung, terminbestätigung, eingangsbestätigung, immatrikulationsbescheinigung,
     mitgliedsbescheinigung, arbeitsunfähigkeitsbescheinigung, führungszeugnis, *bescheid,
-    renteninformation, merkblatt, protokoll, contract, agreement, invitation, application for,
+    renteninformation, merkblatt, *programm, stellenangebot, stellenanzeige, protokoll, contract, agreement, invitation, application for,
     cover letter, offer of employment, job offer, offer letter, resignation, termination, invoice,
     receipt, quotation, bank statement, booking confirmation, joining instructions`),
   strongTerms: defineKeywords(`
     rechnungsnummer, rechnungs nr, rechnungsbetrag, rechnungsdatum, mwst, umsatzsteuer, zahlbar,
     probezeit, kündigungsfrist*, vertragsparteien, ihre bewerbung, bewerbe, vorstellungsgespräch*,
-    ihre anmeldung, invoice number, invoice no, invoice date, amount due, total due, subtotal,
+    ihre anmeldung, anmelden, anmeldeschluss, book now, wir bitten, invoice number, invoice no, invoice date, amount due, total due, subtotal,
     notice period, probationary, your application, to apply for, interview, to offer you, your first day, invite you, we regret, laden sie, bringen sie, reserviert, erhalten sie, kündige, kündigen,
     your booking`),
   weakTerms: defineKeywords(
@@ -145,11 +145,11 @@ const CERTIFICATE: CategoryKeywords = {
     erfolgreichen abschluss, unterrichtseinheiten, prüfungsausschuss*, prüfungskommission, verleiht,
     verliehen, akademischen grad, gesamtnote, durchschnittsnote, unterwiesen, successfully completed,
     has completed, has passed, has attended, has achieved, awarded, conferred, presented to,
-    gpa, ects, degree of, admitted to the degree, with honours, online course, head teacher, ausgebildet, belehrt, unterrichtsstunden, schuljahr, schulabschluss, participated, successfully attended`),
+    be it known, licensed to, was elected, gpa, ects, degree of, admitted to the degree, with honours, online course, head teacher, ausgebildet, belehrt, unterrichtsstunden, schuljahr, schulabschluss, participated, successfully attended`),
   weakTerms: defineKeywords(`
     *lehrgang*, *ausbildung, *fortbildung, weiterbildung, *unterweisung, besucht, absolviert, punkte, note, befriedigend, dguv, qualification, assessed, assessment, exam, passed, attended, competent, candidate, results, *prüfung*, *schulung*, seminar*, *kurs, teilnahme, teilnehmer*, gültig bis,
     ausbilder*, schulleit*, *bescheinig*, *zertifikat, befähigung, berechtigt, inhalte, theorie, certificate, certify, certifies, completed, learner, bachelor, diploma, chancellor, course, training, instructor, trainer, assessor,
-    examination, grade, valid until, expiry, expires`),
+    examination, grade, valid until, expiry, expires, expiration, licence, license`),
 };
 
 /** A heading belongs to the first entry that matches it, and the first entry wins a tie. */

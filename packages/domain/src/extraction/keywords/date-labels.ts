@@ -54,7 +54,7 @@ export const DATE_LABELS = [
       ausst datum, ausgabedatum, ausgabetag, der ausgabe, ausgegeben, ausgefertigt, ausfertigung, erteilt, erteilungsdatum, erstellt,
       erstelldatum, erstellungsdatum, abrechnungsdatum, zertifikatsdatum, zeugnisdatum,
       bescheiddatum, belegdatum, rechnungsdatum, briefdatum, issue, issued, issue date, issued date, issuing date, issuance, iss,
-      date of certificate, certificate date, report date, statement date, advice date, given`),
+      date of certificate, certificate date, report date, statement date, advice date, generated, created, erzeugt, given`),
   },
   {
     role: 'completion',
@@ -103,4 +103,9 @@ export const EXPIRY_VERBS = defineKeywords(
 );
 export const ATTESTATION_WORDS = defineKeywords(
   'ausgestellt, ausgefertigt, erstellt, given, witness, dated, sealed, issued',
+);
+
+/** An unlabelled date in a line with one of these words is about the form or the organisation. */
+export const IMPRINT_WORDS = defineKeywords(
+  'vordruck, formular, formblatt, auflage, version, rev, gegründet, form, doc, edition, founded, established, charter',
 );

@@ -30,8 +30,8 @@ export const BUSINESS_WORDS = defineKeywords(`
   *werk, *werke, *dienst, *dienste, *technik, *bau, *logistik, *gruppe, *praxis, *kanzlei, *büro,
   *haus, *heim, *erei, *betriebe, *werkstatt, spedition, apotheke, hotel, restaurant, gasthof, cafe,
   caritas*, diakonie*, sparkasse, *bank, training, services, service, solutions, systems, group,
-  company, consulting, consultancy, partners, engineering, logistics, industries, technologies,
-  construction, manufacturing, healthcare, surgery, learning, safety, studio, stores`);
+  company, consulting, consultancy, consultants, care, partners, engineering, logistics, industries, technologies,
+  construction, manufacturing, healthcare, surgery, garage, salon, bakery, farm, kita, kindergarten, learning, safety, studio, stores`);
 
 /** Everyday words that end like an entry of `INSTITUTION_WORDS`. */
 export const FALSE_INSTITUTION_WORDS = defineKeywords(
@@ -49,7 +49,7 @@ export const ISSUER_LABELS = defineKeywords(`
 /** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
 export const EMPLOYER_LABELS = defineKeywords(`
   arbeitgeber*, dienstgeber*, firma, *betrieb, unternehmen, beschäftigt bei, mitarbeiter der,
-  mitarbeiterin der, employer, employer name, company, company name, employed by, employed at,
+  mitarbeiterin der, employer, employer name, company, company name, nominated by, entsandt*, employed by, employed at,
   employed with, employee of`);
 
 export const THIRD_PARTY_LABELS = defineKeywords(`
@@ -65,7 +65,7 @@ export const ROLE_WORDS = defineKeywords(`
   herr, herrn, frau, *leiter, *leiterin, *leitung, *führer, *führerin, *führung, vorsitz*,
   präsident*, *rektor, *rektorin, dekan*, inhaber*, inh, unterschrift, stempel, siegel, *abteilung,
   fakultät, fachbereich, mr, mrs, ms, miss, dear, manager, director, president, chair*, dean,
-  head of, headmaster, headteacher, head teacher, principal, registrar, chancellor, examiner, ausbilder, ausbilderin, prüfer, prüferin, officer, instructor, trainer, assessor, supervisor, coordinator, secretary, signature,
+  owner, proprietor, founder, ceo, *meister, *meisterin, head of, headmaster, headteacher, head teacher, principal, registrar, chancellor, examiner, ausbilder, ausbilderin, prüfer, prüferin, officer, instructor, trainer, assessor, supervisor, coordinator, secretary, signature,
   stamp, seal, faculty, name, nr, no, number, seite, page`);
 
 export const STATE_NAMES = defineKeywords(`
@@ -105,5 +105,5 @@ export const STREET_WORDS = defineKeywords(
 
 /** A name that follows one of these words in its line is that of the holder or their employer. */
 export const HOLDER_LABELS = defineKeywords(
-  'teilnehmer*, geb, geboren, participant, candidate, delegate, awarded to, presented to, certify that, born',
+  'teilnehmer*, geb, geboren, participant, candidate, delegate, awarded to, presented to, congratulations, certify that, born',
 );

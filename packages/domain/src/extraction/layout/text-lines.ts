@@ -7,6 +7,7 @@ import { estimateTextSize, rotateUpright } from './orientation';
 
 /** Longer than any printed line. It bounds the cost of every pattern that runs on a line. */
 const MAX_LINE_LENGTH = 400;
+const LETTERHEAD_HEIGHT = 0.2;
 
 /** The `relativeSize` from which a line stands out from the body text. */
 export const LARGE_TEXT_SIZE = 1.2;
@@ -109,6 +110,10 @@ export function getTextLines(page: RecognizedPage, pageIndex: number): TextLine[
     });
   }
   return pageLines;
+}
+
+export function isInLetterhead(line: TextLine): boolean {
+  return line.pageIndex === 0 && line.relativeTop < LETTERHEAD_HEIGHT;
 }
 
 export function joinFoldedText(lines: readonly TextLine[]): string {

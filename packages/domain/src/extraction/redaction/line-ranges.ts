@@ -31,7 +31,9 @@ export function findFieldValues(
   return labels.findMatches(line.foldedText).flatMap(({ endIndex }) => {
     const inlineValue = findValue(line, endIndex, valuePattern);
     if (inlineValue) return [inlineValue];
-    const endsLine = /^[ .:]*(?:am|on|\/[a-z /]+)?:?$/.test(line.foldedText.slice(endIndex));
+    const endsLine = /^[ .:]*(?:am|on|\/[a-z /]+)?(?: ?\(\d\))?:?$/.test(
+      line.foldedText.slice(endIndex),
+    );
     if (!endsLine) return [];
     return (
       findValue(findLineRight(line), 0, valuePattern) ??

@@ -56,8 +56,17 @@ export function createPhraseRedactor(
     // In rotated text the frame does not show at which end the line starts.
     if (!isPageUpright || frame.height > frame.width)
       return createRedaction(page, pageIndex, frame);
-    const widthBefore = getMinWidth(line.text.slice(0, startIndex), line, smallEmSize);
-    const widthAfter = getMinWidth(line.text.slice(endIndex), line, smallEmSize);
+    const { text } = line;
+    const widthBefore = getMinWidth(
+      { part: text.slice(0, startIndex), rest: text.slice(startIndex) },
+      line,
+      smallEmSize,
+    );
+    const widthAfter = getMinWidth(
+      { part: text.slice(endIndex), rest: text.slice(0, endIndex) },
+      line,
+      smallEmSize,
+    );
     return createRedaction(page, pageIndex, {
       ...frame,
       left: frame.left + widthBefore,

@@ -7,8 +7,8 @@ const MAX_EM_PER_HEIGHT = 1.5;
 const MIN_EM_PER_HEIGHT = 0.85;
 /** The height that a skew of two degrees adds to a frame, per pixel of its width. */
 const MAX_SKEW = 0.035;
-/** Text beside a phrase is assumed to be at least this fraction of its estimated width. */
-const MIN_WIDTH_RATIO = 0.88;
+/** The factor by which font sizes can differ within a line, as between a label and its value. */
+const MAX_SIZE_RATIO = 1.4;
 
 /** Typical advance widths in em. The first matching entry applies. */
 const GLYPH_WIDTHS = [
@@ -38,21 +38,30 @@ export function estimateSmallEmSize(page: RecognizedPage): number {
   );
 }
 
+/** Returns the width of `part` of `text` in a proportional and in a monospaced font. */
+function estimateEmCounts(part: string, text: string): number[] {
+  return [estimateEmCount(part), (estimateEmCount(text) * part.length) / text.length];
+}
+
 /**
- * Returns a lower bound for the width of `part` of a line: the least that it takes in a
- * proportional font, in a monospaced font and in a line with a gap.
+ * Returns a lower bound for the width of `part`, where `line` consists of `part` and `rest`: the
+ * least that `part` takes, or what remains when `rest` takes the most that it can.
  */
 export function getMinWidth(
-  part: string,
+  { part, rest }: { part: string; rest: string },
   { text, frame }: RecognizedLine,
   smallEmSize: number,
 ): number {
-  const lineEmSize = frame.width / estimateEmCount(text);
-  if (lineEmSize > MAX_EM_PER_HEIGHT * frame.height) return 0;
+  const maxEmSize = frame.width / estimateEmCount(text);
+  if (maxEmSize > MAX_EM_PER_HEIGHT * frame.height) return 0;
   const emSizeByHeight = MIN_EM_PER_HEIGHT * (frame.height - MAX_SKEW * frame.width);
-  const emSize = Math.min(lineEmSize, Math.max(smallEmSize, emSizeByHeight));
-  const monospacedEmCount = (estimateEmCount(text) * part.length) / text.length;
-  const emCount = MIN_WIDTH_RATIO * Math.min(estimateEmCount(part), monospacedEmCount);
-  // The last term allows for one character that OCR added.
-  return emSize * Math.max(0, emCount - DEFAULT_GLYPH_WIDTH);
+  const minEmSize = Math.min(maxEmSize, Math.max(smallEmSize, emSizeByHeight));
+  const maxGapWidth = rest.includes(' ') ? frame.width - minEmSize * estimateEmCount(text) : 0;
+
+  const minPartWidth = (minEmSize * Math.min(...estimateEmCounts(part, text))) / MAX_SIZE_RATIO;
+  const maxRestWidth =
+    maxEmSize * Math.max(...estimateEmCounts(rest, text)) * MAX_SIZE_RATIO + maxGapWidth;
+  // Allows for one character that OCR added or dropped.
+  const glyphWidth = maxEmSize * DEFAULT_GLYPH_WIDTH;
+  return Math.max(0, minPartWidth - glyphWidth, frame.width - maxRestWidth - glyphWidth);
 }

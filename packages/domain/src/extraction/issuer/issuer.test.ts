@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { extractFromRows } from '../../../test/extraction/pages';
+
+const BLANK_ROWS = ['', '', '', ''];
+
+describe('issuer', () => {
+  it.each([
+    [['© Hubwerk Akademie GmbH'], 'Hubwerk Akademie GmbH'],
+    [['Kessler GmbH & Co. KG · Ring 4 · 73431 Aalen'], 'Kessler GmbH & Co. KG'],
+    [['Redwood Fabrication, Inc.'], 'Redwood Fabrication, Inc.'],
+    [['Landesamt fiir Soziales'], 'Landesamt für Soziales'],
+    [['Industrie- und Handelskammer', 'zu Westerau'], 'Industrie- und Handelskammer zu Westerau'],
+    [['Standesamt\tWolfenhausen'], 'Standesamt Wolfenhausen'],
+    [['Die Zertis Personal GmbH bescheinigt hiermit, dass'], 'Zertis Personal GmbH'],
+    [['Issued by: Cloudmere'], 'Cloudmere'],
+  ])('of %j is %j', (rows, expected) => {
+    expect(extractFromRows(rows).issuer).toBe(expected);
+  });
+
+  it.each([
+    'Arbeitgeber\tStahlbau Lenz AG',
+    'Accredited by Standards Council Ltd',
+    'Teilnehmer: Timo Harms, Enerwind GmbH',
+  ])('of a certificate is not the third party in %j', (row) => {
+    expect(
+      extractFromRows(['# Zertifikat', row, ...BLANK_ROWS, 'Kranschule Obermeier']).issuer,
+    ).toBe('Kranschule Obermeier');
+  });
+
+  it('of a pay slip is the employer', () => {
+    const fields = extractFromRows([
+      '# Lohnabrechnung',
+      'Bank\tWeserbank eG',
+      'Arbeitgeber\tStahlbau Lenz AG',
+    ]);
+
+    expect(fields.issuer).toBe('Stahlbau Lenz AG');
+  });
+
+  it('of a letter is not its recipient', () => {
+    const recipientRows = ['Wohnbau Saaletal GmbH', 'Gartenstraße 12', '97688 Bad Kissingen'];
+
+    const fields = extractFromRows([
+      'Bäckerei Hollerbach',
+      ...BLANK_ROWS,
+      ...recipientRows,
+      'Sehr geehrte Damen und Herren,',
+    ]);
+
+    expect(fields.issuer).toBe('Bäckerei Hollerbach');
+  });
+
+  it('of a CV is null', () => {
+    expect(extractFromRows(['# Lebenslauf', 'Donau Guss AG']).issuer).toBeNull();
+  });
+
+  it('is null when only people are named', () => {
+    expect(extractFromRows(['# Certificate', '# Dermot Keane', 'Site Manager']).issuer).toBeNull();
+  });
+});
