@@ -22,7 +22,7 @@ const BASE_STYLES = `
   main > * + * { margin-top: 24px; }
   header > * + * { margin-top: 8px; }
   h1 { font-size: 1.75rem; line-height: 1.2; }
-  h2, .lead { font-size: 1.25rem; line-height: 1.3; }
+  h2 { font-size: 1.25rem; line-height: 1.3; }
   h2, h3, label, .tab, .button, .rows a { font-weight: 600; }
   h3 { font-size: 1rem; }
   a { color: var(--accent); }
@@ -30,6 +30,8 @@ const BASE_STYLES = `
   small, footer { display: block; font-size: 0.875rem; color: var(--muted); }
   footer a { display: inline-block; margin-right: 16px; padding: 12px 0; color: inherit; }
   img { display: block; width: 100%; height: auto; border: 1px solid var(--border); }
+  time { white-space: nowrap; }
+  .lead { font-size: 1.125rem; color: var(--muted); }
   .notice { padding: 12px 16px; border-radius: 4px; background: var(--tab); }
   .multiline { white-space: pre-line; }
   .narrow { width: 100%; max-width: 28rem; margin: 6vh auto auto; }
@@ -46,14 +48,18 @@ const SHEET_STYLES = `
   .sheet > * + *, li + li { border-top: 1px solid var(--border); }
   .stack { display: grid; gap: 16px; }
   .sheet .rows { padding: 0; }
-  li { display: flex; flex-wrap: wrap; align-items: center; gap: 0 24px; padding: 8px 16px 8px 56px; }
-  li div { position: relative; flex: 1 20rem; padding: 6px 0; }
+  li { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 12px 16px 12px 56px; }
+  li div { position: relative; flex: 1 20rem; }
   li div::before {
-    content: ''; position: absolute; top: calc(50% - 16px); left: -40px; width: 25px; height: 32px;
+    content: ''; position: absolute; top: min(4px, 50% - 16px); left: -40px; width: 25px; height: 32px;
     border-radius: 2px; clip-path: polygon(0 0, 16px 0, 100% 9px, 100% 100%, 0 100%);
     background: linear-gradient(var(--accent) 0 0) 100% 0/9px 9px no-repeat var(--tab);
   }
-  .rows a { padding: 11px 0; }
+  .rows a {
+    padding: 12px 14px; border: 1px solid var(--border); border-radius: 6px; font-size: 0.875rem;
+    text-decoration: none;
+  }
+  .rows a:hover { background: var(--tab); }
 `;
 
 const CONTROL_STYLES = `
@@ -66,7 +72,7 @@ const CONTROL_STYLES = `
   .primary { border-color: var(--accent); color: var(--on-accent); background: var(--accent); }
   a:active, .button:active { opacity: 0.7; }
   input, textarea { display: block; width: 100%; margin: 4px 0; color: inherit; }
-  [aria-invalid] { border: 2px solid var(--danger); }
+  [aria-invalid] { border-color: var(--danger); outline-color: var(--danger); outline-offset: 0; }
   .error { color: var(--danger); }
   @media (max-width: 30rem) { .button { flex: auto; } }
   @media print {

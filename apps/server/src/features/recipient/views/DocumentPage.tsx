@@ -1,7 +1,7 @@
 import { Layout } from '../../../pages/Layout';
 import type { PageContext } from '../../../pages/page-context';
 import type { PageSize } from '../../../pdf/pdf-processor';
-import { formatDocumentDetails } from './format-details';
+import { DocumentDetails } from './DocumentDetails';
 import { RECIPIENT_TEXTS } from './texts';
 import type { DocumentView } from './view-model';
 
@@ -18,7 +18,7 @@ export function DocumentPage({ context, linkPath, document, pageSizes }: Documen
     <Layout context={context} title={texts.title}>
       <header>
         <h1>{document.title}</h1>
-        <p>{formatDocumentDetails(document, context.locale)}</p>
+        <DocumentDetails document={document} locale={context.locale} />
       </header>
       <nav class="actions">
         <a class="button" href={linkPath}>

@@ -1,6 +1,7 @@
 import type { Locale } from '@vault/domain';
 import { Sheet } from '../../../pages/Sheet';
-import { formatDocumentDetails, formatPositionDetails } from './format-details';
+import { DocumentDetails } from './DocumentDetails';
+import { formatPositionDetails } from './format-details';
 import { RECIPIENT_TEXTS } from './texts';
 import type { DocumentView, GroupView } from './view-model';
 
@@ -48,7 +49,7 @@ function DocumentRow({ document, titleId, locale }: DocumentRowProps) {
     <li>
       <div>
         <h3 id={titleId}>{document.title}</h3>
-        <small>{formatDocumentDetails(document, locale)}</small>
+        <DocumentDetails document={document} locale={locale} />
       </div>
       <a href={document.path} aria-describedby={titleId}>
         {texts.view}

@@ -1,7 +1,7 @@
 import type { Locale } from '@vault/domain';
 import { formatDate, formatMonth } from '../../../pages/format-date';
 import { RECIPIENT_TEXTS } from './texts';
-import type { DocumentView, PositionView, ProfileView } from './view-model';
+import type { PositionView, ProfileView } from './view-model';
 
 function joinDetails(details: (string | null)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -13,10 +13,6 @@ export function formatProfileDetails({ birth, gender }: ProfileView, locale: Loc
     birth && texts.formatBirth(formatDate(birth.date, locale), birth.age),
     gender && texts.formatGender(gender),
   ]);
-}
-
-export function formatDocumentDetails({ issuer, issueDate }: DocumentView, locale: Locale): string {
-  return joinDetails([issuer, issueDate && formatDate(issueDate, locale)]);
 }
 
 export function formatPositionDetails({ type, period }: PositionView, locale: Locale): string {

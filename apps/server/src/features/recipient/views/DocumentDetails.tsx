@@ -1,0 +1,14 @@
+import type { Locale } from '@vault/domain';
+import { formatDate } from '../../../pages/format-date';
+import type { DocumentView } from './view-model';
+
+export function DocumentDetails({ document, locale }: { document: DocumentView; locale: Locale }) {
+  const { issuer, issueDate } = document;
+  return (
+    <small>
+      {issuer}
+      {issuer && issueDate && ' · '}
+      {issueDate && <time datetime={issueDate}>{formatDate(issueDate, locale)}</time>}
+    </small>
+  );
+}
