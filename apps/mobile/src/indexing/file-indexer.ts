@@ -9,8 +9,6 @@ import { watchState } from '../store/watch-state';
 import { buildFileIndexWrite } from './file-indexes';
 import { recognizePage, renderThumbnail } from './page-images';
 
-const THUMBNAIL_DIMENSION = 240;
-
 interface StoredFile {
   fileSha256: string;
   pageCount: number;
@@ -57,7 +55,7 @@ export function createFileIndexer(services: AccountServices): FileIndexer {
     signal: AbortSignal,
   ): Promise<void> {
     await exportBlob(connection, platform.fileSystem, fileSha256, pdfPath);
-    const thumbnailBase64 = await renderThumbnail(platform, pdfPath, THUMBNAIL_DIMENSION);
+    const thumbnailBase64 = await renderThumbnail(platform, pdfPath);
     const pages = [...(pagesBySha256.get(fileSha256) ?? [])];
     pagesBySha256.delete(fileSha256);
     while (pages.length < pageCount) {

@@ -4,6 +4,7 @@ import type { Platform } from '../platform/platform';
 
 /** A4 at 200 dpi. */
 export const PAGE_DIMENSION = 2339;
+const THUMBNAIL_DIMENSION = 280;
 
 export function createJpegUri(base64: string): string {
   return `data:image/jpeg;base64,${base64}`;
@@ -22,9 +23,8 @@ export async function readAndDeleteFile(fileSystem: FileSystem, path: string): P
 export async function renderThumbnail(
   { fileSystem, pdfRenderer }: Platform,
   pdfPath: string,
-  maxDimension: number,
 ): Promise<string> {
-  const image = await pdfRenderer.renderPage(pdfPath, 0, maxDimension);
+  const image = await pdfRenderer.renderPage(pdfPath, 0, THUMBNAIL_DIMENSION);
   return (await readAndDeleteFile(fileSystem, image.path)).join('');
 }
 

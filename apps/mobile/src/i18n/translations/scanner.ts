@@ -1,6 +1,76 @@
 import { defineTranslations } from '../define-translations';
 
 export const scanner = defineTranslations({
-  en: {},
-  de: {},
+  en: {
+    emptyTitle: 'Scan or import a document',
+    emptyMessage:
+      'Lay the paper flat in good light. The scanner finds its edges, and the text is read on this phone.',
+    deniedTitle: 'Camera access is off',
+    deniedMessage:
+      'Scanning paper needs the camera. Allow it in your phone’s settings, or import a PDF instead.',
+    allowCamera: 'Allow the camera in settings',
+    scanPages: 'Scan pages',
+    scanMorePages: 'Scan more pages',
+    choosePhotos: 'Add photos',
+    importPdf: 'Import PDF',
+    storingPages: 'Adding pages',
+    captureFailed: 'Not all pages were added',
+    croppingOff:
+      'This phone has no document scanner, so automatic cropping is off. Fill the photo with the page.',
+    tooManyPages:
+      'This scan has {{pageCount}} pages. The limit is {{maxPageCount}}, so the rest stay here for a second document.',
+    earlierPages: 'Pages from your unfinished scan are still here.',
+    saved: '“{{title}}” is saved.',
+    forPosition: 'For the position “{{title}}”.',
+    forReplacement: 'Replaces the file of “{{title}}”.',
+    forRenewal: 'Renews “{{title}}”.',
+    page: 'Page {{pageNumber}}',
+    movePageUp: 'Move page {{pageNumber}} up',
+    movePageDown: 'Move page {{pageNumber}} down',
+    rotatePage: 'Rotate page {{pageNumber}}',
+    deletePage: 'Delete page {{pageNumber}}',
+    deletePageTitle: 'Delete page {{pageNumber}}?',
+    deletePageMessage: 'This cannot be undone.',
+    discardTitle: 'Discard this scan?',
+    unsavedPages_one: '{{count}} scanned page is not in your vault yet.',
+    unsavedPages_other: '{{count}} scanned pages are not in your vault yet.',
+    keepForLater: 'Keep for later',
+    resumeScan: 'Finish scan',
+  },
+  de: {
+    emptyTitle: 'Dokument scannen oder importieren',
+    emptyMessage:
+      'Legen Sie das Blatt flach in gutes Licht. Der Scanner findet die Ränder, und der Text wird auf diesem Telefon gelesen.',
+    deniedTitle: 'Kein Zugriff auf die Kamera',
+    deniedMessage:
+      'Zum Scannen wird die Kamera benötigt. Erlauben Sie den Zugriff in den Einstellungen oder importieren Sie ein PDF.',
+    allowCamera: 'Kamera in den Einstellungen erlauben',
+    scanPages: 'Seiten scannen',
+    scanMorePages: 'Weitere Seiten scannen',
+    choosePhotos: 'Fotos',
+    importPdf: 'PDF-Import',
+    storingPages: 'Seiten werden hinzugefügt',
+    captureFailed: 'Nicht alle Seiten wurden hinzugefügt',
+    croppingOff:
+      'Dieses Telefon hat keinen Dokumentenscanner, daher wird nicht automatisch zugeschnitten. Fotografieren Sie die Seite bildfüllend.',
+    tooManyPages:
+      'Dieser Scan hat {{pageCount}} Seiten. Erlaubt sind {{maxPageCount}}; der Rest bleibt hier für ein zweites Dokument.',
+    earlierPages: 'Die Seiten Ihres angefangenen Scans sind noch da.',
+    saved: '„{{title}}“ ist gespeichert.',
+    forPosition: 'Für die Station „{{title}}“.',
+    forReplacement: 'Ersetzt die Datei von „{{title}}“.',
+    forRenewal: 'Erneuert „{{title}}“.',
+    page: 'Seite {{pageNumber}}',
+    movePageUp: 'Seite {{pageNumber}} nach oben verschieben',
+    movePageDown: 'Seite {{pageNumber}} nach unten verschieben',
+    rotatePage: 'Seite {{pageNumber}} drehen',
+    deletePage: 'Seite {{pageNumber}} löschen',
+    deletePageTitle: 'Seite {{pageNumber}} löschen?',
+    deletePageMessage: 'Das lässt sich nicht rückgängig machen.',
+    discardTitle: 'Diesen Scan verwerfen?',
+    unsavedPages_one: '{{count}} gescannte Seite ist noch nicht in Ihrem Tresor.',
+    unsavedPages_other: '{{count}} gescannte Seiten sind noch nicht in Ihrem Tresor.',
+    keepForLater: 'Für später behalten',
+    resumeScan: 'Scan abschließen',
+  },
 });

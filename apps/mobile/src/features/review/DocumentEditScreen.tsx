@@ -1,0 +1,84 @@
+import { isPrivateDocument, type VaultDocument } from '@vault/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../account/AccountContext';
+import { ActionButton } from '../../errors/ActionButton';
+import { useAction } from '../../errors/use-action';
+import { useLocale } from '../../i18n/use-locale';
+import { useThumbnailUri } from '../../indexing/use-file-index';
+import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { saveMutation } from '../../store/record-edits';
+import { selectCertTypes, selectDocument } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { Screen } from '../../ui/Screen';
+import { DetailsSheet } from './DetailsSheet';
+import { buildDocumentPatch } from './document-patch';
+import { getDocumentValues } from './form-values';
+import { PreviewSheet } from './PreviewSheet';
+import { SelectedLinksNote } from './SelectedLinksNote';
+import { useDocumentForm } from './use-document-form';
+import { useLiveLinks } from './use-live-links';
+import { ValiditySheet } from './ValiditySheet';
+import { VisibilitySheets } from './VisibilitySheets';
+
+function StoredFilePreview({ document }: { document: VaultDocument }) {
+  const navigation = useAppNavigation();
+  const thumbnailUri = useThumbnailUri(isPrivateDocument(document) ? null : document.fileSha256);
+  if (document.pageCount === null || document.sizeBytes === null) return null;
+
+  return (
+    <PreviewSheet
+      thumbnailUri={thumbnailUri}
+      pageCount={document.pageCount}
+      sizeBytes={document.sizeBytes}
+      onPress={() => navigation.push('DocumentDetail', { documentId: document.id })}
+    />
+  );
+}
+
+function DocumentEditForm({ document }: { document: VaultDocument }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const locale = useLocale();
+  const navigation = useAppNavigation();
+  const [original] = useState(document);
+  const [initialValues] = useState(() =>
+    getDocumentValues(original, selectCertTypes(account.store.getState(), locale)),
+  );
+  const form = useDocumentForm({ initialValues, extractedFields: null, defaultTitle: '' });
+  const liveLinks = useLiveLinks(form.values, original);
+  const markSaved = useDiscardConfirmation(form.hasUserInput);
+
+  const saveAction = useAction(
+    form.handleSubmit(async (fields) => {
+      const linkIds = liveLinks.selectedLinks.map(({ id }) => id);
+      const body = buildDocumentPatch(original, fields, linkIds);
+      await saveMutation(account, { type: 'updateDocument', recordId: original.id, body });
+      markSaved();
+      navigation.goBack();
+    }),
+  );
+
+  const footer = (
+    <>
+      <SelectedLinksNote links={liveLinks.selectedLinks} />
+      <ActionButton label={t('common.save')} action={saveAction} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <StoredFilePreview document={document} />
+      <DetailsSheet form={form} />
+      <ValiditySheet form={form} />
+      <VisibilitySheets form={form} liveLinks={liveLinks} />
+    </Screen>
+  );
+}
+
+export function DocumentEditScreen({ route }: ScreenProps<'DocumentEdit'>) {
+  const document = useAppSelector((state) => selectDocument(state, route.params.documentId));
+  return document ? <DocumentEditForm document={document} /> : <MissingRecordScreen />;
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionButton } from '../../errors/ActionButton';
+import { useAction } from '../../errors/use-action';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { useBottomInset } from '../../ui/use-bottom-inset';
+import type { ReviewRoute } from './close-review';
+import { DetailsSheet } from './DetailsSheet';
+import { DuplicateBanner } from './DuplicateBanner';
+import type { SubmittedFields } from './form-values';
+import type { PreparedPdf } from './prepare-pdf';
+import { RecognitionSheet } from './RecognitionSheet';
+import { SelectedLinksNote } from './SelectedLinksNote';
+import { useDocumentForm } from './use-document-form';
+import { useLiveLinks } from './use-live-links';
+import { useRecognition } from './use-recognition';
+import { useReviewDefaults } from './use-review-defaults';
+import { useSaveNewDocument } from './use-save-new-document';
+import { ValiditySheet } from './ValiditySheet';
+import { VisibilitySheets } from './VisibilitySheets';
+
+export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: PreparedPdf }) {
+  const { t } = useTranslation();
+  const { importedFile, scannerKey } = route.params;
+  const { duplicate, renewedDocument, ...formDefaults } = useReviewDefaults(route, pdf.fileSha256);
+  const recognition = useRecognition(pdf);
+  const { result, pages: recognizedPages } = recognition;
+  const form = useDocumentForm({ ...formDefaults, extractedFields: result?.fields ?? null });
+  const liveLinks = useLiveLinks(form.values, null);
+  const saveDocument = useSaveNewDocument({
+    route,
+    pdf,
+    recognizedPages,
+    renewedDocument,
+    hasUserInput: form.hasUserInput,
+  });
+  const isKeyboardOpen = useBottomInset() > useSafeAreaInsets().bottom;
+  const isHighlighted = !recognition.isRunning;
+
+  function buildInput(fields: SubmittedFields) {
+    return {
+      ...fields,
+      linkIds: liveLinks.selectedLinks.map(({ id }) => id),
+      ...(renewedDocument && { reminderLeadDays: renewedDocument.reminderLeadDays }),
+    };
+  }
+
+  const saveAction = useAction((isNextRequested?: boolean) =>
+    form.handleSubmit((fields) => saveDocument(buildInput(fields), isNextRequested ?? false))(),
+  );
+
+  const footer = (
+    <>
+      <SelectedLinksNote links={liveLinks.selectedLinks} />
+      <ActionButton label={t('common.save')} action={saveAction} />
+      {scannerKey && !renewedDocument && !isKeyboardOpen ? (
+        <Button
+          variant="secondary"
+          label={t(importedFile ? 'review.saveAndImportNext' : 'review.saveAndScanNext')}
+          isDisabled={saveAction.isRunning}
+          onPress={() => saveAction.start(true)}
+        />
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      {duplicate && <DuplicateBanner document={duplicate} />}
+      <RecognitionSheet pdf={pdf} recognition={recognition} />
+      <DetailsSheet form={form} candidates={result?.candidates} isHighlighted={isHighlighted} />
+      <ValiditySheet
+        form={form}
+        candidateDates={result?.candidates.dates}
+        isHighlighted={isHighlighted}
+      />
+      <VisibilitySheets form={form} liveLinks={liveLinks} isHighlighted={isHighlighted} />
+    </Screen>
+  );
+}

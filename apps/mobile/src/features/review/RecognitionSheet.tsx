@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createJpegUri, renderThumbnail } from '../../indexing/page-images';
+import { useAppNavigation } from '../../navigation/routes';
+import { usePlatform } from '../../platform/PlatformContext';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/use-announcement';
+import type { PreparedPdf } from './prepare-pdf';
+import { PreviewSheet } from './PreviewSheet';
+import type { Recognition } from './use-recognition';
+
+function getStatus({ isRunning, result }: Recognition) {
+  if (isRunning) return 'running';
+  return result && Object.values(result.fields).some(Boolean) ? 'finished' : 'failed';
+}
+
+/** The preview of the unsaved file, with the progress and the outcome of its recognition. */
+export function RecognitionSheet({
+  pdf,
+  recognition,
+}: {
+  pdf: PreparedPdf;
+  recognition: Recognition;
+}) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const platform = usePlatform();
+  const [thumbnailBase64, setThumbnailBase64] = useState<string | null>(null);
+  const statusText = t(`review.recognition.${getStatus(recognition)}`);
+  useAnnouncement(statusText);
+
+  useEffect(() => {
+    renderThumbnail(platform, pdf.path).then(setThumbnailBase64, () => setThumbnailBase64(null));
+  }, [pdf.path, platform]);
+
+  return (
+    <PreviewSheet
+      thumbnailUri={thumbnailBase64 && createJpegUri(thumbnailBase64)}
+      pageCount={pdf.pageCount}
+      sizeBytes={pdf.sizeBytes}
+      onPress={() => navigation.navigate('PdfPreview', { path: pdf.path })}
+    >
+      <Text variant="secondary">{statusText}</Text>
+      {recognition.isRunning && (
+        // The page being read counts half, so that a single page does not show an empty bar.
+        <ProgressBar
+          progress={(recognition.pages.length + 0.5) / pdf.pageCount}
+          label={statusText}
+        />
+      )}
+    </PreviewSheet>
+  );
+}

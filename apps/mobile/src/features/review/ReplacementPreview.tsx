@@ -1,0 +1,89 @@
+import {
+  hasOutdatedRedactions,
+  isPrivateCategory,
+  isPrivateDocument,
+  type VaultDocument,
+} from '@vault/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../account/AccountContext';
+import { ActionButton } from '../../errors/ActionButton';
+import { useAction } from '../../errors/use-action';
+import { useFileIndexer } from '../../indexing/FileIndexerProvider';
+import { useAppNavigation } from '../../navigation/routes';
+import { replaceDocumentFile } from '../../store/document-files';
+import { saveMutation } from '../../store/record-edits';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { buildSavedPagesRemoval } from '../scanner/scan-draft';
+import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
+import { DuplicateBanner } from './DuplicateBanner';
+import type { PreparedPdf } from './prepare-pdf';
+import { useDuplicateDocument } from './use-duplicate-document';
+import { useRecognition } from './use-recognition';
+
+interface ReplacementPreviewProps {
+  route: ReviewRoute;
+  pdf: PreparedPdf;
+  document: VaultDocument;
+}
+
+/** The review of Replace. The document keeps its fields, so only the new pages are shown. */
+export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewProps) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const indexer = useFileIndexer();
+  const navigation = useAppNavigation();
+  const recognition = useRecognition(pdf);
+  const duplicate = useDuplicateDocument(pdf.fileSha256);
+  const { PdfView } = account.platform.views;
+  const [isPrivacyAccepted, setIsPrivacyAccepted] = useState(true);
+  const isPrivacyOffered =
+    !isPrivateDocument(document) &&
+    isPrivateCategory(recognition.result?.fields.category ?? 'other');
+
+  const replaceAction = useAction(async () => {
+    if (isPrivacyOffered && isPrivacyAccepted) {
+      const body = { isPrivate: true };
+      await saveMutation(account, { type: 'updateDocument', recordId: document.id, body });
+    }
+    indexer.setRecognizedPages(pdf.fileSha256, recognition.pages);
+    const draftRemoval = await buildSavedPagesRemoval(account.connection, pdf.draftPageIds);
+    await replaceDocumentFile(account, document.id, pdf, draftRemoval);
+    const nextRoutes: NextRoute[] = hasOutdatedRedactions({
+      ...document,
+      fileSha256: pdf.fileSha256,
+    })
+      ? [{ name: 'Redaction', params: { documentId: document.id } }]
+      : [];
+    navigation.dispatch(createCloseReviewAction(route, nextRoutes));
+  });
+
+  const footer = (
+    <>
+      {duplicate && <DuplicateBanner document={duplicate} />}
+      {isPrivacyOffered && (
+        <Sheet>
+          <SwitchRow
+            title={t('review.private')}
+            subtitle={t('review.privateReplacement')}
+            value={isPrivacyAccepted}
+            onChange={setIsPrivacyAccepted}
+          />
+        </Sheet>
+      )}
+      <Text variant="secondary" color="textMuted" isCentered>
+        {t('review.replaceHint', { title: document.title })}
+      </Text>
+      <ActionButton label={t('review.replaceFile')} action={replaceAction} />
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <PdfView path={pdf.path} />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { useAccount } from '../../account/AccountContext';
+import { createJpegUri } from '../../indexing/page-images';
+import { usePlatform } from '../../platform/PlatformContext';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { createStyles } from '../../ui/theme/create-styles';
+import { deletePage, movePage, rotatePage } from './draft-page-edits';
+import { readPageThumbnail, type DraftPage, type DraftPagesUpdate } from './scan-draft';
+
+function DraftPageThumbnail({ page }: { page: DraftPage }) {
+  const styles = useStyles();
+  const { connection } = useAccount();
+  const [base64, setBase64] = useState<string | null>(null);
+  useEffect(() => {
+    readPageThumbnail(connection, page.id).then(setBase64, () => setBase64(null));
+  }, [connection, page.id]);
+
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      {base64 !== null && (
+        <Image
+          source={{ uri: createJpegUri(base64) }}
+          resizeMode="contain"
+          style={[styles.image, { transform: [{ rotate: `${page.rotationDegrees}deg` }] }]}
+        />
+      )}
+    </View>
+  );
+}
+
+interface DraftPageRowProps {
+  page: DraftPage;
+  pageIndex: number;
+  isLast: boolean;
+  isDisabled: boolean;
+  onEdit: (updatePages: DraftPagesUpdate) => void;
+}
+
+export function DraftPageRow({ page, pageIndex, isLast, isDisabled, onEdit }: DraftPageRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { dialogs } = usePlatform();
+  const pageNumber = pageIndex + 1;
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('scanner.deletePageTitle', { pageNumber }),
+      message: t('scanner.deletePageMessage'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onEdit((pages) => deletePage(pages, page.id));
+  }
+
+  return (
+    <Row>
+      <DraftPageThumbnail page={page} />
+      <View>
+        <Text variant="rowTitle" isTabular style={styles.title}>
+          {t('scanner.page', { pageNumber })}
+        </Text>
+        <View style={styles.buttons}>
+          <IconButton
+            icon="arrow-up"
+            label={t('scanner.movePageUp', { pageNumber })}
+            isDisabled={isDisabled || pageIndex === 0}
+            onPress={() => onEdit((pages) => movePage(pages, page.id, pageIndex - 1))}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t('scanner.movePageDown', { pageNumber })}
+            isDisabled={isDisabled || isLast}
+            onPress={() => onEdit((pages) => movePage(pages, page.id, pageIndex + 1))}
+          />
+          <IconButton
+            icon="rotate-cw"
+            label={t('scanner.rotatePage', { pageNumber })}
+            isDisabled={isDisabled}
+            onPress={() => onEdit((pages) => rotatePage(pages, page.id))}
+          />
+          <IconButton
+            icon="trash"
+            color="danger"
+            label={t('scanner.deletePage', { pageNumber })}
+            isDisabled={isDisabled}
+            onPress={() => void confirmDeletion()}
+          />
+        </View>
+      </View>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  thumbnail: {
+    flex: 1,
+    maxWidth: 160,
+    aspectRatio: 1,
+    padding: spacing.xs,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceMuted,
+  },
+  image: { flex: 1 },
+  title: { paddingLeft: spacing.md },
+  buttons: { flexDirection: 'row' },
+}));

@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAccount } from '../../account/AccountContext';
+import { useAction } from '../../errors/use-action';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ImportedFile } from '../../platform/pdf-source';
+import { updateDraftPages, type DraftPagesUpdate } from './scan-draft';
+import { useCameraPermission } from './use-camera-permission';
+import { useLeaveScannerConfirmation } from './use-leave-scanner-confirmation';
+import { usePageCapture } from './use-page-capture';
+import { useScanDraft } from './use-scan-draft';
+
+/** The state and the actions of the Scanner screen. */
+export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
+  const { previousDocument, ...target } = route.params;
+  const { connection, platform } = useAccount();
+  const permission = useCameraPermission();
+  const { draft, failure: readFailure, reloadDraft } = useScanDraft();
+  const pages = draft?.pages ?? [];
+  const [initialPageIds, setInitialPageIds] = useState<string[] | null>(null);
+  if (draft && !initialPageIds) setInitialPageIds(pages.map(({ id }) => id));
+
+  function openReview(importedFile?: ImportedFile): void {
+    navigation.navigate('DocumentReview', { target, importedFile, scannerKey: route.key });
+  }
+
+  const capture = usePageCapture({
+    target,
+    draftPageCount: pages.length,
+    onPageStored: reloadDraft,
+  });
+  const importAction = useAction(async () => {
+    const importedFile = await platform.pdfSource.pickPdf();
+    if (importedFile) openReview(importedFile);
+  });
+  const editAction = useAction(async (updatePages: DraftPagesUpdate) => {
+    await updateDraftPages(connection, updatePages);
+    await reloadDraft();
+  });
+  const discardFailure = useLeaveScannerConfirmation({
+    hasPages: pages.length > 0,
+    isStoringPages: capture.progress !== null,
+  });
+
+  const isReady = initialPageIds !== null && permission !== 'pending';
+  const openPreviousSource = useEffectEvent(() => {
+    if (previousDocument?.source === 'import') importAction.start();
+    if (previousDocument?.source === 'scan' && permission === 'granted' && pages.length === 0) {
+      capture.captureAction.start('camera');
+    }
+  });
+  useEffect(() => {
+    if (isReady) openPreviousSource();
+  }, [isReady]);
+
+  return {
+    ...capture,
+    permission,
+    pages,
+    isLoaded: draft !== null,
+    hasEarlierPages: pages.some(({ id }) => initialPageIds?.includes(id)),
+    failure: readFailure ?? editAction.failure ?? importAction.failure ?? discardFailure,
+    importAction,
+    editPages: editAction.start,
+    openReview,
+  };
+}
