@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { DocumentEditScreen } from '../features/review/DocumentEditScreen';
+import { DocumentReviewScreen } from '../features/review/DocumentReviewScreen';
+import { PdfPreviewScreen } from '../features/review/PdfPreviewScreen';
+import { UnreadableImportScreen } from '../features/review/UnreadableImportScreen';
+import { ScannerScreen } from '../features/scanner/ScannerScreen';
 import { PositionDetailScreen } from '../features/timeline/PositionDetailScreen';
 import { PositionFormScreen } from '../features/timeline/PositionFormScreen';
 import type { RootStackParamList } from '../navigation/routes';
@@ -23,6 +28,11 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="PositionForm" component={PositionFormScreen} />
       <Stack.Screen name="PositionDetail" component={PositionDetailScreen} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="DocumentReview" component={DocumentReviewScreen} />
+      <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
+      <Stack.Screen name="UnreadableImport" component={UnreadableImportScreen} />
+      <Stack.Screen name="DocumentEdit" component={DocumentEditScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useIncomingPdfs } from '../features/scanner/use-incoming-pdfs';
 import { TimelineScreen } from '../features/timeline/TimelineScreen';
 import type { TabParamList } from '../navigation/routes';
 import type { IconName } from '../ui/icons';
@@ -20,6 +21,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 export function TabNavigator() {
   const { t } = useTranslation();
   const theme = useTheme();
+  useIncomingPdfs();
 
   return (
     <Tab.Navigator

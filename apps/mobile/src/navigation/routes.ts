@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { PaidFeature } from '@vault/domain';
+import type { ImportedFile } from '../platform/pdf-source';
 
 export type TabParamList = {
   Timeline: undefined;
@@ -26,7 +27,13 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PositionForm: { positionId?: string };
   PositionDetail: { positionId: string };
-  Scanner: ScanTarget;
+  /** `previousDocument` was just saved. The Scanner confirms that and opens its source again. */
+  Scanner: ScanTarget & { previousDocument?: { title: string; source: 'scan' | 'import' } };
+  /** Without `importedFile` it reviews the scan draft. A shared PDF has no `scannerKey`. */
+  DocumentReview: { target: ScanTarget; importedFile?: ImportedFile; scannerKey?: string };
+  PdfPreview: { path: string };
+  UnreadableImport: undefined;
+  DocumentEdit: { documentId: string };
   DocumentDetail: { documentId: string };
   Redaction: { documentId: string };
   ApplicationPdf: undefined;
