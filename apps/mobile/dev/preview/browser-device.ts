@@ -14,6 +14,7 @@ export function createBrowserDevice(): Device {
   return {
     getLanguageTags: () => [...navigator.languages],
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getUptimeMs: () => performance.now(),
     onAppStateChange: appStateChanges.subscribe,
     onConnectivityChange(listener) {
       listener(navigator.onLine);
@@ -21,6 +22,7 @@ export function createBrowserDevice(): Device {
     },
     openSettings: makeAsync(() => window.alert('On a phone, this opens the system settings.')),
     openUrl: makeAsync((url) => void window.open(url, '_blank', 'noopener')),
+    setAlertsHidden: () => undefined,
     setKeepAwake: () => undefined,
     setPrivacyScreen: () => undefined,
   };

@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 import { createAccountManager, type AccountState } from '../account/account-manager';
 import { AccountContext } from '../account/AccountContext';
 import { AuthNavigator } from '../features/auth/AuthNavigator';
+import { AppLockProvider } from '../features/lock/AppLockProvider';
 import { ThemedNavigationContainer } from '../navigation/ThemedNavigationContainer';
 import { usePlatform } from '../platform/PlatformContext';
 import { LoadingState } from '../ui/LoadingState';
@@ -44,7 +45,9 @@ function renderState(state: AccountState) {
     case 'open':
       return (
         <Provider store={state.account.store}>
-          <SignedInApp />
+          <AppLockProvider>
+            <SignedInApp />
+          </AppLockProvider>
         </Provider>
       );
   }

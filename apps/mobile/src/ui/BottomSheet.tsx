@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConcealableView } from './ConcealableView';
+import { ConcealmentContext } from './ConcealmentContext';
 import { IconButton } from './IconButton';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
@@ -35,37 +37,44 @@ export function BottomSheet({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
+  const isConcealed = use(ConcealmentContext);
+  // A Modal that opened while the content is concealed would cover the lock screen.
+  const [isPresented, setIsPresented] = useState(false);
+  if (!isConcealed && isPresented !== isVisible) setIsPresented(isVisible);
+
   return (
     <Modal
-      visible={isVisible}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={[styles.backdrop, { paddingTop: top }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }]}
-        >
-          <View style={styles.titleBar}>
-            <Text variant="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="x" color="textMuted" label={t('common.close')} onPress={onClose} />
+      <ConcealableView>
+        <View style={[styles.backdrop, { paddingTop: top }]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }]}
+          >
+            <View style={styles.titleBar}>
+              <Text variant="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="x" color="textMuted" label={t('common.close')} onPress={onClose} />
+            </View>
+            {header ? <View style={styles.bar}>{header}</View> : null}
+            <ScrollArea>{children}</ScrollArea>
+            {footer ? <View style={styles.bar}>{footer}</View> : null}
           </View>
-          {header ? <View style={styles.bar}>{header}</View> : null}
-          <ScrollArea>{children}</ScrollArea>
-          {footer ? <View style={styles.bar}>{footer}</View> : null}
         </View>
-      </View>
+      </ConcealableView>
     </Modal>
   );
 }

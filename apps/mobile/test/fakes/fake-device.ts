@@ -6,7 +6,9 @@ import { DEFAULT_TIME_ZONE, setSystemTimeZone } from './system-time-zone';
 interface DeviceState {
   languageTags: string[];
   timeZone: string;
+  uptimeMs: number;
   isConnected: boolean;
+  areAlertsHidden: boolean;
   isKeepAwakeEnabled: boolean;
   isPrivacyScreenEnabled: boolean;
   openedUrls: string[];
@@ -15,6 +17,7 @@ interface DeviceState {
 
 export interface FakeDevice extends Device {
   state: Readonly<DeviceState>;
+  advanceUptime: (durationMs: number) => void;
   setAppState: (appState: AppState) => void;
   /** While disconnected, the app's HTTP requests fail, including those in progress. */
   setConnected: (isConnected: boolean) => void;
@@ -29,7 +32,9 @@ export function createFakeDevice(): FakeDevice {
   const state: DeviceState = {
     languageTags: ['en-GB'],
     timeZone: DEFAULT_TIME_ZONE,
+    uptimeMs: 0,
     isConnected: true,
+    areAlertsHidden: false,
     isKeepAwakeEnabled: false,
     isPrivacyScreenEnabled: false,
     openedUrls: [],
@@ -43,6 +48,7 @@ export function createFakeDevice(): FakeDevice {
   return {
     getLanguageTags: () => state.languageTags,
     getTimeZone: () => state.timeZone,
+    getUptimeMs: () => state.uptimeMs,
     onAppStateChange: appStateChanges.subscribe,
     onConnectivityChange(listener) {
       listener(state.isConnected);
@@ -50,9 +56,11 @@ export function createFakeDevice(): FakeDevice {
     },
     openSettings: makeAsync(() => updateState({ openSettingsCount: state.openSettingsCount + 1 })),
     openUrl: makeAsync((url) => void state.openedUrls.push(url)),
+    setAlertsHidden: (areAlertsHidden) => updateState({ areAlertsHidden }),
     setKeepAwake: (isKeepAwakeEnabled) => updateState({ isKeepAwakeEnabled }),
     setPrivacyScreen: (isPrivacyScreenEnabled) => updateState({ isPrivacyScreenEnabled }),
     state,
+    advanceUptime: (durationMs) => updateState({ uptimeMs: state.uptimeMs + durationMs }),
     setAppState: appStateChanges.emit,
     setConnected(isConnected) {
       updateState({ isConnected });

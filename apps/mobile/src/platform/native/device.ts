@@ -12,6 +12,7 @@ export function createDevice(): Device {
   return {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     getTimeZone,
+    getUptimeMs: () => NativeVault.getUptimeMs(),
     onAppStateChange(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state !== 'unknown' && state !== 'extension') listener(state);
@@ -26,6 +27,7 @@ export function createDevice(): Device {
     async openUrl(url) {
       await Linking.openURL(url);
     },
+    setAlertsHidden: (isHidden) => NativeVault.setAlertsHidden(isHidden),
     setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
     setPrivacyScreen: (isEnabled) => NativeVault.setPrivacyScreen(isEnabled),
   };
