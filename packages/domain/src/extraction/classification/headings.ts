@@ -1,5 +1,6 @@
 import type { DocumentCategory } from '../../documents/document';
-import { CATEGORY_KEYWORDS, MENTION_WORDS, NUMBER_LABELS } from '../keywords/categories';
+import { CATEGORY_KEYWORDS } from '../keywords/categories';
+import { MENTION_WORDS, NUMBER_LABELS } from '../keywords/headings';
 import { findLineRight } from '../layout/neighbours';
 import { LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../scoring';
@@ -36,7 +37,7 @@ function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
     const isLabel =
       NUMBER_LABELS.hasMatchAtStart(textAfter.replace(/^[ -]+/, '')) ||
       /^ ?[:#] ?\S*\d/.test(textAfter);
-    return isMention || isLabel ? undefined : category;
+    return isMention || (isLabel && line.relativeSize < LARGE_TEXT_SIZE) ? undefined : category;
   }
   return undefined;
 }

@@ -1,6 +1,6 @@
 import type { DefaultCertTypeCode } from '../../documents/default-cert-types';
 import { MAX_DOCUMENT_TEXT_LENGTH, type DocumentCategory } from '../../documents/document';
-import { GENERIC_HEADING_WORDS } from '../keywords/categories';
+import { GENERIC_HEADING_WORDS } from '../keywords/headings';
 import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
 import { LEGAL_FORMS } from '../keywords/organisations';
 import { getVerticalGap } from '../layout/frames';

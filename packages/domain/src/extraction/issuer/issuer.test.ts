@@ -12,6 +12,7 @@ describe('issuer', () => {
     [['Industrie- und Handelskammer', 'zu Westerau'], 'Industrie- und Handelskammer zu Westerau'],
     [['Standesamt\tWolfenhausen'], 'Standesamt Wolfenhausen'],
     [['Die Zertis Personal GmbH bescheinigt hiermit, dass'], 'Zertis Personal GmbH'],
+    [['Universitit Elbmark'], 'Universität Elbmark'],
     [['Issued by: Cloudmere'], 'Cloudmere'],
   ])('of %j is %j', (rows, expected) => {
     expect(extractFromRows(rows).issuer).toBe(expected);

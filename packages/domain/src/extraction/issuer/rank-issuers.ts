@@ -1,19 +1,12 @@
 import type { DocumentCategory } from '../../documents/document';
-import { joinSpacedLetters } from '../classification/headings';
-import { CATEGORY_KEYWORDS } from '../keywords/categories';
-import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
 import {
-  BUSINESS_WORDS,
   CERTIFYING_VERBS,
   CLOSING_PHRASES,
   EMPLOYER_LABELS,
   HOLDER_LABELS,
   ISSUER_LABELS,
   LEGAL_FORMS,
-  NAMED_INSTITUTIONS,
   ROLE_WORDS,
-  STATE_NAMES,
-  STREET_WORDS,
   THIRD_PARTY_LABELS,
 } from '../keywords/organisations';
 import { findLineAbove, findLineBelow } from '../layout/neighbours';
@@ -28,7 +21,7 @@ import { rankByScore, sumWeights } from '../scoring';
 import { getWords } from '../text/words';
 import { hasAddress, isRecipientLine } from './addresses';
 import { findIssuerCandidates, type IssuerCandidate } from './issuer-candidates';
-import { findLegalFormEnd, hasInstitutionWord, hasOnlyGenericWords } from './name-markers';
+import { scoreName } from './name-score';
 
 interface RankedIssuer {
   name: string;
@@ -45,29 +38,6 @@ const SIGNATURE_LINE_COUNT = 4;
 /** These documents come from an employer and start with its letterhead, not with a course title. */
 function isLetterCategory(category: DocumentCategory | null): boolean {
   return category === 'payslip' || category === 'reference' || category === 'other';
-}
-
-/** Scores how much `name` reads like an organisation. */
-function scoreName(name: string): number {
-  const foldedName = joinSpacedLetters(foldText(name));
-  const isGeneric = hasOnlyGenericWords(foldedName) && !NAMED_INSTITUTIONS.hasMatch(foldedName);
-  if (findLegalFormEnd(name) !== -1) return 5;
-  const isInstitution = hasInstitutionWord(foldedName);
-  const isCourse = () =>
-    Object.values(CERT_TYPE_KEYWORDS).some(
-      ({ schemes, subjects }) => schemes.hasMatch(foldedName) || subjects.hasMatch(foldedName),
-    );
-  return sumWeights([
-    [isInstitution, 4.5],
-    [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.75],
-    [!isInstitution && isCourse(), -2],
-    [isGeneric, getWords(foldedName).length === 1 ? -4 : -1],
-    [/\d\d| \d/.test(name) || STREET_WORDS.hasMatchAtEnd(foldedName), -4],
-    [ROLE_WORDS.hasMatch(foldedName), -4],
-    [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
-    [getWords(ISSUER_LABELS.removeMatches(foldedName)).length === 0, -8],
-    [CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedName)), -7],
-  ]);
 }
 
 /** Certificates print the holder's employer directly below the holder's name. */

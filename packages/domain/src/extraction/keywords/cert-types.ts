@@ -117,10 +117,10 @@ export const CERT_TYPE_KEYWORDS: Record<DefaultCertTypeCode, CertTypeKeywords> =
 
 /** Qualifications that do not expire, although they can list a subject such as first aid. */
 export const PERMANENT_QUALIFICATIONS = defineKeywords(`
-  gesellenbrief, gesellenprüfung, meisterbrief, meisterprüfung, facharbeiterbrief, ausbildungsberuf,
-  lehrabschlussprüfung*, fähigkeitszeugnis, abschlusszeugnis, jahreszeugnis, *hochschulreife,
-  reifeprüfung*, maturität*, akademischen grad, berufsbezeichnung, bachelor*, master of, degree of,
-  transcript, high school diploma, secondary education`);
+  gesellenbrief, gesellenprüfung, meisterbrief, meisterprüfung, facharbeiterbrief,
+  ausbildungsberuf, lehrabschlussprüfung*, fähigkeitszeugnis, abschlusszeugnis, jahreszeugnis,
+  *hochschulreife, reifeprüfung*, maturität*, akademischen grad, berufsbezeichnung, bachelor*,
+  master of, degree of, transcript, high school diploma, secondary education`);
 
 /** Schemes whose modules have the names of other types, such as "GWO First Aid". */
 export const COMPOSITE_CERT_TYPES: readonly DefaultCertTypeCode[] = [

@@ -2,8 +2,8 @@ import { defineKeywords } from '../text/keywords';
 
 /** The German greetings are included because their endings show the gender too. */
 export const GENDER_WORDS = defineKeywords(`
-  herr, herrn, herm, frau, fräulein, frl, herr frau, frau herr, frau herrn, herrn frau, geehrter herr,
-  geehrte frau, lieber herr, liebe frau, werter herr, werte frau, männlich, männlichen, weiblich, weiblichen, männl, weibl,
-  mr, mrs, mx, male, female, non binary`);
+  herr, herrn, herm, frau, fräulein, frl, herr frau, frau herr, frau herrn, herrn frau,
+  geehrter herr, geehrte frau, lieber herr, liebe frau, werter herr, werte frau, männlich,
+  männlichen, weiblich, weiblichen, männl, weibl, mr, mrs, mx, male, female, non binary`);
 
 export const GENDER_LABELS = defineKeywords('geschlecht, geschl, anrede, gender, sex, sexe');

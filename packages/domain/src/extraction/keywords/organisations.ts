@@ -1,95 +1,102 @@
 import { defineKeywords } from '../text/keywords';
 
 export const LEGAL_FORMS = defineKeywords(`
-  gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e u, e kfm,
-  partg, mbb, aör, kdör, & co, & söhne, & sohn, & partner, ltd, limited, plc, llp, llc, inc,
-  incorporated, corp, corporation, cic, & sons, & partners, & associates, pty, b v, n v, aps, a/s,
-  s.a, sarl, s.p.a, s.r.l, dac, oy, & kollegen`);
+  gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e u,
+  e kfm, partg, mbb, aör, kdör, & co, & söhne, & sohn, & partner, ltd, limited, plc, llp, llc,
+  inc, incorporated, corp, corporation, cic, & sons, & partners, & associates, pty, b v, n v,
+  aps, a/s, s.a, sarl, s.p.a, s.r.l, dac, oy, & kollegen`);
 
 /** Kinds of authorities, schools and associations. */
 export const INSTITUTION_WORDS = defineKeywords(`
-  *akademie, *schule, *schulen, *gymnasium, *kolleg, *universität, *institut, *anstalt, *zentrum, *centrum,
-  *kammer, ihk, hwk, *innung, *handwerkerschaft, *verband, *verein, *gesellschaft, *genossenschaft,
-  *stiftung, *bildungswerk, *bildungsstätte, *bund, *feuerwehr, unfallkasse, vhs,
-  amt, *samt, *ramt, *eamt, *tamt, *lamt, *behörde, *ministerium*, *verwaltung, *präsidium,
-  *regierung, *direktion, *hauptmannschaft, magistrat, *agentur, stadt, *hauptstadt, hansestadt,
-  *gemeinde, landkreis, kreis, kanton, *klinik, *kliniken, *klinikum, *krankenhaus, *spital,
-  academy, school, college, university, polytechnic, institute, institution, centre, center,
-  association, federation, society, foundation, council, board, chamber, commission, authority,
-  agency, administration, ministry, department of, department for, office, bureau, trust, guild, guilds, health department,
-  ambulance, hospital, clinic, city of, county of`);
+  *akademie, *schule, *schulen, *gymnasium, *kolleg, *universität, *institut, *anstalt,
+  *zentrum, *centrum, *kammer, ihk, hwk, *innung, *handwerkerschaft, *verband, *verein,
+  *gesellschaft, *genossenschaft, *stiftung, *bildungswerk, *bildungsstätte, *bund, *feuerwehr,
+  unfallkasse, vhs, amt, *samt, *ramt, *eamt, *tamt, *lamt, *behörde, *ministerium*,
+  *verwaltung, *präsidium, *regierung, *direktion, *hauptmannschaft, magistrat, *agentur, stadt,
+  *hauptstadt, hansestadt, *gemeinde, landkreis, kreis, kanton, *klinik, *kliniken, *klinikum,
+  *krankenhaus, *spital, academy, school, college, university, polytechnic, institute,
+  institution, centre, center, association, federation, society, foundation, council, board,
+  chamber, commission, authority, agency, administration, ministry, department of,
+  department for, office, bureau, trust, guild, guilds, health department, ambulance, hospital,
+  clinic, city of, county of`);
 
 /** National bodies, whose names are complete without a place or a legal form. */
 export const NAMED_INSTITUTIONS = defineKeywords(`
   rotes kreuz, johanniter*, malteser*, samariter*, drk, brk, asb, dlrg, slrg, wasserwacht, tüv,
-  dekra, wifi, bfi, suva, slv, refa, bundeswehr, sozialministeriumservice, red cross, dvla, dvsa,
-  hmpo, uscis, nhs, citb, nebosh, iosh, rlss`);
+  dekra, wifi, bfi, suva, slv, refa, bundeswehr, sozialministeriumservice, red cross, dvla,
+  dvsa, hmpo, uscis, nhs, citb, nebosh, iosh, rlss`);
 
 /** Words that suggest a business when its name has no legal form. */
 export const BUSINESS_WORDS = defineKeywords(`
-  *werk, *werke, *dienst, *dienste, *technik, *bau, *logistik, *gruppe, *praxis, *kanzlei, *büro,
-  *haus, *heim, *erei, *betriebe, *werkstatt, spedition, apotheke, hotel, restaurant, gasthof, cafe,
-  caritas*, diakonie*, sparkasse, *bank, training, services, service, solutions, systems, group,
-  company, consulting, consultancy, consultants, care, partners, engineering, logistics, industries, technologies,
-  construction, manufacturing, healthcare, surgery, garage, salon, bakery, farm, kita, kindergarten, learning, safety, studio, stores`);
+  *werk, *werke, *dienst, *dienste, *technik, *bau, *logistik, *gruppe, *praxis, *kanzlei,
+  *büro, *haus, *heim, *erei, *betriebe, *werkstatt, spedition, apotheke, hotel, restaurant,
+  gasthof, cafe, caritas*, diakonie*, sparkasse, *bank, training, services, service, solutions,
+  systems, group, company, consulting, consultancy, consultants, care, partners, engineering,
+  logistics, industries, technologies, construction, manufacturing, healthcare, surgery, garage,
+  salon, bakery, farm, kita, kindergarten, learning, safety, studio, stores`);
 
 /** Everyday words that end like an entry of `INSTITUTION_WORDS`. */
-export const FALSE_INSTITUTION_WORDS = defineKeywords(
-  '*gesamt, eidgenossenschaft, board of trustees, board of regents, board of directors, ehrenamt, registered office, head office, ms office, microsoft office',
-);
+export const FALSE_INSTITUTION_WORDS = defineKeywords(`
+  *gesamt, eidgenossenschaft, board of trustees, board of regents, board of directors, ehrenamt,
+  registered office, head office, ms office, microsoft office`);
 
 export const ISSUER_LABELS = defineKeywords(`
-  aussteller, ausgestellt von, ausgestellt durch, ausstellende stelle, *behörde, ermächtigte stelle,
-  ermächtigten stelle, ausbildungsstelle, ausbildungsstätte, *bildungsträger, lehrgangsträger,
-  schulungsträger, *veranstalter, organisator, *anbieter, prüfstelle, zertifizierungsstelle, durchgeführt von,
-  durchgeführt durch, issuer, issued by, issuing authority, autorite, ausstellende behörde, issuing body, issuing organi*, authority, awarded by,
-  awarding body, certified by, certification body, examining body, provider, provided by,
-  delivered by, conducted by, presented by, offered by, organised by, organized by, on behalf of, given at, 4c`);
+  aussteller, ausgestellt von, ausgestellt durch, ausstellende stelle, *behörde,
+  ermächtigte stelle, ermächtigten stelle, ausbildungsstelle, ausbildungsstätte,
+  *bildungsträger, lehrgangsträger, schulungsträger, *veranstalter, organisator, *anbieter,
+  prüfstelle, zertifizierungsstelle, durchgeführt von, durchgeführt durch, issuer, issued by,
+  issuing authority, autorite, ausstellende behörde, issuing body, issuing organi*, authority,
+  awarded by, awarding body, certified by, certification body, examining body, provider,
+  provided by, delivered by, conducted by, presented by, offered by, organised by, organized by,
+  on behalf of, given at, 4c`);
 
 /** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
 export const EMPLOYER_LABELS = defineKeywords(`
   arbeitgeber*, dienstgeber*, firma, *betrieb, unternehmen, beschäftigt bei, mitarbeiter der,
-  mitarbeiterin der, employer, employer name, company, company name, nominated by, entsandt*, employed by, employed at,
-  employed with, employee of`);
+  mitarbeiterin der, employer, employer name, company, company name, nominated by, entsandt*,
+  employed by, employed at, employed with, employee of`);
 
 export const THIRD_PARTY_LABELS = defineKeywords(`
   kostenträger, *versicherungsträger, auftraggeber, anerkannt*, akkreditiert*, zugelassen*,
-  ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, konto, finanzamt, amtsgericht,
-  registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei, erstellt durch, erstellt mit, haftend*, komplementär*, c/o, unternehmen der, tochter*, part of, subsidiary, customer, accrediting, previously, dienststelle, einsatzstelle, einsatzort, kunde, *veranstaltungsort, schulungsort,
-  lehrgangsort, kursort, geburtsort, approved, accredited, regulated, recognised, recognized,
-  endorsed, authorised by, authorized by, licensed by, funded, sponsored, member of, client, venue,
-  location, held at, place of birth, tax office, pension`);
+  ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, konto, finanzamt,
+  amtsgericht, registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei,
+  erstellt durch, erstellt mit, haftend*, komplementär*, c/o, unternehmen der, tochter*,
+  part of, subsidiary, customer, accrediting, previously, dienststelle, einsatzstelle,
+  einsatzort, kunde, *veranstaltungsort, schulungsort, lehrgangsort, kursort, geburtsort,
+  approved, accredited, regulated, recognised, recognized, endorsed, authorised by,
+  authorized by, licensed by, funded, sponsored, member of, client, venue, location, held at,
+  place of birth, tax office, pension`);
 
 /** A phrase with one of these words names a person's function or a part of an organisation. */
 export const ROLE_WORDS = defineKeywords(`
   herr, herrn, frau, *leiter, *leiterin, *leitung, *führer, *führerin, *führung, vorsitz*,
-  präsident*, *rektor, *rektorin, dekan*, inhaber*, inh, unterschrift, stempel, siegel, *abteilung,
-  fakultät, fachbereich, mr, mrs, ms, miss, dear, manager, director, president, chair*, dean,
-  owner, proprietor, founder, ceo, *meister, *meisterin, head of, headmaster, headteacher, head teacher, principal, registrar, chancellor, examiner, ausbilder, ausbilderin, prüfer, prüferin, officer, instructor, trainer, assessor, supervisor, coordinator, secretary, signature,
-  stamp, seal, faculty, name, nr, no, number, seite, page`);
+  präsident*, *rektor, *rektorin, dekan*, inhaber*, inh, unterschrift, stempel, siegel,
+  *abteilung, fakultät, fachbereich, mr, mrs, ms, miss, dear, manager, director, president,
+  chair*, dean, owner, proprietor, founder, ceo, *meister, *meisterin, head of, headmaster,
+  headteacher, head teacher, principal, registrar, chancellor, examiner, ausbilder, ausbilderin,
+  prüfer, prüferin, officer, instructor, trainer, assessor, supervisor, coordinator, secretary,
+  signature, stamp, seal, faculty, name, nr, no, number, seite, page`);
 
 export const STATE_NAMES = defineKeywords(`
   bundesrepublik, republik, eidgenossenschaft, land, freistaat, europäische union, republic,
   united kingdom, united states of america, european union, state of`);
 
-export const CLOSING_PHRASES = defineKeywords(
-  'grüße*, gruß, hochachtungsvoll, sincerely, faithfully, regards',
-);
+export const CLOSING_PHRASES = defineKeywords(`
+  grüße*, gruß, hochachtungsvoll, sincerely, faithfully, regards`);
 
 /** Lower-case words that can be part of a name. */
-export const NAME_CONNECTORS = defineKeywords(
-  'für, von, und, der, des, am, an, im, zu, zur, zum, of, for, and, the, upon',
-);
+export const NAME_CONNECTORS = defineKeywords(`
+  für, von, und, der, des, am, an, im, zu, zur, zum, of, for, and, the, upon`);
 
 /** Capitalised words that precede a name without being part of it. */
-export const LEADING_WORDS = defineKeywords(
-  'die, der, das, den, dem, ihr, ihre, unser, unsere, firma, fa, bei, für, wir, zwischen, between, at, for, by, from, we',
-);
+export const LEADING_WORDS = defineKeywords(`
+  die, der, das, den, dem, ihr, ihre, unser, unsere, firma, fa, bei, für, wir, zwischen,
+  between, at, for, by, from, we`);
 
 /** The subject of these verbs is the issuer. */
 export const CERTIFYING_VERBS = defineKeywords(`
-  bescheinigt, bestätigt, verleiht, erteilt, ist ein, ist eine, hereby, certifies, confirms, confers,
-  awards, has conferred, has confirmed, is a, is an, is pleased`);
+  bescheinigt, bestätigt, verleiht, erteilt, ist ein, ist eine, hereby, certifies, confirms,
+  confers, awards, has conferred, has confirmed, is a, is an, is pleased`);
 
 export const GREETINGS = defineKeywords('sehr geehrte*, guten tag, dear');
 
@@ -99,11 +106,10 @@ export const REGISTRY_LABELS = defineKeywords('standesamt, zivilstandsamt');
 export const PHRASE_START_WORDS = defineKeywords(`
   ein, eine, mitarbeiter*, mitglied, student*, überweisung, member, part, employee`);
 
-export const STREET_WORDS = defineKeywords(
-  '*straße, *str, *weg, *platz, *gasse, *allee, street, road, lane, avenue, row, drive',
-);
+export const STREET_WORDS = defineKeywords(`
+  *straße, *str, *weg, *platz, *gasse, *allee, street, road, lane, avenue, row, drive`);
 
 /** A name that follows one of these words in its line is that of the holder or their employer. */
-export const HOLDER_LABELS = defineKeywords(
-  'teilnehmer*, geb, geboren, participant, candidate, delegate, awarded to, presented to, congratulations, certify that, born',
-);
+export const HOLDER_LABELS = defineKeywords(`
+  teilnehmer*, geb, geboren, participant, candidate, delegate, awarded to, presented to,
+  congratulations, certify that, born`);

@@ -52,10 +52,11 @@ export function getMinWidth(
   { text, frame }: RecognizedLine,
   smallEmSize: number,
 ): number {
-  const maxEmSize = frame.width / estimateEmCount(text);
-  if (maxEmSize > MAX_EM_PER_HEIGHT * frame.height) return 0;
+  const emSizeByWidth = frame.width / estimateEmCount(text);
+  const maxEmSize = Math.min(emSizeByWidth, MAX_EM_PER_HEIGHT * frame.height);
+  const hasGap = emSizeByWidth > maxEmSize;
   const emSizeByHeight = MIN_EM_PER_HEIGHT * (frame.height - MAX_SKEW * frame.width);
-  const minEmSize = Math.min(maxEmSize, Math.max(smallEmSize, emSizeByHeight));
+  const minEmSize = hasGap ? 0 : Math.min(maxEmSize, Math.max(smallEmSize, emSizeByHeight));
   const maxGapWidth = rest.includes(' ') ? frame.width - minEmSize * estimateEmCount(text) : 0;
 
   const minPartWidth = (minEmSize * Math.min(...estimateEmCounts(part, text))) / MAX_SIZE_RATIO;

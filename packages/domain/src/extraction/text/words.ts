@@ -1,3 +1,8 @@
+/** Up to three tokens of one or two characters that are not a word, and any symbols after them. */
+const LEADING_NOISE_PATTERN =
+  /^(?:(?:\S|[^\sA-Z]\S|[A-Z][^\sA-Za-z\d.]|[^\sA-Za-z\d]+) (?!& )){0,3}[^A-Za-zÀ-ž\d]*/;
+const TRAILING_NOISE_PATTERN = /(?: [^\sA-Z\d]| [^\sA-Za-z\d]{1,3}|[,:;]){1,3}$/;
+
 /** Returns the runs of at least two letters in `foldedText`. */
 export function getWords(foldedText: string): string[] {
   return foldedText.match(/[a-zß]{2,}/g) ?? [];
@@ -9,14 +14,12 @@ export function isCapitalised(text: string): boolean {
 
 /**
  * Prepares recognised text for a form field. Removes the stray characters that OCR makes of a logo
- * or a border, and restores `ü` where OCR read `ii`.
+ * or a border, and restores the umlauts that it misreads most: `fiir`, `Universitit`.
  */
 export function cleanFieldText(text: string): string {
   return text
-    .replace(/^(?:(?:\S|[^\sA-Z]\S|[A-Z][^\sA-Za-z\d.]|[^\sA-Za-z\d]+) (?!& )){1,3}/, '')
-    .replace(/^[^A-Za-zÀ-ž\d]+/, '')
-    .replace(/(?: [^\sA-Z\d]| [^\sA-Za-z\d]{1,3}|[,:;]){1,3}$/, '')
-    .replace(/(?<=[b-df-hj-np-tz])ii(?!ng)(?=[a-z])/gi, (letters) =>
-      letters === 'ii' ? 'ü' : letters,
-    );
+    .replace(LEADING_NOISE_PATTERN, '')
+    .replace(TRAILING_NOISE_PATTERN, '')
+    .replace(/(?<=[A-Zb-df-hj-np-tz])ii(?!ng)(?=[a-z])/g, 'ü')
+    .replace(/itit(?=s|er|\b)/g, 'ität');
 }

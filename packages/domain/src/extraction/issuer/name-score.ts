@@ -1,0 +1,38 @@
+import { joinSpacedLetters } from '../classification/headings';
+import { CATEGORY_KEYWORDS } from '../keywords/categories';
+import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
+import {
+  BUSINESS_WORDS,
+  ISSUER_LABELS,
+  NAMED_INSTITUTIONS,
+  ROLE_WORDS,
+  STATE_NAMES,
+  STREET_WORDS,
+} from '../keywords/organisations';
+import { sumWeights } from '../scoring';
+import { foldText } from '../text/fold-text';
+import { getWords } from '../text/words';
+import { findLegalFormEnd, hasInstitutionWord, hasOnlyGenericWords } from './name-markers';
+
+/** Scores how much `name` reads like an organisation. */
+export function scoreName(name: string): number {
+  const foldedName = joinSpacedLetters(foldText(name));
+  const isGeneric = hasOnlyGenericWords(foldedName) && !NAMED_INSTITUTIONS.hasMatch(foldedName);
+  if (findLegalFormEnd(name) !== -1) return 5;
+  const isInstitution = hasInstitutionWord(foldedName);
+  const isCourse = () =>
+    Object.values(CERT_TYPE_KEYWORDS).some(
+      ({ schemes, subjects }) => schemes.hasMatch(foldedName) || subjects.hasMatch(foldedName),
+    );
+  return sumWeights([
+    [isInstitution, 4.5],
+    [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.75],
+    [!isInstitution && isCourse(), -2],
+    [isGeneric, getWords(foldedName).length === 1 ? -4 : -1],
+    [/\d\d| \d/.test(name) || STREET_WORDS.hasMatchAtEnd(foldedName), -4],
+    [ROLE_WORDS.hasMatch(foldedName), -4],
+    [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
+    [getWords(ISSUER_LABELS.removeMatches(foldedName)).length === 0, -8],
+    [CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedName)), -7],
+  ]);
+}

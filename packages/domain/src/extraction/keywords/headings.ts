@@ -1,0 +1,17 @@
+import { defineKeywords } from '../text/keywords';
+
+/** Words that show that a line mentions a document instead of naming its own. */
+export const MENTION_WORDS = defineKeywords(`
+  nur, verbindung, mit, durch, per, oder, vorlage, vorgelegt, ausgewiesen, geprüft, identität,
+  kopie, anlage*, klasse, bitte, diese*, ist, wird, hat, only, with, by, or, checked, verified,
+  enclosed, full, clean, please, this, is, has, your, our, safety passport, training passport`);
+
+/** After a heading keyword, these words make it the label of a number. */
+export const NUMBER_LABELS = defineKeywords('nr, nummer, no, number, id, code, date, holder');
+
+/** Headings that do not say what the document certifies. */
+export const GENERIC_HEADING_WORDS = defineKeywords(`
+  zertifikat, urkunde, bescheinigung, bestätigung, nachweis, zeugnis, teilnahmebescheinigung,
+  teilnahmebestätigung, teilnahmezertifikat, kursbestätigung, schulungsnachweis,
+  qualifikationsnachweis, befähigungsnachweis, certificate, of, attendance, completion,
+  training, achievement, participation, competence`);
