@@ -1,17 +1,28 @@
 import { isPrivateDocument, type VaultDocument } from '@vault/domain';
+import { memo } from 'react';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useThumbnailUri } from '../../indexing/use-file-index';
 import { useAppNavigation } from '../../navigation/routes';
 import { DocumentThumbnail } from '../../ui/DocumentThumbnail';
 import { ListRow } from '../../ui/ListRow';
+import { DocumentStatus } from './DocumentStatus';
 
-export function DocumentRow({ document }: { document: VaultDocument }) {
+export const DocumentRow = memo(function DocumentRow({ document }: { document: VaultDocument }) {
   const navigation = useAppNavigation();
+  const { formatDate } = useFormatters();
+  const { id, title, issuer, issueDate, fileSha256 } = document;
+  const isPrivate = isPrivateDocument(document);
+  const thumbnailUri = useThumbnailUri(isPrivate ? null : fileSha256);
+
   return (
     <ListRow
-      title={document.title}
-      subtitle={document.issuer}
-      leading={<DocumentThumbnail isPrivate={isPrivateDocument(document)} />}
+      title={title}
+      subtitle={[issuer, issueDate && formatDate(issueDate)].filter(Boolean).join(' · ')}
+      leading={<DocumentThumbnail uri={thumbnailUri} isPrivate={isPrivate} />}
       hasChevron
-      onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
-    />
+      onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}
+    >
+      <DocumentStatus document={document} />
+    </ListRow>
   );
-}
+});

@@ -1,0 +1,50 @@
+import { TIER_LIMITS } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectDocuments } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { useTier } from '../../store/use-tier';
+import { Button } from '../../ui/Button';
+import { TabScreen } from '../../ui/TabScreen';
+import { ScanDraftBanner } from '../scanner/ScanDraftBanner';
+import { SyncBanner } from '../sync-status/SyncBanner';
+import { DocumentList } from './DocumentList';
+
+export function VaultScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const tier = useTier();
+  const documentCount = useAppSelector((state) => selectDocuments(state).length);
+  const counter =
+    tier === 'free'
+      ? t('vault.quota', { documentCount, maxDocumentCount: TIER_LIMITS.free.maxDocumentCount })
+      : t('vault.documentCount', { count: documentCount });
+
+  return (
+    <TabScreen
+      title={t('navigation.titles.Vault')}
+      subtitle={counter}
+      isScrollable={false}
+      actions={
+        documentCount > 0 && (
+          <Button
+            variant="plain"
+            label={t('navigation.titles.ApplicationPdf')}
+            onPress={() => navigation.navigate('ApplicationPdf')}
+          />
+        )
+      }
+      footer={
+        <Button
+          icon="scan-line"
+          label={t('timeline.scanDocument')}
+          onPress={() => navigation.navigate('Scanner', {})}
+        />
+      }
+    >
+      <SyncBanner />
+      <ScanDraftBanner />
+      <DocumentList isVaultEmpty={documentCount === 0} />
+    </TabScreen>
+  );
+}

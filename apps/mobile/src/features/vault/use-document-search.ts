@@ -1,0 +1,22 @@
+import type { VaultDocument } from '@vault/domain';
+import { useMemo } from 'react';
+import { useSearchTexts } from '../../indexing/use-file-index';
+import { selectDocuments, selectPositions } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { buildSearchEntries, searchDocuments } from './document-search';
+
+/** Returns all documents for a blank `query`, without reading or normalising any text. */
+export function useDocumentSearch(query: string): VaultDocument[] {
+  const isSearching = query.trim() !== '';
+  const documents = useAppSelector(selectDocuments);
+  const positions = useAppSelector(selectPositions);
+  const recognizedTexts = useSearchTexts(isSearching);
+  const entries = useMemo(
+    () => (isSearching ? buildSearchEntries(documents, positions, recognizedTexts) : null),
+    [documents, isSearching, positions, recognizedTexts],
+  );
+  return useMemo(
+    () => (entries ? searchDocuments(entries, query) : documents),
+    [documents, entries, query],
+  );
+}
