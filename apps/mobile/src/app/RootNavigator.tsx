@@ -7,6 +7,8 @@ import { UnreadableImportScreen } from '../features/review/UnreadableImportScree
 import { ScannerScreen } from '../features/scanner/ScannerScreen';
 import { PositionDetailScreen } from '../features/timeline/PositionDetailScreen';
 import { PositionFormScreen } from '../features/timeline/PositionFormScreen';
+import { DocumentDetailScreen } from '../features/vault/DocumentDetailScreen';
+import { DocumentViewerScreen } from '../features/vault/DocumentViewerScreen';
 import type { RootStackParamList } from '../navigation/routes';
 import { getStackScreenOptions } from '../ui/theme/navigation-theme';
 import { useTheme } from '../ui/theme/use-theme';
@@ -28,6 +30,8 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="PositionForm" component={PositionFormScreen} />
       <Stack.Screen name="PositionDetail" component={PositionDetailScreen} />
+      <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="DocumentReview" component={DocumentReviewScreen} />
       <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useIncomingPdfs } from '../features/scanner/use-incoming-pdfs';
 import { TimelineScreen } from '../features/timeline/TimelineScreen';
+import { VaultScreen } from '../features/vault/VaultScreen';
 import type { TabParamList } from '../navigation/routes';
 import type { IconName } from '../ui/icons';
 import { TabBarIcon } from '../ui/TabBarIcon';
@@ -35,6 +36,7 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="Vault" component={VaultScreen} />
     </Tab.Navigator>
   );
 }

@@ -35,6 +35,7 @@ export type RootStackParamList = {
   UnreadableImport: undefined;
   DocumentEdit: { documentId: string };
   DocumentDetail: { documentId: string };
+  DocumentViewer: { documentId: string };
   Redaction: { documentId: string };
   ApplicationPdf: undefined;
   LinkDetail: { linkId: string };
