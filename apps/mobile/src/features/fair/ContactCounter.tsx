@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { useContacts } from './use-contacts';
+
+export function ContactCounter({ linkId }: { linkId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { contacts, failure } = useContacts(linkId);
+  return (
+    <>
+      {failure && (
+        <Text variant="secondary" color="textMuted" isCentered>
+          {t(failure.code === 'network' ? 'fair.counterOffline' : 'fair.counterOutdated')}
+        </Text>
+      )}
+      <Button
+        variant="secondary"
+        icon="users"
+        label={
+          contacts
+            ? t('fair.contactCount', { count: contacts.length })
+            : t('navigation.titles.Contacts')
+        }
+        onPress={() => navigation.navigate('Contacts', { linkId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import type { Failure } from '../../errors/app-error';
+import { FailureBanner } from '../../errors/FailureBanner';
+import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/store';
+import { Banner } from '../../ui/Banner';
+import { EmptyState } from '../../ui/EmptyState';
+import { LoadingState } from '../../ui/LoadingState';
+import { Screen } from '../../ui/Screen';
+import { SheetList } from '../../ui/SheetList';
+import { Text } from '../../ui/Text';
+import { selectLink } from '../links/link-selectors';
+import { ContactRow } from './ContactRow';
+import { ExportButtons } from './ExportButtons';
+import { getFairName } from './fair-name';
+import { useContacts } from './use-contacts';
+
+function OutdatedContactsNotice({ failure }: { failure: Failure | null }) {
+  const { t } = useTranslation();
+  if (failure?.code !== 'network') return <FailureBanner failure={failure} />;
+  return <Banner icon="cloud-off" message={t('fair.contactsOffline')} />;
+}
+
+export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
+  const { t } = useTranslation();
+  const link = useAppSelector((state) => selectLink(state, route.params.linkId));
+  const { contacts, failure, removeContact } = useContacts(route.params.linkId);
+  if (!link) return <MissingRecordScreen />;
+  if (!contacts) {
+    return <Screen>{failure ? <FailureBanner failure={failure} /> : <LoadingState />}</Screen>;
+  }
+
+  const fairName = getFairName(link);
+  return (
+    <Screen
+      isScrollable={false}
+      footer={contacts.length > 0 && <ExportButtons fairName={fairName} contacts={contacts} />}
+    >
+      <SheetList
+        data={contacts}
+        renderRow={(contact) => <ContactRow contact={contact} onDelete={removeContact} />}
+        ListHeaderComponent={
+          <>
+            <Text color="textMuted" isTabular>
+              {`${fairName} · ${t('fair.contactCount', { count: contacts.length })}`}
+            </Text>
+            <OutdatedContactsNotice failure={failure} />
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="users"
+            title={t('fair.noContactsTitle')}
+            message={t('fair.noContactsMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

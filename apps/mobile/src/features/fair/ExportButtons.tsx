@@ -1,0 +1,22 @@
+import type { Contact, CsvDelimiter } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { FailureBanner } from '../../errors/FailureBanner';
+import { useAction } from '../../errors/use-action';
+import { usePlatform } from '../../platform/PlatformContext';
+import { Button } from '../../ui/Button';
+import { exportContacts } from './export-contacts';
+
+export function ExportButtons({ fairName, contacts }: { fairName: string; contacts: Contact[] }) {
+  const { t } = useTranslation();
+  const platform = usePlatform();
+  const { failure, start } = useAction((delimiter: CsvDelimiter) =>
+    exportContacts(platform, t('fair.fileTitle', { fairName }), contacts, delimiter),
+  );
+  return (
+    <>
+      <FailureBanner failure={failure} />
+      <Button icon="share" label={t('fair.exportCsv')} onPress={() => start(',')} />
+      <Button variant="plain" label={t('fair.exportForExcel')} onPress={() => start(';')} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Link } from '@vault/domain';
+
+export function getFairName({ fairName, label }: Link): string {
+  return fairName ?? label;
+}

@@ -1,0 +1,21 @@
+import type { Link } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { ListRow } from '../../ui/ListRow';
+import { LinkBadges } from './LinkBadges';
+
+export function LinkRow({ link }: { link: Link }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const documentCount = t('links.documentCount', { count: link.documentIds.length });
+  return (
+    <ListRow
+      title={link.label}
+      subtitle={[link.recipientName, documentCount].filter(Boolean).join(' · ')}
+      hasChevron
+      onPress={() => navigation.navigate('LinkDetail', { linkId: link.id })}
+    >
+      <LinkBadges link={link} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Link, VaultDocument } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { MissingRecordScreen } from '../../../navigation/MissingRecordScreen';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { useAppSelector } from '../../../store/store';
+import { Button } from '../../../ui/Button';
+import { ListRow } from '../../../ui/ListRow';
+import { Screen } from '../../../ui/Screen';
+import { Sheet } from '../../../ui/Sheet';
+import { SheetSectionList } from '../../../ui/SheetSectionList';
+import { spacing } from '../../../ui/theme/tokens';
+import { AvailabilityBadge } from '../AvailabilityBadge';
+import { selectLink } from '../link-selectors';
+import { LinkBadges } from '../LinkBadges';
+import { useLinkState } from '../use-link-state';
+import { useSelectedDocuments } from '../use-selected-documents';
+import { LinkActions } from './LinkActions';
+import { LinkAddress } from './LinkAddress';
+import { LinkNotices } from './LinkNotices';
+import { LinkSummary } from './LinkSummary';
+import { ShareButtons } from './ShareButtons';
+
+const HEADER_STYLE = { gap: spacing.lg, marginBottom: spacing.lg };
+
+export function LinkDetailScreen({ route }: ScreenProps<'LinkDetail'>) {
+  const link = useAppSelector((state) => selectLink(state, route.params.linkId));
+  return link ? <LinkDetail link={link} newPin={route.params.newPin} /> : <MissingRecordScreen />;
+}
+
+function SharedDocumentRow({ document }: { document: VaultDocument }) {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon="file-text"
+      title={document.title}
+      subtitle={document.issuer}
+      hasChevron
+      onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
+    >
+      <AvailabilityBadge document={document} />
+    </ListRow>
+  );
+}
+
+function LinkDetail({ link, newPin }: { link: Link; newPin: string | null | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const state = useLinkState(link);
+  const documents = useSelectedDocuments(state === 'withdrawn' ? [] : link.documentIds);
+
+  const footerByState = {
+    active: <ShareButtons url={link.url} />,
+    expired: (
+      <Button
+        icon="calendar-clock"
+        label={t('navigation.titles.LinkExpiry')}
+        onPress={() => navigation.navigate('LinkExpiry', { linkId: link.id })}
+      />
+    ),
+    withdrawn: null,
+  };
+  const header = (
+    <>
+      <LinkNotices link={link} state={state} newPin={newPin} />
+      <Sheet>
+        <ListRow title={link.label} subtitle={link.recipientName}>
+          <LinkBadges link={link} />
+        </ListRow>
+        {state === 'active' && <LinkAddress link={link} />}
+      </Sheet>
+      <LinkActions link={link} state={state} />
+      {state !== 'withdrawn' && <LinkSummary link={link} />}
+    </>
+  );
+  return (
+    <Screen isScrollable={false} footer={footerByState[state]}>
+      <SheetSectionList
+        sections={documents.length > 0 ? [{ title: t('links.documents'), data: documents }] : []}
+        renderRow={(document) => <SharedDocumentRow document={document} />}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={HEADER_STYLE}
+      />
+    </Screen>
+  );
+}

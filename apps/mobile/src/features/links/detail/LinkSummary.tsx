@@ -1,0 +1,40 @@
+import type { Link } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { selectPositions } from '../../../store/selectors';
+import { useAppSelector } from '../../../store/store';
+import { useTier } from '../../../store/use-tier';
+import { DetailRow } from '../../../ui/DetailRow';
+import { Sheet } from '../../../ui/Sheet';
+import { listSuspendedOptions } from './suspended-options';
+
+const OPTION_NAMES = ['includeNewDocuments', 'watermark', 'notifyOnFirstAccess'] as const;
+
+export function LinkSummary({ link }: { link: Link }) {
+  const { t } = useTranslation();
+  const suspendedNames = new Set<string>(listSuspendedOptions(link, useTier()));
+  const options = OPTION_NAMES.filter((name) => link[name] && !suspendedNames.has(name))
+    .map((name) => t(`links.options.${name}`))
+    .join(' · ');
+  const positionTitles = useAppSelector(selectPositions)
+    .filter(({ id }) => link.positionIds.includes(id))
+    .map(({ title }) => title)
+    .join(' · ');
+  const profileVisibility = [
+    t(link.hideAge ? 'links.detail.ageHidden' : 'links.detail.ageShown'),
+    t(link.hideGender ? 'links.detail.genderHidden' : 'links.detail.genderShown'),
+  ].join(' · ');
+
+  return (
+    <Sheet title={t('links.detail.summary')}>
+      <DetailRow label={t('links.detail.profile')} value={profileVisibility} />
+      {positionTitles ? (
+        <DetailRow label={t('links.detail.positions')} value={positionTitles} />
+      ) : null}
+      {link.message ? <DetailRow label={t('links.message')} value={link.message} /> : null}
+      {options ? <DetailRow label={t('links.detail.options')} value={options} /> : null}
+      {link.documentIds.length === 0 && (
+        <DetailRow label={t('links.documents')} value={t('links.detail.noDocuments')} />
+      )}
+    </Sheet>
+  );
+}

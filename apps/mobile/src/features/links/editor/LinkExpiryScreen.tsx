@@ -1,0 +1,59 @@
+import type { Link } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useAccount } from '../../../account/AccountContext';
+import { useAction } from '../../../errors/use-action';
+import { MissingRecordScreen } from '../../../navigation/MissingRecordScreen';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
+import { useAppSelector } from '../../../store/store';
+import { useToday } from '../../../ui/form/use-today';
+import { useZodForm } from '../../../ui/form/use-zod-form';
+import { Screen } from '../../../ui/Screen';
+import { Sheet } from '../../../ui/Sheet';
+import { SheetContent } from '../../../ui/SheetContent';
+import { ListRow } from '../../../ui/ListRow';
+import { selectLink } from '../link-selectors';
+import { LinkBadges } from '../LinkBadges';
+import { updateLink } from '../links-api';
+import { OnlineActionButton } from '../OnlineActionButton';
+import { LastDayField } from './LastDayField';
+import { createLastDaySchema } from './link-form';
+import { suggestExtendedLastDay } from './suggest-last-day';
+
+export function LinkExpiryScreen({ route }: ScreenProps<'LinkExpiry'>) {
+  const link = useAppSelector((state) => selectLink(state, route.params.linkId));
+  return link ? <ExpiryForm link={link} /> : <MissingRecordScreen />;
+}
+
+function ExpiryForm({ link }: { link: Link }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { control, formState, handleSubmit } = useZodForm(
+    z.object({ lastDay: createLastDaySchema(today) }),
+    { lastDay: suggestExtendedLastDay(link.lastDay, today) },
+  );
+  const markSaved = useDiscardConfirmation(formState.isDirty);
+  const saveAction = useAction(
+    handleSubmit(async ({ lastDay }) => {
+      await updateLink(account, link.id, { expiresAt: lastDay });
+      markSaved();
+      if (navigation.isFocused()) navigation.goBack();
+    }),
+  );
+
+  return (
+    <Screen footer={<OnlineActionButton label={t('common.save')} action={saveAction} />}>
+      <Sheet>
+        <ListRow title={link.label} subtitle={t('links.editor.extendHint')}>
+          <LinkBadges link={link} />
+        </ListRow>
+        <SheetContent>
+          <LastDayField control={control} name="lastDay" />
+        </SheetContent>
+      </Sheet>
+    </Screen>
+  );
+}

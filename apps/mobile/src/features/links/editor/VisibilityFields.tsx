@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { SwitchField } from '../../../ui/form/SwitchField';
+import { Sheet } from '../../../ui/Sheet';
+import type { LinkForm } from './link-form';
+
+const SWITCH_NAMES = ['includeNewDocuments', 'hideAge', 'hideGender'] as const;
+
+export function VisibilityFields({ control }: Pick<LinkForm, 'control'>) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('links.editor.visibility')}>
+      {SWITCH_NAMES.map((name) => (
+        <SwitchField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`links.options.${name}`)}
+          hint={t(`links.editor.${name}Hint`)}
+        />
+      ))}
+    </Sheet>
+  );
+}

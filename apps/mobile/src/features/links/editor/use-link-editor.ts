@@ -1,0 +1,96 @@
+import type { Link } from '@vault/domain';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { useAccount } from '../../../account/AccountContext';
+import { hasErrorCode } from '../../../errors/app-error';
+import { useAction } from '../../../errors/use-action';
+import { useAppNavigation, type RootStackParamList } from '../../../navigation/routes';
+import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
+import { selectProfile } from '../../../store/selectors';
+import { useAppSelector } from '../../../store/store';
+import { useTier } from '../../../store/use-tier';
+import { useToday } from '../../../ui/form/use-today';
+import { useZodForm } from '../../../ui/form/use-zod-form';
+import { selectLink } from '../link-selectors';
+import { getEditValues, getNewLinkValues } from './initial-values';
+import { createLinkFormSchema, type LinkFormValues } from './link-form';
+import { saveEditedLink, saveNewLink } from './save-link';
+
+type LinkEditorParams = RootStackParamList['LinkEditor'];
+
+function useInitialValues({ linkId, ...options }: LinkEditorParams): LinkFormValues {
+  const { store } = useAccount();
+  const tier = useTier();
+  const today = useToday();
+  const [initialValues] = useState(() => {
+    const state = store.getState();
+    const profile = selectProfile(state);
+    const editedLink = selectLink(state, linkId);
+    if (editedLink) return getEditValues(editedLink, profile);
+    const sourceLink = selectLink(state, options.sourceLinkId);
+    return getNewLinkValues({ profile, tier, today }, sourceLink, options);
+  });
+  return initialValues;
+}
+
+function useSaveLink(editedLink: Link | undefined, initialValues: LinkFormValues) {
+  const account = useAccount();
+  // Every save sends the same id, so that repeating one cannot create a second link.
+  const [newLinkId] = useState(() => generateUuid());
+  const previousValuesRef = useRef([initialValues]);
+
+  return (values: LinkFormValues): Promise<Link> => {
+    if (!editedLink) return saveNewLink(account, newLinkId, values);
+    const previousValues = previousValuesRef.current;
+    previousValuesRef.current = [...previousValues, values];
+    return saveEditedLink(account, editedLink, previousValues, values);
+  };
+}
+
+export function useLinkEditor(params: LinkEditorParams) {
+  const { t } = useTranslation();
+  const { dialogs, sharing } = useAccount().platform;
+  const navigation = useAppNavigation();
+  const editedLink = useAppSelector((state) => selectLink(state, params.linkId));
+  const initialValues = useInitialValues(params);
+  const saveLink = useSaveLink(editedLink, initialValues);
+  const form = useZodForm(createLinkFormSchema(useToday(), editedLink), initialValues);
+  const markSaved = useDiscardConfirmation(form.formState.isDirty);
+
+  async function confirmSelection({ documentIds }: LinkFormValues): Promise<boolean> {
+    if (editedLink !== undefined || documentIds.length > 0) return true;
+    return dialogs.requestConfirmation({
+      title: t('links.editor.noSelectionTitle'),
+      message: t('links.editor.noSelectionMessage'),
+      confirmLabel: t('links.editor.create'),
+      cancelLabel: t('navigation.keepEditing'),
+      isDestructive: false,
+    });
+  }
+
+  async function showSavedLink({ id, isFair, url }: Link, newPin: string | null): Promise<void> {
+    markSaved();
+    if (!navigation.isFocused()) return;
+    if (editedLink) navigation.popTo('LinkDetail', { linkId: id, newPin });
+    else if (isFair && newPin === null) navigation.replace('FairQrCode', { linkId: id });
+    else {
+      navigation.replace('LinkDetail', { linkId: id, newPin });
+      await sharing.shareUrl(url);
+    }
+  }
+
+  const saveAction = useAction(
+    form.handleSubmit(async (values) => {
+      if (!(await confirmSelection(values))) return;
+      try {
+        await showSavedLink(await saveLink(values), values.pin);
+      } catch (error) {
+        if (!hasErrorCode(error, 'link_limit_reached')) throw error;
+        navigation.navigate('Plans', { reason: 'linkLimit' });
+      }
+    }),
+  );
+
+  return { form, editedLink, initialValues, saveAction };
+}
