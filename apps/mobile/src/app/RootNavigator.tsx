@@ -1,5 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { ContactsScreen } from '../features/fair/ContactsScreen';
+import { createFairModeRouter } from '../features/fair/fair-mode-router';
+import { FairModeScreen } from '../features/fair/FairModeScreen';
+import { FairQrCodeScreen } from '../features/fair/FairQrCodeScreen';
+import { AccessLogScreen } from '../features/links/access-log/AccessLogScreen';
+import { LinkDetailScreen } from '../features/links/detail/LinkDetailScreen';
+import { LinkEditorScreen } from '../features/links/editor/LinkEditorScreen';
+import { LinkExpiryScreen } from '../features/links/editor/LinkExpiryScreen';
 import { DocumentEditScreen } from '../features/review/DocumentEditScreen';
 import { DocumentReviewScreen } from '../features/review/DocumentReviewScreen';
 import { PdfPreviewScreen } from '../features/review/PdfPreviewScreen';
@@ -22,6 +30,7 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
+      UNSTABLE_router={createFairModeRouter}
       screenOptions={({ route }) => ({
         ...getStackScreenOptions(theme),
         title: t(`navigation.titles.${route.name}`),
@@ -37,6 +46,17 @@ export function RootNavigator() {
       <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="UnreadableImport" component={UnreadableImportScreen} />
       <Stack.Screen name="DocumentEdit" component={DocumentEditScreen} />
+      <Stack.Screen name="LinkEditor" component={LinkEditorScreen} />
+      <Stack.Screen name="LinkDetail" component={LinkDetailScreen} />
+      <Stack.Screen name="LinkExpiry" component={LinkExpiryScreen} />
+      <Stack.Screen name="AccessLog" component={AccessLogScreen} />
+      <Stack.Screen name="FairMode" component={FairModeScreen} />
+      <Stack.Screen
+        name="FairQrCode"
+        component={FairQrCodeScreen}
+        options={{ headerShown: false, gestureEnabled: false }}
+      />
+      <Stack.Screen name="Contacts" component={ContactsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { LinksScreen } from '../features/links/LinksScreen';
 import { useIncomingPdfs } from '../features/scanner/use-incoming-pdfs';
 import { TimelineScreen } from '../features/timeline/TimelineScreen';
 import { VaultScreen } from '../features/vault/VaultScreen';
@@ -37,6 +38,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="Vault" component={VaultScreen} />
+      <Tab.Screen name="Links" component={LinksScreen} />
     </Tab.Navigator>
   );
 }

@@ -21,6 +21,14 @@ export interface ScanTarget {
   renewedDocumentId?: string;
 }
 
+export interface NewLinkOptions {
+  /** The link whose selection and options are copied. */
+  sourceLinkId?: string;
+  /** The fair contact that becomes the recipient. */
+  contact?: { company: string; name: string };
+  isFair?: boolean;
+}
+
 export type UpgradeReason = PaidFeature | 'documentLimit' | 'linkLimit';
 
 export type RootStackParamList = {
@@ -38,7 +46,15 @@ export type RootStackParamList = {
   DocumentViewer: { documentId: string };
   Redaction: { documentId: string };
   ApplicationPdf: undefined;
-  LinkDetail: { linkId: string };
+  /** Edits the link with `linkId`, or else creates one. */
+  LinkEditor: NewLinkOptions & { linkId?: string };
+  /** `newPin` was just saved. It is shown once, because the API never returns a PIN. */
+  LinkDetail: { linkId: string; newPin?: string | null };
+  LinkExpiry: { linkId: string };
+  AccessLog: { linkId: string };
+  FairMode: undefined;
+  FairQrCode: { linkId: string };
+  Contacts: { linkId: string };
   Plans: { reason?: UpgradeReason };
 };
 

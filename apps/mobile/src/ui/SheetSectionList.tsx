@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { SectionList, StyleSheet, View, type SectionListProps } from 'react-native';
 import { IndexTab } from './IndexTab';
 import { listProps } from './scroll-props';
@@ -9,6 +9,7 @@ interface SheetSectionListProps<Item> extends Omit<
   SectionListProps<Item, { title: string }>,
   'renderItem'
 > {
+  ref?: Ref<SectionList<Item, { title: string }>>;
   renderRow: (item: Item) => ReactNode;
 }
 

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 const VALIDATION_RULES = [
   'endBeforeStart',
+  'expiryOutOfRange',
   'invalidCode',
   'invalidDate',
   'invalidEmail',

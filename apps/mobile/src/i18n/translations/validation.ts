@@ -14,6 +14,7 @@ export const validation = defineTranslations({
     tooMany: 'Choose no more than {{limit}}.',
     rules: {
       endBeforeStart: 'The end month cannot be before the start month.',
+      expiryOutOfRange: 'Choose a date between today and 365 days from now.',
       invalidCode: 'Enter the 6-digit code from the e-mail.',
       invalidDate: 'Enter a date such as 31/03/2024.',
       invalidEmail: 'Enter an e-mail address such as name@example.com.',
@@ -37,6 +38,7 @@ export const validation = defineTranslations({
     tooMany: 'Wählen Sie höchstens {{limit}} aus.',
     rules: {
       endBeforeStart: 'Das Ende darf nicht vor dem Beginn liegen.',
+      expiryOutOfRange: 'Wählen Sie ein Datum innerhalb der nächsten 365 Tage.',
       invalidCode: 'Geben Sie den 6-stelligen Code aus der E-Mail ein.',
       invalidDate: 'Geben Sie ein Datum wie 31.03.2024 ein.',
       invalidEmail: 'Geben Sie eine E-Mail-Adresse wie name@example.com ein.',
