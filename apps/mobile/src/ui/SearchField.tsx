@@ -10,9 +10,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, onFocusChange }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <Input
@@ -21,6 +22,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       placeholder={label}
       value={value}
       onChangeText={onChange}
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={() => onFocusChange?.(false)}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
