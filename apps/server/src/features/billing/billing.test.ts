@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
 import { getTier, sendReceipt } from '../../../test/billing/store-test-server';
 import { createProUser, createUser, sendFakeReceipt, type Owner } from '../../../test/factories';
+import { countOutcomes, getOutcome } from '../../../test/responses';
+import { setRateLimitCount } from '../../../test/stored-data';
 import { createTestServer } from '../../../test/test-server';
 
 const server = await createTestServer({
@@ -11,6 +13,10 @@ const server = await createTestServer({
 
 function sendFakeAppleReceipt(owner: Owner, receipt: string) {
   return sendReceipt(owner, { billingProvider: 'apple', receipt });
+}
+
+function postNotification(billingProvider: string) {
+  return server.app.inject().post(`/v1/billing/notifications/${billingProvider}`).body({});
 }
 
 it('grants nothing and asks for a retry when the store is not configured', async () => {
@@ -74,9 +80,18 @@ it('gives a purchase to one of the accounts that restore it concurrently', async
 it('limits an account to 60 receipts in 10 minutes', async () => {
   const owner = await createUser(server);
 
-  const responses = await Promise.all(
-    Array.from({ length: 61 }, () => sendFakeAppleReceipt(owner, 'invalid')),
-  );
+  const outcomes = await countOutcomes(61, () => sendFakeAppleReceipt(owner, 'invalid'));
 
-  expect(responses.filter(({ statusCode }) => statusCode === 429)).toHaveLength(1);
+  expect(outcomes).toEqual({ '422 invalid_receipt': 60, '429 rate_limited': 1 });
+});
+
+it('limits an IP address to 1,200 notifications in a minute', async () => {
+  await postNotification('apple');
+  await setRateLimitCount(server, 'notificationsPerIp', 1200);
+
+  expect(getOutcome(await postNotification('apple'))).toBe('429 rate_limited');
+});
+
+it('asks for redelivery of a notification from a store that is not configured', async () => {
+  expect(getOutcome(await postNotification('google'))).toBe('503 store_unavailable');
 });

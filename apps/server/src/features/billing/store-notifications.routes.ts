@@ -2,7 +2,14 @@ import { receiptInputSchema } from '@vault/domain';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
+import type { RateLimit } from '../../http/rate-limiter';
 import { handleNotification } from './billing.service';
+
+const NOTIFICATIONS_PER_IP: RateLimit = {
+  name: 'notificationsPerIp',
+  maxCount: 1200,
+  windowSeconds: 60,
+};
 
 /** Both stores send a notification again when the reply is an error. */
 export function registerStoreNotificationRoute(
@@ -18,7 +25,8 @@ export function registerStoreNotificationRoute(
         response: { 200: z.undefined().describe('Processed') },
       },
     },
-    async ({ params, body, headers: { authorization } }, reply) => {
+    async ({ ip, params, body, headers: { authorization } }, reply) => {
+      await dependencies.rateLimiter.consumeLimit(NOTIFICATIONS_PER_IP, ip);
       await handleNotification(dependencies, params.billingProvider, { body, authorization });
       return reply.status(200).send();
     },

@@ -21,7 +21,7 @@ const pushBodySchema = z.object({
 
 interface TokenReference {
   purchaseToken: string;
-  isSubscription: boolean;
+  kind: 'subscription' | 'product' | 'voidedProduct';
 }
 
 /** Returns `null` for another app's notification, a test notification and an unknown kind. */
@@ -33,14 +33,15 @@ export function findNotifiedPurchase(
   if (notification.packageName !== packageName) return null;
 
   if (notification.subscriptionNotification) {
-    return { ...notification.subscriptionNotification, isSubscription: true };
+    return { ...notification.subscriptionNotification, kind: 'subscription' };
   }
   if (notification.oneTimeProductNotification) {
-    return { ...notification.oneTimeProductNotification, isSubscription: false };
+    return { ...notification.oneTimeProductNotification, kind: 'product' };
   }
   if (notification.voidedPurchaseNotification) {
     const { purchaseToken, productType } = notification.voidedPurchaseNotification;
-    return { purchaseToken, isSubscription: productType !== VOIDED_ONE_TIME_PRODUCT_TYPE };
+    const kind = productType === VOIDED_ONE_TIME_PRODUCT_TYPE ? 'voidedProduct' : 'subscription';
+    return { purchaseToken, kind };
   }
   return null;
 }

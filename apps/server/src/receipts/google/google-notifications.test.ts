@@ -72,6 +72,17 @@ it.each([
   expect(await getTier(owner)).toBe('free');
 });
 
+it('ends a refunded lifetime plan whose token the store no longer knows', async () => {
+  const { owner, purchase } = await createPurchaser({ productId: 'pro_lifetime' });
+  googlePlay.setFailureStatus(404);
+
+  await sendNotification({
+    voidedPurchaseNotification: { purchaseToken: purchase.token, productType: 2, refundType: 1 },
+  });
+
+  expect(await getTier(owner)).toBe('free');
+});
+
 it('grants a lifetime plan whose payment completes while the app is closed', async () => {
   const owner = await createUser(server);
   const { token } = googlePlay.createPurchase({

@@ -17,6 +17,15 @@ const NEVER_PAID_STATES = [
 
 type PurchaseState = Omit<VerifiedPurchase, 'purchaseId' | 'verifiedAt'>;
 
+export const REVOKED_LIFETIME_STATE: PurchaseState = {
+  plan: 'lifetime',
+  expiresAt: null,
+  isActive: false,
+  purchaserId: null,
+  replacedPurchaseId: null,
+  needsAcknowledgement: false,
+};
+
 export function toSubscriptionState(subscription: SubscriptionPurchase): PurchaseState | null {
   const { subscriptionState, linkedPurchaseToken = null } = subscription;
   // A deferred plan change lists both plans; the one in effect has the latest expiryTime.

@@ -3,7 +3,7 @@ import type { PurchaseReference, ReceiptVerifier, VerifiedPurchase } from '../re
 import type { GoogleSettings } from '../store-settings';
 import type { StoreUrls } from '../store-urls';
 import { findNotifiedPurchase } from './developer-notification';
-import { toLifetimeState, toSubscriptionState } from './google-purchase';
+import { REVOKED_LIFETIME_STATE, toLifetimeState, toSubscriptionState } from './google-purchase';
 import { createPlayApi } from './play-api';
 import { createPushAuthenticator } from './push-authentication';
 
@@ -44,8 +44,16 @@ export function createGoogleVerifier(
       await authenticatePush(authorization);
       const notified = findNotifiedPurchase(body, settings.GOOGLE_PLAY_PACKAGE_NAME);
       if (!notified) return null;
-      const { purchaseToken, isSubscription } = notified;
-      return isSubscription ? fetchSubscription(purchaseToken) : fetchLifetime(purchaseToken);
+      const { purchaseToken, kind } = notified;
+      if (kind === 'subscription') return fetchSubscription(purchaseToken);
+      if (kind === 'product') return fetchLifetime(purchaseToken);
+      // A lifetime plan never expires, so a refund must end it even if Google has dropped its token.
+      const revoked = {
+        ...REVOKED_LIFETIME_STATE,
+        purchaseId: purchaseToken,
+        verifiedAt: clock.getNow(),
+      };
+      return (await fetchLifetime(purchaseToken)) ?? revoked;
     },
     // The app acknowledges too when it finishes the transaction, so the state is read again.
     async acknowledgePurchase(reference) {
