@@ -7,15 +7,22 @@ import {
 } from './account-job-types';
 import { deleteAccount } from './deletion.service';
 import { createEmailChangeMail } from './email-change-mail';
+import { deleteAccountFiles, resumeAccountDeletions } from './file-deletion.service';
 
 export function createAccountJobHandlers(dependencies: Dependencies): JobHandler[] {
-  const { config, fileStore, mailer } = dependencies;
+  const { config, database, mailer } = dependencies;
   return [
     createJobHandler(DELETE_ACCOUNT_JOB, ({ userId }) => deleteAccount(dependencies, userId)),
 
     createJobHandler(DELETE_ACCOUNT_FILES_JOB, ({ userId }) =>
-      fileStore.deletePrefix(`${userId}/`),
+      deleteAccountFiles(dependencies, userId),
     ),
+
+    {
+      name: 'resumeAccountDeletions',
+      cronPattern: '41 * * * *',
+      runJob: () => resumeAccountDeletions(database),
+    },
 
     createJobHandler(SEND_EMAIL_CHANGE_MAIL_JOB, ({ previousEmail, newEmail, locale }) =>
       mailer.sendMail(

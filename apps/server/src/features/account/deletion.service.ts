@@ -1,13 +1,9 @@
 import type { CodeCredentials } from '@vault/domain';
 import type { Transaction } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
-import { enqueueJob } from '../../jobs/job';
 import { consumeCode } from '../auth/one-time-codes';
 import { findUserByEmail } from '../users/users.repository';
-import { DELETE_ACCOUNT_FILES_JOB } from './account-job-types';
-
-// Longer than the request timeout.
-const SECOND_FILE_DELETION_DELAY_MS = 3600_000;
+import { enqueueAccountFileDeletion } from './file-deletion.service';
 
 /** Idempotent. The data key is deleted with the user row, so the files are unreadable at once. */
 export async function deleteAccount(
@@ -19,14 +15,10 @@ export async function deleteAccount(
     await deleteUserRows(transaction, userId);
     await transaction
       .insertInto('accountDeletions')
-      .values({ userId, deletedAt })
-      .onConflict((conflict) => conflict.doNothing())
+      .values({ userId, deletedAt, isComplete: false })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet({ isComplete: false }))
       .execute();
-
-    await enqueueJob(transaction, DELETE_ACCOUNT_FILES_JOB, { userId });
-    // A request that is in progress can still write a file after the first job has run.
-    const runAt = new Date(deletedAt.getTime() + SECOND_FILE_DELETION_DELAY_MS);
-    await enqueueJob(transaction, DELETE_ACCOUNT_FILES_JOB, { userId }, { runAt });
+    await enqueueAccountFileDeletion(transaction, userId);
   });
   // A backup lacks the accountDeletions rows that were written after it; the log has them.
   logger.warn({ userId, deletedAt }, 'Account deleted');

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import {
   assertSuccess,
   createDocument,
@@ -23,6 +23,20 @@ function refreshSession({ refreshToken }: Owner) {
   return server.app.inject().post('/v1/auth/refresh').body({ refreshToken, requestId: '1' });
 }
 
+async function runJobsAfterOneHour(): Promise<void> {
+  server.clock.advanceBy({ hours: 1 });
+  await runJob(server, 'resumeAccountDeletions');
+  await runDueJobs(server);
+}
+
+function findDeletionRecord({ userId }: Owner) {
+  return server.dependencies.database
+    .selectFrom('accountDeletions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+}
+
 it('refuses the access token of another phone at once', async () => {
   const owner = await createUser(server);
 
@@ -43,8 +57,7 @@ it('stops serving a link and its cached page image at once', async () => {
   const owner = await createUser(server);
   const { id } = await createDocument(owner);
   const link = await createLink(owner, { documentIds: [id] });
-  const viewer = await server.app.inject(`${link.url}/documents/${id}`);
-  const imageUrl = String(/<img[^>]* src="([^"]+)"/.exec(viewer.body)?.[1]);
+  const imageUrl = `${link.url}/documents/${id}/pages/1`;
   assertSuccess(await server.app.inject(imageUrl));
 
   await deleteAccount(owner);
@@ -83,30 +96,38 @@ it("keeps another account's files", async () => {
   expect(getOutcome(await sendRequest(other, 'GET', `/v1/documents/${id}/file`))).toBe('200');
 });
 
-it('enqueues a second file deletion for requests that were in progress', async () => {
-  // Far in the future, so that the second job is not due by the real clock.
-  server.clock.setNow('2100-01-01T00:00:00Z');
+it('deletes a file that a request in progress wrote after the first job', async () => {
   const owner = await createUser(server);
   await deleteAccount(owner);
   await runDueJobs(server);
   await server.dependencies.fileStore.writeFile(`${owner.userId}/late/1.pdf`, [Buffer.alloc(1)]);
 
-  server.clock.advanceBy({ hours: 1 });
-  await runDueJobs(server);
+  await runJobsAfterOneHour();
 
   expect(await listStoredFileNames(owner)).toEqual([]);
 });
 
-it('records only the user id and the time', async () => {
+it('leaves the deletion incomplete while storage fails', async () => {
+  const owner = await createUser(server);
+  await deleteAccount(owner);
+  vi.spyOn(server.dependencies.fileStore, 'deletePrefix').mockRejectedValueOnce(new Error('EIO'));
+
+  await expect(runJobsAfterOneHour()).rejects.toThrow('EIO');
+
+  expect(await findDeletionRecord(owner)).toMatchObject({ isComplete: false });
+});
+
+it('keeps a record with the user id and the time', async () => {
   const owner = await createUser(server);
 
   await deleteAccount(owner);
+  await runJobsAfterOneHour();
 
-  const rows = await server.dependencies.database
-    .selectFrom('accountDeletions')
-    .selectAll()
-    .execute();
-  expect(rows).toContainEqual({ userId: owner.userId, deletedAt: TEST_START_TIME });
+  expect(await findDeletionRecord(owner)).toEqual({
+    userId: owner.userId,
+    deletedAt: TEST_START_TIME,
+    isComplete: true,
+  });
 });
 
 it('logs the user id and the time', async () => {

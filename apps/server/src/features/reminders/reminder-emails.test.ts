@@ -3,6 +3,7 @@ import { getReminderMails, runReminderJobAt } from '../../../test/billing/remind
 import {
   createDocumentWithoutFile,
   createProUser,
+  createUser,
   getSnapshot,
   sendFakeReceipt,
   sendRequest,
@@ -124,8 +125,9 @@ it.each<[string, ApplyChange]>([
 });
 
 it('drops the e-mail of a subscription that has lapsed since it was scheduled', async () => {
-  const { owner } = await createCertificateOwner();
+  const owner = await createUser(server);
   await sendFakeReceipt(owner, 'monthly');
+  await createDocumentWithoutFile(owner, { validUntil: VALID_UNTIL });
 
   await runReminderJobAt(server, NOTIFY_AT);
 

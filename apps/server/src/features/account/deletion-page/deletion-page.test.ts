@@ -1,18 +1,19 @@
 import { expect, it } from 'vitest';
 import { findCode } from '../../../../dev/fake-smtp-server';
-import { postForm } from '../../../../test/billing/account-data';
 import { assertSuccess, createEmail, createUser, requestCode } from '../../../../test/factories';
+import { createVisitor } from '../../../../test/recipient/visitor';
 import { createTestServer } from '../../../../test/test-server';
 import { findUserByEmail } from '../../users/users.repository';
 
 const server = await createTestServer();
+const url = `${server.dependencies.config.PUBLIC_URL}/account/delete`;
 
 function submitEmail(email: string) {
-  return postForm(server, '/account/delete', { email });
+  return createVisitor(server, { url }).postForm('', { email });
 }
 
 function submitCode(email: string, code: string, headers?: Record<string, string>) {
-  return postForm(server, '/account/delete/confirm', { email, code }, headers);
+  return createVisitor(server, { url }, headers).postForm('/confirm', { email, code });
 }
 
 async function requestDeletionCode(email: string): Promise<string> {
