@@ -35,8 +35,8 @@ export const configSchema = z.object({
   OPERATOR_ADDRESS: z.string().describe("The operator's postal address."),
   OPERATOR_EMAIL: z.email().describe('Contact for privacy requests and reports of abuse.'),
   PDF_PROCESS_COUNT: positiveIntegerSchema
-    .default(() => Math.min(Math.max(availableParallelism() - 1, 1), 4))
-    .describe('Child processes that parse PDFs.'),
+    .default(() => Math.min(Math.max(availableParallelism() - 1, 2), 4))
+    .describe('Child processes that parse PDFs. With only 1, a merge delays all uploads.'),
   RATE_LIMIT_MULTIPLIER: positiveIntegerSchema.default(1).describe('Scales every rate limit.'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info').describe('Log level.'),
 });

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_MERGE_DOCUMENT_COUNT, MAX_MERGE_PAGE_COUNT } from '@vault/domain';
 import type { DataKeyOwner } from '../../crypto/keyring';
 import type { DocumentRow } from '../../database/tables/records';
@@ -5,6 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
 import type { MergePart, PdfTemplate } from '../../pdf/pdf-processor';
+import { getDocuments } from '../documents/documents.repository';
 import { ensureTemplate } from '../files/templates.service';
 
 /** The PDF process holds several copies of its input. */
@@ -29,8 +31,9 @@ export async function mergeDocuments(
   const result = await concurrencyLimiter.runWithLimit(MERGES_PER_OWNER, owner.id, async () =>
     pdfProcessor.mergePdfs(await readParts(dependencies, owner, documents), maxSizeBytes),
   );
-  if (result.status === 'merged') return result.template;
-  throw createTooLargeError(documents, result.partSizesBytes);
+  if (result.status === 'tooLarge') throw createTooLargeError(documents, result.partSizesBytes);
+  await assertSameRedactions(dependencies, owner, documents);
+  return result.template;
 }
 
 /** Returns the `merge_limit_exceeded` that `mergeDocuments` would throw, without reading a file. */
@@ -88,6 +91,24 @@ async function readParts(
     if (sizeError) throw sizeError;
   }
   return parts;
+}
+
+/** A merge can queue and run for minutes, and its result must not lack boxes stored meanwhile. */
+async function assertSameRedactions(
+  { database }: Dependencies,
+  owner: DataKeyOwner,
+  documents: DocumentRow[],
+): Promise<void> {
+  const documentIds = documents.map(({ id }) => id);
+  const changedDocument = (await getDocuments(database, owner.id, documentIds)).find(
+    ({ redactions }, index) => !isDeepStrictEqual(redactions, documents[index]?.redactions),
+  );
+  if (!changedDocument) return;
+  throw new ApiError(
+    'service_unavailable',
+    `redactions of document ${changedDocument.id} changed during the merge`,
+    { retryAfterSeconds: 1 },
+  );
 }
 
 function createTooLargeError(documents: DocumentRow[], partSizesBytes: number[]): ApiError {
