@@ -32,6 +32,7 @@ export async function startFakeSmtpServer(
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    closeTimeout: 1,
     onData(stream, _session, done) {
       storeMail(stream).then(() => done(), done);
     },

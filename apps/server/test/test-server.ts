@@ -41,7 +41,8 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const environment = {
     DATABASE_URL: databaseUrl,
     STORAGE_DIRECTORY: storageDirectory,
-    SMTP_URL: smtpServer.url,
+    // Pooled, because smtp-server delays the greeting of each connection by 100 ms.
+    SMTP_URL: `${smtpServer.url}?pool=true`,
     PDF_PROCESS_COUNT: '1',
     ...options.environment,
   };

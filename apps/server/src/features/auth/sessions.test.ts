@@ -4,6 +4,8 @@ import { describe, expect, it } from 'vitest';
 import {
   assertSuccess,
   createUser,
+  getSnapshot,
+  requestCode,
   sendRequest,
   signIn,
   type Owner,
@@ -133,6 +135,40 @@ describe('refreshing', () => {
     server.clock.advanceBy({ days });
 
     expect(getOutcome(await postRefresh(refreshed, 'second'))).toBe(expected);
+  });
+});
+
+describe('a password reset', () => {
+  async function resetPassword(owner: Owner, password: string): Promise<Owner> {
+    const reset = { email: owner.email, password, code: await requestCode(server, owner.email) };
+    const response = await server.app.inject().post('/v1/auth/password-resets').body(reset);
+    return { ...owner, ...assertSuccess(response).json<SessionTokens>() };
+  }
+
+  it('signs in to the existing account', async () => {
+    const owner = await createUser(server);
+
+    const { profile } = await getSnapshot(await resetPassword(owner, 'new passphrase'));
+
+    expect(profile).toMatchObject({ id: owner.userId, hasPassword: true });
+  });
+
+  it('ends the other sessions', async () => {
+    const owner = await createUser(server);
+
+    await resetPassword(owner, 'new passphrase');
+
+    expect(await getAccessOutcome(owner)).toBe('401 unauthorized');
+  });
+
+  it('invalidates the previous password', async () => {
+    const owner = await resetPassword(await createUser(server), 'old passphrase');
+    await resetPassword(owner, 'new passphrase');
+
+    const credentials = { email: owner.email, password: 'old passphrase' };
+    const response = await server.app.inject().post('/v1/auth/sessions').body(credentials);
+
+    expect(getOutcome(response)).toBe('401 invalid_credentials');
   });
 });
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { request, type ClientRequest, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { deflateSync } from 'node:zlib';
 import { beforeEach, expect, it, vi } from 'vitest';
 import {
   createDocumentWithoutFile,
@@ -10,6 +11,7 @@ import {
   type Owner,
 } from '../../../test/factories';
 import { createTextPdf } from '../../../test/pdf/create-pdf';
+import { createRawPdf, formatStream } from '../../../test/pdf/create-raw-pdf';
 import { getOutcome } from '../../../test/responses';
 import { flipBitInFile, getOriginalPath, listStoredFileNames } from '../../../test/stored-data';
 import { createTestServer } from '../../../test/test-server';
@@ -123,6 +125,19 @@ it('stores only the retry after 10 aborted uploads, whose first half is a valid 
 
   expect(await finishUpload(await startUpload(5000), padPdf(5000))).toBe('200');
   expect(await listStoredFileNames(owner)).toEqual(['1.pdf', '1.template']);
+});
+
+it('refuses a PDF that inflates past the memory limit while another upload succeeds', async () => {
+  const inflatingPdf = createRawPdf({
+    pageEntries: `/Contents [${'6 0 R '.repeat(30)}]`,
+    objects: [formatStream('/Filter /FlateDecode', deflateSync(Buffer.alloc(32_000_000, ' ')))],
+  });
+
+  const outcomes = await Promise.all(
+    [inflatingPdf, pdf].map(async (body) => finishUpload(await startUpload(body.length), body)),
+  );
+
+  expect(outcomes).toEqual(['422 pdf_too_complex', '200']);
 });
 
 it('never completes the download of a modified file', async () => {
