@@ -65,7 +65,10 @@ export const linkFieldsSchema = z.object({
 });
 
 export const linkPatchSchema = linkFieldsSchema.partial();
-export const linkInputSchema = linkPatchSchema.required({ label: true, documentIds: true });
+export const linkInputSchema = linkPatchSchema.required({ label: true, documentIds: true }).extend({
+  /** Makes the request repeatable: a known `id` returns its link and changes nothing. */
+  id: idSchema.optional(),
+});
 
 export type Link = z.infer<typeof linkSchema>;
 export type LinkState = Link['state'];

@@ -37,6 +37,12 @@ export function getLink(database: Database, userId: string, id: string): Promise
     .executeTakeFirstOrThrow(() => createNotFoundError('link', id));
 }
 
+/** Link ids are unique across all accounts. */
+export async function hasLink(database: Database, id: string): Promise<boolean> {
+  const rows = await database.selectFrom('links').select('id').where('id', '=', id).execute();
+  return rows.length > 0;
+}
+
 export async function countUnwithdrawnLinks(database: Database, userId: string): Promise<number> {
   const { linkCount } = await database
     .selectFrom('links')

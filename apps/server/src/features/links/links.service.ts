@@ -18,7 +18,13 @@ import { setLinkContents } from './link-contents';
 import { resolveLinkExpiry } from './link-expiry';
 import { toLinkRecord } from './link-record';
 import { generateLinkToken, hashPin } from './link-secrets';
-import { countUnwithdrawnLinks, getLink, insertLink, updateLink } from './links.repository';
+import {
+  countUnwithdrawnLinks,
+  getLink,
+  hasLink,
+  insertLink,
+  updateLink,
+} from './links.repository';
 
 export function createLink(
   dependencies: Dependencies,
@@ -26,10 +32,14 @@ export function createLink(
   input: LinkInput,
 ): Promise<Link> {
   const { keyring } = dependencies;
-  const { documentIds, positionIds = [], expiresAt, pin, ...fields } = input;
+  const { id = randomUUID(), documentIds, positionIds = [], expiresAt, pin, ...fields } = input;
 
   return runMutation(dependencies, userId, async (context) => {
     const { transaction, user, tier, now } = context;
+    if (await hasLink(transaction, id)) {
+      return toLinkRecord(dependencies, user, await getLink(transaction, userId, id));
+    }
+
     const linkCount = await countUnwithdrawnLinks(transaction, userId);
     if (!canAddLink(tier, linkCount)) {
       throw new ApiError(
@@ -39,7 +49,6 @@ export function createLink(
     }
     assertPaidOptions(tier, input, null);
 
-    const id = randomUUID();
     await insertLink(transaction, {
       watermark: hasFeature(tier, 'watermark'),
       hideAge: user.hideAgeByDefault,

@@ -1,4 +1,5 @@
-import type { DocumentPatch, Link, LinkPatch } from '@vault/domain';
+import { randomUUID } from 'node:crypto';
+import type { DocumentPatch, Link, LinkInput, LinkPatch } from '@vault/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createDocumentWithoutFile,
@@ -23,7 +24,7 @@ beforeEach(async () => {
   owner = await createProUser(server);
 });
 
-function postLink(fields: LinkPatch = {}) {
+function postLink(fields: Partial<LinkInput> = {}) {
   return sendRequest(owner, 'POST', '/v1/links', { label: 'Job', documentIds: [], ...fields });
 }
 
@@ -63,6 +64,12 @@ describe('a new link', () => {
     await sendRequest(owner, 'PATCH', '/v1/profile', { hideAgeByDefault: false });
 
     expect(await createLink(owner)).toMatchObject({ hideAge: false, hideGender: true });
+  });
+
+  it("cannot take the id of another account's link", async () => {
+    const { id } = await createLink(await createProUser(server));
+
+    expect(getOutcome(await postLink({ id }))).toBe('404 not_found');
   });
 
   it('is rate-limited', async () => {
@@ -133,6 +140,13 @@ describe('the free tier', () => {
     const outcomes = await countOutcomes(10, () => postLink());
 
     expect(outcomes).toEqual({ 201: 1, '402 link_limit_reached': 9 });
+  });
+
+  it('creates one link for repeated requests with the same id', async () => {
+    const id = randomUUID();
+
+    expect(await countOutcomes(3, () => postLink({ id }))).toEqual({ 201: 3 });
+    expect((await getSnapshot(owner)).links).toMatchObject([{ id }]);
   });
 
   it('counts an expired link', async () => {
