@@ -35,6 +35,8 @@ export interface NetworkFaults {
   duplicateRequest: (matcher: RequestMatcher) => void;
   /** The API receives the request only after `release`. */
   holdRequest: (matcher: RequestMatcher) => HeldRequest;
+  /** The API processes the request before `arrival`, and the app gets the response on `release`. */
+  holdResponse: (matcher: RequestMatcher) => HeldRequest;
   clearFaults: () => void;
 }
 
@@ -86,6 +88,17 @@ export function createNetworkFaults(
         arrival.resolve();
         await release.promise;
         return callApi(request);
+      });
+      return { arrival: arrival.promise, release: release.resolve };
+    },
+    holdResponse(matcher) {
+      const arrival = createDeferred();
+      const release = createDeferred();
+      addFault(matcher, async (request) => {
+        const response = await callApi(request);
+        arrival.resolve();
+        await release.promise;
+        return response;
       });
       return { arrival: arrival.promise, release: release.resolve };
     },
