@@ -21,8 +21,9 @@ export function DocumentList({ isVaultEmpty }: { isVaultEmpty: boolean }) {
   const refreshProps = usePullToRefresh();
   const pendingRemovals = usePendingRemovals();
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [filters, setFilters] = useState<DocumentFilter[]>([]);
-  const documents = filterDocuments(useDocumentSearch(query), filters, useToday());
+  const documents = filterDocuments(useDocumentSearch(query, isSearchFocused), filters, useToday());
 
   function showAllDocuments(): void {
     setQuery('');
@@ -34,7 +35,14 @@ export function DocumentList({ isVaultEmpty }: { isVaultEmpty: boolean }) {
       {pendingRemovals.map((removal) => (
         <PendingRemovalBanner key={removal.document.id} removal={removal} />
       ))}
-      {!isVaultEmpty && <SearchField label={t('vault.search')} value={query} onChange={setQuery} />}
+      {!isVaultEmpty && (
+        <SearchField
+          label={t('vault.search')}
+          value={query}
+          onChange={setQuery}
+          onFocusChange={setIsSearchFocused}
+        />
+      )}
       {!isVaultEmpty && <FilterChips filters={filters} onChange={setFilters} />}
     </>
   );

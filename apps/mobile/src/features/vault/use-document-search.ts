@@ -5,9 +5,10 @@ import { selectDocuments, selectPositions } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { buildSearchEntries, searchDocuments } from './document-search';
 
-/** Returns all documents for a blank `query`, without reading or normalising any text. */
-export function useDocumentSearch(query: string): VaultDocument[] {
-  const isSearching = query.trim() !== '';
+/** Returns all documents for a blank `query`. Texts load on focus, ahead of the first keystroke. */
+export function useDocumentSearch(query: string, isFocused: boolean): VaultDocument[] {
+  const hasQuery = query.trim() !== '';
+  const isSearching = hasQuery || isFocused;
   const documents = useAppSelector(selectDocuments);
   const positions = useAppSelector(selectPositions);
   const recognizedTexts = useSearchTexts(isSearching);
@@ -16,7 +17,7 @@ export function useDocumentSearch(query: string): VaultDocument[] {
     [documents, isSearching, positions, recognizedTexts],
   );
   return useMemo(
-    () => (entries ? searchDocuments(entries, query) : documents),
-    [documents, entries, query],
+    () => (entries && hasQuery ? searchDocuments(entries, query) : documents),
+    [documents, entries, hasQuery, query],
   );
 }

@@ -36,8 +36,6 @@ export const vault = defineTranslations({
       fileQueued: 'Recipients will see this document once its file is backed up.',
       replacementQueued: 'Recipients get the new file once it is backed up.',
     },
-    linkActive: 'Active until {{date}}',
-    linkExpired: 'Expired on {{date}}',
     quotedLabel: '“{{label}}”',
     stillShared: '“{{title}}” is still shared',
     privacyQueued_one:
@@ -92,8 +90,6 @@ export const vault = defineTranslations({
       fileQueued: 'Empfänger sehen dieses Dokument, sobald die Datei gesichert ist.',
       replacementQueued: 'Empfänger erhalten die neue Datei, sobald sie gesichert ist.',
     },
-    linkActive: 'Aktiv bis {{date}}',
-    linkExpired: 'Abgelaufen am {{date}}',
     quotedLabel: '„{{label}}“',
     stillShared: '„{{title}}“ wird noch geteilt',
     privacyQueued_one:
