@@ -19,7 +19,7 @@ export interface TemplateFile extends StoredTemplate {
   key: string;
 }
 
-export function assertFileStored(document: DocumentRow): void {
+function assertFileStored(document: DocumentRow): void {
   if (document.fileSha256 !== null) return;
   throw new ApiError('file_not_stored', `Document ${document.id} has no stored file`);
 }
