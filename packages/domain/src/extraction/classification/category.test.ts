@@ -39,9 +39,10 @@ describe('category', () => {
     'Nur gültig in Verbindung mit dem Personalausweis',
     'Personalausweis-Nr.: L01X00T47',
     'Passport No. 533401287',
+    'Legitimation\tPersonalausweis',
     'This is not a driving licence.',
   ])('of a certificate that says %j is certificate', (row) => {
-    expect(extractFromRows([row, 'Anna Roth', '# Staplerschein']).category).toBe('certificate');
+    expect(extractFromRows([row, 'Anna Roth', 'Staplerschein']).category).toBe('certificate');
   });
 
   it('of a payroll course is certificate', () => {

@@ -1,7 +1,7 @@
 import type { DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS } from '../keywords/categories';
-import { MENTION_WORDS, NUMBER_LABELS } from '../keywords/headings';
-import { findLineRight } from '../layout/neighbours';
+import { ID_CHECK_LABELS, MENTION_WORDS, NUMBER_LABELS } from '../keywords/headings';
+import { findLineLeft, findLineRight } from '../layout/neighbours';
 import { LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../scoring';
 import { cleanFieldText, getWords } from '../text/words';
@@ -31,6 +31,7 @@ function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
     const [match] = headings.findMatches(text);
     if (!match) continue;
     const isMention =
+      (category === 'id' && ID_CHECK_LABELS.hasMatch(findLineLeft(line)?.foldedText ?? '')) ||
       MENTION_WORDS.hasMatch(text.slice(0, match.endIndex)) ||
       getWords(text.slice(0, match.startIndex)).length > MAX_WORD_COUNT_BEFORE_KEYWORD;
     const textAfter = text.slice(match.endIndex);

@@ -68,7 +68,8 @@ function getWrappedRole({ line, startIndex, endIndex }: LineRange, isAlone: bool
   const textBefore = `${findLineAbove(line)?.foldedText ?? ''} ${line.foldedText.slice(0, startIndex)}`;
   const textAfter = line.foldedText.slice(endIndex);
   const role = findPrecedingRole(textBefore) ?? getSentenceRole(textBefore, textAfter);
-  const endsSentence = textAfter === '.' || PREPOSITIONS.hasMatchAtEnd(textBefore.trimEnd());
+  const lastWord = textBefore.trimEnd().split(' ').at(-1) ?? '';
+  const endsSentence = textAfter === '.' || PREPOSITIONS.hasMatchAtStart(lastWord);
   return role === 'prose' && isAlone && !endsSentence ? 'standalone' : role;
 }
 

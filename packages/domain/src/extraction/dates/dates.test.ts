@@ -51,6 +51,10 @@ describe('issue date', () => {
     expect(extractFromRows(rows).issueDate).toBe('2024-04-12');
   });
 
+  it('is a date on its own below an address', () => {
+    expect(extractFromRows(['Luton LU1 2AB', '12 April 2024']).issueDate).toBe('2024-04-12');
+  });
+
   it('is the last day of the course on a certificate without another date', () => {
     const fields = extractFromRows([
       '# Zertifikat',
@@ -116,6 +120,8 @@ describe('birth date', () => {
     [['ist am 03.05.1988 in Graz geboren']],
     [['Anna Roth, * 03.05.1988']],
     [['D.O.B. 03/05/88']],
+    [['D.0.B. 03/05/88']],
+    [['3.03.05.1988', '4a.19.01.2018']],
     [['Ort, Tag der Geburt\tKöln, 03.05.1988']],
     [['Geburtsdatum', '030588']],
     [['Date of birth/Date de naissance', '03 MAY /MAI 88']],

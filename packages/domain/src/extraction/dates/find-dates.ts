@@ -30,8 +30,9 @@ const YEAR_WORD_GROUP = `(${createNumberWordSource(ENGLISH_CARDINALS)})`;
 const TRANSLATED_MONTH = '(?: ?/ ?[a-z]{3,4})?';
 
 function createFormat(order: DateFormat['order'], source: string): DateFormat {
-  // The lookarounds reject parts of longer numbers, such as serial numbers and amounts.
-  return { order, pattern: new RegExp(`(?<!\\d|\\d[./])${source}(?!\\d|[./]\\d)`, 'g') };
+  // The lookarounds reject parts of longer numbers, such as serial numbers and amounts. They
+  // accept a field number at the start of the line: `3.11.03.1976`.
+  return { order, pattern: new RegExp(`(?<!\\d|.\\d[./]|\\d/)${source}(?!\\d|[./]\\d)`, 'g') };
 }
 
 /** Where two matches overlap, the earlier format takes precedence. */

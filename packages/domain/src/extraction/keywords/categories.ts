@@ -96,7 +96,7 @@ const CERTIFICATE: CategoryKeywords = {
     teilgenommen, bestanden*, erfolgreich absolviert, erfolgreich abgeschlossen,
     erfolgreichen abschluss, unterrichtseinheiten, prüfungsausschuss*, prüfungskommission,
     verleiht, verliehen, akademischen grad, gesamtnote, durchschnittsnote, unterwiesen,
-    successfully completed, has completed, has passed, has attended, has achieved, awarded,
+    successfully completed, has completed, completed the, completed our, completed a, has passed, has attended, has achieved, awarded,
     conferred, presented to, be it known, licensed to, was elected, gpa, ects, degree of,
     admitted to the degree, with honours, online course, head teacher, ausgebildet, belehrt,
     unterrichtsstunden, schuljahr, schulabschluss, participated, successfully attended`),

@@ -2,7 +2,7 @@ import { defineKeywords } from '../text/keywords';
 
 /** Words that show that a line mentions a document instead of naming its own. */
 export const MENTION_WORDS = defineKeywords(`
-  nur, verbindung, mit, durch, per, oder, vorlage, vorgelegt, ausgewiesen, geprüft, identität,
+  nur, verbindung, mit, durch, per, oder, vorlage, vorgelegt, ausgewiesen, geprüft, identität, legitimation,
   kopie, anlage*, klasse, bitte, diese*, ist, wird, hat, only, with, by, or, checked, verified,
   enclosed, full, clean, please, this, is, has, your, our, safety passport, training passport`);
 
@@ -15,3 +15,8 @@ export const GENERIC_HEADING_WORDS = defineKeywords(`
   teilnahmebestätigung, teilnahmezertifikat, kursbestätigung, schulungsnachweis,
   qualifikationsnachweis, befähigungsnachweis, certificate, of, attendance, completion,
   training, achievement, participation, competence`);
+
+/** Labels of the field in which a certificate records how its holder was identified. */
+export const ID_CHECK_LABELS = defineKeywords(`
+  legitimation, identität, identitätsnachweis, ausweisart, ausweisdokument, ausgewiesen,
+  identification, identity, id`);

@@ -1,7 +1,7 @@
 import { defineKeywords } from '../text/keywords';
 
 export const LEGAL_FORMS = defineKeywords(`
-  gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e u,
+  gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e.u, e. u,
   e kfm, partg, mbb, aör, kdör, & co, & söhne, & sohn, & partner, ltd, limited, plc, llp, llc,
   inc, incorporated, corp, corporation, cic, & sons, & partners, & associates, pty, b v, n v,
   aps, a/s, s.a, sarl, s.p.a, s.r.l, dac, oy, & kollegen`);

@@ -20,6 +20,7 @@ const CHARACTER_PATTERNS: Record<string, string> = {
   i: '[il1]',
   l: '[il1]',
   m: '(?:m|rn)',
+  o: '[o0]',
   ' ': '[ .,/-]{0,3}',
   "'": "['’]?",
   '.': '\\.',
