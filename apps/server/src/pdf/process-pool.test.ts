@@ -56,7 +56,6 @@ describe('limits', () => {
   it('rejects only the PDF that inflates beyond maxMemoryBytes', async () => {
     const pool = createPool({
       workerUrl: TEST_POOL_OPTIONS.workerUrl,
-      maxMemoryBytes: 500 * MEBIBYTE,
     });
     const inflatingPdf = createRawPdf({
       pageEntries: `/Contents [${'6 0 R '.repeat(15)}]`,
@@ -71,9 +70,16 @@ describe('limits', () => {
     ]);
 
     expect(results).toMatchObject([
-      { reason: { code: 'pdf_too_complex', message: 'task exceeded maxMemoryBytes 524288000' } },
+      { reason: { code: 'pdf_too_complex', message: 'task exceeded maxMemoryBytes 805306368' } },
       { status: 'fulfilled' },
     ]);
+  });
+
+  it("retries a task in a new process if an earlier task's memory counted against it", async () => {
+    const pool = createPool();
+    const { pid } = await runCommand(pool, 'retain400Mebibytes');
+
+    expect((await runCommand(pool, 'retain400Mebibytes')).pid).not.toBe(pid);
   });
 
   it('rejects as retryable when the queue is full', async () => {

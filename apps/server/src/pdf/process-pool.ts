@@ -2,7 +2,7 @@ import { createUnavailableError } from './pdf-error';
 import type { MergePart, MergeResult, PdfProcessor } from './pdf-processor';
 import { createSemaphore } from './semaphore';
 import { WorkerProcess, type WorkerProcessOptions } from './worker-process';
-import type { PdfTask } from './worker-protocol';
+import type { PdfTask, WorkerRequest } from './worker-protocol';
 
 /** A merge holds its parts this many times: in IPC buffers, as input and in the growing output. */
 const MERGE_COPY_COUNT = 8;
@@ -26,20 +26,26 @@ export function createPdfProcessPool(options: PdfProcessPoolOptions): PdfProcess
   let isClosed = false;
 
   function runTask<Result>(task: PdfTask, extraMemoryBytes = 0): Promise<Result> {
-    return taskSemaphore.runWithPermit(async () => {
-      if (isClosed) throw createUnavailableError('PDF process pool is closed');
-      const idleWorker = idleWorkers.pop();
-      const worker = idleWorker?.isRunning ? idleWorker : new WorkerProcess(options);
-      busyWorkers.add(worker);
-      try {
-        return await worker.runTask<Result>({
-          task,
-          maxMemoryBytes: maxMemoryBytes + extraMemoryBytes,
-        });
-      } finally {
-        releaseWorker(worker);
-      }
-    });
+    const request = { task, maxMemoryBytes: maxMemoryBytes + extraMemoryBytes };
+    return taskSemaphore.runWithPermit(() => runOnWorker(request, idleWorkers.pop()));
+  }
+
+  async function runOnWorker<Result>(
+    request: WorkerRequest,
+    idleWorker: WorkerProcess | undefined,
+  ): Promise<Result> {
+    if (isClosed) throw createUnavailableError('PDF process pool is closed');
+    const worker = idleWorker?.isRunning ? idleWorker : new WorkerProcess(options);
+    busyWorkers.add(worker);
+    try {
+      return await worker.runTask<Result>(request);
+    } catch (error) {
+      if (!worker.hasExceededMemoryAfterReuse) throw error;
+    } finally {
+      releaseWorker(worker);
+    }
+    // Only the unused replacement process can show that the file itself needs too much memory.
+    return runOnWorker(request, idleWorkers.shift());
   }
 
   /** A replacement goes to the bottom of the stack, so that warm workers are used first. */

@@ -3,6 +3,8 @@ import { createUnavailableError, PdfError } from './pdf-error';
 import { MEMORY_LIMIT_SIGNAL, type WorkerMessage, type WorkerRequest } from './worker-protocol';
 
 const START_TIMEOUT_MS = 60_000;
+/** WASM memory never shrinks, so a process that stays this close to its limit is replaced. */
+const MAX_IDLE_MEMORY_RATIO = 0.8;
 
 export interface WorkerProcessOptions {
   workerUrl: URL;
@@ -20,6 +22,7 @@ export class WorkerProcess {
   readonly #options: WorkerProcessOptions;
   readonly #child: ChildProcess;
   readonly #closed: Promise<unknown>;
+  #completedTaskCount = 0;
 
   constructor(options: WorkerProcessOptions) {
     this.#options = options;
@@ -39,14 +42,20 @@ export class WorkerProcess {
     return connected && !killed && exitCode === null && signalCode === null;
   }
 
+  /** True if it exceeded the memory limit while it could still hold memory of earlier tasks. */
+  get hasExceededMemoryAfterReuse(): boolean {
+    return this.#child.signalCode === MEMORY_LIMIT_SIGNAL && this.#completedTaskCount > 0;
+  }
+
   async runTask<Result>(request: WorkerRequest): Promise<Result> {
     const message = await this.#sendRequest<Result>(request);
+    this.#completedTaskCount += 1;
     if (message.type === 'exception') {
       await this.terminate();
       throw new PdfError('invalid_pdf', message.message);
     }
-    // WASM memory never shrinks, and one file's usage must not count against the next file.
-    if (message.rssBytes > this.#options.maxMemoryBytes / 2) await this.terminate();
+    if (message.rssBytes > MAX_IDLE_MEMORY_RATIO * this.#options.maxMemoryBytes)
+      await this.terminate();
     if (message.type === 'error')
       throw new PdfError(message.code, message.message, message.details);
     return message.result;

@@ -4,6 +4,7 @@ import { startWatchdog } from '../../src/pdf/worker/watchdog';
 
 // A child process for the pool's tests. The password of an `unlock` task selects its behaviour.
 
+const retainedBuffers: Buffer[] = [];
 const watchdog = startWatchdog();
 process.on('message', (request: WorkerRequest) => void handleRequest(request));
 
@@ -14,6 +15,10 @@ async function handleRequest({ task, maxMemoryBytes }: WorkerRequest): Promise<v
   if (command === 'blockEventLoop') Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
   if (command === 'reportProgressFor3Seconds') await reportProgress(3000);
   if (command === 'reportProgressForever') await reportProgress(Infinity);
+  if (command === 'retain400Mebibytes') {
+    retainedBuffers.push(Buffer.alloc(400 * 1024 * 1024, 1));
+    await reportProgress(1000);
+  }
 
   const state = { pid: process.pid, variableNames: Object.keys(process.env) };
   const rssBytes = command === 'reportHighRss' ? maxMemoryBytes : 0;
