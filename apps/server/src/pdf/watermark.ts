@@ -7,7 +7,7 @@ import { splitIntoRuns, type TextRun } from './text-runs';
 import { drawInvisibleText, drawOutlines } from './watermark-content';
 import { loadWatermarkFont } from './watermark-font';
 
-interface Watermark {
+export interface Watermark {
   recipientName: string;
   date: CalendarDate;
 }
