@@ -1,21 +1,27 @@
 import type { CalendarDate, CalendarMonth, Locale } from '@vault/domain';
+import { Info } from 'luxon';
 
-function createFormats(options: Intl.DateTimeFormatOptions): Record<Locale, Intl.DateTimeFormat> {
-  // `Date.parse` reads an ISO date as UTC, so formatting in UTC never shifts the day.
-  const utcOptions = { ...options, timeZone: 'UTC' };
+function createFormat(locale: Locale, daySuffix: string) {
   return {
-    en: new Intl.DateTimeFormat('en-GB', utcOptions),
-    de: new Intl.DateTimeFormat('de-DE', utcOptions),
+    daySuffix,
+    longMonths: Info.monthsFormat('long', { locale }),
+    shortMonths: Info.monthsFormat('short', { locale }),
   };
 }
 
-const DATE_FORMATS = createFormats({ dateStyle: 'long' });
-const MONTH_FORMATS = createFormats({ month: 'short', year: 'numeric' });
+const FORMATS = { en: createFormat('en', ''), de: createFormat('de', '.') };
 
-export function formatDate(date: CalendarDate, locale: Locale): string {
-  return DATE_FORMATS[locale].format(Date.parse(date));
+function formatMonthAndYear(month: CalendarMonth, monthNames: string[]): string {
+  return [monthNames[Number(month.slice(5, 7)) - 1], month.slice(0, 4)].join(' ');
 }
 
+/** Returns "3 May 1988" or "3. Mai 1988". */
+export function formatDate(date: CalendarDate, locale: Locale): string {
+  const { daySuffix, longMonths } = FORMATS[locale];
+  return `${Number(date.slice(8))}${daySuffix} ${formatMonthAndYear(date, longMonths)}`;
+}
+
+/** Returns "Oct 2007" or "Okt. 2007". */
 export function formatMonth(month: CalendarMonth, locale: Locale): string {
-  return MONTH_FORMATS[locale].format(Date.parse(month));
+  return formatMonthAndYear(month, FORMATS[locale].shortMonths);
 }

@@ -70,6 +70,7 @@ const CONTROL_STYLES = `
   }
   .button { text-align: center; text-decoration: none; cursor: pointer; }
   .primary { border-color: var(--accent); color: var(--on-accent); background: var(--accent); }
+  .danger { --accent: var(--danger); }
   a:active, .button:active { opacity: 0.7; }
   input, textarea { display: block; width: 100%; margin: 4px 0; color: inherit; }
   [aria-invalid] { border-color: var(--danger); outline-color: var(--danger); outline-offset: 0; }

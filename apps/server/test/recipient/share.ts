@@ -30,6 +30,7 @@ export async function shareDocument(
     viewPath,
     downloadPath: `${viewPath}/download`,
     imagePath: `${viewPath}/pages/1`,
+    mergePath: '/download',
   };
 }
 

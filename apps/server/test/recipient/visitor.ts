@@ -34,21 +34,26 @@ export function createVisitor(
     });
   }
 
+  async function readPdfTexts(path: string): Promise<string[]> {
+    return extractPageTexts(assertSuccess(await sendRequest(path)).rawPayload);
+  }
+
   return {
     headers,
     sendRequest,
     postForm,
     openLink: () => sendRequest(''),
     readPageText: async (path = '') => getPageText(assertSuccess(await sendRequest(path))),
-    readPdfTexts: async (path: string) =>
-      extractPageTexts(assertSuccess(await sendRequest(path)).rawPayload),
+    readPdfTexts,
+    readWatermarks: async (path: string) =>
+      (await readPdfTexts(path)).map((text) => /Shared with.*/.exec(text)?.[0]),
   };
 }
 
 /** The text of the page's main element, with a space for each run of tags. */
 export function getPageText({ body }: LightMyRequestResponse): string {
   const main = body.slice(body.indexOf('<main'), body.indexOf('</main>'));
-  return main.replace(/(<[^>]*>)+/g, ' ').trim();
+  return main.replace(/ ?(<[^>]*>)+/g, ' ').trim();
 }
 
 /** View, its first page image, and Download. */

@@ -2,15 +2,19 @@ import type { Position, PositionType } from '@vault/domain';
 import type pg from 'pg';
 import type { UserRow } from '../../../database/tables/accounts';
 import type { LinkRow } from '../../../database/tables/links';
-import type { DocumentRow } from '../../../database/tables/records';
+import type { DocumentRow, StoredTemplate } from '../../../database/tables/records';
 
 export type SharedPosition = Omit<Position, 'note' | 'updatedAt'>;
 
 export type SelectedDocument = Pick<DocumentRow, 'id' | 'title' | 'issuer' | 'issueDate'> &
   Pick<DocumentRow, 'category' | 'isPrivate' | 'redactions' | 'redactedFileSha256'> &
-  Pick<DocumentRow, 'fileSha256' | 'fileVersion' | 'pageCount' | 'sizeBytes' | 'template'> & {
+  Pick<DocumentRow, 'fileSha256' | 'fileVersion' | 'pageCount' | 'sizeBytes'> & {
     positionId: string | null;
     positionType: PositionType | null;
+    /** `null` until pending redactions are applied. */
+    templateId: string | null;
+    /** Read only for a single document, because it grows with the page count. */
+    template?: StoredTemplate | null;
   };
 
 export type SharedLink = Pick<LinkRow, 'id' | 'userId' | 'label' | 'recipientName' | 'message'> &
@@ -24,7 +28,9 @@ export type SharedLink = Pick<LinkRow, 'id' | 'userId' | 'label' | 'recipientNam
 
 type SharedLinkRow = SharedLink & { documents: SelectedDocument[]; positions: SharedPosition[] };
 
-function buildQueryText(itemCondition: string): string {
+function buildQueryText(scope: 'allDocuments' | 'oneDocument'): string {
+  const templateColumn = scope === 'oneDocument' ? '"template",' : '';
+  const documentFilter = scope === 'oneDocument' ? 'and "documentId" = $2' : '';
   return `
     select
       "links"."id", "userId", "label", "recipientName", "message", "expiresAt", "lastDay",
@@ -36,10 +42,11 @@ function buildQueryText(itemCondition: string): string {
         select coalesce(json_agg("document"), '[]') from (
           select
             "id", "title", "issuer", "issueDate", "category", "isPrivate", "redactions",
-            "redactedFileSha256", "fileSha256", "fileVersion", "pageCount", "sizeBytes", "template",
-            "positionId", (select "type" from "positions" where "id" = "positionId") as "positionType"
+            "redactedFileSha256", "fileSha256", "fileVersion", "pageCount", "sizeBytes", "positionId",
+            ${templateColumn} "template"->>'id' as "templateId",
+            (select "type" from "positions" where "id" = "positionId") as "positionType"
           from "linkItems" join "documents" on "id" = "documentId"
-          where "linkId" = "links"."id" and "userId" = "links"."userId" and ${itemCondition}
+          where "linkId" = "links"."id" and "userId" = "links"."userId" ${documentFilter}
           order by "issueDate" desc nulls last, "createdAt", "id"
         ) as "document"
       ) as "documents",
@@ -58,8 +65,8 @@ function buildQueryText(itemCondition: string): string {
 }
 
 // Planning this query takes longer than running it, and Kysely cannot name a prepared statement.
-const ALL_DOCUMENTS_QUERY = { name: 'sharedLink', text: buildQueryText('true') };
-const ONE_DOCUMENT_QUERY = { name: 'sharedDocument', text: buildQueryText('"documentId" = $2') };
+const ALL_DOCUMENTS_QUERY = { name: 'sharedLink', text: buildQueryText('allDocuments') };
+const ONE_DOCUMENT_QUERY = { name: 'sharedDocument', text: buildQueryText('oneDocument') };
 
 /** Reads one consistent, unchecked state. `documentId` limits `documents` to that one. */
 export async function findSharedLink(

@@ -27,7 +27,7 @@ export async function getMergedPdf(
   const limitError = findLimitError(documents);
   if (limitError) throw limitError;
 
-  const pendingDocument = documents.find(({ template }) => template === null);
+  const pendingDocument = documents.find(({ templateId }) => templateId === null);
   if (pendingDocument) {
     await buildMissingTemplate(dependencies, link, pendingDocument.id);
     return getMergedPdf(dependencies, request);
@@ -48,22 +48,16 @@ export async function getMergedPdf(
 function listParts(visit: Visit) {
   return groupDocuments(visit)
     .flatMap(({ documents }) => documents)
-    .map(({ id, title, fileVersion, template }) => ({ id, title, fileVersion, template }));
+    .map(({ id, title, templateId }) => ({ id, title, templateId }));
 }
 
 async function mergeParts(dependencies: RecipientDependencies, visit: Visit): Promise<PdfTemplate> {
   const { link } = visit;
   await dependencies.rateLimiter.consumeLimit(MERGES_PER_LINK, link.id);
 
-  const parts = listParts(visit);
-  const rows = await getDocuments(
-    dependencies.database,
-    link.userId,
-    parts.map(({ id }) => id),
-  );
-  // A row can be newer than the access check, so the authorised version overrides it.
-  const documents = rows.map((row, index) => ({ ...row, ...parts[index] }));
-  return runVisitorPdfWork(dependencies, link.id, () =>
-    mergeDocuments(dependencies, getLinkOwner(link), documents, null),
-  );
+  return runVisitorPdfWork(dependencies, link.id, async () => {
+    const documentIds = listParts(visit).map(({ id }) => id);
+    const documents = await getDocuments(dependencies.database, link.userId, documentIds);
+    return mergeDocuments(dependencies, getLinkOwner(link), documents, null);
+  });
 }
