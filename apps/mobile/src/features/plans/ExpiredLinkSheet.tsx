@@ -1,0 +1,52 @@
+import { canAddLink, getLinkState, type Link } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../account/AccountContext';
+import { useAction } from '../../errors/use-action';
+import { useAppNavigation } from '../../navigation/routes';
+import type { RootState } from '../../store/store';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { SheetContent } from '../../ui/SheetContent';
+import { Text } from '../../ui/Text';
+import { selectUnwithdrawnLinks } from '../links/link-selectors';
+import { withdrawLink } from '../links/links-api';
+import { OnlineActionButton } from '../links/OnlineActionButton';
+import { useWithdrawConfirmation } from '../links/use-withdraw-confirmation';
+
+/** The expired link whose withdrawal would allow a new one on the free tier. */
+export function selectReplaceableLink(state: RootState, now: Date): Link | undefined {
+  const links = selectUnwithdrawnLinks(state);
+  if (!canAddLink('free', links.length - 1)) return undefined;
+  return links.find((link) => getLinkState(link, now) === 'expired');
+}
+
+export function ExpiredLinkSheet({ link }: { link: Link }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const confirmWithdrawal = useWithdrawConfirmation();
+  const replaceAction = useAction(async () => {
+    if (!(await confirmWithdrawal(link))) return;
+    await withdrawLink(account, link.id);
+    // Returns to an open Link Editor with its input, or else replaces this screen with a new one.
+    if (navigation.isFocused()) navigation.popTo('LinkEditor', {}, { merge: true });
+  });
+
+  return (
+    <Sheet title={t('plans.expiredLink.title')}>
+      <SheetContent>
+        <Text>{t('plans.expiredLink.message', { label: link.label })}</Text>
+        <Button
+          variant="secondary"
+          label={t('plans.expiredLink.extend')}
+          onPress={() => navigation.replace('LinkExpiry', { linkId: link.id })}
+        />
+        <OnlineActionButton
+          variant="secondary"
+          label={t('plans.expiredLink.replace')}
+          action={replaceAction}
+        />
+      </SheetContent>
+    </Sheet>
+  );
+}

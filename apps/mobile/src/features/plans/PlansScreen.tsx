@@ -1,0 +1,76 @@
+import { TIER_LIMITS, type Plan } from '@vault/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps, UpgradeReason } from '../../navigation/routes';
+import { usePlatform } from '../../platform/PlatformContext';
+import { selectProfile } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { Banner } from '../../ui/Banner';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { BenefitSheet } from './BenefitSheet';
+import { ExpiredLinkSheet, selectReplaceableLink } from './ExpiredLinkSheet';
+import { OfferSheet } from './OfferSheet';
+import { PlanStatusRow } from './PlanStatusRow';
+import { PurchaseButton } from './PurchaseButton';
+import { ManageSubscriptionRow, RestorePurchasesRow } from './StoreRows';
+import { TermsSheet } from './TermsSheet';
+import { TierNotice } from './TierNotice';
+import { useCloseAfterPurchase } from './use-close-after-purchase';
+import { useOffers } from './use-offers';
+
+export function PlansScreen({ route }: ScreenProps<'Plans'>) {
+  const { t } = useTranslation();
+  const currentPlan = useAppSelector(selectProfile).tierSource;
+  const hasPlan = currentPlan !== 'none';
+  const isForSale = currentPlan !== 'lifetime';
+  const { offers, reloadOffers } = useOffers();
+  const [selectedPlan, setSelectedPlan] = useState<Plan | undefined>(
+    hasPlan ? undefined : 'yearly',
+  );
+  const selectedOffer = offers?.find(({ plan }) => plan === selectedPlan);
+  useCloseAfterPurchase();
+
+  return (
+    <Screen footer={isForSale && selectedOffer && <PurchaseButton offer={selectedOffer} />}>
+      {!hasPlan && <Introduction reason={route.params.reason} />}
+      <TierNotice />
+      {isForSale && (
+        <OfferSheet
+          offers={offers}
+          currentPlan={currentPlan}
+          selectedPlan={selectedPlan}
+          onSelect={setSelectedPlan}
+          onRetry={reloadOffers}
+        />
+      )}
+      {hasPlan && isForSale && selectedPlan === 'lifetime' && (
+        <Banner message={t('plans.cancelAfterLifetime')} />
+      )}
+      <BenefitSheet />
+      <Sheet title={t('plans.currentPlan')}>
+        <PlanStatusRow />
+        <RestorePurchasesRow />
+        <ManageSubscriptionRow />
+      </Sheet>
+      <TermsSheet />
+    </Screen>
+  );
+}
+
+function Introduction({ reason }: { reason: UpgradeReason | undefined }) {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const expiredLink = useAppSelector((state) => selectReplaceableLink(state, clock.getNow()));
+  const { maxDocumentCount, maxLinkCount } = TIER_LIMITS.free;
+
+  return (
+    <>
+      <Text variant="heading">
+        {t(`plans.reasons.${reason ?? 'none'}`, { maxDocumentCount, maxLinkCount })}
+      </Text>
+      {reason === 'linkLimit' && expiredLink && <ExpiredLinkSheet link={expiredLink} />}
+    </>
+  );
+}
