@@ -13,11 +13,12 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: V
   const { id, title, issuer, issueDate, fileSha256 } = document;
   const isPrivate = isPrivateDocument(document);
   const thumbnailUri = useThumbnailUri(isPrivate ? null : fileSha256);
+  const nonBreakingDate = issueDate && formatDate(issueDate).replaceAll(' ', '\u00A0');
 
   return (
     <ListRow
       title={title}
-      subtitle={[issuer, issueDate && formatDate(issueDate)].filter(Boolean).join(' · ')}
+      subtitle={[issuer, nonBreakingDate].filter(Boolean).join(' · ')}
       leading={<DocumentThumbnail uri={thumbnailUri} isPrivate={isPrivate} />}
       hasChevron
       onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}

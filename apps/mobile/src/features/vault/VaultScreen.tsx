@@ -1,14 +1,31 @@
 import { TIER_LIMITS } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectDocuments } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { useTier } from '../../store/use-tier';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { TabScreen } from '../../ui/TabScreen';
 import { ScanDraftBanner } from '../scanner/ScanDraftBanner';
 import { SyncBanner } from '../sync-status/SyncBanner';
 import { DocumentList } from './DocumentList';
+
+/** Above this scale, the button's label leaves no room for the screen's title. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+function ApplicationPdfButton() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
+  const buttonProps = {
+    label: t('navigation.titles.ApplicationPdf'),
+    onPress: () => navigation.navigate('ApplicationPdf'),
+  };
+  if (fontScale > MAX_LABEL_FONT_SCALE) return <IconButton icon="files" {...buttonProps} />;
+  return <Button variant="plain" {...buttonProps} />;
+}
 
 export function VaultScreen() {
   const { t } = useTranslation();
@@ -25,15 +42,7 @@ export function VaultScreen() {
       title={t('navigation.titles.Vault')}
       subtitle={counter}
       isScrollable={false}
-      actions={
-        documentCount > 0 && (
-          <Button
-            variant="plain"
-            label={t('navigation.titles.ApplicationPdf')}
-            onPress={() => navigation.navigate('ApplicationPdf')}
-          />
-        )
-      }
+      actions={documentCount > 0 && <ApplicationPdfButton />}
       footer={
         <Button
           icon="scan-line"
