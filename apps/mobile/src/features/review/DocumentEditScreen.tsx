@@ -13,6 +13,7 @@ import { saveMutation } from '../../store/record-edits';
 import { selectCertTypes, selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Screen } from '../../ui/Screen';
+import { useAppLock } from '../lock/AppLockContext';
 import { DetailsSheet } from './DetailsSheet';
 import { buildDocumentPatch } from './document-patch';
 import { getDocumentValues } from './form-values';
@@ -33,7 +34,7 @@ function StoredFilePreview({ document }: { document: VaultDocument }) {
       thumbnailUri={thumbnailUri}
       pageCount={document.pageCount}
       sizeBytes={document.sizeBytes}
-      onPress={() => navigation.push('DocumentDetail', { documentId: document.id })}
+      onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
     />
   );
 }
@@ -43,6 +44,7 @@ function DocumentEditForm({ document }: { document: VaultDocument }) {
   const account = useAccount();
   const locale = useLocale();
   const navigation = useAppNavigation();
+  const { offerAppLock } = useAppLock();
   const [original] = useState(document);
   const [initialValues] = useState(() =>
     getDocumentValues(original, selectCertTypes(account.store.getState(), locale)),
@@ -58,6 +60,7 @@ function DocumentEditForm({ document }: { document: VaultDocument }) {
       await saveMutation(account, { type: 'updateDocument', recordId: original.id, body });
       markSaved();
       navigation.goBack();
+      if (fields.isPrivate && !initialValues.isPrivate) await offerAppLock();
     }),
   );
 

@@ -5,6 +5,7 @@ import { useFileIndexer } from '../../indexing/FileIndexerProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { createDocument } from '../../store/document-files';
+import { useAppLock } from '../lock/AppLockContext';
 import { buildSavedPagesRemoval, readScanDraft } from '../scanner/scan-draft';
 import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
 import type { SubmittedFields } from './form-values';
@@ -40,6 +41,7 @@ export function useSaveNewDocument({
   const account = useAccount();
   const indexer = useFileIndexer();
   const navigation = useAppNavigation();
+  const { offerAppLock } = useAppLock();
   const completeRenewal = useCompleteRenewal();
   const markSaved = useDiscardConfirmation(hasUserInput);
 
@@ -70,6 +72,7 @@ export function useSaveNewDocument({
 
     markSaved();
     if (renewedDocument) await completeRenewal(renewedDocument, { id, isPrivate: input.isPrivate });
+    if (input.isPrivate) await offerAppLock();
     const nextRoutes = opensScanner
       ? [getScannerRoute(route, input.title)]
       : getResultRoutes(route, id);

@@ -1,0 +1,63 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { DocumentPatch, RecognizedPage } from '@vault/domain';
+import { createDocument, createOwner, getSnapshot, type Owner } from '../../../test/api-owner';
+import { createPdf } from '../../../test/fixtures/files';
+import { createPhone, renderApp, storeSession } from '../../../test/render-app';
+import { FIRST_AID_PAGE, PAYSLIP_PAGE } from '../../../test/scanner/recognized-pages';
+import { importPdf, openDocument } from '../../../test/scanner/scanner-actions';
+import { pressButton } from '../../../test/user-actions';
+
+let owner: Owner;
+
+beforeEach(async () => {
+  owner = await createOwner();
+});
+
+async function pickReplacement(
+  recognizedPage: RecognizedPage,
+  fields: DocumentPatch = {},
+): Promise<void> {
+  await createDocument(owner, { title: 'Original', ...fields });
+  const phone = await createPhone();
+  await storeSession(phone, owner);
+  await renderApp({
+    ...phone,
+    textRecognizer: { recognizeText: () => Promise.resolve(recognizedPage) },
+  });
+  await openDocument(/Original/);
+  await pressButton(/^Replace/);
+  await importPdf(phone, await createPdf({ pageCount: 2 }));
+}
+
+function waitForReplacement() {
+  return waitFor(async () => {
+    const document = (await getSnapshot(owner)).documents.find(
+      ({ fileVersion }) => fileVersion > 1,
+    );
+    if (!document) throw new Error('No document has a second fileVersion');
+    return document;
+  });
+}
+
+it('replaces the file and keeps the fields, also at the free limit', async () => {
+  await createDocument(owner);
+  await createDocument(owner);
+  await pickReplacement(FIRST_AID_PAGE);
+
+  await pressButton('Replace file');
+
+  expect(await waitForReplacement()).toMatchObject({
+    title: 'Original',
+    pageCount: 2,
+    isPrivate: false,
+  });
+});
+
+it('makes the document private when the new file is a pay slip', async () => {
+  await pickReplacement(PAYSLIP_PAGE);
+  await screen.findByText('This looks like a pay slip or an identity document.');
+
+  await pressButton('Replace file');
+
+  expect(await waitForReplacement()).toMatchObject({ isPrivate: true });
+});
