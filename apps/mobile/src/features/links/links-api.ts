@@ -12,12 +12,9 @@ import { parseResponse } from '../../api/http-client';
 import { selectProfile } from '../../store/selectors';
 import { selectLink } from './link-selectors';
 
-/** Calling it again with the same `input.id`, as after a lost response, updates the first link. */
+/** When the server knows `input.id`, as after a lost response, it returns that link unchanged. */
 export async function createLink(account: Account, input: LinkInput): Promise<Link> {
   await flushContents(account, input);
-  const { id, ...patch } = input;
-  const existingLink = selectLink(account.store.getState(), id);
-  if (existingLink) return updateLink(account, existingLink.id, patch);
   return sendLinkRequest(account, { method: 'POST', url: '/v1/links', data: input });
 }
 

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { LoadingState } from '../../../ui/LoadingState';
 import { Screen } from '../../../ui/Screen';
 import { SheetSectionList } from '../../../ui/SheetSectionList';
+import { Text } from '../../../ui/Text';
 import { AccessEventRow } from './AccessEventRow';
 import { groupEventsByVisitor, isAnonymousVisitor, isLoneOpen } from './group-events';
 import { useAccessLog } from './use-access-log';
@@ -34,6 +35,8 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>) {
   );
   if (!log) return <Screen>{failureBanner ?? <LoadingState />}</Screen>;
 
+  const count = log.items.length;
+  const countKey = log.nextCursor === null ? 'links.log.entryCount' : 'links.log.latestEntries';
   return (
     <Screen isScrollable={false}>
       <SheetSectionList
@@ -43,7 +46,12 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>) {
         )}
         refreshing={reloadAction.isRunning}
         onRefresh={reloadAction.start}
-        ListHeaderComponent={failureBanner}
+        ListHeaderComponent={
+          <>
+            {failureBanner}
+            {count > 0 && <Text color="textMuted">{t(countKey, { count })}</Text>}
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="history"

@@ -8,14 +8,22 @@ import { createLink, updateLink } from '../links-api';
 import { toLinkInput, type LinkFormValues } from './link-form';
 import { mergeSelections, restrictSelection } from './selection';
 
+export function saveDisplayName(account: Account, displayName: string): Promise<void> {
+  const profile = selectProfile(account.store.getState());
+  const body = getChangedFields(profile, { displayName });
+  return saveMutation(account, { type: 'updateProfile', recordId: profile.id, body });
+}
+
+/** With `isRetry`, a failed save can have created the link already, with other values. */
 export async function saveNewLink(
   account: Account,
-  linkId: string,
+  { linkId, isRetry }: { linkId: string; isRetry: boolean },
   values: LinkFormValues,
 ): Promise<Link> {
-  const state = await prepareSave(account, values);
-  const selection = restrictSelection(values, selectShareableGroups(state));
-  return createLink(account, { ...toLinkInput({ ...values, ...selection }), id: linkId });
+  const groups = selectShareableGroups(await getSyncedState(account));
+  const input = toLinkInput({ ...values, ...restrictSelection(values, groups) });
+  const link = await createLink(account, { ...input, id: linkId });
+  return isRetry ? updateLink(account, linkId, input) : link;
 }
 
 /**
@@ -28,7 +36,7 @@ export async function saveEditedLink(
   previousValues: LinkFormValues[],
   values: LinkFormValues,
 ): Promise<Link> {
-  const state = await prepareSave(account, values);
+  const state = await getSyncedState(account);
   const { documentIds, positionIds } = selectLink(state, link.id) ?? link;
   const savedSelection = { documentIds, positionIds };
   const mergedSelection = previousValues.reduce(
@@ -46,15 +54,7 @@ export async function saveEditedLink(
 }
 
 /** Syncs, because another phone can have changed the link or its documents in the meantime. */
-async function prepareSave(account: Account, { displayName }: LinkFormValues): Promise<RootState> {
-  const profile = selectProfile(account.store.getState());
-  if (profile.displayName === null) {
-    await saveMutation(account, {
-      type: 'updateProfile',
-      recordId: profile.id,
-      body: { displayName },
-    });
-  }
+async function getSyncedState(account: Account): Promise<RootState> {
   await account.sync.syncRecords();
   return account.store.getState();
 }

@@ -15,7 +15,7 @@ import { useZodForm } from '../../../ui/form/use-zod-form';
 import { selectLink } from '../link-selectors';
 import { getEditValues, getNewLinkValues } from './initial-values';
 import { createLinkFormSchema, type LinkFormValues } from './link-form';
-import { saveEditedLink, saveNewLink } from './save-link';
+import { saveDisplayName, saveEditedLink, saveNewLink } from './save-link';
 
 type LinkEditorParams = RootStackParamList['LinkEditor'];
 
@@ -40,11 +40,12 @@ function useSaveLink(editedLink: Link | undefined, initialValues: LinkFormValues
   const [newLinkId] = useState(() => generateUuid());
   const previousValuesRef = useRef([initialValues]);
 
-  return (values: LinkFormValues): Promise<Link> => {
-    if (!editedLink) return saveNewLink(account, newLinkId, values);
+  return async (values: LinkFormValues): Promise<Link> => {
+    if (initialValues.displayName === '') await saveDisplayName(account, values.displayName);
     const previousValues = previousValuesRef.current;
     previousValuesRef.current = [...previousValues, values];
-    return saveEditedLink(account, editedLink, previousValues, values);
+    if (editedLink) return saveEditedLink(account, editedLink, previousValues, values);
+    return saveNewLink(account, { linkId: newLinkId, isRetry: previousValues.length > 1 }, values);
   };
 }
 
