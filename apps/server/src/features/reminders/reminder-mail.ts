@@ -38,7 +38,7 @@ const TEXTS: Record<Locale, ReminderMailTexts> = {
     privateTitle: 'Ein privates Dokument',
     validUntil: 'gültig bis',
     advice:
-      'Sobald Sie einen neuen Nachweis haben, fügen Sie ihn in der App unter „Erinnerungen“ hinzu. ' +
+      'Sobald Sie einen neuen Nachweis haben, fügen Sie ihn in der App unter „Fristen“ hinzu. ' +
       'Diese E-Mails können Sie unter „Profil“ abschalten.',
   },
 };
