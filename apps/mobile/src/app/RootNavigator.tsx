@@ -8,6 +8,7 @@ import { AccessLogScreen } from '../features/links/access-log/AccessLogScreen';
 import { LinkDetailScreen } from '../features/links/detail/LinkDetailScreen';
 import { LinkEditorScreen } from '../features/links/editor/LinkEditorScreen';
 import { LinkExpiryScreen } from '../features/links/editor/LinkExpiryScreen';
+import { PlansScreen } from '../features/plans/PlansScreen';
 import { DocumentEditScreen } from '../features/review/DocumentEditScreen';
 import { DocumentReviewScreen } from '../features/review/DocumentReviewScreen';
 import { PdfPreviewScreen } from '../features/review/PdfPreviewScreen';
@@ -57,6 +58,7 @@ export function RootNavigator() {
         options={{ headerShown: false, gestureEnabled: false }}
       />
       <Stack.Screen name="Contacts" component={ContactsScreen} />
+      <Stack.Screen name="Plans" component={PlansScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import { PurchaseProvider } from '../features/plans/PurchaseProvider';
 import { FileIndexerProvider } from '../indexing/FileIndexerProvider';
 import { ThemedNavigationContainer } from '../navigation/ThemedNavigationContainer';
 import { selectHasSnapshot } from '../store/selectors';
@@ -11,9 +12,11 @@ export function SignedInApp() {
 
   return (
     <FileIndexerProvider>
-      <ThemedNavigationContainer>
-        <RootNavigator />
-      </ThemedNavigationContainer>
+      <PurchaseProvider>
+        <ThemedNavigationContainer>
+          <RootNavigator />
+        </ThemedNavigationContainer>
+      </PurchaseProvider>
     </FileIndexerProvider>
   );
 }
