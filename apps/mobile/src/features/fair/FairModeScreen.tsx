@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getLinkState } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useAppSelector } from '../../store/store';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -33,9 +35,13 @@ function NewFairLinkButton({ variant }: { variant: 'primary' | 'plain' }) {
 
 export function FairModeScreen({ navigation }: ScreenProps<'FairMode'>) {
   const { t } = useTranslation();
+  const { clock } = usePlatform();
   const links = useAppSelector(selectFairLinks);
   const [chosenLinkId, setChosenLinkId] = useState<string>();
-  const selectedLink = links.find(({ id }) => id === chosenLinkId) ?? links[0];
+  const selectedLink =
+    links.find(({ id }) => id === chosenLinkId) ??
+    links.find((link) => getLinkState(link, clock.getNow()) === 'active') ??
+    links[0];
 
   if (!selectedLink) {
     return (

@@ -48,7 +48,7 @@ export const fair = defineTranslations({
     noContactsMessage:
       'Hier erscheinen Unternehmen, die Ihren QR-Code scannen und das Formular ausfüllen.',
     contactsOffline: 'Sie sind offline. Neuere Kontakte können hier und im Export fehlen.',
-    createPersonalLink: 'Eigenen Link erstellen',
+    createPersonalLink: 'Persönlicher Link',
     deleteContact: '{{name}} löschen',
     deleteTitle: 'Kontakt löschen?',
     deleteMessage: 'Die Angaben von {{name}} ({{company}}) werden endgültig gelöscht.',

@@ -1,4 +1,9 @@
-import { addDays, DEFAULT_LINK_DURATION_DAYS, MAX_LINK_DURATION_DAYS } from '@vault/domain';
+import {
+  addDays,
+  DEFAULT_LINK_DURATION_DAYS,
+  MAX_LINK_DURATION_DAYS,
+  type CalendarDate,
+} from '@vault/domain';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,15 +13,30 @@ import type { FieldProps } from '../../../ui/form/use-field';
 import { useToday } from '../../../ui/form/use-today';
 import { spacing } from '../../../ui/theme/tokens';
 import { WrapRow } from '../../../ui/WrapRow';
+import { extendLastDay } from './extend-last-day';
 
-const SUGGESTED_DAY_COUNTS = [7, DEFAULT_LINK_DURATION_DAYS, 90, MAX_LINK_DURATION_DAYS];
+const SUGGESTED_DAY_COUNTS = [7, DEFAULT_LINK_DURATION_DAYS, 90];
 
-export function LastDayField<Values extends FieldValues, Output>(
-  fieldProps: Pick<FieldProps<Values, Output>, 'control' | 'name'>,
-) {
+interface LastDayFieldProps<Values extends FieldValues, Output> extends Pick<
+  FieldProps<Values, Output>,
+  'control' | 'name'
+> {
+  /** The quick choices count from this day instead of today. */
+  currentLastDay?: CalendarDate;
+}
+
+export function LastDayField<Values extends FieldValues, Output>({
+  currentLastDay,
+  ...fieldProps
+}: LastDayFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const today = useToday();
   const { field } = useController(fieldProps);
+  const choices = SUGGESTED_DAY_COUNTS.map((dayCount) => ({
+    label: t(currentLastDay ? 'links.editor.extension' : 'links.editor.duration', { dayCount }),
+    lastDay: extendLastDay(currentLastDay ?? today, dayCount, today),
+  }));
+
   return (
     <View style={styles.container}>
       <DateField
@@ -27,12 +47,12 @@ export function LastDayField<Values extends FieldValues, Output>(
         maxDate={addDays(today, MAX_LINK_DURATION_DAYS)}
       />
       <WrapRow>
-        {SUGGESTED_DAY_COUNTS.map((dayCount) => (
+        {choices.map(({ label, lastDay }) => (
           <Chip
-            key={dayCount}
-            label={t('links.editor.duration', { dayCount })}
-            isSelected={field.value === addDays(today, dayCount)}
-            onPress={() => field.onChange(addDays(today, dayCount))}
+            key={label}
+            label={label}
+            isSelected={field.value === lastDay}
+            onPress={() => field.onChange(lastDay)}
           />
         ))}
       </WrapRow>

@@ -1,4 +1,4 @@
-import type { Link } from '@vault/domain';
+import { DEFAULT_LINK_DURATION_DAYS, type Link } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAccount } from '../../../account/AccountContext';
@@ -9,17 +9,17 @@ import { useDiscardConfirmation } from '../../../navigation/use-discard-confirma
 import { useAppSelector } from '../../../store/store';
 import { useToday } from '../../../ui/form/use-today';
 import { useZodForm } from '../../../ui/form/use-zod-form';
+import { ListRow } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
 import { Sheet } from '../../../ui/Sheet';
 import { SheetContent } from '../../../ui/SheetContent';
-import { ListRow } from '../../../ui/ListRow';
 import { selectLink } from '../link-selectors';
 import { LinkBadges } from '../LinkBadges';
 import { updateLink } from '../links-api';
 import { OnlineActionButton } from '../OnlineActionButton';
+import { extendLastDay } from './extend-last-day';
 import { LastDayField } from './LastDayField';
 import { createLastDaySchema } from './link-form';
-import { suggestExtendedLastDay } from './suggest-last-day';
 
 export function LinkExpiryScreen({ route }: ScreenProps<'LinkExpiry'>) {
   const link = useAppSelector((state) => selectLink(state, route.params.linkId));
@@ -33,7 +33,7 @@ function ExpiryForm({ link }: { link: Link }) {
   const today = useToday();
   const { control, formState, handleSubmit } = useZodForm(
     z.object({ lastDay: createLastDaySchema(today) }),
-    { lastDay: suggestExtendedLastDay(link.lastDay, today) },
+    { lastDay: extendLastDay(link.lastDay, DEFAULT_LINK_DURATION_DAYS, today) },
   );
   const markSaved = useDiscardConfirmation(formState.isDirty);
   const saveAction = useAction(
@@ -51,7 +51,7 @@ function ExpiryForm({ link }: { link: Link }) {
           <LinkBadges link={link} />
         </ListRow>
         <SheetContent>
-          <LastDayField control={control} name="lastDay" />
+          <LastDayField control={control} name="lastDay" currentLastDay={link.lastDay} />
         </SheetContent>
       </Sheet>
     </Screen>
