@@ -24,8 +24,8 @@ export function registerRecipientRoutes(server: HttpServer, dependencies: Depend
     registerContactFormRoute(scope, recipientDependencies);
     registerViewRoutes(scope, recipientDependencies);
     registerSharedDownloadRoutes(scope, recipientDependencies);
-    registerPinRoute(scope, dependencies);
-    registerPreviewRoute(scope, dependencies);
+    registerPinRoute(scope, recipientDependencies);
+    registerPreviewRoute(scope, recipientDependencies);
     scope.all('/s/*', (_request, reply) => sendUnavailablePage(reply, config));
   });
 }

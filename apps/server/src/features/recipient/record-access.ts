@@ -33,7 +33,7 @@ export async function recordAccess(
   if (visitor.isOwnerPreview || isAutomatedRequest(reply.request, action)) return visitor.number;
 
   const event = createAccessEvent(visit, action, visit.document?.id ?? null);
-  const visitorNumber = await dependencies.eventWriter.writeEvent(link.id, event);
+  const visitorNumber = await dependencies.writeAccessEvent(link.id, event);
   if (visitor.number === null) storeVisitorNumber(dependencies, reply, visit, visitorNumber);
   if (action !== 'open' && link.firstAccessAt === null) {
     await markFirstAccess(dependencies.database, link, now);

@@ -1,12 +1,10 @@
 import { hasFeature, idSchema, isDocumentServable } from '@vault/domain';
 import type { FastifyRequest } from 'fastify';
-import { hashToken } from '../../../crypto/tokens';
-import type { Dependencies } from '../../../dependencies';
 import { ApiError } from '../../../http/api-error';
 import { getLinkRowState } from '../../links/link-record';
 import { getEntitlement } from '../../users/entitlement';
+import type { RecipientDependencies } from '../recipient-dependencies';
 import {
-  findSharedLink,
   type SelectedDocument,
   type SharedLink,
   type SharedPosition,
@@ -53,7 +51,7 @@ export function createUnavailableError(): ApiError {
  * the database on each call. Rejects with `not_found` or a `PinRequiredError`.
  */
 export async function authorizeVisit(
-  dependencies: Dependencies,
+  dependencies: RecipientDependencies,
   request: LinkRequest,
 ): Promise<Visit> {
   const { attempt, documents, positions } = await readActiveLink(dependencies, request);
@@ -64,7 +62,7 @@ export async function authorizeVisit(
 
 /** `authorizeVisit` for a route with a `documentId`. */
 export async function authorizeDocumentVisit(
-  dependencies: Dependencies,
+  dependencies: RecipientDependencies,
   request: LinkRequest,
 ): Promise<DocumentVisit> {
   const { documents, positions, ...attempt } = await authorizeVisit(dependencies, request);
@@ -75,17 +73,20 @@ export async function authorizeDocumentVisit(
 
 /** For the routes that grant access. They must send nothing of `link`. */
 export async function getVisitAttempt(
-  dependencies: Dependencies,
+  dependencies: RecipientDependencies,
   request: LinkRequest,
 ): Promise<VisitAttempt> {
   return (await readActiveLink(dependencies, request)).attempt;
 }
 
-async function readActiveLink({ clock, keyring, pool }: Dependencies, request: LinkRequest) {
+async function readActiveLink(
+  { clock, keyring, readSharedLink }: RecipientDependencies,
+  request: LinkRequest,
+) {
   const { token, documentId } = request.params;
   // PostgreSQL rejects a malformed UUID. Without the filter, such an id matches no document.
   const documentFilter = documentId ? idSchema.safeParse(documentId).data : undefined;
-  const row = await findSharedLink(pool, hashToken(token), documentFilter);
+  const row = await readSharedLink({ token, documentId: documentFilter });
   const now = clock.getNow();
   if (!row || getLinkRowState(row, now) !== 'active') throw createUnavailableError();
 

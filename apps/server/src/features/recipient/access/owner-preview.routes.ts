@@ -6,6 +6,7 @@ import { idParamsSchema } from '../../../http/validation';
 import { getSession } from '../../auth/require-session';
 import { toLinkRecord } from '../../links/link-record';
 import { getLink } from '../../links/links.repository';
+import type { RecipientDependencies } from '../recipient-dependencies';
 import { getVisitAttempt, type LinkRoute } from './authorize-visit';
 import { setVisitorCookie, signOwnerPreview, verifyVisitor } from './visitor-cookie';
 
@@ -36,7 +37,10 @@ export function registerPreviewUrlRoute(server: HttpServer, dependencies: Depend
 }
 
 /** Moves the grant into the cookie, so that an owner who copies the address shares no grant. */
-export function registerPreviewRoute(server: HttpServer, dependencies: Dependencies): void {
+export function registerPreviewRoute(
+  server: HttpServer,
+  dependencies: RecipientDependencies,
+): void {
   const { config, keyring } = dependencies;
 
   server.get<LinkRoute>('/s/:token/preview', async (request, reply) => {

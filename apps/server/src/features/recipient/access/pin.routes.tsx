@@ -1,11 +1,11 @@
 import { pinSchema } from '@vault/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import type { Dependencies } from '../../../dependencies';
 import type { HttpServer } from '../../../http/http-server';
 import { getPageContext } from '../../../pages/page-context';
 import { parseForm } from '../../../pages/parse-form';
 import { sendPage } from '../../../pages/send-page';
+import type { RecipientDependencies } from '../recipient-dependencies';
 import { PinPage, type PinPageProps } from '../views/PinPage';
 import { RECIPIENT_TEXTS } from '../views/texts';
 import { getVisitAttempt, type LinkRoute } from './authorize-visit';
@@ -14,7 +14,7 @@ import { setVisitorCookie, signVisitor } from './visitor-cookie';
 
 const pinFormSchema = z.object({ pin: pinSchema });
 
-export function registerPinRoute(server: HttpServer, dependencies: Dependencies): void {
+export function registerPinRoute(server: HttpServer, dependencies: RecipientDependencies): void {
   const { config, keyring } = dependencies;
 
   server.post<LinkRoute>('/s/:token/pin', async (request, reply) => {

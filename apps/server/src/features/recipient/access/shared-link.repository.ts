@@ -1,5 +1,6 @@
 import type { Position, PositionType } from '@vault/domain';
 import type pg from 'pg';
+import { hashToken } from '../../../crypto/tokens';
 import type { UserRow } from '../../../database/tables/accounts';
 import type { LinkRow } from '../../../database/tables/links';
 import type { DocumentRow, StoredTemplate } from '../../../database/tables/records';
@@ -25,6 +26,12 @@ export type SharedLink = Pick<LinkRow, 'id' | 'userId' | 'label' | 'recipientNam
     pinLockedUntil: string | null;
     firstAccessAt: string | null;
   };
+
+export interface SharedLinkKey {
+  token: string;
+  /** Limits `documents` to this one. */
+  documentId?: string;
+}
 
 type SharedLinkRow = SharedLink & { documents: SelectedDocument[]; positions: SharedPosition[] };
 
@@ -68,12 +75,12 @@ function buildQueryText(scope: 'allDocuments' | 'oneDocument'): string {
 const ALL_DOCUMENTS_QUERY = { name: 'sharedLink', text: buildQueryText('allDocuments') };
 const ONE_DOCUMENT_QUERY = { name: 'sharedDocument', text: buildQueryText('oneDocument') };
 
-/** Reads one consistent, unchecked state. `documentId` limits `documents` to that one. */
+/** Reads one consistent, unchecked state. */
 export async function findSharedLink(
   pool: pg.Pool,
-  tokenHash: Buffer,
-  documentId: string | undefined,
+  { token, documentId }: SharedLinkKey,
 ): Promise<SharedLinkRow | undefined> {
+  const tokenHash = hashToken(token);
   const { rows } = await pool.query<SharedLinkRow>(
     documentId === undefined
       ? { ...ALL_DOCUMENTS_QUERY, values: [tokenHash] }

@@ -1,6 +1,5 @@
 import type { DataKeyOwner } from '../../../crypto/keyring';
 import type { StoredTemplate } from '../../../database/tables/records';
-import type { Dependencies } from '../../../dependencies';
 import type { PlaintextStream } from '../../../storage/encrypted-files';
 import { getDocument } from '../../documents/documents.repository';
 import { getTemplateKey } from '../../files/file-keys';
@@ -11,6 +10,7 @@ import {
   type LinkRequest,
 } from '../access/authorize-visit';
 import type { SharedLink } from '../access/shared-link.repository';
+import type { RecipientDependencies } from '../recipient-dependencies';
 import { runVisitorPdfWork } from './pdf-work';
 
 export interface FileVisit extends DocumentVisit {
@@ -22,7 +22,7 @@ export function getLinkOwner({ userId, wrappedDataKey }: SharedLink): DataKeyOwn
 }
 
 export function buildMissingTemplate(
-  dependencies: Dependencies,
+  dependencies: RecipientDependencies,
   link: SharedLink,
   documentId: string,
 ): Promise<void> {
@@ -34,7 +34,7 @@ export function buildMissingTemplate(
 
 /** Applies pending redactions first. Access can end meanwhile, so it is then checked again. */
 export async function authorizeFileVisit(
-  dependencies: Dependencies,
+  dependencies: RecipientDependencies,
   request: LinkRequest,
 ): Promise<FileVisit> {
   const visit = await authorizeDocumentVisit(dependencies, request);
@@ -46,7 +46,7 @@ export async function authorizeFileVisit(
 }
 
 export function openTemplate(
-  { encryptedFiles }: Dependencies,
+  { encryptedFiles }: RecipientDependencies,
   { link, document, template }: FileVisit,
 ): Promise<PlaintextStream> {
   const key = getTemplateKey({ ...document, userId: link.userId }, template.id);
