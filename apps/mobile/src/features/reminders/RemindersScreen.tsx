@@ -1,0 +1,70 @@
+import { getCalendarDate, SYSTEM_TIME_ZONE } from '@vault/domain';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { usePlatform } from '../../platform/PlatformContext';
+import { selectDocuments } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { SheetSectionList } from '../../ui/SheetSectionList';
+import { TabScreen } from '../../ui/TabScreen';
+import { SyncBanner } from '../sync-status/SyncBanner';
+import { usePullToRefresh } from '../sync-status/use-pull-to-refresh';
+import { groupReminders } from './group-reminders';
+import { ReminderNotice } from './ReminderNotice';
+import { ReminderRow } from './ReminderRow';
+
+export function RemindersScreen() {
+  const { t } = useTranslation();
+  const { clock, device } = usePlatform();
+  const navigation = useAppNavigation();
+  const refreshProps = usePullToRefresh();
+  // The tab stays mounted while the app is in the background for days.
+  const today = useSyncExternalStore(device.onAppStateChange, () =>
+    getCalendarDate(clock.getNow(), SYSTEM_TIME_ZONE),
+  );
+  const sections = groupReminders(useAppSelector(selectDocuments), today).map(
+    ({ name, certificates }) => ({
+      key: name,
+      title: t(`reminders.groups.${name}`),
+      data: certificates,
+    }),
+  );
+
+  return (
+    <TabScreen
+      title={t('navigation.titles.Reminders')}
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon="settings"
+          label={t('navigation.titles.CertTypes')}
+          onPress={() => navigation.navigate('CertTypes')}
+        />
+      }
+    >
+      <SyncBanner />
+      <SheetSectionList
+        {...refreshProps}
+        sections={sections}
+        renderRow={(certificate) => <ReminderRow certificate={certificate} today={today} />}
+        ListHeaderComponent={<ReminderNotice />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="bell"
+            title={t('reminders.emptyTitle')}
+            message={t('reminders.emptyMessage')}
+          >
+            <Button
+              icon="scan-line"
+              label={t('reminders.scanCertificate')}
+              onPress={() => navigation.navigate('Scanner', {})}
+            />
+          </EmptyState>
+        }
+      />
+    </TabScreen>
+  );
+}
