@@ -1,0 +1,55 @@
+import { codeCredentialsSchema, type CodeCredentials } from '@vault/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../errors/ActionButton';
+import { useAction } from '../../errors/use-action';
+import { TextField } from '../../ui/form/TextField';
+import { useZodForm } from '../../ui/form/use-zod-form';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { SheetContent } from '../../ui/SheetContent';
+import { Text } from '../../ui/Text';
+import { CODE_INPUT_PROPS } from '../auth/input-props';
+import { ResendCodeButton } from '../auth/ResendCodeButton';
+
+interface CodeFormProps {
+  /** The address to which a code was just sent. */
+  email: string;
+  submitLabel: string;
+  sendCode: () => Promise<void>;
+  onSubmit: (credentials: CodeCredentials) => Promise<void>;
+  /** Further buttons below the form. */
+  children?: ReactNode;
+}
+
+export function CodeForm({ email, submitLabel, sendCode, onSubmit, children }: CodeFormProps) {
+  const { t } = useTranslation();
+  const form = useZodForm(codeCredentialsSchema, { email, code: '' });
+  const submitAction = useAction(form.handleSubmit(onSubmit));
+
+  const footer = (
+    <ActionButton
+      label={submitLabel}
+      action={submitAction}
+      unreachableTitle={t('auth.unavailable')}
+    />
+  );
+  return (
+    <Screen footer={footer}>
+      <Sheet>
+        <SheetContent>
+          <Text>{t('auth.codeSent', { email })}</Text>
+          <TextField
+            control={form.control}
+            name="code"
+            label={t('auth.code')}
+            onSubmitEditing={() => submitAction.start()}
+            {...CODE_INPUT_PROPS}
+          />
+        </SheetContent>
+      </Sheet>
+      <ResendCodeButton sendCode={sendCode} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useAccountManager } from '../../account/AccountContext';
+import { ActionButton } from '../../errors/ActionButton';
+import { hasErrorCode } from '../../errors/app-error';
+import { useAction } from '../../errors/use-action';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { SheetContent } from '../../ui/SheetContent';
+import { Text } from '../../ui/Text';
+import { ManageSubscriptionRow } from '../plans/StoreRows';
+import { deleteAccount } from './account-api';
+import { ExportRow } from './ExportRow';
+import { Reauthentication } from './Reauthentication';
+
+type Step = 'explanation' | 'reauthentication' | 'deletion';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const manager = useAccountManager();
+  const [step, setStep] = useState<Step>('explanation');
+  const deleteAction = useAction(async () => {
+    setStep('deletion');
+    const isConfirmed = await account.platform.dialogs.requestConfirmation({
+      title: t('settings.deletion.confirmTitle'),
+      message: t('settings.deletion.consequences'),
+      confirmLabel: t('settings.deletion.confirm'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await deleteAccount(account);
+      await manager.signOut();
+    } catch (error) {
+      if (!hasErrorCode(error, 'recent_sign_in_required')) throw error;
+      setStep('reauthentication');
+    }
+  });
+
+  if (step === 'reauthentication') return <Reauthentication onSuccess={deleteAction.start} />;
+  const footer =
+    step === 'explanation' ? (
+      <Button
+        variant="destructive"
+        label={t('common.continue')}
+        onPress={() => setStep('reauthentication')}
+      />
+    ) : (
+      <ActionButton
+        variant="destructive"
+        label={t('settings.deletion.confirm')}
+        action={deleteAction}
+        unreachableTitle={t('auth.unavailable')}
+      />
+    );
+  return (
+    <Screen footer={footer}>
+      <Explanation />
+    </Screen>
+  );
+}
+
+function Explanation() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Sheet>
+        <ListRow
+          icon="triangle-alert"
+          title={t('settings.deletion.warning')}
+          subtitle={t('settings.deletion.consequences')}
+          isDestructive
+        />
+      </Sheet>
+      <Sheet title={t('settings.deletion.exportTitle')}>
+        <ExportRow />
+      </Sheet>
+      <Sheet title={t('settings.deletion.billingTitle')}>
+        <SheetContent>
+          <Text>{t('settings.deletion.billing')}</Text>
+        </SheetContent>
+        <ManageSubscriptionRow />
+      </Sheet>
+    </>
+  );
+}

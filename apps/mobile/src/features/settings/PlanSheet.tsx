@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectProfile } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { PlanStatusRow } from '../plans/PlanStatusRow';
+import { ManageSubscriptionRow, RestorePurchasesRow } from '../plans/StoreRows';
+
+export function PlanSheet() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { tier, tierSource } = useAppSelector(selectProfile);
+
+  return (
+    <Sheet title={t('plans.currentPlan')}>
+      <PlanStatusRow />
+      {tierSource !== 'lifetime' && (
+        <ListRow
+          icon="arrow-up"
+          title={t(tier === 'free' ? 'settings.upgrade' : 'settings.changePlan')}
+          hasChevron
+          onPress={() => navigation.navigate('Plans', {})}
+        />
+      )}
+      {/* Also with Lifetime, which does not end an earlier subscription. */}
+      {tier === 'pro' && <ManageSubscriptionRow />}
+      <RestorePurchasesRow />
+    </Sheet>
+  );
+}

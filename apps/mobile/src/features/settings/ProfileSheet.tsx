@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormatters } from '../../i18n/use-formatters';
+import { useAppNavigation } from '../../navigation/routes';
+import { selectProfile } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { SheetContent } from '../../ui/SheetContent';
+import { Text } from '../../ui/Text';
+
+export function ProfileSheet() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const { displayName, headline, birthDate, gender, contactEmail, contactPhone } =
+    useAppSelector(selectProfile);
+  const birthText = birthDate && t('settings.profile.born', { date: formatDate(birthDate) });
+  const details = [[birthText, gender].filter(Boolean).join(' · '), contactEmail, contactPhone]
+    .filter(Boolean)
+    .join('\n');
+
+  return (
+    <Sheet>
+      <SheetContent>
+        <View>
+          <Text variant="heading">{displayName ?? t('settings.profile.emptyTitle')}</Text>
+          {displayName === null && (
+            <Text color="textMuted">{t('settings.profile.emptyMessage')}</Text>
+          )}
+          {headline !== null && <Text>{headline}</Text>}
+          {details !== '' && (
+            <Text variant="secondary" color="textMuted">
+              {details}
+            </Text>
+          )}
+        </View>
+        <Button
+          icon="pencil"
+          label={t('navigation.titles.ProfileForm')}
+          onPress={() => navigation.navigate('ProfileForm')}
+        />
+      </SheetContent>
+    </Sheet>
+  );
+}

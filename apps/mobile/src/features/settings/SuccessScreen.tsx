@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+
+export function SuccessScreen({ title, message }: { title: string; message: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+      <EmptyState icon="circle-check" title={title} message={message} />
+    </Screen>
+  );
+}
