@@ -9,11 +9,17 @@ import { LinkDetailScreen } from '../features/links/detail/LinkDetailScreen';
 import { LinkEditorScreen } from '../features/links/editor/LinkEditorScreen';
 import { LinkExpiryScreen } from '../features/links/editor/LinkExpiryScreen';
 import { PlansScreen } from '../features/plans/PlansScreen';
+import { CertTypeFormScreen } from '../features/reminders/CertTypeFormScreen';
+import { CertTypesScreen } from '../features/reminders/CertTypesScreen';
 import { DocumentEditScreen } from '../features/review/DocumentEditScreen';
 import { DocumentReviewScreen } from '../features/review/DocumentReviewScreen';
 import { PdfPreviewScreen } from '../features/review/PdfPreviewScreen';
 import { UnreadableImportScreen } from '../features/review/UnreadableImportScreen';
 import { ScannerScreen } from '../features/scanner/ScannerScreen';
+import { ChangeEmailScreen } from '../features/settings/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
+import { ProfileFormScreen } from '../features/settings/ProfileFormScreen';
 import { PositionDetailScreen } from '../features/timeline/PositionDetailScreen';
 import { PositionFormScreen } from '../features/timeline/PositionFormScreen';
 import { DocumentDetailScreen } from '../features/vault/DocumentDetailScreen';
@@ -59,6 +65,12 @@ export function RootNavigator() {
       />
       <Stack.Screen name="Contacts" component={ContactsScreen} />
       <Stack.Screen name="Plans" component={PlansScreen} />
+      <Stack.Screen name="CertTypes" component={CertTypesScreen} />
+      <Stack.Screen name="CertTypeForm" component={CertTypeFormScreen} />
+      <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

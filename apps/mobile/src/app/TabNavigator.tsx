@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { LinksScreen } from '../features/links/LinksScreen';
+import { RemindersScreen } from '../features/reminders/RemindersScreen';
+import { useReminderNotifications } from '../features/reminders/use-reminder-notifications';
 import { useIncomingPdfs } from '../features/scanner/use-incoming-pdfs';
+import { ProfileScreen } from '../features/settings/ProfileScreen';
 import { TimelineScreen } from '../features/timeline/TimelineScreen';
 import { VaultScreen } from '../features/vault/VaultScreen';
 import type { TabParamList } from '../navigation/routes';
@@ -24,6 +27,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const theme = useTheme();
   useIncomingPdfs();
+  useReminderNotifications();
 
   return (
     <Tab.Navigator
@@ -39,6 +43,8 @@ export function TabNavigator() {
       <Tab.Screen name="Timeline" component={TimelineScreen} />
       <Tab.Screen name="Vault" component={VaultScreen} />
       <Tab.Screen name="Links" component={LinksScreen} />
+      <Tab.Screen name="Reminders" component={RemindersScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

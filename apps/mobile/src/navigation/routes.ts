@@ -56,6 +56,13 @@ export type RootStackParamList = {
   FairQrCode: { linkId: string };
   Contacts: { linkId: string };
   Plans: { reason?: UpgradeReason };
+  CertTypes: undefined;
+  /** Edits the type with `code`, or else creates one. */
+  CertTypeForm: { code?: string };
+  ProfileForm: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

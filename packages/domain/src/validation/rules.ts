@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 const VALIDATION_RULES = [
+  'dateInFuture',
   'endBeforeStart',
   'expiryOutOfRange',
   'invalidCode',

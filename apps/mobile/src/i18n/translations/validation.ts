@@ -13,6 +13,7 @@ export const validation = defineTranslations({
     tooFew: 'Choose at least {{limit}}.',
     tooMany: 'Choose no more than {{limit}}.',
     rules: {
+      dateInFuture: 'This date cannot be in the future.',
       endBeforeStart: 'The end month cannot be before the start month.',
       expiryOutOfRange: 'Choose a date between today and 365 days from now.',
       invalidCode: 'Enter the 6-digit code from the e-mail.',
@@ -37,6 +38,7 @@ export const validation = defineTranslations({
     tooFew: 'Wählen Sie mindestens {{limit}} aus.',
     tooMany: 'Wählen Sie höchstens {{limit}} aus.',
     rules: {
+      dateInFuture: 'Dieses Datum darf nicht in der Zukunft liegen.',
       endBeforeStart: 'Das Ende darf nicht vor dem Beginn liegen.',
       expiryOutOfRange: 'Wählen Sie ein Datum innerhalb der nächsten 365 Tage.',
       invalidCode: 'Geben Sie den 6-stelligen Code aus der E-Mail ein.',
