@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import type { LinkPatch } from '@vault/domain';
 import { createTextPdf } from '../apps/server/test/pdf/create-pdf';
+import { extractPageTexts } from '../apps/server/test/pdf/read-pdf';
 import { createHttpOwner, type HttpOwner } from '../apps/server/test/recipient/http-owner';
 import { createSampleCareer } from '../apps/server/test/recipient/sample-career';
 import { getTestApiUrl } from '../apps/server/test/test-api';
@@ -19,6 +20,11 @@ async function openLink(page: Page, fields: LinkPatch = {}) {
   return page.goto(url);
 }
 
+async function openDocument(page: Page): Promise<void> {
+  const { url } = await owner.createLink({ documentIds });
+  await page.goto(`${url}/documents/${String(documentIds[0])}`);
+}
+
 async function submitForm(page: Page, fields: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(fields)) await page.locator(`#${name}`).fill(value);
   await Promise.all([page.waitForEvent('load'), page.getByRole('button').click()]);
@@ -31,10 +37,7 @@ const PAGE_OPENERS: Record<string, (page: Page) => Promise<unknown>> = {
     await openLink(page, { isFair: true, fairName: 'Jobmesse Bremen' });
     await submitForm(page, { company: 'Nordwerk', name: 'Jane Doe', email: 'jane' });
   },
-  document: async (page) => {
-    const { url } = await owner.createLink({ documentIds });
-    await page.goto(`${url}/documents/${String(documentIds[0])}`);
-  },
+  document: openDocument,
   'wrong PIN': async (page) => {
     await openLink(page, { pin: '482913' });
     await submitForm(page, { pin: '0000' });
@@ -84,6 +87,12 @@ test('a printout keeps only the contact links', async ({ page }) => {
     'mara.lindqvist@example.com',
     '+49 421 5550123',
   ]);
+});
+
+test('a printout of a 3-page document has 3 pages', async ({ page }) => {
+  await openDocument(page);
+
+  expect(await extractPageTexts(await page.pdf({ format: 'A4' }))).toHaveLength(3);
 });
 
 test.describe('at 360 px without JavaScript', () => {

@@ -21,7 +21,7 @@ const BASE_STYLES = `
   main { margin-bottom: auto; }
   main > * + * { margin-top: 24px; }
   header > * + * { margin-top: 8px; }
-  h1 { font-size: 1.75rem; line-height: 1.2; }
+  h1 { font-size: clamp(1.375rem, 7.2vw, 1.75rem); line-height: 1.2; }
   h2 { font-size: 1.25rem; line-height: 1.3; }
   h2, h3, label, .tab, .button, .rows a { font-weight: 600; }
   h3 { font-size: 1rem; }
@@ -30,11 +30,12 @@ const BASE_STYLES = `
   small, footer { display: block; font-size: 0.875rem; color: var(--muted); }
   footer a { display: inline-block; margin-right: 16px; padding: 12px 0; color: inherit; }
   img { display: block; width: 100%; height: auto; border: 1px solid var(--border); }
-  time { white-space: nowrap; }
+  small span { white-space: nowrap; }
   .lead { font-size: 1.125rem; color: var(--muted); }
   .notice { padding: 12px 16px; border-radius: 4px; background: var(--tab); }
   .multiline { white-space: pre-line; }
   .narrow { width: 100%; max-width: 28rem; margin: 6vh auto auto; }
+  .narrow + footer { text-align: center; }
 `;
 
 const SHEET_STYLES = `
@@ -56,7 +57,7 @@ const SHEET_STYLES = `
     background: linear-gradient(var(--accent) 0 0) 100% 0/9px 9px no-repeat var(--tab);
   }
   .rows a {
-    padding: 12px 14px; border: 1px solid var(--border); border-radius: 6px; font-size: 0.875rem;
+    padding: 12px; border: 1px solid var(--border); border-radius: 6px; font-size: 0.875rem;
     text-decoration: none;
   }
   .rows a:hover { background: var(--tab); }
@@ -76,10 +77,12 @@ const CONTROL_STYLES = `
   [aria-invalid] { border-color: var(--danger); outline-color: var(--danger); outline-offset: 0; }
   .error { color: var(--danger); }
   @media (max-width: 30rem) { .button { flex: auto; } }
+  @media (max-width: 23rem) { li div + a { margin-left: -40px; } }
   @media print {
     body { display: block; min-height: 0; padding: 0; background: none; }
-    footer, nav, .button, .rows a, #contact { display: none; }
-    li, img { break-inside: avoid; }
+    footer, nav, .button, .rows a, #contact, figcaption, header:has(~ figure) { display: none; }
+    figure { margin: 0; }
+    section, li, img { break-inside: avoid; }
     img { max-height: 96vh; object-fit: contain; border: 0; }
   }
 `;

@@ -56,5 +56,5 @@ export async function createHttpOwner() {
     return (await response.json()) as Link;
   }
 
-  return { accessToken, sendRequest, createPosition, createDocument, createLink };
+  return { sendRequest, createPosition, createDocument, createLink };
 }

@@ -8,7 +8,7 @@ export function DocumentDetails({ document, locale }: { document: DocumentView; 
     <small>
       {issuer}
       {issuer && issueDate && ' · '}
-      {issueDate && <time datetime={issueDate}>{formatDate(issueDate, locale)}</time>}
+      {issueDate && <span>{formatDate(issueDate, locale)}</span>}
     </small>
   );
 }
