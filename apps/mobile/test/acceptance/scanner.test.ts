@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createOwner } from '../api-owner';
+import { createDocument, createOwner } from '../api-owner';
 import { createTesseractTextRecognizer } from '../fakes/tesseract-text-recognizer';
 import { readSample } from '../fixtures/files';
-import { createPhone, renderApp, renderSignedInApp, storeSession } from '../render-app';
-import { startScan, waitForUpload } from '../scanner/scanner-actions';
-import { pressButton } from '../user-actions';
+import { createPhone, renderApp, renderSignedInApp, restartApp, storeSession } from '../render-app';
+import { createJpegs, startScan, waitForUpload } from '../scanner/scanner-actions';
+import { openTab, pressButton } from '../user-actions';
 
 const RECOGNITION_TIMEOUT_MS = 90_000;
 
@@ -27,10 +27,25 @@ it('prefills the issuer and the date 12.04.2024 of a scanned certificate', async
 
   await startScan(phone, [readSample('first-aid-certificate.jpg')]);
   await pressButton('Continue');
-  await screen.findByText(/^Text read/, { timeout: RECOGNITION_TIMEOUT_MS });
+  await screen.findByText(/^Text read/, {}, { timeout: RECOGNITION_TIMEOUT_MS });
 
   expect(screen.getByLabelText('Issuer')).toHaveDisplayValue('Sanitätsschule Weserland gGmbH');
   expect(screen.getByLabelText('Issue date')).toHaveDisplayValue('12 Apr 2024');
   await pressButton('Save');
   expect(await waitForUpload(owner)).toMatchObject({ issueDate: '2024-04-12' });
+});
+
+it('opens the plans screen instead of saving a fourth document on the free tier', async () => {
+  const owner = await createOwner();
+  for (const title of ['First', 'Second', 'Third']) await createDocument(owner, { title });
+  const phone = await renderSignedInApp(owner);
+  await startScan(phone, await createJpegs(1));
+  await pressButton('Continue');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/The free plan holds 3 documents/)).toBeOnTheScreen();
+  await restartApp(phone);
+  await openTab('Vault');
+  expect(await screen.findByText('3/3 documents')).toBeOnTheScreen();
 });

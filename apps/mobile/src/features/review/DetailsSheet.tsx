@@ -39,6 +39,9 @@ export function DetailsSheet({ form, candidates, isHighlighted }: DetailsSheetPr
           name="title"
           label={t('review.title')}
           placeholder={form.defaultTitle}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
         />
         <TextField
           {...fieldProps}

@@ -18,10 +18,10 @@ import { DetailsSheet } from './DetailsSheet';
 import { buildDocumentPatch } from './document-patch';
 import { getDocumentValues } from './form-values';
 import { PreviewSheet } from './PreviewSheet';
-import { SelectedLinksNote } from './SelectedLinksNote';
 import { useDocumentForm } from './use-document-form';
 import { useLiveLinks } from './use-live-links';
 import { ValiditySheet } from './ValiditySheet';
+import { VisibilityNote } from './VisibilityNote';
 import { VisibilitySheets } from './VisibilitySheets';
 
 function StoredFilePreview({ document }: { document: VaultDocument }) {
@@ -66,7 +66,7 @@ function DocumentEditForm({ document }: { document: VaultDocument }) {
 
   const footer = (
     <>
-      <SelectedLinksNote links={liveLinks.selectedLinks} />
+      <VisibilityNote values={form.values} links={liveLinks.selectedLinks} />
       <ActionButton label={t('common.save')} action={saveAction} />
     </>
   );

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createDocument,
   createLink,
   createOwner,
   createPosition,
@@ -7,7 +8,7 @@ import {
   type Owner,
 } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
-import { renderSignedInApp } from '../../../test/render-app';
+import { renderSignedInApp, restartApp } from '../../../test/render-app';
 import { FIRST_AID_PAGE, PAYSLIP_PAGE } from '../../../test/scanner/recognized-pages';
 import {
   leaveScreen,
@@ -117,6 +118,21 @@ it('offers the app lock after saving a private document', async () => {
       { title: 'Protect your private documents?' },
     ]),
   );
+});
+
+it('saves the same form after a purchase at the free limit', async () => {
+  for (const title of ['First', 'Second', 'Third']) await createDocument(owner, { title });
+  await restartApp(phone);
+  await openTab('Vault');
+  await screen.findByText('3/3 documents');
+  await sharePdf(phone, FIRST_AID_PAGE);
+  await enterText('Title', 'Fourth');
+  await pressButton('Save');
+
+  await pressButton(/^Get Pro/);
+  await pressButton('Save');
+
+  expect(await waitForUpload(owner, 4)).toMatchObject({ title: 'Fourth' });
 });
 
 describe('input', () => {

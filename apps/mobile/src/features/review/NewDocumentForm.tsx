@@ -11,13 +11,13 @@ import { DuplicateBanner } from './DuplicateBanner';
 import type { SubmittedFields } from './form-values';
 import type { PreparedPdf } from './prepare-pdf';
 import { RecognitionSheet } from './RecognitionSheet';
-import { SelectedLinksNote } from './SelectedLinksNote';
 import { useDocumentForm } from './use-document-form';
 import { useLiveLinks } from './use-live-links';
 import { useRecognition } from './use-recognition';
 import { useReviewDefaults } from './use-review-defaults';
 import { useSaveNewDocument } from './use-save-new-document';
 import { ValiditySheet } from './ValiditySheet';
+import { VisibilityNote } from './VisibilityNote';
 import { VisibilitySheets } from './VisibilitySheets';
 
 export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: PreparedPdf }) {
@@ -52,7 +52,7 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
 
   const footer = (
     <>
-      <SelectedLinksNote links={liveLinks.selectedLinks} />
+      <VisibilityNote values={form.values} links={liveLinks.selectedLinks} />
       <ActionButton label={t('common.save')} action={saveAction} />
       {scannerKey && !renewedDocument && !isKeyboardOpen ? (
         <Button

@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { DocumentPatch, RecognizedPage } from '@vault/domain';
-import { createDocument, createOwner, getSnapshot, type Owner } from '../../../test/api-owner';
+import {
+  createDocument,
+  createLink,
+  createOwner,
+  getSnapshot,
+  type Owner,
+} from '../../../test/api-owner';
 import { createPdf } from '../../../test/fixtures/files';
 import { createPhone, renderApp, storeSession } from '../../../test/render-app';
 import { FIRST_AID_PAGE, PAYSLIP_PAGE } from '../../../test/scanner/recognized-pages';
@@ -14,10 +20,11 @@ beforeEach(async () => {
 });
 
 async function pickReplacement(
-  recognizedPage: RecognizedPage,
+  recognizedPage: RecognizedPage | Promise<RecognizedPage>,
   fields: DocumentPatch = {},
 ): Promise<void> {
-  await createDocument(owner, { title: 'Original', ...fields });
+  const { id } = await createDocument(owner, { title: 'Original', ...fields });
+  await createLink(owner, { documentIds: [id] });
   const phone = await createPhone();
   await storeSession(phone, owner);
   await renderApp({
@@ -60,4 +67,10 @@ it('makes the document private when the new file is a pay slip', async () => {
   await pressButton('Replace file');
 
   expect(await waitForReplacement()).toMatchObject({ isPrivate: true });
+});
+
+it('does not replace a shared file while the new one is still being read', async () => {
+  await pickReplacement(new Promise(() => undefined));
+
+  expect(await screen.findByRole('button', { name: 'Replace file' })).toBeDisabled();
 });

@@ -18,6 +18,7 @@ import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { buildSavedPagesRemoval } from '../scanner/scan-draft';
+import { useSharedLinks } from '../vault/use-shared-links';
 import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
 import { DuplicateBanner } from './DuplicateBanner';
 import type { PreparedPdf } from './prepare-pdf';
@@ -43,6 +44,8 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
   const isPrivacyOffered =
     !isPrivateDocument(document) &&
     isPrivateCategory(recognition.result?.fields.category ?? 'other');
+  // Links must not get a file before it is known not to be a pay slip or an identity document.
+  const isAwaitingRecognition = useSharedLinks(document.id).length > 0 && recognition.isRunning;
 
   const replaceAction = useAction(async () => {
     if (isPrivacyOffered && isPrivacyAccepted) {
@@ -75,9 +78,13 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
         </Sheet>
       )}
       <Text variant="secondary" color="textMuted" isCentered>
-        {t('review.replaceHint', { title: document.title })}
+        {t(isAwaitingRecognition ? 'review.recognition.running' : 'review.replaceHint')}
       </Text>
-      <ActionButton label={t('review.replaceFile')} action={replaceAction} />
+      <ActionButton
+        label={t('review.replaceFile')}
+        action={replaceAction}
+        isDisabled={isAwaitingRecognition}
+      />
     </>
   );
 

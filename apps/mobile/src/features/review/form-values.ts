@@ -44,19 +44,23 @@ export const EMPTY_FORM_VALUES: FormValues = {
   isPrivate: false,
 };
 
+export function isFormPrivate({
+  category,
+  isPrivate,
+}: Pick<FormValues, 'category' | 'isPrivate'>): boolean {
+  return isPrivateDocument({ isPrivate, category: category ?? 'other' });
+}
+
 /** With a `defaultTitle`, the empty form is valid, so a failed recognition never blocks saving. */
 export function createFormSchema(defaultTitle: string): z.ZodType<SubmittedFields, FormValues> {
   return formValuesSchema
-    .transform(({ doesNotExpire, ...values }) => {
-      const category = values.category ?? 'other';
-      return {
-        ...values,
-        category,
-        title: values.title.trim() || defaultTitle,
-        validUntil: doesNotExpire ? null : values.validUntil,
-        isPrivate: isPrivateDocument({ ...values, category }),
-      };
-    })
+    .transform(({ doesNotExpire, ...values }) => ({
+      ...values,
+      title: values.title.trim() || defaultTitle,
+      validUntil: doesNotExpire ? null : values.validUntil,
+      category: values.category ?? 'other',
+      isPrivate: isFormPrivate(values),
+    }))
     .pipe(documentFormSchema);
 }
 

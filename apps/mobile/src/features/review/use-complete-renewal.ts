@@ -8,12 +8,6 @@ import { saveMutation } from '../../store/record-edits';
 import { selectLinks } from '../../store/selectors';
 import { updateLink } from '../links/links-api';
 
-export function findLinksShowing(links: Link[], documentId: string): Link[] {
-  return links.filter(
-    ({ state, documentIds }) => state !== 'withdrawn' && documentIds.includes(documentId),
-  );
-}
-
 /**
  * Returns a function that ends the old certificate's reminder and offers to swap it in its links.
  * It never rejects, because the new certificate is saved by then.
@@ -43,7 +37,9 @@ export function useCompleteRenewal() {
   }
 
   function getLinksShowing(documentId: string): Link[] {
-    return findLinksShowing(selectLinks(account.store.getState()), documentId);
+    return selectLinks(account.store.getState()).filter(
+      ({ state, documentIds }) => state !== 'withdrawn' && documentIds.includes(documentId),
+    );
   }
 
   function swapInLinks(oldDocumentId: string, newDocumentId: string): Promise<void> {

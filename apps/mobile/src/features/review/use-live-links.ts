@@ -1,8 +1,8 @@
-import { isLiveForPosition, isPrivateDocument, type Link, type VaultDocument } from '@vault/domain';
+import { isLiveForPosition, type Link, type VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { selectLinks } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
-import type { FormValues } from './form-values';
+import { isFormPrivate, type FormValues } from './form-values';
 
 export interface LiveLinks {
   /** The live links that can take the document at its chosen position. */
@@ -16,8 +16,7 @@ function findOfferedLinks(
   values: FormValues,
   original: VaultDocument | null,
 ): Link[] {
-  const isPrivate = isPrivateDocument({ ...values, category: values.category ?? 'other' });
-  if (isPrivate || values.positionId === original?.positionId) return [];
+  if (isFormPrivate(values) || values.positionId === original?.positionId) return [];
   return links
     .filter((link) => isLiveForPosition(link, values.positionId))
     .filter((link) => !original || !link.documentIds.includes(original.id));

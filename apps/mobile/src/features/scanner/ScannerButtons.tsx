@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction, type Action } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { spacing } from '../../ui/theme/tokens';
 import type { CameraPermission } from './use-camera-permission';
 import type { PageSource } from './use-page-capture';
 
@@ -27,7 +29,7 @@ export function ScannerButtons({
   const cameraVariant = hasPages ? 'secondary' : 'primary';
 
   return (
-    <>
+    <View style={styles.buttons}>
       <ButtonRow>
         <Button
           variant="secondary"
@@ -60,6 +62,10 @@ export function ScannerButtons({
           onPress={() => captureAction.start('camera')}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+});

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import type { Failure } from '../../errors/app-error';
 import { useAction } from '../../errors/use-action';
-import { readScanDraft, updateDraftPages } from './scan-draft';
+import { updateDraftPages } from './scan-draft';
 
 /**
  * Asks whether to keep or discard unsaved pages before the Scanner closes, and keeps it open while
  * pages are being stored. Returns the failure of discarding.
  */
 export function useLeaveScannerConfirmation(state: {
-  hasPages: boolean;
+  pageCount: number;
   isStoringPages: boolean;
 }): Failure | null {
   const { t } = useTranslation();
@@ -18,13 +18,12 @@ export function useLeaveScannerConfirmation(state: {
   const navigation = useNavigation();
 
   const leaveAction = useAction(async (navigationAction: NavigationAction) => {
-    // `hasPages` is stale when Document Review has saved the pages and closes both screens.
-    const { pages } = await readScanDraft(connection);
+    // Document Review closes the Scanner with RESET after saving. Remaining pages are then kept.
     const isDiscarded =
-      pages.length > 0 &&
+      navigationAction.type !== 'RESET' &&
       (await platform.dialogs.requestConfirmation({
         title: t('scanner.discardTitle'),
-        message: t('scanner.unsavedPages', { count: pages.length }),
+        message: t('scanner.unsavedPages', { count: state.pageCount }),
         confirmLabel: t('common.discard'),
         cancelLabel: t('scanner.keepForLater'),
         isDestructive: true,
@@ -33,7 +32,7 @@ export function useLeaveScannerConfirmation(state: {
     navigation.dispatch(navigationAction);
   });
 
-  usePreventRemove(state.hasPages || state.isStoringPages, ({ data }) => {
+  usePreventRemove(state.pageCount > 0 || state.isStoringPages, ({ data }) => {
     if (!state.isStoringPages) leaveAction.start(data.action);
   });
 

@@ -37,7 +37,7 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
     await reloadDraft();
   });
   const discardFailure = useLeaveScannerConfirmation({
-    hasPages: pages.length > 0,
+    pageCount: pages.length,
     isStoringPages: capture.progress !== null,
   });
 
