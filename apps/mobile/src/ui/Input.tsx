@@ -25,6 +25,8 @@ export function Input({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // With `blurAndSubmit`, `multiline` only wraps a long value, and Return adds no line.
+  const isTextArea = inputProps.multiline && inputProps.submitBehavior !== 'blurAndSubmit';
   return (
     <InputFrame isActive={isFocused} isInvalid={isInvalid} isHighlighted={isHighlighted}>
       {leading}
@@ -40,7 +42,11 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isTextArea && styles.textArea,
+        ]}
         {...inputProps}
       />
       {trailing}
@@ -60,9 +66,9 @@ const useStyles = createStyles(({ colors, sizes, spacing, typography }) => ({
     color: colors.text,
   },
   multiline: {
-    minHeight: 96,
     maxHeight: 176,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  textArea: { minHeight: 96 },
 }));
