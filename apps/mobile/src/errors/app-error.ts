@@ -9,6 +9,7 @@ type LocalErrorCode =
   | 'changes_not_synced'
   | 'database_key_lost'
   | 'disk_full'
+  | 'document_changed'
   | 'network'
   | 'secret_store_failed'
   | 'unknown';

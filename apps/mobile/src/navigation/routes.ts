@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { PaidFeature } from '@vault/domain';
+import type { PaidFeature, VaultDocument } from '@vault/domain';
 import type { ImportedFile } from '../platform/pdf-source';
 
 export type TabParamList = {
@@ -45,7 +45,12 @@ export type RootStackParamList = {
   DocumentDetail: { documentId: string };
   DocumentViewer: { documentId: string };
   Redaction: { documentId: string };
+  RedactedCopy: { document: VaultDocument };
   ApplicationPdf: undefined;
+  /** `confirmedPrivateIds` are the private documents that the user agreed to include. */
+  ApplicationOrder: { documentIds: string[]; confirmedPrivateIds: string[] };
+  /** `documents` are as the user saw them, so that a later change can be detected. */
+  ApplicationResult: { documents: VaultDocument[]; maxSizeBytes: number | null };
   /** Edits the link with `linkId`, or else creates one. */
   LinkEditor: NewLinkOptions & { linkId?: string };
   /** `newPin` was just saved. It is shown once, because the API never returns a PIN. */

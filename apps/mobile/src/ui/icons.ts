@@ -68,12 +68,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 // Imported individually because Metro does not tree-shake the 1.5 MB package index.
 export const ICONS = {
@@ -147,12 +150,15 @@ export const ICONS = {
   smartphone: Smartphone,
   trash: Trash,
   'triangle-alert': TriangleAlert,
+  'undo-2': Undo2,
   unlink: Unlink,
   user: User,
   users: Users,
   'wifi-off': WifiOff,
   wrench: Wrench,
   x: X,
+  'zoom-in': ZoomIn,
+  'zoom-out': ZoomOut,
 };
 
 export type IconName = keyof typeof ICONS;

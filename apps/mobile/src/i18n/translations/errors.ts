@@ -9,6 +9,7 @@ export const errors = defineTranslations({
     database_key_lost:
       'This phone no longer has the key to its copy of your vault. Everything that was backed up can be downloaded again.',
     disk_full: 'Your phone’s storage is full. Free some space and try again. Nothing was deleted.',
+    document_changed: 'A document has changed in the meantime. Check it and try again.',
     document_limit_reached: 'Your free plan has no room for another document.',
     document_private: 'Private documents cannot be shared.',
     email_in_use: 'Another account already uses this e-mail address.',
@@ -62,6 +63,8 @@ export const errors = defineTranslations({
       'Dieses Telefon hat den Schlüssel zu seiner Kopie Ihres Tresors nicht mehr. Alles Gesicherte lässt sich neu herunterladen.',
     disk_full:
       'Der Speicher Ihres Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut. Es wurde nichts gelöscht.',
+    document_changed:
+      'Ein Dokument wurde inzwischen geändert. Prüfen Sie es und versuchen Sie es erneut.',
     document_limit_reached: 'Ihr kostenloser Tarif hat keinen Platz für ein weiteres Dokument.',
     document_private: 'Private Dokumente lassen sich nicht teilen.',
     email_in_use: 'Diese E-Mail-Adresse gehört bereits zu einem anderen Konto.',
