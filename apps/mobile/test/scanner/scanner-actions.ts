@@ -60,7 +60,7 @@ export async function leaveScreen(visibleText: string): Promise<void> {
 }
 
 /** Resolves to the newest document on the server, once `documentCount` have their files. */
-export function waitForUpload(owner: Owner, documentCount = 1): Promise<VaultDocument> {
+export async function waitForUpload(owner: Owner, documentCount = 1): Promise<VaultDocument> {
   return waitFor(async () => {
     const documents = (await getSnapshot(owner)).documents.filter(({ fileSha256 }) => fileSha256);
     const [newestDocument] = documents;

@@ -1,0 +1,103 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createDocument,
+  createLink,
+  createOwner,
+  getSnapshot,
+  type Owner,
+} from '../../../test/api-owner';
+import type { FakePlatform } from '../../../test/fakes/fake-platform';
+import { createPhone, renderApp, storeSession } from '../../../test/render-app';
+import { FIRST_AID_PAGE } from '../../../test/scanner/recognized-pages';
+import {
+  createJpegs,
+  scanImages,
+  waitForRecognition,
+  waitForUpload,
+} from '../../../test/scanner/scanner-actions';
+import { openTab, pressButton } from '../../../test/user-actions';
+
+let owner: Owner;
+let oldDocumentId: string;
+let phone: FakePlatform;
+
+beforeEach(async () => {
+  owner = await createOwner({ tier: 'pro' });
+  const oldDocument = await createDocument(owner, {
+    title: 'First aid course',
+    certType: 'first_aid',
+    issueDate: '2022-05-01',
+    reminderLeadDays: 14,
+  });
+  oldDocumentId = oldDocument.id;
+  await createLink(owner, { documentIds: [oldDocumentId] });
+  phone = await createPhone();
+  await storeSession(phone, owner);
+  await renderApp({
+    ...phone,
+    textRecognizer: { recognizeText: () => Promise.resolve(FIRST_AID_PAGE) },
+  });
+  await openTab('Reminders');
+  await pressButton(/Add renewal/);
+  await scanImages(phone, await createJpegs(1));
+  await pressButton('Continue');
+  await waitForRecognition();
+});
+
+async function saveRenewal(): Promise<void> {
+  await pressButton('Save');
+  await screen.findByText('Shared in');
+}
+
+async function getSharedDocumentIds(): Promise<string[]> {
+  return (await getSnapshot(owner)).links.flatMap(({ documentIds }) => documentIds);
+}
+
+it("takes the old certificate's title and lead time, with the new dates", async () => {
+  await saveRenewal();
+
+  expect(await waitForUpload(owner, 2)).toMatchObject({
+    title: 'First aid course',
+    reminderLeadDays: 14,
+    validUntil: '2026-04-12',
+  });
+});
+
+it("dismisses the old certificate's reminder", async () => {
+  await saveRenewal();
+
+  await waitFor(async () => {
+    const { reminders } = await getSnapshot(owner);
+    expect(reminders.find(({ documentId }) => documentId === oldDocumentId)?.state).toBe(
+      'dismissed',
+    );
+  });
+});
+
+it('swaps the certificates in the link when the user agrees', async () => {
+  await saveRenewal();
+
+  const newDocument = await waitForUpload(owner, 2);
+  expect(await getSharedDocumentIds()).toEqual([newDocument.id]);
+});
+
+it('leaves the link unchanged when the user declines', async () => {
+  phone.dialogs.queueAnswer(false);
+
+  await saveRenewal();
+
+  expect(await getSharedDocumentIds()).toEqual([oldDocumentId]);
+});
+
+it('saves offline and says that the links still show the old certificate', async () => {
+  phone.device.setConnected(false);
+  phone.dialogs.queueAnswer(true);
+  phone.dialogs.queueAnswer(false);
+
+  await saveRenewal();
+
+  expect(phone.dialogs.confirmations.map(({ title }) => title)).toEqual([
+    'Show the new certificate in your links?',
+    'Saved, but your links still show the old certificate',
+  ]);
+});
