@@ -36,6 +36,8 @@ export function createAccountManager(
   const { fileSystem, notifications, secretStore } = platform;
   const runExclusively = createMutex();
   let account: Account | null = null;
+  // Lets `signOut` erase an account whose session the API refused a moment earlier.
+  let lastUserId: string | null = null;
 
   /** Closes the open account, then enters the state that `getNextState` returns. */
   function changeState(getNextState: () => Promise<AccountState>): Promise<void> {
@@ -54,6 +56,7 @@ export function createAccountManager(
   }
 
   async function openSession(storedSession: StoredSession): Promise<AccountState> {
+    lastUserId = storedSession.userId;
     account = await openAccount(platform, storedSession, handleRefusedSession);
     return { status: 'open', account };
   }
@@ -76,15 +79,17 @@ export function createAccountManager(
   }
 
   async function beginSession(tokens: SessionTokens): Promise<AccountState> {
+    // They can belong to another user, whose session the API refused.
+    await notifications.cancelAllNotifications();
     const storedSession = { ...tokens, requestId: null };
     await writeStoredSession(secretStore, storedSession);
     return openSession(storedSession);
   }
 
   async function eraseAccount(): Promise<AccountState> {
-    const storedSession = await readStoredSession(secretStore);
+    const userId = (await readStoredSession(secretStore))?.userId ?? lastUserId;
     await notifications.cancelAllNotifications();
-    if (storedSession) await deleteUserDatabase(platform, storedSession.userId);
+    if (userId !== null) await deleteUserDatabase(platform, userId);
     await deleteStoredSession(secretStore);
     return { status: 'signedOut' };
   }

@@ -37,7 +37,9 @@ export function createAuthorizedClient(platform: Platform, tokens: TokenSource):
     return config;
   });
   client.interceptors.response.use(null, async (error: unknown) => {
-    if (!isAxiosError(error) || error.response?.status !== 401) throw error;
+    if (!isAxiosError(error) || !error.response) throw error;
+    // Other 401s, such as `invalid_code`, refuse the body. Sending it again would use an attempt.
+    if (toAppError(error.response).code !== 'unauthorized') throw error;
     const { config } = error.response;
     tokens.invalidateAccessToken(String(config.headers.Authorization).replace('Bearer ', ''));
     config.headers.setAuthorization(`Bearer ${await tokens.getAccessToken()}`);
@@ -62,6 +64,13 @@ export function assertStatus({ status }: { status: number }, expectedStatus: num
 function throwAppError(error: unknown): never {
   if (!isAxiosError(error)) throw error;
   if (!error.response) throw new AppError('network', error.message);
-  const { code, message, details } = parseResponse(errorBodySchema, error.response);
-  throw new AppError(isApiErrorCode(code) ? code : 'unknown', message, details);
+  throw toAppError(error.response);
+}
+
+function toAppError(response: { status: number; data: unknown }): AppError {
+  const { code, message, details } = parseResponse(errorBodySchema, response);
+  if (isApiErrorCode(code)) return new AppError(code, message, details);
+  // A refusal by a newer server must stay a refusal, or its endless retry would block the outbox.
+  const isRefused = response.status < 500 && ![401, 429].includes(response.status);
+  return new AppError(isRefused ? 'invalid_request' : 'unknown', message, details);
 }

@@ -18,11 +18,13 @@ const SERVER_SETTING = {
 const UNREACHABLE_SINCE_SETTING = { name: 'unreachableSince', schema: z.string() };
 
 type QueueTable = 'outbox' | 'uploads';
+export type Queues = Pick<LocalData, QueueTable>;
+export type ServerState = z.infer<typeof SERVER_SETTING.schema>;
 
 /** The part of the database that the app also holds in memory. Treat it as immutable. */
 export interface LocalData {
   /** The last snapshot from the API; `null` before the first sync on this phone. */
-  server: z.infer<typeof SERVER_SETTING.schema> | null;
+  server: ServerState | null;
   outbox: OutboxEntry[];
   uploads: Upload[];
   /** The PDFs on this phone. Each is the blob whose key is its SHA-256. */

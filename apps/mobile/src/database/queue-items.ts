@@ -39,13 +39,19 @@ export function createOutboxEntry(mutation: Mutation, now: Date): OutboxEntry {
     id: generateUuid(),
     isAcknowledged: false,
     refusal: null,
-    mutation,
+    // An entry that violates its schema would make the stored outbox unreadable.
+    mutation: mutationSchema.parse(mutation),
     createdAt: now.toISOString(),
   };
 }
 
 export function createUpload(fields: Omit<Upload, keyof QueueItem>): Upload {
   return { ...fields, id: generateUuid(), isAcknowledged: false, refusal: null };
+}
+
+/** A refused new document is excluded: discarding it would cost its file. */
+export function isDiscardable({ mutation, refusal }: OutboxEntry): boolean {
+  return refusal !== null && mutation.type !== 'createDocument';
 }
 
 export function isPending({ isAcknowledged, refusal }: QueueItem): boolean {

@@ -8,6 +8,7 @@ import type { FileSystem } from '../platform/file-system';
 import type { SqlStatement } from '../platform/sql';
 import type { AccountServices } from './local-store';
 import { enqueueMutation } from './record-edits';
+import { removeUnreferencedFiles } from './referenced-files';
 import { selectDocument, selectDocuments, selectTier } from './selectors';
 
 /** A validated plaintext PDF. The caller deletes it afterwards. */
@@ -61,7 +62,7 @@ export async function replaceDocumentFile(
     (data) => {
       if (!selectDocument(store.getState(), documentId))
         throw new AppError('not_found', `No document with id ${documentId}`);
-      return enqueueUpload(data, documentId, file);
+      return removeUnreferencedFiles({ ...data, ...enqueueUpload(data, documentId, file) });
     },
     [...blobWrite, ...statements],
   );

@@ -1,31 +1,33 @@
-import { mutationSchema, type Mutation } from '@vault/domain';
+import type { Mutation } from '@vault/domain';
 import type { LocalData } from '../database/local-data';
-import { createOutboxEntry, type QueueItem } from '../database/queue-items';
+import { createOutboxEntry, isDiscardable, type QueueItem } from '../database/queue-items';
 import type { AccountServices } from './local-store';
+import { removeUnreferencedFiles } from './referenced-files';
+
+export function hasEffect(mutation: Mutation): boolean {
+  return !('body' in mutation) || Object.keys(mutation.body).length > 0;
+}
 
 /** Resolves when the edit is committed on the phone. The sync engine then sends it. */
 export async function saveMutation(
   { commitChanges, platform }: AccountServices,
   mutation: Mutation,
 ): Promise<void> {
-  if ('body' in mutation && Object.keys(mutation.body).length === 0) return;
+  if (!hasEffect(mutation)) return;
   await commitChanges((data) => enqueueMutation(data, mutation, platform.clock.getNow()));
 }
 
-export function enqueueMutation(
-  { outbox, uploads }: LocalData,
-  mutation: Mutation,
-  now: Date,
-): Pick<LocalData, 'outbox' | 'uploads'> {
-  // An entry that violates its schema would make the stored outbox unreadable.
-  const entry = createOutboxEntry(mutationSchema.parse(mutation), now);
-  if ('body' in mutation) return { outbox: [...outbox, entry], uploads };
+export function enqueueMutation(data: LocalData, mutation: Mutation, now: Date): LocalData {
+  const { outbox, uploads } = data;
+  const entry = createOutboxEntry(mutation, now);
+  if ('body' in mutation) return { ...data, outbox: [...outbox, entry] };
 
   // A deletion supersedes the record's queued items, so that a refused one cannot block it.
-  return {
+  return removeUnreferencedFiles({
+    ...data,
     outbox: [...outbox.filter((other) => other.mutation.recordId !== mutation.recordId), entry],
     uploads: uploads.filter(({ documentId }) => documentId !== mutation.recordId),
-  };
+  });
 }
 
 export function clearRefusal<Item extends QueueItem>(item: Item): Item {
@@ -48,5 +50,7 @@ export function discardOutboxEntry(
   { commitChanges }: AccountServices,
   entryId: string,
 ): Promise<void> {
-  return commitChanges(({ outbox }) => ({ outbox: outbox.filter(({ id }) => id !== entryId) }));
+  return commitChanges(({ outbox }) => ({
+    outbox: outbox.filter((entry) => entry.id !== entryId || !isDiscardable(entry)),
+  }));
 }

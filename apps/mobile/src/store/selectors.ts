@@ -10,6 +10,7 @@ import {
   type Tier,
   type VaultDocument,
 } from '@vault/domain';
+import { applyQueuedFile } from './queued-file';
 import type { RootState } from './store';
 
 const TIER_GRACE_PERIOD_MS = 72 * 3600_000;
@@ -58,7 +59,7 @@ export const selectDocuments = createSelector(
     const filesByDocumentId = new Map(uploads.map(({ documentId, file }) => [documentId, file]));
     return documents.map((document) => {
       const file = filesByDocumentId.get(document.id);
-      return file ? { ...document, ...file } : document;
+      return file ? applyQueuedFile(document, file) : document;
     });
   },
 );

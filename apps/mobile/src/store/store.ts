@@ -6,6 +6,8 @@ import type { Failure } from '../errors/app-error';
 /** What the sync engine is doing. Not persisted. */
 export interface SyncActivity {
   isConnected: boolean;
+  /** Whether `databaseEpoch` was read since the account was opened. A restore ends all sessions. */
+  hasCheckedEpoch: boolean;
   /** Why the last attempt failed, while the engine retries with backoff. */
   recordFailure: Failure | null;
   uploadFailure: Failure | null;
@@ -22,6 +24,7 @@ const INITIAL_DATA: LocalData = {
 };
 const INITIAL_ACTIVITY: SyncActivity = {
   isConnected: true,
+  hasCheckedEpoch: false,
   recordFailure: null,
   uploadFailure: null,
   activeUpload: null,

@@ -1,33 +1,35 @@
 import type { VaultDocument } from '@vault/domain';
 import { sendFileRequest } from '../api/file-requests';
-import { runEach } from '../async/run-each';
 import { buildBlobWrite, exportBlob } from '../database/blobs';
 import { AppError } from '../errors/app-error';
 import { withTemporaryDirectory } from '../platform/temporary-directory';
 import { addFileSha256 } from '../store/document-files';
 import type { AccountServices } from '../store/local-store';
+import { selectDocument, selectDocuments } from '../store/selectors';
+import type { RootState } from '../store/store';
 
 function isFileOnPhone({ store }: AccountServices, fileSha256: string): boolean {
   return store.getState().data.fileSha256s.includes(fileSha256);
 }
 
-/** Fetches the files that other phones uploaded, so that the whole vault works offline. */
-export function downloadMissingFiles(services: AccountServices): Promise<void> {
-  const { server, fileSha256s } = services.store.getState().data;
-  const storedSha256s = new Set<string | null>(fileSha256s);
-  const documents = server?.snapshot.documents.filter(
-    ({ fileSha256 }) => !storedSha256s.has(fileSha256),
+/** Returns the documents whose file is on the server, but not on this phone. */
+export function findDocumentsWithoutFile(state: RootState): VaultDocument[] {
+  const storedSha256s = new Set(state.data.fileSha256s);
+  return selectDocuments(state).filter(
+    ({ fileSha256 }) => fileSha256 !== null && !storedSha256s.has(fileSha256),
   );
+}
 
-  return runEach(documents ?? [], async ({ id, fileSha256 }) => {
-    if (fileSha256 === null || isFileOnPhone(services, fileSha256)) return;
-    // While the API is unreachable, trying every file would only drain the battery.
-    const { isConnected, recordFailure } = services.store.getState().activity;
-    if (!isConnected || recordFailure) return;
-    await withTemporaryDirectory(services.platform.fileSystem, (directory) =>
-      downloadFile(services, id, fileSha256, `${directory}/download.pdf`),
-    );
-  });
+/** Fetches a file that another phone uploaded, so that the whole vault works offline. */
+export async function downloadMissingFile(
+  services: AccountServices,
+  { id }: VaultDocument,
+): Promise<void> {
+  const fileSha256 = selectDocument(services.store.getState(), id)?.fileSha256;
+  if (!fileSha256 || isFileOnPhone(services, fileSha256)) return;
+  await withTemporaryDirectory(services.platform.fileSystem, (directory) =>
+    downloadFile(services, id, fileSha256, `${directory}/download.pdf`),
+  );
 }
 
 /**
@@ -68,7 +70,11 @@ async function downloadFile(
     );
   }
   await services.commitChanges(
-    (data) => ({ fileSha256s: addFileSha256(data, fileSha256) }),
+    (data) => {
+      if (!selectDocument(services.store.getState(), documentId))
+        throw new AppError('not_found', `Document ${documentId} was deleted during its download`);
+      return { fileSha256s: addFileSha256(data, fileSha256) };
+    },
     buildBlobWrite(fileSha256, await fileSystem.readBase64Chunks(path)),
   );
 }

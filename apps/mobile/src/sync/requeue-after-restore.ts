@@ -1,86 +1,71 @@
 import {
-  documentFieldsSchema,
   getChangedFields,
   positionInputSchema,
-  profilePatchSchema,
   type Mutation,
+  type Position,
+  type Profile,
   type Snapshot,
-  type VaultDocument,
 } from '@vault/domain';
-import type { LocalData } from '../database/local-data';
-import { createOutboxEntry, createUpload, type Upload } from '../database/queue-items';
+import type { LocalData, Queues } from '../database/local-data';
+import { createOutboxEntry } from '../database/queue-items';
+import { hasEffect } from '../store/record-edits';
+import { createDocumentMutation, createDocumentUpload } from './restored-documents';
 
 /**
  * After the server was restored from a backup, a missing record is lost, not deleted. Queues what
- * the phone has beyond `restored`, but never overwrites a record that is newer in the backup.
+ * `phone`, which includes the effects of the outbox, has beyond `restored`.
  */
 export function requeueAfterRestore(
   data: LocalData,
   phone: Snapshot,
   restored: Snapshot,
   now: Date,
-): Pick<LocalData, 'outbox' | 'uploads'> {
-  const documents = findNewerRecords(phone.documents, restored.documents);
-  const mutations: Mutation[] = [
-    createProfileMutation(phone),
+): Queues {
+  const positionsById = new Map(restored.positions.map((position) => [position.id, position]));
+  const documentsById = new Map(restored.documents.map((document) => [document.id, document]));
+  const mutations = [
+    createProfileMutation(phone.profile, restored.profile),
     ...createCertTypeMutations(phone, restored),
-    ...findNewerRecords(phone.positions, restored.positions).map((position): Mutation => ({
-      type: 'createPosition',
-      recordId: position.id,
-      body: positionInputSchema.parse(position),
-    })),
-    ...documents.map((document): Mutation => ({
-      type: 'createDocument',
-      recordId: document.id,
-      body: { ...documentFieldsSchema.parse(document), linkIds: [] },
-    })),
+    ...phone.positions.map((position) =>
+      createPositionMutation(position, positionsById.get(position.id)),
+    ),
+    ...phone.documents.map((document) =>
+      createDocumentMutation(document, documentsById.get(document.id)),
+    ),
   ];
 
-  const uploads = phone.documents.flatMap((document) => {
-    const queued = data.uploads.find(({ documentId }) => documentId === document.id);
-    const file =
-      queued?.file ?? (documents.includes(document) ? findLocalFile(data, document) : null);
-    if (!file) return [];
-
-    const replacedSha256s = [...(queued?.replacedSha256s ?? [])];
-    const backup = restored.documents.find(({ id }) => id === document.id);
-    if (backup?.fileSha256 && backup.updatedAt <= document.updatedAt)
-      replacedSha256s.push(backup.fileSha256);
-    return createUpload({ documentId: document.id, file, replacedSha256s });
-  });
-
   return {
-    outbox: [...data.outbox, ...mutations.map((mutation) => createOutboxEntry(mutation, now))],
-    uploads,
+    outbox: [
+      ...data.outbox.filter(({ isAcknowledged }) => !isAcknowledged),
+      ...mutations.filter(hasEffect).map((mutation) => createOutboxEntry(mutation, now)),
+    ],
+    uploads: phone.documents.flatMap(
+      (document) => createDocumentUpload(data, document, documentsById.get(document.id)) ?? [],
+    ),
   };
 }
 
-function findNewerRecords<Item extends { id: string; updatedAt: string }>(
-  phoneRecords: Item[],
-  restoredRecords: Item[],
-): Item[] {
-  const backupsById = new Map(restoredRecords.map((record) => [record.id, record]));
-  return phoneRecords.filter((record) => {
-    const backup = backupsById.get(record.id);
-    if (!backup) return true;
-    return (
-      backup.updatedAt <= record.updatedAt &&
-      Object.keys(getChangedFields(backup, record)).length > 0
-    );
+function createPositionMutation(position: Position, restored: Position | undefined): Mutation {
+  const fields = positionInputSchema.parse(position);
+  if (!restored) return { type: 'createPosition', recordId: position.id, body: fields };
+  const body = restored.updatedAt > position.updatedAt ? {} : getChangedFields(restored, fields);
+  return { type: 'updatePosition', recordId: position.id, body };
+}
+
+/**
+ * A profile has no `updatedAt`, so this only fills gaps. It omits the contact details, which every
+ * link shows and which the user may have removed on another phone.
+ */
+function createProfileMutation(profile: Profile, restored: Profile): Mutation {
+  const displayName = restored.displayName ?? profile.displayName;
+  const body = getChangedFields(restored, {
+    ...(displayName !== null && { displayName }),
+    birthDate: restored.birthDate ?? profile.birthDate,
+    gender: restored.gender ?? profile.gender,
+    headline: restored.headline ?? profile.headline,
+    hideAgeByDefault: restored.hideAgeByDefault || profile.hideAgeByDefault,
+    hideGenderByDefault: restored.hideGenderByDefault || profile.hideGenderByDefault,
   });
-}
-
-function findLocalFile(
-  { fileSha256s }: LocalData,
-  { fileSha256, sizeBytes, pageCount }: VaultDocument,
-): Upload['file'] | null {
-  if (fileSha256 === null || sizeBytes === null || pageCount === null) return null;
-  return fileSha256s.includes(fileSha256) ? { fileSha256, sizeBytes, pageCount } : null;
-}
-
-function createProfileMutation({ profile }: Snapshot): Mutation {
-  const { displayName, timeZone, ...fields } = profile;
-  const body = profilePatchSchema.parse(displayName === null ? fields : { ...fields, displayName });
   return { type: 'updateProfile', recordId: profile.id, body };
 }
 

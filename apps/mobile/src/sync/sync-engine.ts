@@ -1,14 +1,17 @@
-import { createRetryLoop } from '../async/retry-loop';
-import { AppError, toFailure } from '../errors/app-error';
+import { AppError } from '../errors/app-error';
 import type { AccountServices } from '../store/local-store';
 import { clearRefusals } from '../store/record-edits';
 import { activityChanged } from '../store/store';
 import { watchState } from '../store/watch-state';
 import { saveDeviceSettings } from './device-settings';
-import { downloadMissingFiles } from './download-files';
 import { findNextEntry, findReadyUploads } from './queue-order';
+import {
+  createDownloadLoop,
+  createRecordLoop,
+  createUploadLoop,
+  selectCanTransferFiles,
+} from './sync-loops';
 import { syncRecords } from './sync-records';
-import { uploadFiles } from './upload-files';
 
 export interface SyncEngine {
   /** Sends the outbox and stores a snapshot that was requested after this call. */
@@ -26,17 +29,13 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
   // Once per foreground, so that two phones in different zones do not overwrite each other forever.
   let areDeviceSettingsDue = true;
 
-  const recordLoop = createRetryLoop(() =>
-    trackFailure(services, 'recordFailure', async () => {
-      await syncRecords(services);
-      if (areDeviceSettingsDue) await saveDeviceSettings(services);
-      areDeviceSettingsDue = false;
-    }),
-  );
-  const uploadLoop = createRetryLoop(() =>
-    trackFailure(services, 'uploadFailure', () => uploadFiles(services, recordLoop.requestRun)),
-  );
-  const downloadLoop = createRetryLoop(() => downloadMissingFiles(services));
+  const recordLoop = createRecordLoop(services, async () => {
+    await syncRecords(services);
+    if (areDeviceSettingsDue) await saveDeviceSettings(services);
+    areDeviceSettingsDue = false;
+  });
+  const uploadLoop = createUploadLoop(services, recordLoop.requestRun);
+  const downloadLoop = createDownloadLoop(services, recordLoop.requestRun);
   const loops = [recordLoop, uploadLoop, downloadLoop];
 
   function requestAllRuns(): void {
@@ -52,11 +51,9 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
       },
     ),
     watchState(store, ({ data }) => findReadyUploads(data), uploadLoop.requestRun),
-    watchState(
-      store,
-      ({ data, activity }) => [data.server, activity.recordFailure],
-      downloadLoop.requestRun,
-    ),
+    watchState(store, ({ data }) => data.server, downloadLoop.requestRun),
+    watchState(store, selectCanTransferFiles, uploadLoop.requestRun),
+    watchState(store, selectCanTransferFiles, downloadLoop.requestRun),
     platform.device.onConnectivityChange((isConnected) => {
       store.dispatch(activityChanged({ isConnected }));
       if (isConnected) requestAllRuns();
@@ -84,20 +81,6 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
       for (const loop of loops) loop.stopLoop();
     },
   };
-}
-
-async function trackFailure(
-  { store }: AccountServices,
-  field: 'recordFailure' | 'uploadFailure',
-  task: () => Promise<void>,
-): Promise<void> {
-  try {
-    await task();
-    store.dispatch(activityChanged({ [field]: null }));
-  } catch (error) {
-    store.dispatch(activityChanged({ [field]: toFailure(error) }));
-    throw error;
-  }
 }
 
 function assertRecordsSent({ store }: AccountServices, recordIds: string[]): void {

@@ -2,21 +2,31 @@ import { fetchSnapshot, sendMutation } from '../api/records-api';
 import type { OutboxEntry, QueueItem } from '../database/queue-items';
 import { isRefusal, toFailure } from '../errors/app-error';
 import type { AccountServices } from '../store/local-store';
+import { activityChanged } from '../store/store';
+import { isDeviceFailure } from '../store/sync-selectors';
+import { DEVICE_SETTINGS_RECORD_ID } from './device-settings';
+import { includeLaterRestrictions } from './later-restrictions';
 import { findNextEntry, updateQueueItem } from './queue-order';
 import { reconcileSnapshot } from './reconcile-snapshot';
 
 /** Sends the outbox in order, then stores the snapshot that contains its effects. */
 export async function syncRecords(services: AccountServices): Promise<void> {
+  const { activity, data } = services.store.getState();
   try {
+    // An edit would make a restored record look newer than the phone's copy of it.
+    if (!activity.hasCheckedEpoch && findNextEntry(data.outbox)) await refreshSnapshot(services);
     await sendOutbox(services);
     await refreshSnapshot(services);
   } catch (error) {
-    const now = services.platform.clock.getNow().toISOString();
-    await services.commitChanges(({ unreachableSince }) => ({
-      unreachableSince: unreachableSince ?? now,
-    }));
+    if (!isDeviceFailure(toFailure(error))) await markApiUnreachable(services);
     throw error;
   }
+}
+
+function markApiUnreachable({ commitChanges, platform }: AccountServices): Promise<void> {
+  return commitChanges(({ unreachableSince }) => ({
+    unreachableSince: unreachableSince ?? platform.clock.getNow().toISOString(),
+  }));
 }
 
 async function sendOutbox(services: AccountServices): Promise<void> {
@@ -31,26 +41,26 @@ async function sendOutbox(services: AccountServices): Promise<void> {
 }
 
 async function sendEntry(
-  { api }: AccountServices,
-  { id, mutation }: OutboxEntry,
+  { api, store }: AccountServices,
+  entry: OutboxEntry,
 ): Promise<Partial<QueueItem>> {
+  const mutation = includeLaterRestrictions(entry, store.getState().data.outbox);
   try {
-    await sendMutation(api, id, mutation);
+    await sendMutation(api, entry.id, mutation);
     return { isAcknowledged: true };
   } catch (error) {
     const failure = toFailure(error);
     if (!isRefusal(failure)) throw error;
     // Another phone deleted the record, so there is nothing left to edit.
-    return failure.code === 'not_found' ? { isAcknowledged: true } : { refusal: failure };
+    if (failure.code === 'not_found') return { isAcknowledged: true };
+    // The user cannot correct these, and the next foreground queues them again.
+    if (mutation.recordId === DEVICE_SETTINGS_RECORD_ID) return { isAcknowledged: true };
+    return { refusal: failure };
   }
 }
 
-async function refreshSnapshot({
-  api,
-  commitChanges,
-  platform,
-  store,
-}: AccountServices): Promise<void> {
+async function refreshSnapshot(services: AccountServices): Promise<void> {
+  const { api, commitChanges, platform, store } = services;
   // An item that is acknowledged during the request can be missing from its response.
   const { server, outbox, uploads } = store.getState().data;
   const acknowledgedIds = new Set(
@@ -59,11 +69,17 @@ async function refreshSnapshot({
   const latest = (await fetchSnapshot(api, server?.etag)) ?? server;
   if (!latest) throw new Error('The API answered 304 to a request without If-None-Match');
 
-  await commitChanges((data) =>
-    reconcileSnapshot(data, latest, {
+  await commitChanges((data) => {
+    // A link that was stored during the request can be newer than `latest`. Another sync follows.
+    if (data.server !== server) return {};
+    return reconcileSnapshot(data, latest, {
       acknowledgedIds,
       uploadingDocumentId: store.getState().activity.activeUpload?.documentId,
       now: platform.clock.getNow(),
-    }),
+    });
+  });
+  const storedEpoch = store.getState().data.server?.snapshot.databaseEpoch;
+  store.dispatch(
+    activityChanged({ hasCheckedEpoch: storedEpoch === latest.snapshot.databaseEpoch }),
   );
 }

@@ -1,24 +1,24 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/store';
-import { Banner } from '../../ui/Banner';
+import { selectDiscardableEntry, selectSyncFailure } from '../../store/sync-selectors';
 import { spacing } from '../../ui/theme/tokens';
+import { RefusedEditBanner } from './RefusedEditBanner';
+import { SyncFailureNotice } from './SyncFailureNotice';
 
 /** Stands above the list of a tab screen. */
 export function SyncBanner() {
-  const { t } = useTranslation();
-  const isOffline = useAppSelector(
-    ({ activity }) => !activity.isConnected || activity.recordFailure !== null,
-  );
-  if (!isOffline) return null;
+  const failure = useAppSelector(selectSyncFailure);
+  const refusedEntry = useAppSelector(selectDiscardableEntry);
+  if (!failure && !refusedEntry) return null;
 
   return (
     <View style={styles.container}>
-      <Banner icon="cloud-off" message={t('sync.offline')} />
+      {failure && <SyncFailureNotice failure={failure} />}
+      {refusedEntry && <RefusedEditBanner key={refusedEntry.id} entry={refusedEntry} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

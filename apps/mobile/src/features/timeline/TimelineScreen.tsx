@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { listProps } from '../../ui/scroll-props';
 import { TabScreen } from '../../ui/TabScreen';
+import { ScanDraftBanner } from '../scanner/ScanDraftBanner';
 import { SyncBanner } from '../sync-status/SyncBanner';
 import { usePullToRefresh } from '../sync-status/use-pull-to-refresh';
 import { GapBar } from './GapBar';
@@ -56,6 +57,7 @@ export function TimelineScreen() {
       }
     >
       <SyncBanner />
+      <ScanDraftBanner />
       <FlatList
         {...listProps}
         {...refreshProps}

@@ -2,6 +2,7 @@ import { getChangedFields, type Position, type PositionInput } from '@vault/doma
 import { v4 as generateUuid } from 'uuid';
 import type { AccountServices } from '../../store/local-store';
 import { saveMutation } from '../../store/record-edits';
+import { selectPosition } from '../../store/selectors';
 
 /** `original` is the position as the form first showed it, so untouched fields are not sent. */
 export function savePosition(
@@ -9,7 +10,8 @@ export function savePosition(
   original: Position | undefined,
   input: PositionInput,
 ): Promise<void> {
-  if (!original)
+  // When another phone deleted the position while the form was open, the input is a new one.
+  if (!original || !selectPosition(services.store.getState(), original.id))
     return saveMutation(services, {
       type: 'createPosition',
       recordId: generateUuid(),
