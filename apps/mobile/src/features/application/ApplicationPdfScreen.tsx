@@ -1,0 +1,129 @@
+import {
+  hasOutdatedRedactions,
+  MAX_MERGE_DOCUMENT_COUNT,
+  MAX_MERGE_PAGE_COUNT,
+  type VaultDocument,
+} from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { FailureBanner } from '../../errors/FailureBanner';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { Chip } from '../../ui/Chip';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { SheetSectionList } from '../../ui/SheetSectionList';
+import { Text } from '../../ui/Text';
+import { WrapRow } from '../../ui/WrapRow';
+import { ContentSummary } from './ContentSummary';
+import { DocumentFacts } from './DocumentFacts';
+import { exceedsMergeLimits, type DocumentSection } from './selection';
+import { useDocumentSelection } from './use-document-selection';
+
+const LIMITS = { maxDocumentCount: MAX_MERGE_DOCUMENT_COUNT, maxPageCount: MAX_MERGE_PAGE_COUNT };
+
+interface SelectionProps {
+  selection: ReturnType<typeof useDocumentSelection>;
+}
+
+function SelectionHeader({ selection }: SelectionProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="secondary" color="textMuted">
+        {t('application.introduction', LIMITS)}
+      </Text>
+      <WrapRow>
+        {selection.selectedDocuments.length === 0 ? (
+          <Chip label={t('application.selectAll')} onPress={selection.selectNonPrivateDocuments} />
+        ) : (
+          <Chip label={t('application.clearSelection')} onPress={selection.clearSelection} />
+        )}
+      </WrapRow>
+    </>
+  );
+}
+
+function SelectionRow({ document, selection }: SelectionProps & { document: VaultDocument }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { selectedDocuments, addDocument, removeDocument } = selection;
+  const hasFile = document.fileSha256 !== null;
+
+  if (hasFile && hasOutdatedRedactions(document)) {
+    return (
+      <ListRow
+        icon="highlighter"
+        title={document.title}
+        subtitle={t('redaction.notice.replaced')}
+        hasChevron
+        onPress={() => navigation.navigate('Redaction', { documentId: document.id })}
+      />
+    );
+  }
+  return (
+    <CheckboxRow
+      title={document.title}
+      isChecked={selectedDocuments.includes(document)}
+      isDisabled={!hasFile}
+      onChange={(isChecked) => (isChecked ? void addDocument(document) : removeDocument(document))}
+    >
+      <DocumentFacts document={document} />
+    </CheckboxRow>
+  );
+}
+
+function SelectionFooter({ selection }: SelectionProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { selectedDocuments, confirmedPrivateIds } = selection;
+  const documentIds = selectedDocuments.map(({ id }) => id);
+  const isLimitExceeded = exceedsMergeLimits(selectedDocuments);
+  return (
+    <>
+      {isLimitExceeded && <FailureBanner failure={{ code: 'merge_limit_exceeded' }} />}
+      <ContentSummary documents={selectedDocuments} />
+      <Button
+        label={t('common.continue')}
+        isDisabled={documentIds.length === 0 || isLimitExceeded}
+        onPress={() =>
+          navigation.navigate('ApplicationOrder', { documentIds, confirmedPrivateIds })
+        }
+      />
+    </>
+  );
+}
+
+export function ApplicationPdfScreen({ navigation }: ScreenProps<'ApplicationPdf'>) {
+  const { t } = useTranslation();
+  const selection = useDocumentSelection();
+  const getTitle = ({ key, position }: DocumentSection) =>
+    position?.title ?? t(key === 'cv' ? 'review.categories.cv' : 'vault.filters.unlinked');
+
+  if (selection.sections.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="files"
+          title={t('application.emptyTitle')}
+          message={t('application.emptyMessage')}
+        >
+          <Button
+            label={t('application.addDocument')}
+            onPress={() => navigation.navigate('Scanner', {})}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen isScrollable={false} footer={<SelectionFooter selection={selection} />}>
+      <SheetSectionList
+        sections={selection.sections.map((section) => ({ ...section, title: getTitle(section) }))}
+        ListHeaderComponent={<SelectionHeader selection={selection} />}
+        renderRow={(document) => <SelectionRow document={document} selection={selection} />}
+      />
+    </Screen>
+  );
+}

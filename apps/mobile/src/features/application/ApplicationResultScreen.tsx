@@ -1,0 +1,78 @@
+import type { VaultDocument } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../errors/ActionButton';
+import { useAction } from '../../errors/use-action';
+import { useFormatters } from '../../i18n/use-formatters';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePlatform } from '../../platform/PlatformContext';
+import { selectProfile } from '../../store/selectors';
+import { useAppSelector } from '../../store/store';
+import { Button } from '../../ui/Button';
+import { LoadingState } from '../../ui/LoadingState';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/use-announcement';
+import type { TemporaryPdf } from '../redaction/use-temporary-pdf';
+import { ContentSummary } from './ContentSummary';
+import { MergeFailure } from './MergeFailure';
+import { sharePdf } from './share-pdf';
+import { MERGE_STAGES, useMergedPdf, type MergeProgress } from './use-merged-pdf';
+
+function MergeStatus({ progress, onCancel }: { progress: MergeProgress; onCancel: () => void }) {
+  const { t } = useTranslation();
+  const { stage, stageProgress } = progress;
+  const footer = (
+    <>
+      <ProgressBar
+        label={t('application.progress')}
+        progress={(MERGE_STAGES.indexOf(stage) + stageProgress) / MERGE_STAGES.length}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <LoadingState message={t(`application.stages.${stage}`)} />
+    </Screen>
+  );
+}
+
+function MergeResult({ pdf, documents }: { pdf: TemporaryPdf; documents: VaultDocument[] }) {
+  const { t } = useTranslation();
+  const { formatFileSize } = useFormatters();
+  const platform = usePlatform();
+  const { PdfView } = platform.views;
+  const name = useAppSelector((state) => selectProfile(state).displayName ?? '');
+  const readyText = t('application.ready', { size: formatFileSize(pdf.sizeBytes) });
+  useAnnouncement(readyText);
+
+  const shareAction = useAction(() => {
+    const copyPdf = (path: string) => platform.fileSystem.appendFile(path, pdf.path);
+    return sharePdf(platform, t('application.fileName', { name }), copyPdf);
+  });
+
+  const footer = (
+    <>
+      <Text variant="rowTitle" isCentered isTabular>
+        {readyText}
+      </Text>
+      <ContentSummary documents={documents} />
+      <ActionButton icon="share" label={t('application.share')} action={shareAction} />
+    </>
+  );
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <PdfView path={pdf.path} />
+    </Screen>
+  );
+}
+
+export function ApplicationResultScreen({ navigation, route }: ScreenProps<'ApplicationResult'>) {
+  const { documents, maxSizeBytes } = route.params;
+  const { pdf, failure, progress, retryWrite } = useMergedPdf(documents, maxSizeBytes);
+
+  if (failure) return <MergeFailure failure={failure} documents={documents} onRetry={retryWrite} />;
+  if (pdf) return <MergeResult pdf={pdf} documents={documents} />;
+  return <MergeStatus progress={progress} onCancel={() => navigation.goBack()} />;
+}

@@ -1,0 +1,46 @@
+import { isPrivateDocument, type VaultDocument } from '@vault/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../account/AccountContext';
+import { ActionButton } from '../../errors/ActionButton';
+import { useAction } from '../../errors/use-action';
+import { exportDocumentFile } from '../../sync/download-files';
+import { sharePdf } from './share-pdf';
+import { usePrivateConfirmation } from './use-private-confirmation';
+import { VersionSheet } from './VersionSheet';
+
+export function SendPdfButton({ document }: { document: VaultDocument }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const confirmPrivateDocument = usePrivateConfirmation('send');
+  const [isVersionSheetOpen, setIsVersionSheetOpen] = useState(false);
+
+  function shareOriginal(): Promise<void> {
+    const writePdf = (path: string) => exportDocumentFile(account, document, path);
+    return sharePdf(account.platform, document.title, writePdf);
+  }
+
+  const sendAction = useAction(async () => {
+    if (isPrivateDocument(document) && !(await confirmPrivateDocument(document))) return;
+    if (document.redactions.length > 0) setIsVersionSheetOpen(true);
+    else await shareOriginal();
+  });
+
+  return (
+    <>
+      <ActionButton
+        icon="send"
+        label={t('application.send.button')}
+        unreachableTitle={t('common.needsConnection')}
+        action={sendAction}
+      />
+      {isVersionSheetOpen && (
+        <VersionSheet
+          document={document}
+          shareOriginal={shareOriginal}
+          onClose={() => setIsVersionSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

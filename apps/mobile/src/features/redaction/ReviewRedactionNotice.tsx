@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/Banner';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
+import type { ReviewRedactions } from './use-review-redactions';
+
+export function ReviewRedactionNotice({ review }: { review: ReviewRedactions }) {
+  const { t } = useTranslation();
+  const { offeredKinds, isAcceptedByKind, setKindAccepted, isUnchecked } = review;
+  return (
+    <>
+      {offeredKinds.length > 0 && (
+        <Sheet>
+          {offeredKinds.map((kind) => (
+            <SwitchRow
+              key={kind}
+              icon="highlighter"
+              title={t(`redaction.cover.${kind}`)}
+              subtitle={t(`redaction.review.${kind}`)}
+              value={isAcceptedByKind[kind]}
+              onChange={(isAccepted) => setKindAccepted(kind, isAccepted)}
+            />
+          ))}
+        </Sheet>
+      )}
+      {isUnchecked && (
+        <Banner
+          title={t('redaction.notice.uncheckedTitle')}
+          message={t('redaction.review.unchecked')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { VaultDocument } from '@vault/domain';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createJpegUri, PAGE_DIMENSION, readAndDeleteFile } from '../../../indexing/page-images';
+import type { AccountServices } from '../../../store/local-store';
+import { IconButton } from '../../../ui/IconButton';
+import { LoadingState } from '../../../ui/LoadingState';
+import { createStyles } from '../../../ui/theme/create-styles';
+import { FileFailureBanner } from '../../vault/FileFailureBanner';
+import { useDocumentFile } from '../../vault/use-document-file';
+import type { Size } from '../geometry';
+import { EditorToolbar } from './EditorToolbar';
+import { PageCanvas } from './PageCanvas';
+import type { RenderedPage } from './PageImage';
+import { SuggestionChips } from './SuggestionChips';
+import type { Editor } from './use-editor';
+import { INITIAL_VIEWPORT, MAX_ZOOM, MIN_ZOOM, scaleViewport } from './viewport';
+
+const ZOOM_FACTOR = 2;
+
+interface PageEditorProps {
+  document: VaultDocument;
+  pdfPath: string;
+  editor: Editor;
+}
+
+/** The image exists only in memory. */
+function useRenderedPage(document: VaultDocument, pdfPath: string, pageIndex: number) {
+  const renderPage = useCallback(
+    async ({ platform: { fileSystem, pdfRenderer } }: AccountServices): Promise<RenderedPage> => {
+      const { path, ...size } = await pdfRenderer.renderPage(pdfPath, pageIndex, PAGE_DIMENSION);
+      const base64Chunks = await readAndDeleteFile(fileSystem, path);
+      return { ...size, uri: createJpegUri(base64Chunks.join('')) };
+    },
+    [pageIndex, pdfPath],
+  );
+  return useDocumentFile(document, renderPage);
+}
+
+/** Shows one page outside any scroll view, so that no drag competes with scrolling. */
+export function PageEditor({ document, pdfPath, editor }: PageEditorProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { pageIndex, selectedBox } = editor;
+  const { value: image, failure, retryLoad } = useRenderedPage(document, pdfPath, pageIndex);
+  const [canvas, setCanvas] = useState<Size | null>(null);
+  const [viewport, setViewport] = useState(INITIAL_VIEWPORT);
+
+  return (
+    <>
+      <SuggestionChips editor={editor} />
+      <View
+        testID="canvas-area"
+        style={styles.canvasArea}
+        onLayout={({ nativeEvent }) => setCanvas(nativeEvent.layout)}
+      >
+        {failure && <FileFailureBanner failure={failure} onRetry={retryLoad} />}
+        {!failure && !image && <LoadingState />}
+        {canvas && image && (
+          <PageCanvas
+            editor={editor}
+            layout={{ canvas, image }}
+            viewport={viewport}
+            onViewportChange={setViewport}
+          />
+        )}
+      </View>
+      <EditorToolbar editor={editor}>
+        {selectedBox && (
+          <IconButton
+            icon="trash"
+            color="danger"
+            label={t('redaction.editor.removeSelectedBox')}
+            onPress={() => editor.removeBox(selectedBox)}
+          />
+        )}
+        <IconButton
+          icon="zoom-out"
+          label={t('redaction.editor.zoomOut')}
+          isDisabled={viewport.zoom === MIN_ZOOM}
+          onPress={() => setViewport(scaleViewport(viewport, 1 / ZOOM_FACTOR))}
+        />
+        <IconButton
+          icon="zoom-in"
+          label={t('redaction.editor.zoomIn')}
+          isDisabled={viewport.zoom === MAX_ZOOM}
+          onPress={() => setViewport(scaleViewport(viewport, ZOOM_FACTOR))}
+        />
+      </EditorToolbar>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  canvasArea: { flex: 1, backgroundColor: colors.surfaceMuted },
+}));

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../../ui/Chip';
+import { spacing } from '../../../ui/theme/tokens';
+import { listKinds } from '../sensitive-data';
+import type { Editor } from './use-editor';
+
+export function SuggestionChips({ editor }: { editor: Editor }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {listKinds(editor.suggestions).map((kind) => (
+        <Chip
+          key={kind}
+          icon="highlighter"
+          label={t(`redaction.cover.${kind}`)}
+          onPress={() => editor.acceptSuggestions(kind)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,61 @@
+import { getLineRedaction, type Redaction, type VaultDocument } from '@vault/domain';
+import { useState } from 'react';
+import { useRecognizedPages } from '../../../indexing/use-file-index';
+import { addRedactions, hasRedaction, removeRedaction } from '../redactions';
+import { coverRegions, findUncoveredRegions, type SensitiveKind } from '../sensitive-data';
+import { useDetection } from '../use-detections';
+import { useRedactionDraft } from './use-redaction-draft';
+
+export const EDITOR_MODES = ['draw', 'pan', 'lines'] as const;
+
+export type Editor = ReturnType<typeof useEditor>;
+
+/** `boxes`, `lines` and `pageSuggestions` are those of the current page. */
+export function useEditor(document: VaultDocument) {
+  const draft = useRedactionDraft(document);
+  const { redactions, setRedactions } = draft;
+  const [mode, setMode] = useState<(typeof EDITOR_MODES)[number]>('draw');
+  const [pageIndex, setPageIndex] = useState(0);
+  const [selection, selectBox] = useState<Redaction | null>(null);
+  const pages = useRecognizedPages(document.fileSha256);
+  const suggestions = findUncoveredRegions(useDetection(pages).regions, redactions);
+
+  const page = pages?.[pageIndex];
+  const boxes = redactions.filter((box) => box.pageIndex === pageIndex);
+  const lines = page?.lines.map((line) => ({
+    text: line.text,
+    redaction: getLineRedaction(page, pageIndex, line),
+  }));
+
+  /** Covers them on all pages, and shows the first affected page unless the current one is. */
+  function acceptSuggestions(kind: SensitiveKind): void {
+    const regions = suggestions.filter((region) => region.kind === kind);
+    const pageIndexes = regions.map(({ redaction }) => redaction.pageIndex);
+    setRedactions(coverRegions(redactions, regions));
+    if (!pageIndexes.includes(pageIndex)) setPageIndex(pageIndexes[0] ?? pageIndex);
+  }
+
+  function replaceBox(previousBox: Redaction, box: Redaction): void {
+    setRedactions([...removeRedaction(redactions, previousBox), box]);
+    selectBox(box);
+  }
+
+  return {
+    draft,
+    mode,
+    setMode,
+    pageIndex,
+    pageCount: document.pageCount ?? 1,
+    setPageIndex,
+    boxes,
+    lines: lines ?? [],
+    suggestions,
+    pageSuggestions: suggestions.filter(({ redaction }) => redaction.pageIndex === pageIndex),
+    selectedBox: mode === 'draw' && selection && hasRedaction(boxes, selection) ? selection : null,
+    selectBox,
+    acceptSuggestions,
+    addBox: (box: Redaction) => setRedactions(addRedactions(redactions, [box])),
+    replaceBox,
+    removeBox: (box: Redaction) => setRedactions(removeRedaction(redactions, box)),
+  };
+}

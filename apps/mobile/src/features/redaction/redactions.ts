@@ -1,0 +1,35 @@
+import { MAX_REDACTION_COUNT, type Redaction } from '@vault/domain';
+import { shallowEqual } from 'react-redux';
+import type { AccountServices } from '../../store/local-store';
+import { saveMutation } from '../../store/record-edits';
+import { isFrameCovered } from './geometry';
+
+export function isCovered(target: Redaction, redactions: Redaction[]): boolean {
+  return redactions.some(
+    (box) => box.pageIndex === target.pageIndex && isFrameCovered(target, box),
+  );
+}
+
+export function hasRedaction(redactions: Redaction[], box: Redaction): boolean {
+  return redactions.some((other) => shallowEqual(other, box));
+}
+
+/** Skips boxes that are covered already, and those beyond `MAX_REDACTION_COUNT`. */
+export function addRedactions(redactions: Redaction[], boxes: Redaction[]): Redaction[] {
+  const uncoveredBoxes = boxes.filter((box) => !isCovered(box, redactions));
+  return [...redactions, ...uncoveredBoxes].slice(0, MAX_REDACTION_COUNT);
+}
+
+export function removeRedaction(redactions: Redaction[], box: Redaction): Redaction[] {
+  return redactions.filter((other) => !shallowEqual(other, box));
+}
+
+/** `fileSha256` is the file on which the boxes were drawn. Empty `redactions` mark it as checked. */
+export function saveRedactions(
+  services: AccountServices,
+  { id, fileSha256 }: { id: string; fileSha256: string | null },
+  redactions: Redaction[],
+): Promise<void> {
+  const body = { redactions, redactedFileSha256: fileSha256 };
+  return saveMutation(services, { type: 'updateDocument', recordId: id, body });
+}

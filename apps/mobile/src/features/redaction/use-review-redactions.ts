@@ -1,0 +1,46 @@
+import type { DocumentPatch, RecognizedPage } from '@vault/domain';
+import { useState } from 'react';
+import {
+  checkFile,
+  coverRegions,
+  listKinds,
+  type HidingOptions,
+  type RedactedFile,
+  type SensitiveKind,
+} from './sensitive-data';
+import { useDetection } from './use-detections';
+
+export interface ReviewRedactions {
+  /** What the file prints although one of the links hides it. */
+  offeredKinds: SensitiveKind[];
+  isAcceptedByKind: Record<SensitiveKind, boolean>;
+  setKindAccepted: (kind: SensitiveKind, isAccepted: boolean) => void;
+  isUnchecked: boolean;
+  /** Belongs in the mutation that adds the file to the links, so that it never precedes its boxes. */
+  patch: Pick<DocumentPatch, 'redactions' | 'redactedFileSha256'>;
+}
+
+/** For a file that is about to appear in `links`. `pages` is `null` until all are recognised. */
+export function useReviewRedactions(
+  file: RedactedFile,
+  pages: RecognizedPage[] | null,
+  links: HidingOptions[],
+): ReviewRedactions {
+  // Accepted by default, because Save can be pressed while the switches are scrolled out of view.
+  const [isAcceptedByKind, setIsAcceptedByKind] = useState({ birthDate: true, gender: true });
+  const hideAge = links.some((link) => link.hideAge);
+  const hideGender = links.some((link) => link.hideGender);
+  const detection = useDetection(pages);
+  const { uncoveredRegions, isUnchecked } = checkFile(file, detection, { hideAge, hideGender });
+  const acceptedRegions = uncoveredRegions.filter(({ kind }) => isAcceptedByKind[kind]);
+  const redactions = coverRegions(file.redactions, acceptedRegions);
+
+  return {
+    offeredKinds: listKinds(uncoveredRegions),
+    isAcceptedByKind,
+    setKindAccepted: (kind, isAccepted) =>
+      setIsAcceptedByKind({ ...isAcceptedByKind, [kind]: isAccepted }),
+    isUnchecked: isUnchecked && (hideAge || hideGender),
+    patch: acceptedRegions.length > 0 ? { redactions, redactedFileSha256: file.fileSha256 } : {},
+  };
+}
