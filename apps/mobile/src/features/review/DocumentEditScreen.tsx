@@ -5,7 +5,7 @@ import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { useLocale } from '../../i18n/use-locale';
-import { useThumbnailUri } from '../../indexing/use-file-index';
+import { useRecognizedPages, useThumbnailUri } from '../../indexing/use-file-index';
 import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
@@ -14,6 +14,8 @@ import { selectCertTypes, selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Screen } from '../../ui/Screen';
 import { useAppLock } from '../lock/AppLockContext';
+import { ReviewRedactionNotice } from '../redaction/ReviewRedactionNotice';
+import { useReviewRedactions } from '../redaction/use-review-redactions';
 import { DetailsSheet } from './DetailsSheet';
 import { buildDocumentPatch } from './document-patch';
 import { getDocumentValues } from './form-values';
@@ -51,12 +53,14 @@ function DocumentEditForm({ document }: { document: VaultDocument }) {
   );
   const form = useDocumentForm({ initialValues, extractedFields: null, defaultTitle: '' });
   const liveLinks = useLiveLinks(form.values, original);
+  const pages = useRecognizedPages(document.fileSha256);
+  const reviewRedactions = useReviewRedactions(document, pages, liveLinks.selectedLinks);
   const markSaved = useDiscardConfirmation(form.hasUserInput);
 
   const saveAction = useAction(
     form.handleSubmit(async (fields) => {
       const linkIds = liveLinks.selectedLinks.map(({ id }) => id);
-      const body = buildDocumentPatch(original, fields, linkIds);
+      const body = { ...buildDocumentPatch(original, fields, linkIds), ...reviewRedactions.patch };
       await saveMutation(account, { type: 'updateDocument', recordId: original.id, body });
       markSaved();
       navigation.goBack();
@@ -77,6 +81,7 @@ function DocumentEditForm({ document }: { document: VaultDocument }) {
       <DetailsSheet form={form} />
       <ValiditySheet form={form} />
       <VisibilitySheets form={form} liveLinks={liveLinks} />
+      <ReviewRedactionNotice review={reviewRedactions} />
     </Screen>
   );
 }

@@ -5,6 +5,9 @@ import { useAction } from '../../errors/use-action';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { useBottomInset } from '../../ui/use-bottom-inset';
+import { ReviewRedactionNotice } from '../redaction/ReviewRedactionNotice';
+import { useReviewRedactions } from '../redaction/use-review-redactions';
+import { useSharedLinks } from '../vault/use-shared-links';
 import type { ReviewRoute } from './close-review';
 import { DetailsSheet } from './DetailsSheet';
 import { DuplicateBanner } from './DuplicateBanner';
@@ -28,6 +31,12 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
   const { result, pages: recognizedPages } = recognition;
   const form = useDocumentForm({ ...formDefaults, extractedFields: result?.fields ?? null });
   const liveLinks = useLiveLinks(form.values, null);
+  const renewalLinks = useSharedLinks(renewedDocument?.id ?? '');
+  const reviewRedactions = useReviewRedactions(
+    { fileSha256: pdf.fileSha256, redactedFileSha256: null, redactions: [] },
+    result && recognizedPages,
+    [...liveLinks.selectedLinks, ...renewalLinks],
+  );
   const saveDocument = useSaveNewDocument({
     route,
     pdf,
@@ -41,6 +50,7 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
   function buildInput(fields: SubmittedFields) {
     return {
       ...fields,
+      ...reviewRedactions.patch,
       linkIds: liveLinks.selectedLinks.map(({ id }) => id),
       ...(renewedDocument && { reminderLeadDays: renewedDocument.reminderLeadDays }),
     };
@@ -76,6 +86,7 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
         isHighlighted={isHighlighted}
       />
       <VisibilitySheets form={form} liveLinks={liveLinks} isHighlighted={isHighlighted} />
+      <ReviewRedactionNotice review={reviewRedactions} />
     </Screen>
   );
 }

@@ -17,6 +17,8 @@ import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { ReviewRedactionNotice } from '../redaction/ReviewRedactionNotice';
+import { useReviewRedactions } from '../redaction/use-review-redactions';
 import { buildSavedPagesRemoval } from '../scanner/scan-draft';
 import { useSharedLinks } from '../vault/use-shared-links';
 import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
@@ -44,21 +46,21 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
   const isPrivacyOffered =
     !isPrivateDocument(document) &&
     isPrivateCategory(recognition.result?.fields.category ?? 'other');
+  const sharedLinks = useSharedLinks(document.id);
+  const replacedDocument = { ...document, fileSha256: pdf.fileSha256 };
+  const pages = recognition.result && recognition.pages;
+  const reviewRedactions = useReviewRedactions(replacedDocument, pages, sharedLinks);
   // Links must not get a file before it is known not to be a pay slip or an identity document.
-  const isAwaitingRecognition = useSharedLinks(document.id).length > 0 && recognition.isRunning;
+  const isAwaitingRecognition = sharedLinks.length > 0 && recognition.isRunning;
 
   const replaceAction = useAction(async () => {
-    if (isPrivacyOffered && isPrivacyAccepted) {
-      const body = { isPrivate: true };
-      await saveMutation(account, { type: 'updateDocument', recordId: document.id, body });
-    }
+    const becomesPrivate = isPrivacyOffered && isPrivacyAccepted;
+    const body = { ...reviewRedactions.patch, ...(becomesPrivate && { isPrivate: true }) };
+    await saveMutation(account, { type: 'updateDocument', recordId: document.id, body });
     indexer.setRecognizedPages(pdf.fileSha256, recognition.pages);
     const draftRemoval = await buildSavedPagesRemoval(account.connection, pdf.draftPageIds);
     await replaceDocumentFile(account, document.id, pdf, draftRemoval);
-    const nextRoutes: NextRoute[] = hasOutdatedRedactions({
-      ...document,
-      fileSha256: pdf.fileSha256,
-    })
+    const nextRoutes: NextRoute[] = hasOutdatedRedactions(replacedDocument)
       ? [{ name: 'Redaction', params: { documentId: document.id } }]
       : [];
     navigation.dispatch(createCloseReviewAction(route, nextRoutes));
@@ -77,6 +79,7 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
           />
         </Sheet>
       )}
+      <ReviewRedactionNotice review={reviewRedactions} />
       <Text variant="secondary" color="textMuted" isCentered>
         {t(isAwaitingRecognition ? 'review.recognition.running' : 'review.replaceHint')}
       </Text>

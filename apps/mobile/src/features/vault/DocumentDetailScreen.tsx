@@ -13,6 +13,8 @@ import { Sheet } from '../../ui/Sheet';
 import { SheetContent } from '../../ui/SheetContent';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
+import { SendPdfButton } from '../application/SendPdfButton';
+import { RedactionRow } from '../redaction/RedactionRow';
 import { BackupFailureBanner } from './BackupFailureBanner';
 import { DocumentFieldsSheet } from './DocumentFieldsSheet';
 import { DocumentPreview } from './DocumentPreview';
@@ -28,6 +30,7 @@ function ActionsSheet({ document }: { document: VaultDocument }) {
   const deleteAction = useDeleteDocument(document);
   return (
     <Sheet>
+      <RedactionRow document={document} />
       <ListRow
         icon="refresh-cw"
         title={t('vault.replace')}
@@ -50,7 +53,7 @@ export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>) {
   if (!document) return <MissingRecordScreen />;
 
   return (
-    <Screen>
+    <Screen footer={<SendPdfButton document={document} />}>
       {pendingRemoval && <PendingRemovalBanner removal={pendingRemoval} />}
       <BackupFailureBanner documentId={documentId} />
       <Sheet title={t(`review.categories.${document.category}`)}>

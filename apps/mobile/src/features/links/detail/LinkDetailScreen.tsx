@@ -9,6 +9,7 @@ import { Screen } from '../../../ui/Screen';
 import { Sheet } from '../../../ui/Sheet';
 import { SheetSectionList } from '../../../ui/SheetSectionList';
 import { spacing } from '../../../ui/theme/tokens';
+import { SensitiveDataNotice } from '../../redaction/SensitiveDataNotice';
 import { AvailabilityBadge } from '../AvailabilityBadge';
 import { selectLink } from '../link-selectors';
 import { LinkBadges } from '../LinkBadges';
@@ -68,6 +69,11 @@ function LinkDetail({ link, newPin }: { link: Link; newPin: string | null | unde
         </ListRow>
         {state === 'active' && <LinkAddress link={link} />}
       </Sheet>
+      <SensitiveDataNotice
+        documents={documents}
+        hideAge={link.hideAge}
+        hideGender={link.hideGender}
+      />
       <LinkActions link={link} state={state} />
       {state !== 'withdrawn' && <LinkSummary link={link} />}
     </>
