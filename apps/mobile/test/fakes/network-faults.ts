@@ -37,6 +37,8 @@ export interface NetworkFaults {
   holdRequest: (matcher: RequestMatcher) => HeldRequest;
   /** The API processes the request before `arrival`, and the app gets the response on `release`. */
   holdResponse: (matcher: RequestMatcher) => HeldRequest;
+  /** `handler` takes the place of the API. */
+  interceptRequest: (matcher: RequestMatcher, handler: RequestHandler) => void;
   clearFaults: () => void;
 }
 
@@ -102,6 +104,7 @@ export function createNetworkFaults(
       });
       return { arrival: arrival.promise, release: release.resolve };
     },
+    interceptRequest: addFault,
     clearFaults() {
       faults = [];
     },
