@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { ApplicationOrderScreen } from '../features/application/ApplicationOrderScreen';
+import { ApplicationPdfScreen } from '../features/application/ApplicationPdfScreen';
+import { ApplicationResultScreen } from '../features/application/ApplicationResultScreen';
 import { ContactsScreen } from '../features/fair/ContactsScreen';
 import { createFairModeRouter } from '../features/fair/fair-mode-router';
 import { FairModeScreen } from '../features/fair/FairModeScreen';
@@ -9,6 +12,8 @@ import { LinkDetailScreen } from '../features/links/detail/LinkDetailScreen';
 import { LinkEditorScreen } from '../features/links/editor/LinkEditorScreen';
 import { LinkExpiryScreen } from '../features/links/editor/LinkExpiryScreen';
 import { PlansScreen } from '../features/plans/PlansScreen';
+import { RedactionScreen } from '../features/redaction/editor/RedactionScreen';
+import { RedactedCopyScreen } from '../features/redaction/RedactedCopyScreen';
 import { CertTypeFormScreen } from '../features/reminders/CertTypeFormScreen';
 import { CertTypesScreen } from '../features/reminders/CertTypesScreen';
 import { DocumentEditScreen } from '../features/review/DocumentEditScreen';
@@ -53,6 +58,16 @@ export function RootNavigator() {
       <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="UnreadableImport" component={UnreadableImportScreen} />
       <Stack.Screen name="DocumentEdit" component={DocumentEditScreen} />
+      {/* On iOS 26 the back gesture starts anywhere on the screen, as does drawing a box. */}
+      <Stack.Screen
+        name="Redaction"
+        component={RedactionScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="RedactedCopy" component={RedactedCopyScreen} />
+      <Stack.Screen name="ApplicationPdf" component={ApplicationPdfScreen} />
+      <Stack.Screen name="ApplicationOrder" component={ApplicationOrderScreen} />
+      <Stack.Screen name="ApplicationResult" component={ApplicationResultScreen} />
       <Stack.Screen name="LinkEditor" component={LinkEditorScreen} />
       <Stack.Screen name="LinkDetail" component={LinkDetailScreen} />
       <Stack.Screen name="LinkExpiry" component={LinkExpiryScreen} />
