@@ -17,9 +17,10 @@ export function ScannerNotices({
   isScannerUnavailable,
 }: ScannerNoticesProps) {
   const { t } = useTranslation();
+  const hasNewPages = pageCount > 0 && !hasEarlierPages;
   return (
     <>
-      {savedTitle !== undefined && (
+      {savedTitle !== undefined && !hasNewPages && (
         <Banner icon="circle-check" message={t('scanner.saved', { title: savedTitle })} />
       )}
       {hasEarlierPages && <Banner icon="history" message={t('scanner.earlierPages')} />}
