@@ -51,14 +51,16 @@ export async function createApiSession(email: string): Promise<Owner> {
   return { ...tokens, email };
 }
 
+export async function grantPro(owner: Owner): Promise<void> {
+  await callApi(owner, 'POST', '/v1/billing/receipts', {
+    billingProvider: 'apple',
+    receipt: `fake:lifetime:${owner.userId}`,
+  });
+}
+
 export async function createOwner({ tier = 'free' }: { tier?: Tier } = {}): Promise<Owner> {
   const owner = await createApiSession(createEmail());
-  if (tier === 'pro') {
-    await callApi(owner, 'POST', '/v1/billing/receipts', {
-      billingProvider: 'apple',
-      receipt: `fake:lifetime:${owner.userId}`,
-    });
-  }
+  if (tier === 'pro') await grantPro(owner);
   return owner;
 }
 
