@@ -62,3 +62,8 @@ body {
     margin-bottom: 8px;
   }
 }
+
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
