@@ -21,7 +21,7 @@ const BASE_STYLES = `
   main { margin-bottom: auto; }
   main > * + * { margin-top: 24px; }
   header > * + * { margin-top: 8px; }
-  h1 { font-size: clamp(1.375rem, 7.2vw, 1.75rem); line-height: 1.2; }
+  h1 { font-size: clamp(1.375rem, 6.9vw, 1.75rem); line-height: 1.2; }
   h2 { font-size: 1.25rem; line-height: 1.3; }
   h2, h3, label, .tab, .button, .rows a { font-weight: 600; }
   h3 { font-size: 1rem; }
@@ -49,10 +49,10 @@ const SHEET_STYLES = `
   .sheet > * + *, li + li { border-top: 1px solid var(--border); }
   .stack { display: grid; gap: 16px; }
   .sheet .rows { padding: 0; }
-  li { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 12px 16px 12px 56px; }
-  li div { position: relative; flex: 1 20rem; }
+  li { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 12px 16px; }
+  li div { position: relative; flex: 1 24rem; padding-left: 40px; }
   li div::before {
-    content: ''; position: absolute; top: min(4px, 50% - 16px); left: -40px; width: 25px; height: 32px;
+    content: ''; position: absolute; top: min(4px, 50% - 16px); left: 0; width: 25px; height: 32px;
     border-radius: 2px; clip-path: polygon(0 0, 16px 0, 100% 9px, 100% 100%, 0 100%);
     background: linear-gradient(var(--accent) 0 0) 100% 0/9px 9px no-repeat var(--tab);
   }
@@ -76,8 +76,9 @@ const CONTROL_STYLES = `
   input, textarea { display: block; width: 100%; margin: 4px 0; color: inherit; }
   [aria-invalid] { border-color: var(--danger); outline-color: var(--danger); outline-offset: 0; }
   .error { color: var(--danger); }
-  @media (max-width: 30rem) { .button { flex: auto; } }
-  @media (max-width: 23rem) { li div + a { margin-left: -40px; } }
+  @media (max-width: 30rem) {
+    .button, .rows a { flex: auto; padding-inline: 6px; text-align: center; }
+  }
   @media print {
     body { display: block; min-height: 0; padding: 0; background: none; }
     footer, nav, .button, .rows a, #contact, figcaption, header:has(~ figure) { display: none; }
