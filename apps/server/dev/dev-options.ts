@@ -3,6 +3,7 @@ import type { DestinationStream } from 'pino';
 import { configSchema, parseSettings, type Environment } from '../src/config';
 import type { EntryPointOptions } from '../src/dependencies';
 import { createLogger } from '../src/logger';
+import { createConfiguredFileStore } from '../src/storage/configured-file-store';
 import { DEFAULT_DATABASE_URL } from './database';
 import { createFakeReceiptVerifiers } from './fake-receipt-verifiers';
 
@@ -22,15 +23,17 @@ export function createDevOptions(
   clock: Clock,
   logDestination: DestinationStream,
 ): EntryPointOptions {
-  const config = parseSettings(configSchema, {
+  const settings = {
     ...DEV_ENVIRONMENT,
     PUBLIC_URL: `http://localhost:${environment.PORT ?? 3000}`,
     ...environment,
-  });
+  };
+  const config = parseSettings(configSchema, settings);
   return {
     config,
     clock,
     logger: createLogger(config.LOG_LEVEL, logDestination),
+    fileStore: createConfiguredFileStore(settings),
     receiptVerifiers: createFakeReceiptVerifiers(clock),
     pdfWorker: {
       workerUrl: new URL('../src/pdf/worker/main.ts', import.meta.url),

@@ -22,6 +22,7 @@ import { registerPreviewUrlRoute } from './features/recipient/access/owner-previ
 import { sendUrlError } from './features/recipient/error-pages';
 import { registerRecipientRoutes } from './features/recipient/recipient.routes';
 import { registerSnapshotRoutes } from './features/snapshot/snapshot.routes';
+import { registerAdmissionControl } from './http/admission-control';
 import { registerHealthRoute } from './http/health';
 import { createHttpServer, type HttpServer } from './http/http-server';
 import { registerOpenApi } from './http/openapi';
@@ -32,6 +33,7 @@ export async function createApp(dependencies: Dependencies): Promise<HttpServer>
   const server = createHttpServer(logger, config.TRUSTED_PROXIES, (error, reply) =>
     sendUrlError(reply, config, error),
   );
+  registerAdmissionControl(server, config.MAX_CONCURRENT_REQUESTS);
   await registerOpenApi(server);
 
   registerHealthRoute(server, dependencies.database);

@@ -10,21 +10,23 @@ const keySchema = z
 
 const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 const positiveIntegerSchema = z.coerce.number().int().positive();
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+export const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
 
 export const configSchema = z.object({
   HOST: z.string().default('127.0.0.1').describe('Address to listen on.'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('Port to listen on.'),
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/ })
-    .transform((url) => new URL(url).origin)
-    .describe('Origin under which phones and recipients reach the server.'),
+  PORT: portSchema.default(3000).describe('Port to listen on.'),
+  METRICS_HOST: z.string().default('127.0.0.1').describe('Address of the metrics server.'),
+  METRICS_PORT: portSchema.optional().describe('Port of the metrics server. Unset: no metrics.'),
+  PUBLIC_URL: originSchema.describe('Origin under which phones and recipients reach the server.'),
   TRUSTED_PROXIES: listSchema
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([])
     .describe('Comma-separated addresses or CIDR ranges of the proxies that set X-Forwarded-For.'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).describe('PostgreSQL connection URL.'),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10).describe('Connections per process.'),
-  STORAGE_DIRECTORY: z.string().describe('Directory of the encrypted files.'),
+  DATABASE_TIMEOUT_SECONDS: positiveIntegerSchema.default(15).describe('Limit for one statement.'),
   MASTER_KEYS: listSchema
     .pipe(z.tuple([keySchema], keySchema))
     .describe("Comma-separated keys that wrap the users' data keys. The first is the current one."),
@@ -37,6 +39,12 @@ export const configSchema = z.object({
   PDF_PROCESS_COUNT: positiveIntegerSchema
     .default(() => Math.min(Math.max(availableParallelism() - 1, 2), 4))
     .describe('Child processes that parse PDFs. With only 1, a merge delays all uploads.'),
+  PDF_BUFFER_MEBIBYTES: positiveIntegerSchema
+    .min(128)
+    .default(400)
+    .describe('Total size of the PDFs being uploaded, redacted or merged. One merge can need 128.'),
+  MAX_CONCURRENT_REQUESTS: positiveIntegerSchema.default(1000).describe('Requests per process.'),
+  SHUTDOWN_TIMEOUT_SECONDS: positiveIntegerSchema.default(25).describe('Deadline after SIGTERM.'),
   RATE_LIMIT_MULTIPLIER: positiveIntegerSchema.default(1).describe('Scales every rate limit.'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info').describe('Log level.'),
 });

@@ -3,10 +3,12 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import { createKeyring, type Keyring } from './crypto/keyring';
-import { createDatabase, createPool, type Database } from './database/database';
+import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
+import { createQueryPool } from './database/pool';
 import { assertDatabaseReachable } from './database/reachability';
 import { createConcurrencyLimiter, type ConcurrencyLimiter } from './http/concurrency-limiter';
+import { createMemoryBudget, type MemoryBudget } from './http/memory-budget';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import { migrateJobQueue } from './jobs/job-runner';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
@@ -14,63 +16,77 @@ import type { PdfProcessor } from './pdf/pdf-processor';
 import { createPdfProcessPool } from './pdf/process-pool';
 import { createWatermarker, type Watermarker } from './pdf/watermark';
 import type { ReceiptVerifiers } from './receipts/receipt-verifier';
-import { createDirectoryFileStore } from './storage/directory-file-store';
+import { assertFileStoreReachable } from './storage/configured-file-store';
 import { createEncryptedFiles, type EncryptedFiles } from './storage/encrypted-files';
 import type { FileStore } from './storage/file-store';
 
 const PDF_LIMITS = { maxQueueLength: 64, timeoutMs: 30_000, maxMemoryBytes: 768 * 1024 * 1024 };
 
-/** What differs between production, development and tests. */
-export interface EntryPointOptions {
+interface DataOptions {
   config: Config;
   clock: Clock;
   logger: Logger;
+  fileStore: FileStore;
+}
+
+/** What differs between production, development and tests. */
+export interface EntryPointOptions extends DataOptions {
   receiptVerifiers: ReceiptVerifiers;
   pdfWorker: { workerUrl: URL; execArgv: string[] };
 }
 
-export interface Dependencies extends Omit<EntryPointOptions, 'pdfWorker'> {
-  concurrencyLimiter: ConcurrencyLimiter;
+/** Access to the stored data, which is all that the operator's commands need. */
+export interface DataDependencies extends DataOptions {
   database: Database;
-  encryptedFiles: EncryptedFiles;
-  fileStore: FileStore;
   keyring: Keyring;
-  mailer: Mailer;
-  pdfProcessor: PdfProcessor;
   pool: pg.Pool;
+}
+
+export interface Dependencies extends DataDependencies {
+  concurrencyLimiter: ConcurrencyLimiter;
+  encryptedFiles: EncryptedFiles;
+  mailer: Mailer;
+  memoryBudget: MemoryBudget;
+  pdfProcessor: PdfProcessor;
   rateLimiter: RateLimiter;
+  receiptVerifiers: ReceiptVerifiers;
   watermarker: Watermarker;
 }
 
-/** Connects to the database, migrates it, and creates everything that the features use. */
-export async function createDependencies({
-  pdfWorker,
-  ...options
-}: EntryPointOptions): Promise<Dependencies> {
-  const { config, logger } = options;
-  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+/** Connects to the database and migrates it. */
+export async function createDataDependencies(options: DataOptions): Promise<DataDependencies> {
+  const { config, logger, fileStore } = options;
+  const pool = createQueryPool(config, logger);
   await assertDatabaseReachable(pool, config.DATABASE_URL);
+  await assertFileStoreReachable(fileStore);
   const database = createDatabase(pool);
   await migrateDatabase(database);
   await migrateJobQueue(pool, logger);
 
   const keyring = createKeyring(config.SECRET_KEY, config.MASTER_KEYS);
-  const fileStore = createDirectoryFileStore(config.STORAGE_DIRECTORY);
+  return { ...options, database, keyring, pool };
+}
+
+export async function createDependencies({
+  pdfWorker,
+  receiptVerifiers,
+  ...options
+}: EntryPointOptions): Promise<Dependencies> {
+  const dataDependencies = await createDataDependencies(options);
+  const { config, fileStore, keyring, pool } = dataDependencies;
   return {
-    ...options,
+    ...dataDependencies,
     concurrencyLimiter: createConcurrencyLimiter(),
-    database,
     encryptedFiles: createEncryptedFiles(fileStore, keyring),
-    fileStore,
-    keyring,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    memoryBudget: createMemoryBudget(config.PDF_BUFFER_MEBIBYTES * 1024 * 1024),
     pdfProcessor: createPdfProcessPool({
       ...pdfWorker,
       ...PDF_LIMITS,
       processCount: config.PDF_PROCESS_COUNT,
     }),
-    pool,
     rateLimiter: createRateLimiter(pool, keyring, config.RATE_LIMIT_MULTIPLIER),
+    receiptVerifiers,
     watermarker: createWatermarker(),
   };
 }

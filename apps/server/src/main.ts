@@ -7,6 +7,7 @@ import { createConfiguredVerifiers } from './receipts/configured-verifiers';
 import { STORE_URLS } from './receipts/store-urls';
 import { startServer } from './server';
 import { exitWithError } from './startup-error';
+import { createConfiguredFileStore } from './storage/configured-file-store';
 
 async function main(): Promise<void> {
   const config = parseSettings(configSchema, process.env);
@@ -14,6 +15,7 @@ async function main(): Promise<void> {
     config,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL, process.stdout),
+    fileStore: createConfiguredFileStore(process.env),
     receiptVerifiers: createConfiguredVerifiers(process.env, STORE_URLS, systemClock),
     pdfWorker: { workerUrl: new URL('pdf-worker.js', import.meta.url), execArgv: [] },
   });

@@ -53,6 +53,7 @@ export async function startServerProcess(
       PUBLIC_URL: url,
       DATABASE_URL: databaseUrl,
       STORAGE_DIRECTORY: storageDirectory,
+      S3_ENDPOINT: '',
       RATE_LIMIT_MULTIPLIER: '1000',
       PDF_PROCESS_COUNT: '1',
       LOG_LEVEL: 'error',

@@ -16,6 +16,7 @@ export interface Keyring {
   computeHmac: (purpose: HmacPurpose, values: string[]) => Buffer;
   generateWrappedDataKey: (userId: string) => Buffer;
   unwrapDataKey: (owner: DataKeyOwner) => Buffer;
+  usesCurrentMasterKey: (owner: DataKeyOwner) => boolean;
   /** Returns the owner's data key wrapped by the current master key. */
   rewrapDataKey: (owner: DataKeyOwner) => Buffer;
 }
@@ -31,15 +32,13 @@ function getMasterKeyId(masterKey: Buffer): Buffer {
 export function createKeyring(secretKey: Buffer, masterKeys: [Buffer, ...Buffer[]]): Keyring {
   const hmacKey = deriveKey(secretKey, 'hmac', KEY_LENGTH);
   const [currentMasterKey] = masterKeys;
+  const currentMasterKeyId = getMasterKeyId(currentMasterKey);
   const masterKeysById = new Map(
     masterKeys.map((key) => [getMasterKeyId(key).toString('hex'), key]),
   );
 
   function wrapDataKey(userId: string, dataKey: Buffer): Buffer {
-    return Buffer.concat([
-      getMasterKeyId(currentMasterKey),
-      encryptValue(currentMasterKey, userId, dataKey),
-    ]);
+    return Buffer.concat([currentMasterKeyId, encryptValue(currentMasterKey, userId, dataKey)]);
   }
 
   function unwrapDataKey({ id, wrappedDataKey }: DataKeyOwner): Buffer {
@@ -57,6 +56,8 @@ export function createKeyring(secretKey: Buffer, masterKeys: [Buffer, ...Buffer[
         .digest(),
     generateWrappedDataKey: (userId) => wrapDataKey(userId, randomBytes(KEY_LENGTH)),
     unwrapDataKey,
+    usesCurrentMasterKey: ({ wrappedDataKey }) =>
+      currentMasterKeyId.equals(wrappedDataKey.subarray(0, MASTER_KEY_ID_LENGTH)),
     rewrapDataKey: (owner) => wrapDataKey(owner.id, unwrapDataKey(owner)),
   };
 }

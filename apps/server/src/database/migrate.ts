@@ -6,6 +6,7 @@ import * as links from './migrations/003-links';
 import * as billing from './migrations/004-billing';
 import * as reminders from './migrations/005-reminders';
 import * as accountDeletions from './migrations/006-account-deletions';
+import * as operations from './migrations/007-operations';
 
 // A static list, so that the production bundle contains the migrations.
 const MIGRATIONS = {
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '004-billing': billing,
   '005-reminders': reminders,
   '006-account-deletions': accountDeletions,
+  '007-operations': operations,
 };
 
 /** Safe to run from several processes at once. */

@@ -2,10 +2,16 @@ import { ERROR_STATUS_BY_CODE, type ErrorBody } from '@vault/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { PdfError } from '../pdf/pdf-error';
 import { ApiError } from './api-error';
+import { isTransientError } from './transient-errors';
+
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
 
 function toApiError(error: FastifyError | Error): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof PdfError) return new ApiError(error.code, error.message, error.details);
+  if (isTransientError(error)) {
+    return new ApiError('service_unavailable', 'The database or the file store is unavailable');
+  }
 
   switch ('statusCode' in error ? error.statusCode : undefined) {
     case 400:
@@ -32,8 +38,8 @@ export function prepareErrorReply(error: Error, reply: FastifyReply): ApiError {
     reply.removeHeader(name);
     reply.raw.removeHeader(name);
   }
-  if (apiError.details?.retryAfterSeconds) {
-    reply.header('retry-after', apiError.details.retryAfterSeconds);
+  if (status === 429 || status === 503) {
+    reply.header('retry-after', apiError.details?.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS);
   }
   reply.status(status);
   return apiError;

@@ -35,6 +35,8 @@ export function createHttpServer(
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies,
+    // Admission control sends this 503, with Retry-After and an error code.
+    return503OnClosing: false,
     // A malformed URL fails before any hook runs.
     frameworkErrors: (error, _request, reply) =>
       sendUrlError(error, reply.headers(SECURITY_HEADERS)),

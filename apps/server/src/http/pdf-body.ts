@@ -1,11 +1,12 @@
 import { MAX_FILE_SIZE_BYTES, PDF_MIME_TYPE } from '@vault/domain';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
-import type { ConcurrencyLimit } from './concurrency-limiter';
+import type { ConcurrencyLimit, ConcurrencyLimiter } from './concurrency-limiter';
 import type { HttpServer } from './http-server';
+import type { MemoryBudget } from './memory-budget';
 
 /** The body of a queued request stays unread, so it takes no memory. */
-export const PDF_BODIES_PER_USER: ConcurrencyLimit = { name: 'pdfBodiesPerUser', maxCount: 8 };
+const PDF_BODIES_PER_USER: ConcurrencyLimit = { name: 'pdfBodiesPerUser', maxCount: 8 };
 
 /** Leaves bodies in `scope` unread, so that a handler can refuse a request before it buffers one. */
 export function deferBodyParsing(scope: HttpServer): void {
@@ -25,9 +26,23 @@ export function assertFileSize(sizeBytes: number): void {
   );
 }
 
-export async function readPdfBody(request: FastifyRequest): Promise<Buffer> {
-  assertFileSize(Number(request.headers['content-length'] ?? 0));
+/** Buffers the body for `operation`, within the limits of the account and of the process. */
+export async function runWithPdfBody<Result>(
+  limiters: { concurrencyLimiter: ConcurrencyLimiter; memoryBudget: MemoryBudget },
+  request: FastifyRequest,
+  userId: string,
+  operation: (pdf: Buffer) => Promise<Result>,
+): Promise<Result> {
+  const maxSizeBytes = Number(request.headers['content-length'] ?? MAX_FILE_SIZE_BYTES);
+  assertFileSize(maxSizeBytes);
+  return limiters.concurrencyLimiter.runWithLimit(PDF_BODIES_PER_USER, userId, () =>
+    limiters.memoryBudget.runWithReservation(maxSizeBytes, async () =>
+      operation(await readPdfBody(request)),
+    ),
+  );
+}
 
+async function readPdfBody(request: FastifyRequest): Promise<Buffer> {
   // Destroying the request would close the socket before the client gets the 413.
   const body: AsyncIterable<Buffer> = request.raw.iterator({ destroyOnReturn: false });
   const chunks: Buffer[] = [];

@@ -38,3 +38,15 @@ export async function enqueueJob<Payload>(
     )
   `.execute(database);
 }
+
+export function countJobs(database: Database): Promise<{ dueCount: number; failedCount: number }> {
+  return database
+    .selectFrom(sql`graphile_worker.jobs`.as('jobs'))
+    .select([
+      sql<number>`count(*) filter (
+        where run_at <= now() and locked_at is null and attempts < max_attempts
+      )::integer`.as('dueCount'),
+      sql<number>`count(last_error)::integer`.as('failedCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}

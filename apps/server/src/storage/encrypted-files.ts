@@ -1,6 +1,6 @@
 import { decryptChunks, encryptToChunks, ENCRYPTION_OVERHEAD_BYTES } from '../crypto/encryption';
 import type { DataKeyOwner, Keyring } from '../crypto/keyring';
-import type { FileStore } from './file-store';
+import { StorageError, type FileStore } from './file-store';
 
 export interface PlaintextStream {
   /** Throws before the last chunk when the stored file was modified. */
@@ -29,7 +29,8 @@ export function createEncryptedFiles(fileStore: FileStore, keyring: Keyring): En
   async function openFile(owner: DataKeyOwner, key: string): Promise<PlaintextStream> {
     const dataKey = keyring.unwrapDataKey(owner);
     const file = await fileStore.openFile(key);
-    if (!file) throw new Error(`FileStore has no file with key ${key}`);
+    // A replacement can delete the file after the request has read its row.
+    if (!file) throw new StorageError(`FileStore has no file with key ${key}`);
     return {
       chunks: decryptChunks(dataKey, key, { chunks: file.stream, length: file.sizeBytes }),
       sizeBytes: file.sizeBytes - ENCRYPTION_OVERHEAD_BYTES,

@@ -23,3 +23,14 @@ export interface FileStore {
   /** `prefix` is empty or ends with a slash. */
   listFiles: (prefix: string) => AsyncIterable<StoredFile>;
 }
+
+/** A failure of the store after which the caller can retry. */
+export class StorageError extends Error {
+  override readonly name = 'StorageError';
+}
+
+export async function listKeys(fileStore: FileStore, prefix: `${string}/`): Promise<string[]> {
+  const keys: string[] = [];
+  for await (const { key } of fileStore.listFiles(prefix)) keys.push(key);
+  return keys;
+}

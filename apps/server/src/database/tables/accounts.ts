@@ -52,8 +52,15 @@ interface RefreshTokensTable {
   createdAt: Timestamp;
 }
 
+/** Has one row, which changes when a restore from backup is finished. */
+interface ServerStateTable {
+  databaseEpoch: string;
+  restoredAt: Timestamp | null;
+  minFileVersion: number;
+}
+
 export interface AccountTables {
-  serverState: { databaseEpoch: string };
+  serverState: ServerStateTable;
   users: UsersTable;
   oneTimeCodes: OneTimeCodesTable;
   sessions: SessionsTable;

@@ -1,13 +1,13 @@
 import type { CodeCredentials } from '@vault/domain';
 import type { Transaction } from '../../database/database';
-import type { Dependencies } from '../../dependencies';
+import type { DataDependencies, Dependencies } from '../../dependencies';
 import { consumeCode } from '../auth/one-time-codes';
 import { findUserByEmail } from '../users/users.repository';
 import { enqueueAccountFileDeletion } from './file-deletion.service';
 
 /** Idempotent. The data key is deleted with the user row, so the files are unreadable at once. */
 export async function deleteAccount(
-  { database, clock, logger }: Dependencies,
+  { database, clock, logger }: DataDependencies,
   userId: string,
 ): Promise<void> {
   const deletedAt = clock.getNow();

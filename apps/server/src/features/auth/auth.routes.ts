@@ -7,6 +7,7 @@ import {
 } from '@vault/domain';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
+import { getClientNetwork } from '../../http/client-network';
 import type { HttpServer } from '../../http/http-server';
 import type { RateLimit } from '../../http/rate-limiter';
 import { getRequestLocale } from '../../http/request-locale';
@@ -46,7 +47,7 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
       },
     },
     async (request) => {
-      await dependencies.rateLimiter.consumeLimit(SIGN_INS_PER_IP, request.ip);
+      await dependencies.rateLimiter.consumeLimit(SIGN_INS_PER_IP, getClientNetwork(request));
       if ('password' in request.body) return signInWithPassword(dependencies, request.body);
       return signInWithCode(dependencies, request.body, getRequestLocale(request));
     },
@@ -62,7 +63,7 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
       },
     },
     async (request) => {
-      await dependencies.rateLimiter.consumeLimit(SIGN_INS_PER_IP, request.ip);
+      await dependencies.rateLimiter.consumeLimit(SIGN_INS_PER_IP, getClientNetwork(request));
       return resetPassword(dependencies, request.body, getRequestLocale(request));
     },
   );
@@ -77,7 +78,7 @@ export function registerAuthRoutes(server: HttpServer, dependencies: Dependencie
       },
     },
     async (request) => {
-      await dependencies.rateLimiter.consumeLimit(REFRESHES_PER_IP, request.ip);
+      await dependencies.rateLimiter.consumeLimit(REFRESHES_PER_IP, getClientNetwork(request));
       return refreshSession(dependencies, request.body);
     },
   );

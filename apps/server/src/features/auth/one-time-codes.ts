@@ -3,6 +3,7 @@ import type { Locale } from '@vault/domain';
 import type { CodePurpose } from '../../database/tables/accounts';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import { getClientNetwork } from '../../http/client-network';
 import type { RateLimit } from '../../http/rate-limiter';
 import { createCodeMail } from './code-mail';
 
@@ -26,7 +27,7 @@ export async function sendCode(
     ip,
   }: { email: string; purpose: CodePurpose; locale: Locale; ip: string },
 ): Promise<void> {
-  await rateLimiter.consumeLimit(CODES_PER_IP, ip);
+  await rateLimiter.consumeLimit(CODES_PER_IP, getClientNetwork({ ip }));
   await rateLimiter.consumeLimit(CODES_PER_EMAIL, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');

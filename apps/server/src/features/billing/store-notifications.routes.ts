@@ -1,6 +1,7 @@
 import { receiptInputSchema } from '@vault/domain';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
+import { getClientNetwork } from '../../http/client-network';
 import type { HttpServer } from '../../http/http-server';
 import type { RateLimit } from '../../http/rate-limiter';
 import { handleNotification } from './billing.service';
@@ -26,7 +27,7 @@ export function registerStoreNotificationRoute(
       },
     },
     async ({ ip, params, body, headers: { authorization } }, reply) => {
-      await dependencies.rateLimiter.consumeLimit(NOTIFICATIONS_PER_IP, ip);
+      await dependencies.rateLimiter.consumeLimit(NOTIFICATIONS_PER_IP, getClientNetwork({ ip }));
       await handleNotification(dependencies, params.billingProvider, { body, authorization });
       return reply.status(200).send();
     },

@@ -1,10 +1,7 @@
 import type { Database } from '../../database/database';
-import type { DocumentRow } from '../../database/tables/records';
 import { enqueueJob } from '../../jobs/job';
 import { DELETE_FILE_JOB } from './file-job-types';
-import { getOriginalKey, getTemplateKey } from './file-keys';
-
-type StoredVersion = Pick<DocumentRow, 'userId' | 'id' | 'fileVersion' | 'template'>;
+import { getOriginalKey, getTemplateKey, type StoredVersion } from './file-keys';
 
 function enqueueFileDeletion(
   database: Database,

@@ -1,6 +1,7 @@
 import type { DocumentRow } from '../../database/tables/records';
 
 type FileVersion = Pick<DocumentRow, 'userId' | 'id' | 'fileVersion'>;
+export type StoredVersion = FileVersion & Pick<DocumentRow, 'template'>;
 
 export function getDocumentPrefix(userId: string, documentId: string): `${string}/` {
   return `${userId}/${documentId}/`;
@@ -15,4 +16,10 @@ export function getTemplateKey(
   templateId: string,
 ): string {
   return `${getDocumentPrefix(userId, id)}${fileVersion}.${templateId}.template`;
+}
+
+/** Every stored file of a document. Any other key under its prefix is an orphan. */
+export function listReferencedKeys(version: StoredVersion): string[] {
+  const templateKeys = version.template ? [getTemplateKey(version, version.template.id)] : [];
+  return [getOriginalKey(version), ...templateKeys];
 }

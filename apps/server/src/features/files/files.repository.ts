@@ -2,6 +2,7 @@ import { sql, type Insertable } from 'kysely';
 import type { Database, Tables } from '../../database/database';
 import type { DocumentRow, StoredTemplate, UploadTicketRow } from '../../database/tables/records';
 import { createNotFoundError } from '../../http/api-error';
+import type { StoredVersion } from './file-keys';
 
 export async function insertUploadTicket(
   database: Database,
@@ -38,15 +39,26 @@ export async function sumOtherFileSizes(
   return Number(sizeBytes);
 }
 
+export function listStoredVersions(database: Database, userId: string): Promise<StoredVersion[]> {
+  return database
+    .selectFrom('documents')
+    .select(['userId', 'id', 'fileVersion', 'template'])
+    .where('userId', '=', userId)
+    .where('fileSha256', 'is not', null)
+    .execute();
+}
+
 export async function allocateFileVersion(
   database: Database,
   { id, userId }: DocumentRow,
 ): Promise<number> {
   const { lastAllocatedFileVersion } = await database
     .updateTable('documents')
-    .set((expression) => ({
-      lastAllocatedFileVersion: expression('lastAllocatedFileVersion', '+', 1),
-    }))
+    .set({
+      lastAllocatedFileVersion: sql`greatest(
+        "lastAllocatedFileVersion" + 1, (select "minFileVersion" from "serverState")
+      )`,
+    })
     .where((expression) => expression.and({ id, userId }))
     .returning('lastAllocatedFileVersion')
     .executeTakeFirstOrThrow(() => createNotFoundError('document', id));

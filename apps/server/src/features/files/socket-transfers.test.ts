@@ -16,7 +16,7 @@ import { getOutcome } from '../../../test/responses';
 import { flipBitInFile, getOriginalPath, listStoredFileNames } from '../../../test/stored-data';
 import { createTestServer } from '../../../test/test-server';
 
-const server = await createTestServer();
+const server = await createTestServer({ environment: { PDF_PROCESS_COUNT: '2' } });
 const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
 const pdf = await createTextPdf(['Certificate']);
 

@@ -70,14 +70,16 @@ async function buildMissingTemplate(
   owner: DataKeyOwner,
   documentId: string,
 ): Promise<void> {
-  const { database, encryptedFiles, pdfProcessor, rateLimiter } = dependencies;
+  const { database, encryptedFiles, memoryBudget, pdfProcessor, rateLimiter } = dependencies;
   const document = await getDocument(database, owner.id, documentId);
   if (document.template || hasOutdatedRedactions(document)) return;
   await rateLimiter.consumeLimit(BUILDS_PER_USER, owner.id);
 
-  const original = await encryptedFiles.readFile(owner, getOriginalKey(document));
-  const prepared = await pdfProcessor.preparePdf(original, document.redactions);
-  const template = await writeTemplate(dependencies, owner, document, prepared.template);
+  const template = await memoryBudget.runWithReservation(document.sizeBytes ?? 0, async () => {
+    const original = await encryptedFiles.readFile(owner, getOriginalKey(document));
+    const prepared = await pdfProcessor.preparePdf(original, document.redactions);
+    return writeTemplate(dependencies, owner, document, prepared.template);
+  });
   const isCurrent = await setMissingTemplate(database, document, template);
   if (!isCurrent) await enqueueTemplateDeletion(database, { ...document, template });
 }

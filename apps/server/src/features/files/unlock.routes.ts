@@ -3,7 +3,7 @@ import { PDF_PASSWORD_HEADER } from '@vault/domain';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
-import { deferBodyParsing, PDF_BODIES_PER_USER, readPdfBody } from '../../http/pdf-body';
+import { deferBodyParsing, runWithPdfBody } from '../../http/pdf-body';
 import type { RateLimit } from '../../http/rate-limiter';
 import { registerScope } from '../../http/scope';
 import { pdfResponse, sendPdfBytes } from '../../http/send-pdf';
@@ -11,10 +11,8 @@ import { getSession } from '../auth/require-session';
 
 const UNLOCKS_PER_USER: RateLimit = { name: 'unlocksPerUser', maxCount: 120, windowSeconds: 600 };
 
-export function registerUnlockRoute(
-  server: HttpServer,
-  { concurrencyLimiter, pdfProcessor, rateLimiter }: Dependencies,
-): void {
+export function registerUnlockRoute(server: HttpServer, dependencies: Dependencies): void {
+  const { pdfProcessor, rateLimiter } = dependencies;
   registerScope(server, (scope) => {
     deferBodyParsing(scope);
     scope.post(
@@ -32,10 +30,8 @@ export function registerUnlockRoute(
         const { user } = getSession(request);
         await rateLimiter.consumeLimit(UNLOCKS_PER_USER, user.id);
         const password = unescape(request.headers[PDF_PASSWORD_HEADER]);
-        const unlockedPdf = await concurrencyLimiter.runWithLimit(
-          PDF_BODIES_PER_USER,
-          user.id,
-          async () => pdfProcessor.unlockPdf(await readPdfBody(request), password),
+        const unlockedPdf = await runWithPdfBody(dependencies, request, user.id, (pdf) =>
+          pdfProcessor.unlockPdf(pdf, password),
         );
         return sendPdfBytes(reply, 'unlocked', unlockedPdf);
       },

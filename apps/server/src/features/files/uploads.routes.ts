@@ -2,7 +2,7 @@ import { documentSchema, uploadTicketRequestSchema, uploadTicketSchema } from '@
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
-import { deferBodyParsing, PDF_BODIES_PER_USER, readPdfBody } from '../../http/pdf-body';
+import { deferBodyParsing, runWithPdfBody } from '../../http/pdf-body';
 import { registerScope } from '../../http/scope';
 import { idParamsSchema } from '../../http/validation';
 import { getSession } from '../auth/require-session';
@@ -46,10 +46,8 @@ export function registerUploadRoutes(server: HttpServer, dependencies: Dependenc
       async (request) => {
         const { user } = getSession(request);
         const ticket = await redeemUploadTicket(dependencies, user.id, request.params.ticket);
-        return dependencies.concurrencyLimiter.runWithLimit(
-          PDF_BODIES_PER_USER,
-          user.id,
-          async () => storeUpload(dependencies, user, ticket, await readPdfBody(request)),
+        return runWithPdfBody(dependencies, request, user.id, (pdf) =>
+          storeUpload(dependencies, user, ticket, pdf),
         );
       },
     );

@@ -27,9 +27,11 @@ export async function mergeDocuments(
   const limitError = findLimitError(documents);
   if (limitError) throw limitError;
 
-  const { concurrencyLimiter, pdfProcessor } = dependencies;
-  const result = await concurrencyLimiter.runWithLimit(MERGES_PER_OWNER, owner.id, async () =>
-    pdfProcessor.mergePdfs(await readParts(dependencies, owner, documents), maxSizeBytes),
+  const { concurrencyLimiter, memoryBudget, pdfProcessor } = dependencies;
+  const result = await concurrencyLimiter.runWithLimit(MERGES_PER_OWNER, owner.id, () =>
+    memoryBudget.runWithReservation(sumFileSizes(documents), async () =>
+      pdfProcessor.mergePdfs(await readParts(dependencies, owner, documents), maxSizeBytes),
+    ),
   );
   if (result.status === 'tooLarge') throw createTooLargeError(documents, result.partSizesBytes);
   await assertSameRedactions(dependencies, owner, documents);
@@ -43,7 +45,7 @@ export function findLimitError(
   return (
     findDocumentCountError(documents.length) ??
     findPageCountError(sumNumbers(documents.map(({ pageCount }) => pageCount ?? 0))) ??
-    findInputSizeError(sumNumbers(documents.map(({ sizeBytes }) => sizeBytes ?? 0)))
+    findInputSizeError(sumFileSizes(documents))
   );
 }
 
@@ -123,6 +125,10 @@ function createTooLargeError(documents: DocumentRow[], partSizesBytes: number[])
     `The smallest legible result has about ${sizeBytes} bytes, which exceeds maxSizeBytes`,
     { sizeBytes, documentIds },
   );
+}
+
+function sumFileSizes(documents: Pick<DocumentRow, 'sizeBytes'>[]): number {
+  return sumNumbers(documents.map(({ sizeBytes }) => sizeBytes ?? 0));
 }
 
 function sumNumbers(numbers: number[]): number {

@@ -1,0 +1,33 @@
+import { ApiError } from './api-error';
+
+/** Bounds the total size of the PDFs that this process holds in memory, across all accounts. */
+export interface MemoryBudget {
+  /** Rejects at once with `service_unavailable` if `sizeBytes` does not fit. */
+  runWithReservation: <Result>(
+    sizeBytes: number,
+    operation: () => Promise<Result>,
+  ) => Promise<Result>;
+  getReservedBytes: () => number;
+}
+
+export function createMemoryBudget(maxSizeBytes: number): MemoryBudget {
+  let reservedBytes = 0;
+
+  return {
+    async runWithReservation(sizeBytes, operation) {
+      if (reservedBytes + sizeBytes > maxSizeBytes) {
+        throw new ApiError(
+          'service_unavailable',
+          `sizeBytes ${sizeBytes} exceeds the unreserved part of PDF_BUFFER_MEBIBYTES`,
+        );
+      }
+      reservedBytes += sizeBytes;
+      try {
+        return await operation();
+      } finally {
+        reservedBytes -= sizeBytes;
+      }
+    },
+    getReservedBytes: () => reservedBytes,
+  };
+}

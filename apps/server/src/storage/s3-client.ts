@@ -1,0 +1,78 @@
+import { Readable } from 'node:stream';
+import { AwsClient } from 'aws4fetch';
+import { StorageError } from './file-store';
+
+export interface S3Options {
+  endpoint: string;
+  bucket: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+  /** The longest wait for the response headers, and for each chunk of the body. */
+  timeoutMs: number;
+}
+
+interface S3Request {
+  method: 'GET' | 'PUT' | 'DELETE';
+  /** An object key or a query string, relative to the bucket. */
+  path: string;
+  headers?: Record<string, string>;
+  body?: Uint8Array<ArrayBuffer>;
+}
+
+export interface S3Response {
+  status: number;
+  headers: Headers;
+  /** Must be consumed or destroyed. */
+  body: Readable;
+}
+
+/** Sends signed, path-style requests. A network failure or a timeout is a `StorageError`. */
+export function createS3Client({ endpoint, bucket, timeoutMs, ...credentials }: S3Options) {
+  const signer = new AwsClient({ ...credentials, service: 's3' });
+
+  async function awaitWithTimeout<Result>(
+    operation: Promise<Result>,
+    controller: AbortController,
+  ): Promise<Result> {
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      return await operation;
+    } catch (error) {
+      if (controller.signal.aborted) throw new StorageError(`S3 exceeded timeoutMs ${timeoutMs}`);
+      // fetch reports every network failure as "fetch failed", with the reason in `cause`.
+      const reason = error instanceof Error && error.cause instanceof Error ? error.cause : error;
+      throw new StorageError(`S3 request failed: ${String(reason)}`);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  /** The timeout runs only during a read, so a slow consumer does not trigger it. */
+  async function* readChunks(response: Response, controller: AbortController) {
+    const reader: ReadableStreamDefaultReader<Uint8Array> | undefined = response.body?.getReader();
+    if (!reader) return;
+    for (;;) {
+      const { done, value } = await awaitWithTimeout(reader.read(), controller);
+      if (done) return;
+      yield value;
+    }
+  }
+
+  async function sendRequest({ method, path, headers, body }: S3Request): Promise<S3Response> {
+    const signed = await signer.sign(`${endpoint}/${bucket}/${path}`, { method, headers });
+    // A compressed response would lack the object's Content-Length.
+    signed.headers.set('accept-encoding', 'identity');
+    const controller = new AbortController();
+    const { signal } = controller;
+    const response = await awaitWithTimeout(
+      fetch(signed.url, { method, headers: signed.headers, body, signal, redirect: 'error' }),
+      controller,
+    );
+    const stream = Readable.from(readChunks(response, controller), { objectMode: false });
+    stream.once('close', () => controller.abort());
+    return { status: response.status, headers: response.headers, body: stream };
+  }
+
+  return { sendRequest };
+}
