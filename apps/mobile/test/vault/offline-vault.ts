@@ -6,6 +6,7 @@ import { writeStoredSession } from '../../src/session/stored-session';
 import { loadLocalStore } from '../../src/store/local-store';
 import type { FakePlatform } from '../fakes/fake-platform';
 import { createJpeg, createPdf } from '../fixtures/files';
+import { createRecognizedPage } from '../scanner/recognized-pages';
 import type { VaultContent } from './generated-vault';
 
 /** Leaves `phone` signed in and offline, with every file downloaded and indexed. */
@@ -19,7 +20,7 @@ export async function storeOfflineVault(
   const fileWrites = [...textsBySha256].flatMap(([fileSha256, text]) => [
     ...buildBlobWrite(fileSha256, [pdfBase64]),
     buildFileIndexWrite(fileSha256, {
-      pages: [{ width: 210, height: 297, lines: [{ text }] }],
+      pages: [createRecognizedPage(text)],
       thumbnailBase64,
     }),
   ]);
@@ -34,7 +35,6 @@ export async function storeOfflineVault(
   await connection.close();
   await writeStoredSession(phone.secretStore, {
     userId,
-    accessToken: 'access-token',
     refreshToken: 'refresh-token',
     requestId: null,
   });

@@ -3,7 +3,7 @@ import { createOwner } from '../../../test/api-owner';
 import { renderAppWithLock, suspendApp, toggleAppLock } from '../../../test/lock/lock-actions';
 import { renderApp, renderSignedInApp, restartApp, storeSession } from '../../../test/render-app';
 import { FIRST_AID_PAGE, PAYSLIP_PAGE } from '../../../test/scanner/recognized-pages';
-import { openTab, pressButton } from '../../../test/user-actions';
+import { openTab } from '../../../test/user-actions';
 import { saveDocument } from '../../../test/vault/vault-actions';
 
 function getLockSwitch() {

@@ -1,5 +1,5 @@
 import type { VaultDocument } from '@vault/domain';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,7 +23,9 @@ export function DocumentList({ isVaultEmpty }: { isVaultEmpty: boolean }) {
   const [query, setQuery] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [filters, setFilters] = useState<DocumentFilter[]>([]);
-  const documents = filterDocuments(useDocumentSearch(query, isSearchFocused), filters, useToday());
+  // Mounting rows takes far longer than matching, so the next keystroke may interrupt it.
+  const matches = useDocumentSearch(useDeferredValue(query), isSearchFocused);
+  const documents = filterDocuments(matches, filters, useToday());
 
   function showAllDocuments(): void {
     setQuery('');

@@ -20,7 +20,6 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: V
       title={title}
       subtitle={[issuer, nonBreakingDate].filter(Boolean).join(' · ')}
       leading={<DocumentThumbnail uri={thumbnailUri} isPrivate={isPrivate} />}
-      hasChevron
       onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}
     >
       <DocumentStatus document={document} />
