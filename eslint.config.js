@@ -38,6 +38,24 @@ export default defineConfig(
     files: ['apps/mobile/src/**/*routes.ts'],
     rules: { '@typescript-eslint/consistent-type-definitions': 'off' },
   },
+  {
+    // Testing Library exposes this renderer's instances, and cannot render React's production build.
+    files: ['apps/mobile/bench/*.{ts,tsx}', 'apps/mobile/test/vault/rendered-rows.ts'],
+    rules: {
+      '@typescript-eslint/no-deprecated': [
+        'error',
+        {
+          allow: [
+            {
+              from: 'package',
+              package: 'react-test-renderer',
+              name: ['create', 'ReactTestInstance', 'ReactTestRenderer'],
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: ['{apps,packages}/*/src/**'], rules: { 'no-console': 'error' } },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
