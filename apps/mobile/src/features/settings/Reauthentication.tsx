@@ -12,8 +12,8 @@ import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { SheetContent } from '../../ui/SheetContent';
 import { Text } from '../../ui/Text';
+import { CodeForm } from '../auth/CodeForm';
 import { requestOwnCode, signInAgain } from './account-api';
-import { CodeForm } from './CodeForm';
 
 /** A new sign-in by password or code, which the API requires before it changes the account. */
 export function Reauthentication({ onSuccess }: { onSuccess: () => void }) {

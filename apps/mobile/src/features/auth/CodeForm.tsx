@@ -9,8 +9,8 @@ import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { SheetContent } from '../../ui/SheetContent';
 import { Text } from '../../ui/Text';
-import { CODE_INPUT_PROPS } from '../auth/input-props';
-import { ResendCodeButton } from '../auth/ResendCodeButton';
+import { CODE_INPUT_PROPS } from './input-props';
+import { ResendCodeButton } from './ResendCodeButton';
 
 interface CodeFormProps {
   /** The address to which a code was just sent. */
