@@ -2,7 +2,7 @@ import { fetchSnapshot, sendMutation } from '../api/records-api';
 import type { OutboxEntry, QueueItem } from '../database/queue-items';
 import { isRefusal, toFailure } from '../errors/app-error';
 import type { AccountServices } from '../store/local-store';
-import { activityChanged } from '../store/store';
+import { activityChanged, type RootState } from '../store/store';
 import { isDeviceFailure } from '../store/sync-selectors';
 import { DEVICE_SETTINGS_RECORD_ID } from './device-settings';
 import { includeLaterRestrictions } from './later-restrictions';
@@ -11,16 +11,22 @@ import { reconcileSnapshot } from './reconcile-snapshot';
 
 /** Sends the outbox in order, then stores the snapshot that contains its effects. */
 export async function syncRecords(services: AccountServices): Promise<void> {
-  const { activity, data } = services.store.getState();
   try {
-    // An edit would make a restored record look newer than the phone's copy of it.
-    if (!activity.hasCheckedEpoch && findNextEntry(data.outbox)) await refreshSnapshot(services);
+    if (needsSnapshotFirst(services.store.getState())) await refreshSnapshot(services);
     await sendOutbox(services);
     await refreshSnapshot(services);
   } catch (error) {
     if (!isDeviceFailure(toFailure(error))) await markApiUnreachable(services);
     throw error;
   }
+}
+
+function needsSnapshotFirst({ activity, data }: RootState): boolean {
+  if (!findNextEntry(data.outbox)) return false;
+  // An edit would make a restored record look newer than the phone's copy of it.
+  if (!activity.hasCheckedEpoch) return true;
+  // An edit that waits for the connection could not include the restrictions queued meanwhile.
+  return !activity.isConnected;
 }
 
 function markApiUnreachable({ commitChanges, platform }: AccountServices): Promise<void> {
