@@ -79,6 +79,7 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
     <Screen footer={footer}>
       {duplicate && <DuplicateBanner document={duplicate} />}
       <RecognitionSheet pdf={pdf} recognition={recognition} />
+      <ReviewRedactionNotice review={reviewRedactions} />
       <DetailsSheet form={form} candidates={result?.candidates} isHighlighted={isHighlighted} />
       <ValiditySheet
         form={form}
@@ -86,7 +87,6 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
         isHighlighted={isHighlighted}
       />
       <VisibilitySheets form={form} liveLinks={liveLinks} isHighlighted={isHighlighted} />
-      <ReviewRedactionNotice review={reviewRedactions} />
     </Screen>
   );
 }
