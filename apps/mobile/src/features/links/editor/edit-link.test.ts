@@ -1,0 +1,132 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  callApi,
+  createDocument,
+  createLink,
+  createPosition,
+  getSnapshot,
+} from '../../../../test/api-owner';
+import {
+  expireLinkOnPhone,
+  findPlansScreen,
+  renderLinkDetail,
+  submitLink,
+  toggleControl,
+} from '../../../../test/links/link-actions';
+import { createNamedOwner, downgradeOwner, getNewestLink } from '../../../../test/links/link-owner';
+import { createRecipient } from '../../../../test/links/recipient';
+import { enterText, pressButton } from '../../../../test/user-actions';
+
+describe('Edit', () => {
+  it('sends only the changed field', async () => {
+    const owner = await createNamedOwner('pro');
+    const { id: positionId } = await createPosition(owner);
+    const document = await createDocument(owner, { positionId });
+    const link = await createLink(owner, { documentIds: [document.id], pin: '004711' });
+    const phone = await renderLinkDetail(owner, link);
+    await pressButton('Edit');
+
+    await enterText('Recipient name', 'Jane Doe');
+    await submitLink('Save');
+
+    const requests = phone.network.requests.filter(({ path }) => path === `/v1/links/${link.id}`);
+    expect(requests.map(({ body }) => String(body))).toEqual(['{"recipientName":"Jane Doe"}']);
+  });
+
+  it('does not restore a document that another phone deselected meanwhile', async () => {
+    const owner = await createNamedOwner('free');
+    const reference = await createDocument(owner, { title: 'Reference' });
+    const licence = await createDocument(owner, { title: 'Licence' });
+    const link = await createLink(owner, { documentIds: [reference.id] });
+    await renderLinkDetail(owner, link);
+    await pressButton('Edit');
+    await toggleControl('checkbox', 'Licence');
+    await callApi(owner, 'PATCH', `/v1/links/${link.id}`, { documentIds: [] });
+
+    await submitLink('Save');
+
+    expect((await getNewestLink(owner)).documentIds).toEqual([licence.id]);
+  });
+
+  it('saves an expired link without extending it', async () => {
+    const owner = await createNamedOwner('free');
+    const link = await createLink(owner);
+    expireLinkOnPhone(await renderLinkDetail(owner, link), link);
+    await pressButton('Edit');
+
+    await enterText('Label', 'Nordwerk');
+    await submitLink('Save');
+
+    expect(await getNewestLink(owner)).toMatchObject({ label: 'Nordwerk', lastDay: link.lastDay });
+  });
+
+  it('removes a PIN after a downgrade, but offers no new one', async () => {
+    const owner = await createNamedOwner('pro');
+    const link = await createLink(owner, { pin: '004711' });
+    await downgradeOwner(owner);
+    await renderLinkDetail(owner, link);
+    await pressButton('Edit');
+    expect(screen.queryByLabelText('New PIN')).toBeNull();
+
+    await toggleControl('switch', 'PIN protection');
+    await submitLink('Save');
+
+    expect((await getNewestLink(owner)).hasPin).toBe(false);
+  });
+});
+
+describe('Duplicate', () => {
+  it('copies the selection and options, but not the recipient or message', async () => {
+    const owner = await createNamedOwner('pro');
+    const documentIds = [(await createDocument(owner)).id];
+    const link = await createLink(owner, {
+      documentIds,
+      hideAge: false,
+      pin: '004711',
+      recipientName: 'Jane Doe',
+      message: 'Dear Ms Doe',
+    });
+    await renderLinkDetail(owner, link);
+
+    await pressButton('Duplicate');
+    await enterText('Label', 'Südwerk');
+    await submitLink('Create link');
+
+    expect((await getSnapshot(owner)).links).toMatchObject([
+      {
+        label: 'Südwerk',
+        documentIds,
+        hideAge: false,
+        hasPin: true,
+        recipientName: null,
+        message: null,
+      },
+      link,
+    ]);
+  });
+
+  it('opens the plans screen at the free limit', async () => {
+    const owner = await createNamedOwner('free');
+    await renderLinkDetail(owner, await createLink(owner));
+
+    await pressButton('Duplicate');
+
+    expect(await findPlansScreen()).toBeOnTheScreen();
+  });
+});
+
+describe('Extend expiry', () => {
+  it('revives the URL of an expired link', async () => {
+    const owner = await createNamedOwner('free');
+    const link = await createLink(owner, { expiresAt: new Date(Date.now() + 3000).toISOString() });
+    const recipient = createRecipient(link);
+    await waitFor(async () => expect(await recipient.readPage()).toContain('no longer available'));
+    await renderLinkDetail(owner, link);
+
+    await pressButton('Extend expiry');
+    await submitLink('Save');
+
+    expect(screen.getByText('Active')).toBeOnTheScreen();
+    expect(await recipient.readPage()).toContain('Mara Beispiel');
+  });
+});

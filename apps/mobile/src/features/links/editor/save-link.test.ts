@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+import { createLink, createOwner, getSnapshot } from '../../../../test/api-owner';
+import { createPdf } from '../../../../test/fixtures/files';
+import {
+  findPlansScreen,
+  renderLinkDetail,
+  renderNewLinkEditor,
+  submitLink,
+  toggleControl,
+} from '../../../../test/links/link-actions';
+import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
+import { renderSignedInApp, restartApp } from '../../../../test/render-app';
+import { enterText, openTab, pressButton } from '../../../../test/user-actions';
+
+const CREATE_REQUEST = { method: 'POST', path: '/v1/links' };
+
+it('says "Needs connection" offline and saves the same form after reconnecting', async () => {
+  const owner = await createNamedOwner('free');
+  const phone = await renderNewLinkEditor(owner);
+
+  phone.device.setConnected(false);
+  await screen.findByText('Needs connection');
+  expect(screen.getByRole('button', { name: 'Create link' })).toBeDisabled();
+
+  phone.device.setConnected(true);
+  await submitLink('Create link');
+  expect((await getNewestLink(owner)).label).toBe('Application');
+});
+
+it.each(['free', 'pro'] as const)(
+  'creates one link with the latest input when a save is repeated after a lost response (%s)',
+  async (tier) => {
+    const owner = await createNamedOwner(tier);
+    const phone = await renderNewLinkEditor(owner);
+    phone.network.loseResponse(CREATE_REQUEST);
+    await pressButton('Create link');
+    await screen.findByText('Needs connection');
+
+    await enterText('Label', 'Nordwerk');
+    await submitLink('Create link');
+
+    expect((await getSnapshot(owner)).links).toMatchObject([{ label: 'Nordwerk' }]);
+  },
+);
+
+it('shows the new link when the following sync fails', async () => {
+  const owner = await createNamedOwner('free');
+  const phone = await renderNewLinkEditor(owner);
+  const request = phone.network.holdRequest(CREATE_REQUEST);
+  await pressButton('Create link');
+  await request.arrival;
+
+  phone.network.loseRequest({ path: '/v1/snapshot', count: Infinity });
+  request.release();
+
+  expect(await screen.findByText(/\/s\//)).toHaveTextContent((await getNewestLink(owner)).url);
+});
+
+it('sends a field that was reverted after an edit whose response was lost', async () => {
+  const owner = await createNamedOwner('free');
+  const phone = await renderLinkDetail(owner, await createLink(owner, { hideAge: true }));
+  await pressButton('Edit');
+  phone.network.loseResponse({ method: 'PATCH', path: '/v1/links' });
+  await toggleControl('switch', 'Hide age');
+  await pressButton('Save');
+  await screen.findByText('Needs connection');
+
+  await toggleControl('switch', 'Hide age');
+  await submitLink('Save');
+
+  expect((await getNewestLink(owner)).hideAge).toBe(true);
+});
+
+it('creates no link while the server refuses the profile edit', async () => {
+  const owner = await createOwner();
+  const phone = await renderNewLinkEditor(owner);
+  phone.network.respondWithStatus({ path: '/v1/profile', count: Infinity }, 400, {
+    code: 'invalid_request',
+    message: 'Refused',
+  });
+  await enterText('Your name', 'Olena Koval');
+
+  await pressButton('Create link');
+
+  expect(await screen.findByText(/has a change that is not backed up yet/)).toBeOnTheScreen();
+  expect((await getSnapshot(owner)).links).toEqual([]);
+});
+
+it('creates no link while the server refuses a selected document', async () => {
+  const owner = await createNamedOwner('free');
+  const phone = await renderSignedInApp(owner);
+  phone.network.respondWithStatus({ method: 'PUT', path: '/v1/documents' }, 400, {
+    code: 'invalid_request',
+    message: 'Refused',
+  });
+  phone.pdfSource.receivePdf({ fileName: 'scan.pdf', bytes: await createPdf() });
+  await enterText('Title', 'Reference');
+  await pressButton('Save');
+  await screen.findByText(/These details were not accepted/);
+  await restartApp(phone);
+  await openTab('Links');
+  await pressButton('New link');
+  await enterText('Label', 'Nordwerk');
+  await toggleControl('checkbox', 'Reference');
+
+  await pressButton('Create link');
+
+  expect(await screen.findByText(/has a change that is not backed up yet/)).toBeOnTheScreen();
+  expect((await getSnapshot(owner)).links).toEqual([]);
+});
+
+it('opens the plans screen when another phone has used the free link meanwhile', async () => {
+  const owner = await createNamedOwner('free');
+  await renderNewLinkEditor(owner);
+  await createLink(owner);
+
+  await pressButton('Create link');
+
+  expect(await findPlansScreen()).toBeOnTheScreen();
+});

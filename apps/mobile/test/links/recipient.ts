@@ -1,0 +1,39 @@
+import type { ContactInput, Link } from '@vault/domain';
+
+export interface Recipient {
+  /** `path` is relative to the link's URL. */
+  requestPath: (path: string) => Promise<Response>;
+  readPage: (path?: string) => Promise<string>;
+  /** Resolves to the status code. */
+  submitForm: (path: string, fields: Record<string, string>) => Promise<number>;
+}
+
+/** One browser, which keeps its visitor cookie between requests. */
+export function createRecipient({ url }: Link): Recipient {
+  let cookie = '';
+
+  async function sendRequest(path: string, init: RequestInit = {}): Promise<Response> {
+    const response = await fetch(url + path, { ...init, headers: { cookie }, redirect: 'manual' });
+    cookie = response.headers.get('set-cookie')?.split(';')[0] ?? cookie;
+    return response;
+  }
+
+  return {
+    requestPath: sendRequest,
+    readPage: async (path = '') => (await sendRequest(path)).text(),
+    submitForm: async (path, fields) =>
+      (await sendRequest(path, { method: 'POST', body: new URLSearchParams(fields) })).status,
+  };
+}
+
+/** Sends the contact form of a fair link from a new browser. */
+export async function submitContact(
+  link: Link,
+  fields: Partial<Record<keyof ContactInput, string>> = {},
+): Promise<void> {
+  const recipient = createRecipient(link);
+  await recipient.readPage();
+  const contact = { company: 'Nordwerk', name: 'Jane Doe', email: 'jane@example.com', ...fields };
+  const statusCode = await recipient.submitForm('/contacts', contact);
+  if (statusCode !== 303) throw new Error(`The contact form returned statusCode ${statusCode}`);
+}
