@@ -1,14 +1,13 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useAccount } from '../../account/AccountContext';
 import { createPurchaseProcessor, type PurchaseProcessor } from './purchase-processor';
-import { startResendLoop } from './resend-loop';
 
 const PurchaseContext = createContext<PurchaseProcessor | null>(null);
 
 export function PurchaseProvider({ children }: { children: ReactNode }) {
   const account = useAccount();
   const [processor] = useState(() => createPurchaseProcessor(account));
-  useEffect(() => startResendLoop(account, processor), [account, processor]);
+  useEffect(() => processor.startResending(), [processor]);
   return <PurchaseContext value={processor}>{children}</PurchaseContext>;
 }
 

@@ -2,10 +2,13 @@ import { entitlementSchema, type Plan } from '@vault/domain';
 import type { Account } from '../../account/account';
 import { parseResponse } from '../../api/http-client';
 import { createMutex } from '../../async/mutex';
+import type { RetryLoop } from '../../async/retry-loop';
 import { runEach } from '../../async/run-each';
 import { AppError, isRefusal, toFailure } from '../../errors/app-error';
 import type { StoreTransaction } from '../../platform/purchases';
+import type { Unsubscribe } from '../../platform/subscription';
 import { selectProfile } from '../../store/selectors';
+import { startResendLoop } from './resend-loop';
 
 /** `unconfirmed`: the store has charged the user, and the API has not confirmed the tier yet. */
 export type PurchaseOutcome = 'purchased' | 'unconfirmed' | 'pending' | 'cancelled' | 'failed';
@@ -19,14 +22,27 @@ export interface PurchaseProcessor {
   purchasePlan: (plan: Plan) => Promise<PurchaseOutcome>;
   restorePurchases: () => Promise<RestoreOutcome>;
   resendUnfinishedTransactions: () => Promise<void>;
+  /** Starts the automatic resending of unfinished transactions. */
+  startResending: () => Unsubscribe;
 }
 
 export function createPurchaseProcessor(account: Account): PurchaseProcessor {
   const runExclusively = createMutex();
+  const resendExclusively = () => runExclusively(() => resendUnfinishedTransactions(account));
+  let resendLoop: RetryLoop | undefined;
+
   return {
-    purchasePlan: (plan) => runExclusively(() => purchasePlan(account, plan)),
+    async purchasePlan(plan) {
+      const outcome = await runExclusively(() => purchasePlan(account, plan));
+      if (outcome === 'unconfirmed') resendLoop?.requestRun();
+      return outcome;
+    },
     restorePurchases: () => runExclusively(() => restorePurchases(account)),
-    resendUnfinishedTransactions: () => runExclusively(() => resendUnfinishedTransactions(account)),
+    resendUnfinishedTransactions: resendExclusively,
+    startResending() {
+      resendLoop = startResendLoop(account, resendExclusively);
+      return resendLoop.stopLoop;
+    },
   };
 }
 

@@ -1,17 +1,15 @@
 import type { Account } from '../../account/account';
-import { createRetryLoop } from '../../async/retry-loop';
+import { createRetryLoop, type RetryLoop } from '../../async/retry-loop';
 import { isRefusal, toFailure } from '../../errors/app-error';
-import type { Unsubscribe } from '../../platform/subscription';
 import { watchState } from '../../store/watch-state';
-import type { PurchaseProcessor } from './purchase-processor';
 
-/** Sends unfinished transactions now, on foreground, and when the API becomes reachable again. */
+/** Runs `resendTransactions` now, on foreground, and when the API becomes reachable again. */
 export function startResendLoop(
   { platform, store }: Account,
-  processor: PurchaseProcessor,
-): Unsubscribe {
+  resendTransactions: () => Promise<void>,
+): RetryLoop {
   const loop = createRetryLoop(() =>
-    processor.resendUnfinishedTransactions().catch((error: unknown) => {
+    resendTransactions().catch((error: unknown) => {
       // A refused receipt stays unfinished for the account that owns it, and needs no backoff.
       if (!isRefusal(toFailure(error))) throw error;
     }),
@@ -30,8 +28,10 @@ export function startResendLoop(
   ];
   loop.requestRun();
 
-  return () => {
+  function stopLoop(): void {
     for (const unsubscribe of subscriptions) unsubscribe();
     loop.stopLoop();
-  };
+  }
+
+  return { ...loop, stopLoop };
 }
