@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../errors/ActionRow';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Banner } from '../../ui/Banner';
 import { throwStoreError, type RestoreOutcome } from './purchase-processor';
 import { usePurchaseProcessor } from './PurchaseProvider';
 
@@ -17,9 +16,12 @@ export function RestorePurchasesRow() {
   });
 
   return (
-    <ActionRow icon="refresh-cw" title={t('plans.restore')} action={restoreAction}>
-      {outcome && <Banner message={t(`plans.outcomes.${outcome}`)} />}
-    </ActionRow>
+    <ActionRow
+      icon="refresh-cw"
+      title={t('plans.restore')}
+      action={restoreAction}
+      resultMessage={outcome && t(`plans.outcomes.${outcome}`)}
+    />
   );
 }
 

@@ -9,7 +9,6 @@ import {
 } from '@vault/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../account/AccountContext';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
@@ -20,7 +19,7 @@ import { useTier } from '../../store/use-tier';
 import { Badge } from '../../ui/Badge';
 import { Chip } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
-import { spacing } from '../../ui/theme/tokens';
+import { RowFooter } from '../../ui/RowFooter';
 import { WrapRow } from '../../ui/WrapRow';
 import type { Certificate } from './group-reminders';
 import { LeadTimeControl } from './LeadTimeControl';
@@ -53,7 +52,7 @@ export const ReminderRow = memo(function ReminderRow({ certificate, today }: Rem
       >
         <DaysLeftBadge certificate={certificate} today={today} />
       </ListRow>
-      <View style={styles.controls}>
+      <RowFooter>
         {hasLeadTime && (
           <LeadTimeControl
             certificate={certificate}
@@ -78,7 +77,7 @@ export const ReminderRow = memo(function ReminderRow({ certificate, today }: Rem
           />
         </WrapRow>
         <FailureBanner failure={updateAction.failure} />
-      </View>
+      </RowFooter>
     </>
   );
 });
@@ -93,7 +92,3 @@ function DaysLeftBadge({ certificate, today }: ReminderRowProps) {
 
   return <Badge tone={isUrgent ? 'danger' : 'neutral'} icon="calendar-clock" label={label} />;
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useAccountManager } from '../../account/AccountContext';
 import { ActionRow } from '../../errors/ActionRow';
 import { useAction } from '../../errors/use-action';
-import { Banner } from '../../ui/Banner';
 import { endCurrentSession, endOtherSessions } from './account-api';
 import { describeUnsentChanges } from './unsent-changes';
 
@@ -40,8 +39,11 @@ export function SignOutOtherPhonesRow() {
   });
 
   return (
-    <ActionRow icon="smartphone" title={t('settings.signOutOthers')} action={signOutAction}>
-      {isDone && <Banner icon="circle-check" message={t('settings.othersSignedOut')} />}
-    </ActionRow>
+    <ActionRow
+      icon="smartphone"
+      title={t('settings.signOutOthers')}
+      action={signOutAction}
+      resultMessage={isDone ? t('settings.othersSignedOut') : null}
+    />
   );
 }
