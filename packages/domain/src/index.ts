@@ -12,6 +12,7 @@ export * from './documents/cert-type';
 export * from './documents/default-cert-types';
 export * from './documents/document';
 export * from './documents/file-name';
+export * from './documents/redactions';
 export * from './extraction';
 export * from './links/access-event';
 export * from './links/link';

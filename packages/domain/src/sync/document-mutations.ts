@@ -7,13 +7,14 @@ import {
   type DocumentPatch,
   type VaultDocument,
 } from '../documents/document';
+import { resolveRedactions } from '../documents/redactions';
 import type { Link } from '../links/link';
 import { isLiveForPosition } from '../links/visibility';
 
 export function createDocument(
   snapshot: Snapshot,
   documentId: string,
-  { linkIds, ...fields }: DocumentInput,
+  { linkIds, keepExistingRedactions, ...fields }: DocumentInput,
   createdAt: string,
 ): Partial<Snapshot> {
   if (snapshot.documents.some(({ id }) => id === documentId)) return {};
@@ -41,15 +42,17 @@ export function createDocument(
 export function updateDocument(
   snapshot: Snapshot,
   documentId: string,
-  { linkIds, ...fields }: DocumentPatch,
+  patch: DocumentPatch,
 ): Partial<Snapshot> {
   const previous = snapshot.documents.find(({ id }) => id === documentId);
   if (!previous) return {};
 
-  const fileBinding = fields.redactions && {
-    redactedFileSha256: fields.redactedFileSha256 ?? previous.fileSha256,
-  };
-  const updated = unlinkMissingPosition(snapshot, { ...previous, ...fields, ...fileBinding });
+  const { linkIds, keepExistingRedactions, ...fields } = patch;
+  const updated = unlinkMissingPosition(snapshot, {
+    ...previous,
+    ...fields,
+    ...resolveRedactions(previous, patch),
+  });
   const documents = snapshot.documents.map((document) =>
     document === previous ? updated : document,
   );

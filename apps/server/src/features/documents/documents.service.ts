@@ -4,6 +4,7 @@ import {
   computeValidUntil,
   DEFAULT_DOCUMENT_FIELDS,
   isPrivateDocument,
+  resolveRedactions,
   type DocumentInput,
   type DocumentPatch,
 } from '@vault/domain';
@@ -34,7 +35,7 @@ export async function saveDocument(
 async function createDocument(
   context: MutationContext,
   id: string,
-  { linkIds, ...fields }: DocumentInput,
+  { linkIds, keepExistingRedactions, ...fields }: DocumentInput,
 ): Promise<void> {
   const { transaction, user, tier, now } = context;
   const documentCount = await repository.countDocuments(transaction, user.id);
@@ -69,15 +70,17 @@ async function createDocument(
 export async function patchDocument(
   context: MutationContext,
   id: string,
-  { linkIds, positionId, redactions, ...fields }: DocumentPatch,
+  patch: DocumentPatch,
 ): Promise<void> {
   const { transaction, user, now } = context;
   const previous = await repository.getDocument(transaction, user.id, id);
 
-  const hasNewBoxes = redactions && !isDeepStrictEqual(redactions, previous.redactions);
-  const redactionChanges = redactions && {
-    redactions: JSON.stringify(redactions),
-    redactedFileSha256: fields.redactedFileSha256 ?? previous.fileSha256,
+  const { linkIds, positionId, redactions, keepExistingRedactions, ...fields } = patch;
+  const resolved = resolveRedactions(previous, patch);
+  const hasNewBoxes = resolved && !isDeepStrictEqual(resolved.redactions, previous.redactions);
+  const redactionChanges = resolved && {
+    ...resolved,
+    redactions: JSON.stringify(resolved.redactions),
   };
   const document = await repository.updateDocument(transaction, previous, {
     ...fields,

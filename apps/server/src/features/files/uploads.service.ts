@@ -1,5 +1,5 @@
 import { subtle } from 'node:crypto';
-import { PDF_MIME_TYPE } from '@vault/domain';
+import { getRedactedFileSha256, PDF_MIME_TYPE } from '@vault/domain';
 import type { UserRow } from '../../database/tables/accounts';
 import type { DocumentRow, StoredTemplate, UploadTicketRow } from '../../database/tables/records';
 import type { Dependencies } from '../../dependencies';
@@ -107,16 +107,6 @@ async function commitVersion(
     redactedFileSha256: getRedactedFileSha256(previous, version.fileSha256),
     updatedAt: now,
   });
-}
-
-function getRedactedFileSha256(
-  { redactions, redactedFileSha256 }: DocumentRow,
-  newFileSha256: string,
-): string | null {
-  // Boxes that were sent before any file belong to the first one.
-  if (redactions.length > 0) return redactedFileSha256 ?? newFileSha256;
-  // "No boxes on another file" must not withhold the new file.
-  return redactedFileSha256 === newFileSha256 ? newFileSha256 : null;
 }
 
 function assertAnnouncedSize(ticket: Ticket, sizeBytes: number): void {

@@ -1,0 +1,44 @@
+import {
+  MAX_REDACTION_COUNT,
+  type DocumentPatch,
+  type Redaction,
+  type VaultDocument,
+} from './document';
+
+type RedactionFields = Pick<VaultDocument, 'redactions' | 'redactedFileSha256'>;
+
+function isSameBox(first: Redaction, second: Redaction): boolean {
+  const names = ['pageIndex', 'left', 'top', 'width', 'height'] as const;
+  return names.every((name) => first[name] === second[name]);
+}
+
+/** Returns the redaction fields of `previous` after `patch`, or `null` if it has no `redactions`. */
+export function resolveRedactions(
+  previous: RedactionFields & Pick<VaultDocument, 'fileSha256'>,
+  patch: DocumentPatch,
+): RedactionFields | null {
+  const { redactions, keepExistingRedactions } = patch;
+  if (!redactions) return null;
+  const redactedFileSha256 = patch.redactedFileSha256 ?? previous.fileSha256;
+  if (!keepExistingRedactions || redactedFileSha256 !== previous.redactedFileSha256)
+    return { redactions, redactedFileSha256 };
+
+  const addedBoxes = redactions.filter(
+    (box) => !previous.redactions.some((other) => isSameBox(box, other)),
+  );
+  return {
+    redactions: [...previous.redactions, ...addedBoxes].slice(0, MAX_REDACTION_COUNT),
+    redactedFileSha256,
+  };
+}
+
+/** Returns `redactedFileSha256` after the upload of `newFileSha256`. */
+export function getRedactedFileSha256(
+  { redactions, redactedFileSha256 }: RedactionFields,
+  newFileSha256: string,
+): string | null {
+  // Boxes that were sent before any file belong to the first one.
+  if (redactions.length > 0) return redactedFileSha256 ?? newFileSha256;
+  // "No boxes on another file" must not withhold the new file.
+  return redactedFileSha256 === newFileSha256 ? newFileSha256 : null;
+}
