@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import { getRequestLocale } from '../http/request-locale';
 
-export interface Operator {
+interface Operator {
   name: string;
   address: string;
   email: string;
