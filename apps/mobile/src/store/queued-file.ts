@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { VaultDocument } from '@vault/domain';
+import { getRedactedFileSha256, type VaultDocument } from '@vault/domain';
 import type { Upload } from '../database/queue-items';
 
 /** Predicts `document` after the upload of `file`. Memoised, so that the result keeps its identity. */
@@ -10,11 +10,3 @@ export const applyQueuedFile = weakMapMemoize(
     return { ...document, ...file, redactedFileSha256, isSigned: false };
   },
 );
-
-function getRedactedFileSha256(
-  { redactions, redactedFileSha256 }: VaultDocument,
-  newFileSha256: string,
-): string | null {
-  if (redactions.length > 0) return redactedFileSha256 ?? newFileSha256;
-  return redactedFileSha256 === newFileSha256 ? newFileSha256 : null;
-}

@@ -1,12 +1,14 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   applyMutations,
   resolveCertTypes,
   sortPositionsNewestFirst,
   type Link,
   type Locale,
+  type Mutation,
   type Position,
   type Profile,
+  type Snapshot,
   type Tier,
   type VaultDocument,
 } from '@vault/domain';
@@ -16,12 +18,20 @@ import type { RootState } from './store';
 const TIER_GRACE_PERIOD_MS = 72 * 3600_000;
 const NO_DOCUMENTS: VaultDocument[] = [];
 
+// Memoised per entry, so that a new or acknowledged entry does not apply the earlier ones again.
+const applyMutation = weakMapMemoize((records: Snapshot, mutation: Mutation, createdAt: string) =>
+  applyMutations(records, [{ mutation, createdAt }]),
+);
+
 /** The outbox applied over the snapshot. Screens mount only after the first snapshot is stored. */
 const selectRecords = createSelector(
   [(state: RootState) => state.data.server, (state: RootState) => state.data.outbox],
   (server, outbox) => {
     if (!server) throw new Error('Records were selected before the first snapshot');
-    return applyMutations(server.snapshot, outbox);
+    return outbox.reduce(
+      (records, { mutation, createdAt }) => applyMutation(records, mutation, createdAt),
+      server.snapshot,
+    );
   },
 );
 

@@ -17,10 +17,16 @@ export function includeLaterRestrictions(entry: OutboxEntry, outbox: OutboxEntry
 }
 
 function pickRestrictions(patch: DocumentPatch): DocumentPatch {
-  const { category, isPrivate, redactions = [], redactedFileSha256 } = patch;
+  const {
+    category,
+    isPrivate,
+    redactions = [],
+    redactedFileSha256,
+    keepExistingRedactions,
+  } = patch;
   return {
     ...(isPrivate && { isPrivate }),
     ...(category && isPrivateCategory(category) && { category }),
-    ...(redactions.length > 0 && { redactions, redactedFileSha256 }),
+    ...(redactions.length > 0 && { redactions, redactedFileSha256, keepExistingRedactions }),
   };
 }

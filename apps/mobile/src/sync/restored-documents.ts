@@ -2,12 +2,9 @@ import {
   documentFieldsSchema,
   getChangedFields,
   isPrivateDocument,
-  MAX_REDACTION_COUNT,
-  type DocumentPatch,
   type Mutation,
   type VaultDocument,
 } from '@vault/domain';
-import { shallowEqual } from 'react-redux';
 import type { LocalData } from '../database/local-data';
 import { createUpload, type Upload } from '../database/queue-items';
 
@@ -21,44 +18,34 @@ export function createDocumentMutation(
 ): Mutation {
   const { isPrivate, redactions, redactedFileSha256, ...fields } =
     documentFieldsSchema.parse(document);
+  const recordId = document.id;
   // The switch is set for a private category too, which another phone's `category` can overwrite.
   const mustBePrivate = isPrivateDocument(document) || (restored && isPrivateDocument(restored));
   const restrictions = {
-    ...(mustBePrivate && { isPrivate: true }),
-    ...mergeRedactions(document, restored),
+    ...(mustBePrivate && !restored?.isPrivate && { isPrivate: true }),
+    ...(hasRedactionsToSend(document, restored) && {
+      redactions,
+      redactedFileSha256,
+      keepExistingRedactions: true,
+    }),
   };
+  if (!restored)
+    return { type: 'createDocument', recordId, body: { ...fields, ...restrictions, linkIds: [] } };
 
-  const recordId = document.id;
-  if (!restored) {
-    const body = { ...fields, ...restrictions, linkIds: [] };
-    return { type: 'createDocument', recordId, body };
-  }
-  const patch: Omit<DocumentPatch, 'linkIds'> =
-    restored.updatedAt > document.updatedAt ? restrictions : { ...fields, ...restrictions };
-  const body: DocumentPatch = getChangedFields(restored, patch);
-  if (body.positionId) body.linkIds = [];
-  // Without `redactedFileSha256`, the server would bind the boxes to whichever file it has.
-  if (body.redactions) body.redactedFileSha256 = redactedFileSha256;
+  const changes = restored.updatedAt > document.updatedAt ? {} : getChangedFields(restored, fields);
+  const body = { ...changes, ...restrictions, ...(changes.positionId && { linkIds: [] }) };
   return { type: 'updateDocument', recordId, body };
 }
 
-/** Returns no fields where the server's redactions must stay. */
-function mergeRedactions(
+function hasRedactionsToSend(
   { redactions, redactedFileSha256, updatedAt }: VaultDocument,
   restored: VaultDocument | undefined,
-): Pick<DocumentPatch, 'redactions' | 'redactedFileSha256'> {
-  if (redactions.length === 0) return {};
-  if (!restored || restored.redactions.length === 0) return { redactions, redactedFileSha256 };
-  if (restored.redactedFileSha256 !== redactedFileSha256)
-    return restored.updatedAt > updatedAt ? {} : { redactions, redactedFileSha256 };
-
-  const missingBoxes = redactions.filter(
-    (box) => !restored.redactions.some((other) => shallowEqual(box, other)),
-  );
-  return {
-    redactions: [...restored.redactions, ...missingBoxes].slice(0, MAX_REDACTION_COUNT),
-    redactedFileSha256,
-  };
+): boolean {
+  if (redactions.length === 0) return false;
+  if (!restored || restored.redactions.length === 0) return true;
+  // Boxes of another file cannot be merged. Recipients get no file to which its boxes do not belong.
+  if (restored.redactedFileSha256 !== redactedFileSha256) return restored.updatedAt <= updatedAt;
+  return JSON.stringify(redactions) !== JSON.stringify(restored.redactions);
 }
 
 /**

@@ -10,11 +10,11 @@ export function savePosition(
   original: Position | undefined,
   input: PositionInput,
 ): Promise<void> {
-  // When another phone deleted the position while the form was open, the input is a new one.
+  // When another phone deleted the position while the form was open, saving creates it again.
   if (!original || !selectPosition(services.store.getState(), original.id))
     return saveMutation(services, {
       type: 'createPosition',
-      recordId: generateUuid(),
+      recordId: original?.id ?? generateUuid(),
       body: input,
     });
   return saveMutation(services, {
