@@ -51,6 +51,17 @@ it('shows a document from another phone after a pull to refresh', async () => {
   expect(await findRow('Reference')).toHaveTextContent(/Backed up/);
 });
 
+it.each([
+  ['Scan document', 'Scan pages'],
+  ['Application PDF', 'Select all except private'],
+])('opens from "%s" the screen with "%s"', async (buttonName, expectedButtonName) => {
+  await renderOfflineVault({});
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByRole('button', { name: expectedButtonName })).toBeVisible();
+});
+
 describe('a row', () => {
   it('has a thumbnail unless its document is private', async () => {
     await renderOfflineVault({ documents: [PAY_SLIP, REFERENCE] }, TEXTS);

@@ -27,11 +27,13 @@ it.each<[string, OutboxEntry, boolean]>([
 });
 
 it('reports a link that took the document through an earlier queued move', () => {
+  const positionId = '00000000-0000-4000-8000-000000000001';
   const snapshot = createSnapshot({
+    positions: createSnapshot().positions.map((position) => ({ ...position, id: positionId })),
     documents: [createDocument({ positionId: null })],
-    links: [createLink({ documentIds: [] })],
+    links: [createLink({ documentIds: [], positionIds: [positionId] })],
   });
-  const outbox = [createUpdate({ positionId: 'position' }), createUpdate({ isPrivate: true })];
+  const outbox = [createUpdate({ positionId }), createUpdate({ isPrivate: true })];
 
   expect(findPendingRemovals(snapshot, outbox, NOW)).toMatchObject([{ links: [{ id: 'link' }] }]);
 });

@@ -5,7 +5,7 @@ import { useAction, type Action } from '../../errors/use-action';
 import { useAppNavigation } from '../../navigation/routes';
 import { saveMutation } from '../../store/record-edits';
 import { useAppSelector } from '../../store/store';
-import { selectIsConnected } from '../../store/sync-selectors';
+import { selectSyncFailure } from '../../store/sync-selectors';
 import { getLinkLabelValues } from './link-labels';
 import { useSharedLinks } from './use-shared-links';
 
@@ -14,11 +14,11 @@ export function useDeleteDocument({ id, title }: VaultDocument): Action {
   const account = useAccount();
   const navigation = useAppNavigation();
   const links = useSharedLinks(id);
-  const isConnected = useAppSelector(selectIsConnected);
+  const isSyncInterrupted = useAppSelector((state) => selectSyncFailure(state) !== null);
 
   function buildMessage(): string {
     if (links.length === 0) return t('vault.deleteMessage');
-    const key = isConnected ? 'vault.deleteShared' : 'vault.deletionQueued';
+    const key = isSyncInterrupted ? 'vault.deletionQueued' : 'vault.deleteShared';
     return `${t('vault.deleteMessage')} ${t(key, getLinkLabelValues(links, t))}`;
   }
 

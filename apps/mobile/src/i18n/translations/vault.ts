@@ -49,7 +49,7 @@ export const vault = defineTranslations({
     signedMessage:
       'Links show a cleaned copy without the digital signature. Use “Send PDF” to pass on the signed original.',
     replace: 'Replace',
-    replaceHint: 'A new scan or PDF, with the same details and links',
+    replaceHint: 'Use a new scan or PDF. Details and links are kept.',
     deleteTitle: 'Delete “{{title}}”?',
     deleteMessage: 'The document and its file will be deleted for good.',
     deleteShared_one: 'It will disappear from the link {{labels}}.',

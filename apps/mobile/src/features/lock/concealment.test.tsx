@@ -1,7 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createI18n } from '../../i18n/create-i18n';
+import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { ConcealmentContext } from '../../ui/ConcealmentContext';
 import { Text } from '../../ui/Text';
@@ -46,3 +48,23 @@ it('presents a deferred sheet when concealment ends', () => {
 
   expect(screen.getByText('Pay slip')).toBeVisible();
 });
+
+it.each([
+  { isConcealed: true, expectedCount: 0 },
+  { isConcealed: false, expectedCount: 1 },
+])(
+  'announces a banner $expectedCount times with isConcealed $isConcealed',
+  ({ isConcealed, expectedCount }) => {
+    const announceMessage = jest
+      .spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions')
+      .mockClear();
+
+    render(
+      <ConcealmentContext value={isConcealed}>
+        <Banner message="Pay slip" />
+      </ConcealmentContext>,
+    );
+
+    expect(announceMessage).toHaveBeenCalledTimes(expectedCount);
+  },
+);
