@@ -10,6 +10,8 @@ export interface FakeSmtpServer {
   /** Newest first. */
   getMails: (to: string) => MailContent[];
   close: () => Promise<void>;
+  /** Listens on the same port again after `close`. */
+  reopen: () => Promise<void>;
 }
 
 /** Accepts every message on a free loopback port and keeps it in memory. */
@@ -29,21 +31,31 @@ export async function startFakeSmtpServer(
     onMail?.(address, { subject, text });
   }
 
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData(stream, _session, done) {
-      storeMail(stream).then(() => done(), done);
-    },
-  });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  async function startListening(port: number): Promise<SMTPServer> {
+    const server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData(stream, _session, done) {
+        storeMail(stream).then(() => done(), done);
+      },
+    });
+    // Without a listener, a client that is killed during a message ends this process.
+    server.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
+    await once(server.listen(port, '127.0.0.1'), 'listening');
+    return server;
+  }
+
+  let smtpServer = await startListening(0);
+  const { port } = smtpServer.server.address() as AddressInfo;
 
   return {
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    url: `smtp://127.0.0.1:${port}`,
     getMails,
     close: () => new Promise((resolve) => smtpServer.close(() => resolve())),
+    async reopen() {
+      smtpServer = await startListening(port);
+    },
   };
 }
 

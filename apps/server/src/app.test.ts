@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it, vi } from 'vitest';
-import { z } from 'zod';
 import {
   createDocument,
   createLink,
@@ -11,31 +10,12 @@ import {
   getSnapshot,
   sendRequest,
 } from '../test/factories';
+import { listOperations } from '../test/openapi';
 import { getOutcome } from '../test/responses';
 import { createTestServer } from '../test/test-server';
 
-const methodSchema = z.enum(['get', 'post', 'put', 'patch', 'delete']);
-const bodySchema = z.object({ content: z.record(z.string(), z.unknown()).optional() });
-const operationSchema = z.object({
-  summary: z.string().optional(),
-  security: z.array(z.unknown()).optional(),
-  requestBody: bodySchema.optional(),
-  responses: z.record(z.string(), bodySchema),
-});
-const openApiSchema = z.object({
-  paths: z.record(z.string(), z.record(z.string(), operationSchema)),
-});
-
 const server = await createTestServer();
-const { paths } = openApiSchema.parse((await server.app.inject('/openapi.json')).json());
-// Tests that iterate over `operations` cover each new route without being changed.
-const operations = Object.entries(paths).flatMap(([path, operationsByMethod]) =>
-  Object.entries(operationsByMethod).map(([method, operation]) => ({
-    ...operation,
-    path,
-    method: methodSchema.parse(method),
-  })),
-);
+const operations = await listOperations(server);
 
 const owner = await createProUser(server);
 const position = await createPosition(owner);
@@ -198,6 +178,19 @@ describe('responses', () => {
     });
   });
 
+  it.each([
+    ['the API', '/v1/snapshot'],
+    ['a link', link.url],
+  ])('of %s report a lost database as retryable', async (_name, url) => {
+    const error = Object.assign(new Error('connect failed'), { code: 'ECONNREFUSED' });
+    vi.spyOn(server.dependencies.pool, 'connect').mockRejectedValue(error);
+    vi.spyOn(server.dependencies.pool, 'query').mockRejectedValue(error);
+
+    const { statusCode, headers } = await sendRequest(owner, 'GET', url);
+
+    expect([statusCode, headers['retry-after']]).toEqual([503, '5']);
+  });
+
   it('report an unreachable database at /health', async () => {
     vi.spyOn(server.dependencies.pool, 'connect').mockRejectedValueOnce(new Error('ECONNREFUSED'));
 
@@ -207,6 +200,10 @@ describe('responses', () => {
 
 describe('OpenAPI', () => {
   const pdfContent = { 'application/pdf': { schema: { type: 'string', format: 'binary' } } };
+
+  function findOperation(method: string, path: string) {
+    return operations.find((operation) => operation.method === method && operation.path === path);
+  }
 
   it('gives every operation a summary, a success response and the error response', () => {
     const incompleteOperations = operations.filter(
@@ -221,11 +218,13 @@ describe('OpenAPI', () => {
     ['put', '/v1/uploads/{ticket}'],
     ['post', '/v1/documents/unlock'],
   ])('describes the binary body of %s %s', (method, path) => {
-    expect(paths[path]?.[method]?.requestBody?.content).toEqual(pdfContent);
+    expect(findOperation(method, path)?.requestBody?.content).toEqual(pdfContent);
   });
 
   it('describes a binary response', () => {
-    expect(paths['/v1/documents/merge']?.post?.responses[200]?.content).toEqual(pdfContent);
+    expect(findOperation('post', '/v1/documents/merge')?.responses[200]?.content).toEqual(
+      pdfContent,
+    );
   });
 
   it('has no route that docs/api.md lacks', async () => {

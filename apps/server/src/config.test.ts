@@ -1,10 +1,13 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DEV_ENVIRONMENT } from '../dev/dev-options';
 import { configSchema, parseSettings, type Environment } from './config';
+import { appleSettingsSchema, googleSettingsSchema } from './receipts/store-settings';
+import { directorySettingsSchema, s3SettingsSchema } from './storage/configured-file-store';
 
 const VALID_ENVIRONMENT = {
   ...DEV_ENVIRONMENT,
@@ -47,6 +50,19 @@ describe('parseSettings', () => {
       'https://vault.example',
     );
   });
+});
+
+it.each([
+  ['operations.md', [configSchema, directorySettingsSchema, s3SettingsSchema]],
+  ['stores.md', [appleSettingsSchema, googleSettingsSchema]],
+])('docs/%s has one table row for each of its settings', async (fileName, schemas) => {
+  const page = await readFile(new URL(`../../../docs/${fileName}`, import.meta.url), 'utf8');
+
+  const documentedNames = page.match(/(?<=^\| `)[A-Z\d_]+(?=`)/gm);
+
+  expect(documentedNames?.sort()).toEqual(
+    schemas.flatMap(({ shape }) => Object.keys(shape)).sort(),
+  );
 });
 
 describe('the production entry point', () => {

@@ -19,6 +19,7 @@ import type { ReceiptVerifiers } from './receipts/receipt-verifier';
 import { assertFileStoreReachable } from './storage/configured-file-store';
 import { createEncryptedFiles, type EncryptedFiles } from './storage/encrypted-files';
 import type { FileStore } from './storage/file-store';
+import { retryTransientErrors } from './transient-errors';
 
 const PDF_LIMITS = { maxQueueLength: 64, timeoutMs: 30_000, maxMemoryBytes: 768 * 1024 * 1024 };
 
@@ -57,11 +58,13 @@ export interface Dependencies extends DataDependencies {
 export async function createDataDependencies(options: DataOptions): Promise<DataDependencies> {
   const { config, logger, fileStore } = options;
   const pool = createQueryPool(config, logger);
-  await assertDatabaseReachable(pool, config.DATABASE_URL);
-  await assertFileStoreReachable(fileStore);
   const database = createDatabase(pool);
-  await migrateDatabase(database);
-  await migrateJobQueue(pool, logger);
+  await retryTransientErrors(async () => {
+    await assertDatabaseReachable(pool, config.DATABASE_URL);
+    await migrateDatabase(database);
+    await migrateJobQueue(pool, logger);
+  });
+  await assertFileStoreReachable(fileStore);
 
   const keyring = createKeyring(config.SECRET_KEY, config.MASTER_KEYS);
   return { ...options, database, keyring, pool };

@@ -89,7 +89,7 @@ function printLogEntry(line: string): void {
   if (line.startsWith('{')) console.log(line);
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
@@ -97,7 +97,7 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-async function waitUntilHealthy(url: string, childProcess: ChildProcess): Promise<void> {
+export async function waitUntilHealthy(url: string, childProcess: ChildProcess): Promise<void> {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const exitStatus = childProcess.exitCode ?? childProcess.signalCode;

@@ -20,6 +20,8 @@ export const TEST_START_TIME = '2027-01-07T11:00:00.000Z';
 
 interface TestServerOptions {
   environment?: Environment;
+  /** Fills the empty database and storage directory before the server opens them. */
+  prepareData?: (environment: { DATABASE_URL: string; STORAGE_DIRECTORY: string }) => Promise<void>;
   overrideDependencies?: (dependencies: Dependencies) => Partial<Dependencies>;
 }
 
@@ -48,6 +50,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   };
 
   await createDatabaseIfMissing(databaseUrl);
+  await options.prepareData?.(environment);
   const realDependencies = await createDependencies(
     createDevOptions(environment, clock, { write: (line) => logLines.push(line) }),
   );
@@ -67,5 +70,5 @@ export async function createTestServer(options: TestServerOptions = {}) {
     await rm(storageDirectory, { recursive: true });
   });
 
-  return { app, clock, dependencies, logLines, smtpServer, storageDirectory };
+  return { app, clock, dependencies, environment, logLines, smtpServer, storageDirectory };
 }

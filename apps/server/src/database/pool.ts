@@ -6,7 +6,7 @@ import type { Config } from '../config';
 const CONNECTION_TIMEOUT_MS = 5000;
 /** Lets PostgreSQL report its own timeout before the client closes the connection. */
 const SOCKET_TIMEOUT_MARGIN_MS = 2000;
-const JOB_QUEUE_POOL_SIZE = 2;
+const JOB_QUEUE_POOL_SIZE = 3;
 
 type PoolSettings = Pick<
   Config,

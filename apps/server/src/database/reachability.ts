@@ -8,6 +8,7 @@ export async function assertDatabaseReachable(pool: pg.Pool, databaseUrl: string
     throw new StartupError(
       `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${String(error)}). ` +
         'Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE.',
+      { cause: error },
     );
   }
 }

@@ -1,8 +1,8 @@
 import { ERROR_STATUS_BY_CODE, type ErrorBody } from '@vault/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { PdfError } from '../pdf/pdf-error';
+import { isTransientError } from '../transient-errors';
 import { ApiError } from './api-error';
-import { isTransientError } from './transient-errors';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
 

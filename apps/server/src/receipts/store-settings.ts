@@ -17,7 +17,7 @@ const certificatesSchema = createParsedSchema(
   'expected comma-separated DER certificates in base64',
 );
 
-const appleSettingsSchema = z.object({
+export const appleSettingsSchema = z.object({
   APP_STORE_BUNDLE_ID: z.string().trim().describe("The iOS app's bundle identifier."),
   APP_STORE_APP_ID: z
     .string()
@@ -33,7 +33,7 @@ const appleSettingsSchema = z.object({
   APP_STORE_PRIVATE_KEY: createPrivateKeySchema('ec').describe("Content of that key's .p8 file."),
 });
 
-const googleSettingsSchema = z.object({
+export const googleSettingsSchema = z.object({
   GOOGLE_PLAY_PACKAGE_NAME: z.string().trim().describe("The Android app's application id."),
   GOOGLE_PLAY_CLIENT_EMAIL: z.email().describe("client_email of the service account's key file."),
   GOOGLE_PLAY_PRIVATE_KEY: createPrivateKeySchema('rsa').describe('private_key of that file.'),

@@ -4,14 +4,15 @@ import { captureMailedCode, getTestApiUrl } from '../test-api';
 
 export type HttpOwner = Awaited<ReturnType<typeof createHttpOwner>>;
 
-async function callApi(
+/** A relative `url` refers to the API of the browser tests. Throws unless the status is 2xx. */
+export async function callApi(
   accessToken: string,
   method: string,
   url: string,
   body: object,
 ): Promise<Response> {
   const isPdf = Buffer.isBuffer(body);
-  const response = await fetch(new URL(url, getTestApiUrl()), {
+  const response = await fetch(URL.canParse(url) ? url : getTestApiUrl() + url, {
     method,
     headers: {
       authorization: `Bearer ${accessToken}`,

@@ -28,6 +28,7 @@ const en: LegalSection[] = [
     heading: 'How long we keep data',
     paragraphs: [
       'Data stays until the owner deletes it or their account. When an account is deleted, its links stop working at once, and its files, logs and contacts are removed within 30 days.',
+      'The access log of a link is deleted 12 months after the link expired or was withdrawn.',
     ],
   },
   {
@@ -65,6 +66,7 @@ const de: LegalSection[] = [
     heading: 'Speicherdauer',
     paragraphs: [
       'Daten bleiben gespeichert, bis sie oder das zugehörige Konto gelöscht werden. Mit der Löschung eines Kontos enden seine Links sofort; Dateien, Protokolle und Kontakte werden innerhalb von 30 Tagen entfernt.',
+      'Das Zugriffsprotokoll eines Links wird 12 Monate nach dessen Ablauf oder Widerruf gelöscht.',
     ],
   },
   {
