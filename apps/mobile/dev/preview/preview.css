@@ -1,5 +1,7 @@
 body {
   margin: 0;
+  /* A pinch belongs to the app, as on a phone. */
+  touch-action: pan-x pan-y;
 }
 
 #root {
