@@ -95,15 +95,22 @@ it.each(['downloadPath', 'mergePath'] as const)('removes the covered text at %s'
   expect(await share.visitor.readPdfTexts(share[route])).toEqual(['']);
 });
 
-describe.each(['imagePath', 'mergePath'] as const)('a PDF task in progress for %s', (route) => {
-  it('is repeated when boxes arrive', async () => {
+describe('during a PDF task', () => {
+  it('renders the page again when boxes arrive', async () => {
     const share = await shareBirthDate();
     const visitor = await createInterruptedVisitor(share, () => redactTopHalf(share));
 
-    expect(await showsBirthDate(visitor, share[route])).toBe(false);
+    expect(await showsBirthDate(visitor, share.imagePath)).toBe(false);
   });
 
-  it('is discarded when the link is withdrawn', async () => {
+  it('answers the merge with 503 when boxes arrive', async () => {
+    const share = await shareBirthDate();
+    const visitor = await createInterruptedVisitor(share, () => redactTopHalf(share));
+
+    expect((await visitor.sendRequest(share.mergePath)).statusCode).toBe(503);
+  });
+
+  it.each(['imagePath', 'mergePath'] as const)('answers 404 at %s on withdrawal', async (route) => {
     const share = await shareBirthDate();
     const visitor = await createInterruptedVisitor(share, () =>
       withdrawLink(share.owner, share.link),
