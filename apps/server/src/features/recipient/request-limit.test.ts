@@ -8,7 +8,7 @@ async function getStatusCode(remoteAddress: string): Promise<number> {
 }
 
 it('refuses only the address that has sent 3000 requests in a minute', async () => {
-  await Promise.all(Array.from({ length: 3000 }, () => getStatusCode('203.0.113.7')));
+  for (let index = 0; index < 3000; index++) await getStatusCode('203.0.113.7');
 
   expect(await getStatusCode('203.0.113.7')).toBe(429);
   expect(await getStatusCode('203.0.113.8')).toBe(404);
