@@ -1,6 +1,11 @@
-import type { Mutation } from '@vault/domain';
+import { mutationSchema, type Mutation } from '@vault/domain';
 import type { LocalData } from '../database/local-data';
-import { createOutboxEntry, isDiscardable, type QueueItem } from '../database/queue-items';
+import {
+  createOutboxEntry,
+  isDiscardable,
+  type OutboxEntry,
+  type QueueItem,
+} from '../database/queue-items';
 import type { AccountServices } from './local-store';
 import { removeUnreferencedFiles } from './referenced-files';
 
@@ -20,7 +25,11 @@ export async function saveMutation(
 export function enqueueMutation(data: LocalData, mutation: Mutation, now: Date): LocalData {
   const { outbox, uploads } = data;
   const entry = createOutboxEntry(mutation, now);
-  if ('body' in mutation) return { ...data, outbox: [...outbox, entry] };
+  if ('body' in mutation)
+    return {
+      ...data,
+      outbox: [...outbox.map((other) => amendRefusedEntry(other, mutation)), entry],
+    };
 
   // A deletion supersedes the record's queued items, so that a refused one cannot block it.
   return removeUnreferencedFiles({
@@ -28,6 +37,19 @@ export function enqueueMutation(data: LocalData, mutation: Mutation, now: Date):
     outbox: [...outbox.filter((other) => other.mutation.recordId !== mutation.recordId), entry],
     uploads: uploads.filter(({ documentId }) => documentId !== mutation.recordId),
   });
+}
+
+/** Queues a refused entry again with the fields of `correction`, which it would otherwise block. */
+function amendRefusedEntry(
+  entry: OutboxEntry,
+  correction: { recordId: string; body: object },
+): OutboxEntry {
+  const { mutation, refusal } = entry;
+  const isCorrected =
+    refusal?.code === 'invalid_request' && mutation.recordId === correction.recordId;
+  if (!isCorrected || !('body' in mutation)) return entry;
+  const body = { ...mutation.body, ...correction.body };
+  return { ...entry, refusal: null, mutation: mutationSchema.parse({ ...mutation, body }) };
 }
 
 export function clearRefusal<Item extends QueueItem>(item: Item): Item {

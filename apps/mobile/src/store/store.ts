@@ -4,7 +4,7 @@ import type { LocalData } from '../database/local-data';
 import type { Failure } from '../errors/app-error';
 
 /** What the sync engine is doing. Not persisted. */
-export interface SyncActivity {
+interface SyncActivity {
   isConnected: boolean;
   /** Whether `databaseEpoch` was read since the account was opened. A restore ends all sessions. */
   hasCheckedEpoch: boolean;

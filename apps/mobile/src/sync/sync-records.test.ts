@@ -93,6 +93,21 @@ describe('a refused edit', () => {
   });
 });
 
+it('sends a refused edit again when the user corrects it', async () => {
+  const owner = await createOwner();
+  const { id } = await createPosition(owner, { startMonth: '2021-05' });
+  const app = await startSyncedApp(owner);
+  await updatePosition(app, id, { endMonth: '2020-01', note: 'Night shifts' });
+  await waitUntilSettled(app);
+
+  await updatePosition(app, id, { endMonth: '2022-01' });
+  await waitUntilSettled(app);
+
+  expect((await getSnapshot(owner)).positions).toMatchObject([
+    { endMonth: '2022-01', note: 'Night shifts' },
+  ]);
+});
+
 it('sends the language and leaves no refusal when the server lacks the time zone', async () => {
   const owner = await createOwner();
   const app = await startSyncedApp(owner);

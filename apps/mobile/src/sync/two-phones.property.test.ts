@@ -80,7 +80,7 @@ it(
       numRuns: RUN_COUNT,
       seed: SEED,
       endOnFailure: true,
-      unbiased: true,
+      plugins: [fc.unbiased()],
     });
   },
   RUN_COUNT * TIMEOUT_PER_RUN_MS,
