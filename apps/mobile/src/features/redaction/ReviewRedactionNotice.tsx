@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
 import type { ReviewRedactions } from './use-review-redactions';
 
 export function ReviewRedactionNotice({ review }: { review: ReviewRedactions }) {
@@ -30,5 +31,20 @@ export function ReviewRedactionNotice({ review }: { review: ReviewRedactions }) 
         />
       )}
     </>
+  );
+}
+
+/** Stands above Save, because the switches of the notice can be scrolled out of view. */
+export function ReviewRedactionSummary({ review }: { review: ReviewRedactions }) {
+  const { t } = useTranslation();
+  const kindNames = review.offeredKinds
+    .filter((kind) => review.isAcceptedByKind[kind])
+    .map((kind) => t(`redaction.review.kinds.${kind}`));
+  if (kindNames.length === 0) return null;
+
+  return (
+    <Text variant="secondary" color="textMuted" isCentered numberOfLines={2}>
+      {t('redaction.review.summary', { kinds: kindNames.join(', ') })}
+    </Text>
   );
 }

@@ -26,7 +26,7 @@ export function useReviewRedactions(
   pages: RecognizedPage[] | null,
   links: HidingOptions[],
 ): ReviewRedactions {
-  // Accepted by default, because Save can be pressed while the switches are scrolled out of view.
+  // Accepted by default, because a box can be removed later and a disclosure cannot be undone.
   const [isAcceptedByKind, setIsAcceptedByKind] = useState({ birthDate: true, gender: true });
   const hideAge = links.some((link) => link.hideAge);
   const hideGender = links.some((link) => link.hideGender);

@@ -14,7 +14,7 @@ import { selectCertTypes, selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Screen } from '../../ui/Screen';
 import { useAppLock } from '../lock/AppLockContext';
-import { ReviewRedactionNotice } from '../redaction/ReviewRedactionNotice';
+import { ReviewRedactionNotice, ReviewRedactionSummary } from '../redaction/ReviewRedactionNotice';
 import { useReviewRedactions } from '../redaction/use-review-redactions';
 import { DetailsSheet } from './DetailsSheet';
 import { buildDocumentPatch } from './document-patch';
@@ -71,6 +71,7 @@ function DocumentEditForm({ document }: { document: VaultDocument }) {
   const footer = (
     <>
       <VisibilityNote values={form.values} links={liveLinks.selectedLinks} />
+      <ReviewRedactionSummary review={reviewRedactions} />
       <ActionButton label={t('common.save')} action={saveAction} />
     </>
   );

@@ -5,7 +5,7 @@ import { useAction } from '../../errors/use-action';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { useBottomInset } from '../../ui/use-bottom-inset';
-import { ReviewRedactionNotice } from '../redaction/ReviewRedactionNotice';
+import { ReviewRedactionNotice, ReviewRedactionSummary } from '../redaction/ReviewRedactionNotice';
 import { useReviewRedactions } from '../redaction/use-review-redactions';
 import { useSharedLinks } from '../vault/use-shared-links';
 import type { ReviewRoute } from './close-review';
@@ -63,6 +63,7 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
   const footer = (
     <>
       <VisibilityNote values={form.values} links={liveLinks.selectedLinks} />
+      <ReviewRedactionSummary review={reviewRedactions} />
       <ActionButton label={t('common.save')} action={saveAction} />
       {scannerKey && !renewedDocument && !isKeyboardOpen ? (
         <Button

@@ -39,6 +39,8 @@ export const redaction = defineTranslations({
     review: {
       birthDate: 'This document prints it, and a link hides your age.',
       gender: 'This document prints them, and a link hides your gender.',
+      summary: 'Will black out: {{kinds}}',
+      kinds: { birthDate: 'date of birth', gender: 'salutation or gender' },
       unchecked: 'A link hides your age or gender, which this document may still print.',
     },
     editor: {
@@ -113,6 +115,8 @@ export const redaction = defineTranslations({
     review: {
       birthDate: 'Es steht im Dokument, und ein Link verbirgt Ihr Alter.',
       gender: 'Das Dokument nennt sie, und ein Link verbirgt Ihr Geschlecht.',
+      summary: 'Wird geschwärzt: {{kinds}}',
+      kinds: { birthDate: 'Geburtsdatum', gender: 'Anrede oder Geschlecht' },
       unchecked: 'Ein Link verbirgt Alter oder Geschlecht. Beides kann noch im Dokument stehen.',
     },
     editor: {

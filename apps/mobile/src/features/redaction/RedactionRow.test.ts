@@ -1,0 +1,116 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import type { Redaction } from '@vault/domain';
+import {
+  createDocument,
+  createLink,
+  createOwner,
+  getSnapshot,
+  type Owner,
+} from '../../../test/api-owner';
+import { createPdf } from '../../../test/fixtures/files';
+import { dragOnPage, layOutCanvas } from '../../../test/redaction/canvas-actions';
+import { LOWER_BOX, TEXT_BOX } from '../../../test/redaction/fixtures';
+import {
+  createRedactedDocument,
+  downloadAsRecipient,
+  setConnected,
+  waitForCheckedDocument,
+} from '../../../test/redaction/redaction-actions';
+import { renderSignedInApp } from '../../../test/render-app';
+import { importPdf, leaveScreen } from '../../../test/scanner/scanner-actions';
+import { pressButton } from '../../../test/user-actions';
+import { openDocument } from '../../../test/vault/vault-actions';
+
+let owner: Owner;
+
+beforeEach(async () => {
+  owner = await createOwner();
+});
+
+it('marks a document that is saved without boxes as checked', async () => {
+  await createDocument(owner, { title: 'Diploma' });
+  await renderSignedInApp(owner);
+  await openDocument('Diploma');
+
+  await pressButton('Black out');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Checked, nothing blacked out')).toBeOnTheScreen();
+});
+
+describe('with queued boxes', () => {
+  async function addBoxOffline(redactions: Redaction[], isShared: boolean) {
+    const { id } = await createRedactedDocument(owner, { title: 'Diploma', redactions });
+    await createLink(owner, { documentIds: isShared ? [id] : [] });
+    const phone = await renderSignedInApp(owner);
+    await openDocument('Diploma');
+    await pressButton('Black out');
+    await dragOnPage([0.2, 0.3], [0.7, 0.35]);
+    setConnected(phone, false);
+    await pressButton('Save');
+    return phone;
+  }
+
+  it.each([
+    ['The boxes are not backed up yet: links still show the unredacted file.', [], true],
+    ['The boxes are not backed up yet: links still use the previous ones.', [LOWER_BOX], true],
+    ['The boxes are not backed up yet.', [], false],
+  ])('says "%s"', async (expected, redactions, isShared) => {
+    await addBoxOffline(redactions, isShared);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('drops the warning once the server has them', async () => {
+    const phone = await addBoxOffline([], true);
+    await screen.findByText(/links still show/);
+
+    setConnected(phone, true);
+
+    await waitFor(() => expect(screen.queryByText(/links still show/)).not.toBeOnTheScreen());
+  });
+});
+
+describe('after Replace with a one-page file', () => {
+  async function replaceFile(redactions: Redaction[]) {
+    const pdf = await createPdf({ pageCount: 2 });
+    const { id } = await createRedactedDocument(owner, { title: 'Diploma', pdf, redactions });
+    const link = await createLink(owner, { documentIds: [id] });
+    const phone = await renderSignedInApp(owner);
+    await openDocument('Diploma');
+    await pressButton(/^Replace/);
+    await importPdf(phone, await createPdf());
+    await pressButton('Replace file');
+    await layOutCanvas();
+    await waitFor(async () =>
+      expect((await getSnapshot(owner)).documents).toMatchObject([{ fileVersion: 2 }]),
+    );
+    return { getRecipientStatus: async () => (await downloadAsRecipient(link, id)).status };
+  }
+
+  it('hides the file from recipients until the boxes are confirmed', async () => {
+    const { getRecipientStatus } = await replaceFile([TEXT_BOX]);
+    const statusBefore = await getRecipientStatus();
+
+    await pressButton('Confirm boxes');
+    await waitForCheckedDocument(owner);
+
+    expect([statusBefore, await getRecipientStatus()]).toEqual([404, 200]);
+  });
+
+  it('drops the boxes of pages that no longer exist', async () => {
+    await replaceFile([TEXT_BOX, { ...TEXT_BOX, pageIndex: 1 }]);
+
+    await pressButton('Confirm boxes');
+
+    expect((await waitForCheckedDocument(owner)).redactions).toEqual([TEXT_BOX]);
+  });
+
+  it('asks for a check when the editor is left unconfirmed', async () => {
+    await replaceFile([TEXT_BOX]);
+
+    await leaveScreen('Confirm boxes');
+
+    expect(await screen.findByText(/^The file was replaced\. Links hide it/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import type { LinkPatch } from '@vault/domain';
+import {
+  createDocument,
+  createLink,
+  createOwner,
+  createPosition,
+  type Owner,
+} from '../../../test/api-owner';
+import { createPdf } from '../../../test/fixtures/files';
+import { EMPTY_PAGE, PERSONAL_PAGE } from '../../../test/redaction/fixtures';
+import { matchNumbers } from '../../../test/redaction/match-numbers';
+import {
+  renderWithRecognizedPage,
+  waitForCheckedDocument,
+  waitForDocumentRequest,
+} from '../../../test/redaction/redaction-actions';
+import { renderSignedInApp } from '../../../test/render-app';
+import {
+  importPdf,
+  selectOption,
+  sharePdf,
+  toggleSwitch,
+  waitForRecognition,
+} from '../../../test/scanner/scanner-actions';
+import { pressButton } from '../../../test/user-actions';
+import { openDocument } from '../../../test/vault/vault-actions';
+
+const BIRTH_DATE_BOX = matchNumbers({ pageIndex: 0, top: 0.188 });
+const SALUTATION_BOX = matchNumbers({ pageIndex: 0, top: 0.124 });
+
+let owner: Owner;
+
+beforeEach(async () => {
+  owner = await createOwner();
+});
+
+async function createLiveLink(options: LinkPatch) {
+  const position = await createPosition(owner, { title: 'Technician' });
+  return createLink(owner, {
+    positionIds: [position.id],
+    hideAge: false,
+    hideGender: false,
+    ...options,
+  });
+}
+
+async function reviewNewDocument(options: LinkPatch, page = PERSONAL_PAGE) {
+  const link = await createLiveLink(options);
+  const phone = await renderSignedInApp(owner);
+  await sharePdf(phone, page);
+  await waitForRecognition();
+  await selectOption('Position', /Technician/);
+  await selectOption('Category', 'Certificate');
+  return { link, phone };
+}
+
+it.each([
+  [{ hideAge: true }, [BIRTH_DATE_BOX]],
+  [{ hideGender: true }, [SALUTATION_BOX]],
+])('creates a document together with its boxes for a link with %j', async (options, expected) => {
+  const { link, phone } = await reviewNewDocument(options);
+
+  await pressButton('Save');
+
+  const { fileSha256 } = await waitForCheckedDocument(owner);
+  expect(await waitForDocumentRequest(phone, 'PUT')).toMatchObject({
+    linkIds: [link.id],
+    redactions: expected,
+    redactedFileSha256: fileSha256,
+  });
+});
+
+it('announces the boxes above Save', async () => {
+  await reviewNewDocument({ hideAge: true, hideGender: true });
+
+  expect(
+    await screen.findByText('Will black out: date of birth, salutation or gender'),
+  ).toBeOnTheScreen();
+});
+
+it('adds no box when the owner declines it', async () => {
+  const { phone } = await reviewNewDocument({ hideAge: true });
+
+  await toggleSwitch(/Black out date of birth/);
+  await pressButton('Save');
+
+  expect(await waitForDocumentRequest(phone, 'PUT')).not.toHaveProperty('redactions');
+});
+
+it('adds no box when the link hides nothing', async () => {
+  const { phone } = await reviewNewDocument({ hideAge: false, hideGender: false });
+
+  await pressButton('Save');
+
+  expect(await waitForDocumentRequest(phone, 'PUT')).not.toHaveProperty('redactions');
+});
+
+it('says that a document without recognised text is not checked', async () => {
+  await reviewNewDocument({ hideAge: true }, EMPTY_PAGE);
+
+  expect(await screen.findByText('Not yet checked')).toBeOnTheScreen();
+});
+
+it('moves a document into a live link together with its boxes', async () => {
+  const link = await createLiveLink({ hideAge: true });
+  await createDocument(owner, { title: 'Diploma' });
+  const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
+  await openDocument('Diploma');
+  await pressButton(/^Edit/);
+
+  await selectOption('Position', /Technician/);
+  await screen.findByText('Black out date of birth');
+  await pressButton('Save');
+
+  expect(await waitForDocumentRequest(phone, 'PATCH')).toMatchObject({
+    linkIds: [link.id],
+    redactions: [BIRTH_DATE_BOX],
+  });
+});
+
+it('covers the birth date in the replacement of a shared file', async () => {
+  const { id } = await createDocument(owner, { title: 'Diploma' });
+  await createLink(owner, { documentIds: [id], hideAge: true, hideGender: false });
+  const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
+  await openDocument('Diploma');
+  await pressButton(/^Replace/);
+
+  await importPdf(phone, await createPdf());
+  await pressButton('Replace file');
+
+  expect(await waitForCheckedDocument(owner)).toMatchObject({
+    fileVersion: 2,
+    redactions: [BIRTH_DATE_BOX],
+  });
+});
