@@ -15,7 +15,7 @@ import { createTestServer } from '../../test/test-server';
 const server = await createTestServer({ environment: { MAX_CONCURRENT_REQUESTS: '8' } });
 const events = new EventEmitter();
 server.app.get('/blocked', () => once(events, 'unblock'));
-const origin = new URL(await server.app.listen({ host: '127.0.0.1' }));
+const origin = new URL(await server.app.listen({ host: '127.0.0.1', port: 0 }));
 
 function unblockAll(): void {
   events.emit('unblock');

@@ -22,10 +22,12 @@ interface CanvasFactory {
 export async function readPdf<Result>(
   pdf: Uint8Array,
   read: (document: PDFDocumentProxy) => Promise<Result>,
+  password?: string,
 ): Promise<Result> {
   const loadingTask = getDocument({
     // pdf.js detaches the array that it receives.
     data: new Uint8Array(pdf),
+    password,
     standardFontDataUrl: `${PDFJS_DIRECTORY}/standard_fonts/`,
     cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,
     wasmUrl: `${PDFJS_DIRECTORY}/wasm/`,
@@ -53,20 +55,26 @@ export function extractPageTexts(pdf: Uint8Array): Promise<string[]> {
 }
 
 /** Renders a page as displayed, annotations included. At `scale` 1, a pixel is a point. */
+export async function renderDocumentPage(
+  document: PDFDocumentProxy,
+  pageIndex: number,
+  scale: number,
+): Promise<PagePixels> {
+  const page = await document.getPage(pageIndex + 1);
+  const viewport = page.getViewport({ scale });
+  const width = Math.round(viewport.width);
+  const height = Math.round(viewport.height);
+  const { canvas, context } = (document.canvasFactory as CanvasFactory).create(width, height);
+  await page.render({ canvas, viewport }).promise;
+  return { width, height, data: context.getImageData(0, 0, width, height).data };
+}
+
 export function renderPagePixels(
   pdf: Uint8Array,
   pageIndex: number,
   scale = 1,
 ): Promise<PagePixels> {
-  return readPdf(pdf, async (document) => {
-    const page = await document.getPage(pageIndex + 1);
-    const viewport = page.getViewport({ scale });
-    const width = Math.round(viewport.width);
-    const height = Math.round(viewport.height);
-    const { canvas, context } = (document.canvasFactory as CanvasFactory).create(width, height);
-    await page.render({ canvas, viewport }).promise;
-    return { width, height, data: context.getImageData(0, 0, width, height).data };
-  });
+  return readPdf(pdf, (document) => renderDocumentPage(document, pageIndex, scale));
 }
 
 export function extractBookmarks(pdf: Uint8Array): Promise<{ title: string; pageIndex: number }[]> {
