@@ -50,7 +50,22 @@ export function throwStoreError(error: unknown): never {
   throw new AppError('store_unavailable', String(error));
 }
 
+/** Redeems an earlier payment first, so that the user is not charged a second time. */
 async function purchasePlan(account: Account, plan: Plan): Promise<PurchaseOutcome> {
+  const previousPlan = selectProfile(account.store.getState()).tierSource;
+  const entitlement = await account.platform.purchases.getEntitlement().catch(() => null);
+  try {
+    await redeemTransactions(account, entitlement?.unfinishedTransactions ?? []);
+  } catch (error) {
+    if (!isRefusal(toFailure(error))) return 'unconfirmed';
+  }
+
+  const { tier, tierSource } = selectProfile(account.store.getState());
+  if (tier === 'pro' && tierSource !== previousPlan) return 'purchased';
+  return purchaseFromStore(account, plan);
+}
+
+async function purchaseFromStore(account: Account, plan: Plan): Promise<PurchaseOutcome> {
   const result = await account.platform.purchases
     .purchase(plan, account.userId)
     .catch(() => ({ status: 'failed' }) as const);

@@ -129,6 +129,20 @@ it('finishes a purchase made while the API was down once, after a restart', asyn
   expect(phone.purchases.finishedReceipts).toHaveLength(1);
 });
 
+it('does not charge again while an earlier payment is unconfirmed', async () => {
+  const phone = await renderPlans();
+  phone.network.setApiReachable(false);
+  await pressButton(/^Get Pro/);
+  await screen.findByText(/^Your payment went through/);
+  await restartApp(phone);
+  await openPlans();
+
+  await pressButton(/^Get Pro/);
+  await screen.findByText(/^Your payment went through/);
+
+  expect((await phone.purchases.getEntitlement()).unfinishedTransactions).toHaveLength(1);
+});
+
 it('retries without a tap when the API cannot reach the store', async () => {
   const phone = await renderPlans();
   phone.network.respondWithStatus({ ...RECEIPT_REQUEST, count: 2 }, 503, {
