@@ -1,5 +1,6 @@
 import { contactInputSchema } from '@vault/domain';
 import type { Database } from '../../database/database';
+import { getClientNetwork } from '../../http/client-network';
 import type { HttpServer } from '../../http/http-server';
 import type { RateLimit } from '../../http/rate-limiter';
 import { getPageContext } from '../../pages/page-context';
@@ -72,7 +73,10 @@ export function registerContactFormRoute(
     }
 
     if (!visitor.isOwnerPreview) {
-      await rateLimiter.consumeLimit(CONTACTS_PER_CLIENT, `${link.id} ${request.ip}`);
+      await rateLimiter.consumeLimit(
+        CONTACTS_PER_CLIENT,
+        `${link.id} ${getClientNetwork(request)}`,
+      );
       const visitorNumber = await ensureVisitorNumber(dependencies, reply, visit);
       await saveContact(database, { linkId: link.id, visitorNumber }, { ...form.data, at: now });
     }

@@ -1,5 +1,6 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { ApiError } from '../../http/api-error';
+import { getClientNetwork } from '../../http/client-network';
 import type { HttpServer } from '../../http/http-server';
 
 /** Allows 50 fair visitors behind one address a request per second each. */
@@ -14,7 +15,7 @@ export function limitRequestsPerAddress(scope: HttpServer, multiplier: number): 
   });
 
   scope.addHook('onRequest', async (request) => {
-    await counter.consume(request.ip).catch(() => {
+    await counter.consume(getClientNetwork(request)).catch(() => {
       throw new ApiError('rate_limited', 'The address has exceeded MAX_REQUEST_COUNT', {
         retryAfterSeconds: WINDOW_SECONDS,
       });

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { getClientNetwork } from '../../../http/client-network';
 import type { RateLimit } from '../../../http/rate-limiter';
 import type { Watermark } from '../../../pdf/watermark';
 import { createUnavailableError, type LinkRequest } from '../access/authorize-visit';
@@ -27,7 +28,7 @@ export async function getPageImage(
 
   const watermark = await resolveWatermark(database, visit, visit.visitor.number);
   const image = await pageImageCache.getOrCompute([template.id, pageIndex, watermark], async () => {
-    await rateLimiter.consumeLimit(RENDERS_PER_CLIENT, `${link.id} ${request.ip}`);
+    await rateLimiter.consumeLimit(RENDERS_PER_CLIENT, `${link.id} ${getClientNetwork(request)}`);
     return runVisitorPdfWork(dependencies, link.id, () =>
       renderPage(dependencies, visit, pageIndex, watermark),
     );
