@@ -3,6 +3,7 @@ import type {
   DocumentPatch,
   Link,
   LinkPatch,
+  Plan,
   PositionPatch,
   SessionTokens,
   Snapshot,
@@ -51,11 +52,16 @@ export async function createApiSession(email: string): Promise<Owner> {
   return { ...tokens, email };
 }
 
-export async function grantPro(owner: Owner): Promise<void> {
+/** Sets the state of the owner's only purchase. */
+export async function setPurchaseState(owner: Owner, state: Plan | 'revoked'): Promise<void> {
   await callApi(owner, 'POST', '/v1/billing/receipts', {
     billingProvider: 'apple',
-    receipt: `fake:lifetime:${owner.userId}`,
+    receipt: `fake:${state}:${owner.userId}`,
   });
+}
+
+export function grantPro(owner: Owner): Promise<void> {
+  return setPurchaseState(owner, 'lifetime');
 }
 
 export async function createOwner({ tier = 'free' }: { tier?: Tier } = {}): Promise<Owner> {
@@ -111,10 +117,25 @@ export async function createDocument(
   return uploadFile(owner, id, pdf ?? (await createPdf({ text: id })));
 }
 
+export async function updateDocument(
+  owner: Owner,
+  documentId: string,
+  patch: DocumentPatch,
+): Promise<void> {
+  await callApi(owner, 'PATCH', `/v1/documents/${documentId}`, patch);
+}
+
 export async function createLink(owner: Owner, fields: LinkPatch = {}): Promise<Link> {
   return (await callApi(owner, 'POST', '/v1/links', {
     label: 'Application',
     documentIds: [],
     ...fields,
   })) as Link;
+}
+
+export async function downloadOriginal(owner: Owner, documentId: string): Promise<Buffer> {
+  const response = await fetch(`${getTestApiUrl()}/v1/documents/${documentId}/file`, {
+    headers: { authorization: `Bearer ${owner.accessToken}` },
+  });
+  return Buffer.from(await response.arrayBuffer());
 }

@@ -1,4 +1,5 @@
 import { cleanupAsync, configure, renderAsync, screen } from '@testing-library/react-native';
+import type { RecognizedPage } from '@vault/domain';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { getTestApiUrl } from '../../server/test/test-api';
 import { App } from '../src/app/App';
@@ -43,6 +44,12 @@ export async function storeSession(phone: Platform, owner: Owner): Promise<void>
   await connection.close();
 }
 
+export async function createSignedInPhone(owner: Owner): Promise<FakePlatform> {
+  const phone = await createPhone();
+  await storeSession(phone, owner);
+  return phone;
+}
+
 export async function renderApp(phone: Platform): Promise<void> {
   await renderAsync(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
@@ -58,9 +65,18 @@ export async function restartApp(phone: Platform): Promise<void> {
 
 /** Resolves when the Timeline tab is shown. */
 export async function renderSignedInApp(owner: Owner): Promise<FakePlatform> {
-  const phone = await createPhone();
-  await storeSession(phone, owner);
+  const phone = await createSignedInPhone(owner);
   await renderApp(phone);
   await screen.findByTestId('tab-Timeline');
+  return phone;
+}
+
+/** Signs in on a phone that recognises `page` in every image. */
+export async function renderWithRecognizedPage(
+  owner: Owner,
+  page: RecognizedPage | Promise<RecognizedPage>,
+): Promise<FakePlatform> {
+  const phone = await createSignedInPhone(owner);
+  await renderApp({ ...phone, textRecognizer: { recognizeText: () => Promise.resolve(page) } });
   return phone;
 }

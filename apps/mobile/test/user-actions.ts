@@ -18,3 +18,24 @@ export async function selectMonth(label: string, year: string, monthName: string
 export async function openTab(name: keyof TabParamList): Promise<void> {
   await fireEventAsync.press(await screen.findByTestId(`tab-${name}`));
 }
+
+export async function pressControl(
+  role: 'checkbox' | 'radio' | 'switch',
+  name: string | RegExp,
+): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export function toggleSwitch(name: RegExp): Promise<void> {
+  return pressControl('switch', name);
+}
+
+export async function selectOption(label: string, optionName: string | RegExp): Promise<void> {
+  await pressButton(label);
+  await pressControl('radio', optionName);
+}
+
+/** Presses the native back button of the screen that shows `visibleText`. */
+export async function leaveScreen(visibleText: string): Promise<void> {
+  await fireEventAsync(await screen.findByText(visibleText), 'headerBackButtonClicked');
+}

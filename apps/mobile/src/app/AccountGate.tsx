@@ -7,7 +7,7 @@ import { AppLockProvider } from '../features/lock/AppLockProvider';
 import { ThemedNavigationContainer } from '../navigation/ThemedNavigationContainer';
 import { usePlatform } from '../platform/PlatformContext';
 import { LoadingState } from '../ui/LoadingState';
-import { Screen } from '../ui/Screen';
+import { Screen } from '../ui/screen/Screen';
 import { SignedInApp } from './SignedInApp';
 import { StartFailureScreen } from './StartFailureScreen';
 

@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/controls/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { Screen } from '../ui/screen/Screen';
 
 /** Restarting mounts the children again, which reopens the account from its database. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createOwner } from '../../test/api-owner';
-import { createPhone, renderApp, storeSession } from '../../test/render-app';
+import { createSignedInPhone, renderApp } from '../../test/render-app';
 
 it('explains a failed first sync, and opens the Timeline once the API answers', async () => {
-  const phone = await createPhone();
-  await storeSession(phone, await createOwner());
+  const phone = await createSignedInPhone(await createOwner());
   phone.network.setApiReachable(false);
   await renderApp(phone);
   await screen.findByText('Your vault could not be loaded');

@@ -3,10 +3,10 @@ import { useAccount } from '../account/AccountContext';
 import { useAction } from '../errors/use-action';
 import { useFailureMessage } from '../errors/use-failure-message';
 import { useAppSelector } from '../store/store';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/controls/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
-import { Screen } from '../ui/Screen';
+import { Screen } from '../ui/screen/Screen';
 
 export function FirstSyncScreen() {
   const { t } = useTranslation();

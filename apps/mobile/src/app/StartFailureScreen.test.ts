@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createDocument, createOwner } from '../../test/api-owner';
 import { signInWithCode } from '../../test/auth/sign-in';
-import { createPhone, renderApp, storeSession } from '../../test/render-app';
+import { createSignedInPhone, renderApp } from '../../test/render-app';
 import { createPhoneWithQueuedPaySlip } from '../../test/sync/offline-phones';
 import { openTab, pressButton } from '../../test/user-actions';
 
@@ -33,8 +33,7 @@ describe('a Keychain error', () => {
 });
 
 it('names a full disk during a migration, and migrates on Retry', async () => {
-  const phone = await createPhone();
-  await storeSession(phone, await createOwner());
+  const phone = await createSignedInPhone(await createOwner());
   phone.disk.setFull(true);
   await renderApp(phone);
   await screen.findByText(/storage is full/);

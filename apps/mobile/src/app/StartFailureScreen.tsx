@@ -3,9 +3,9 @@ import { useAccountManager } from '../account/AccountContext';
 import type { Failure } from '../errors/app-error';
 import { useFailureMessage } from '../errors/use-failure-message';
 import { usePlatform } from '../platform/PlatformContext';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/controls/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { Screen } from '../ui/screen/Screen';
 
 export function StartFailureScreen({ failure }: { failure: Failure }) {
   const { t } = useTranslation();

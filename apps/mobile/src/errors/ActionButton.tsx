@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Button } from '../ui/Button';
+import { Button } from '../ui/controls/Button';
 import { FailureBanner } from './FailureBanner';
 import type { Action } from './use-action';
 

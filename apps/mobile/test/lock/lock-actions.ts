@@ -1,13 +1,13 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { AppState } from '../../src/platform/device';
 import { createOwner } from '../api-owner';
 import type { FakePlatform } from '../fakes/fake-platform';
 import { renderSignedInApp } from '../render-app';
-import { openTab } from '../user-actions';
+import { openTab, pressControl } from '../user-actions';
 
 export async function toggleAppLock(): Promise<void> {
   await openTab('Profile');
-  await fireEventAsync.press(await screen.findByRole('switch', { name: 'App lock' }));
+  await pressControl('switch', 'App lock');
 }
 
 /** Resolves on the unlocked Timeline tab, with no prompt recorded. */

@@ -1,10 +1,9 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { RecognizedPage, VaultDocument } from '@vault/domain';
-import { getTestApiUrl } from '../../../server/test/test-api';
 import { getSnapshot, type Owner } from '../api-owner';
 import type { FakePlatform } from '../fakes/fake-platform';
 import { createJpeg, createPdf } from '../fixtures/files';
-import { openTab, pressButton } from '../user-actions';
+import { pressButton } from '../user-actions';
 
 export async function createJpegs(imageCount: number): Promise<Uint8Array[]> {
   return Array<Uint8Array>(imageCount).fill(await createJpeg());
@@ -40,25 +39,6 @@ export async function sharePdf(phone: FakePlatform, result: RecognizedPage | Err
   await screen.findByLabelText('Title');
 }
 
-export async function openDocument(title: RegExp): Promise<void> {
-  await openTab('Vault');
-  await pressButton(title);
-}
-
-export async function selectOption(label: string, optionName: string | RegExp): Promise<void> {
-  await pressButton(label);
-  await fireEventAsync.press(await screen.findByRole('radio', { name: optionName }));
-}
-
-export async function toggleSwitch(name: RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('switch', { name }));
-}
-
-/** Presses the native back button of the screen that shows `visibleText`. */
-export async function leaveScreen(visibleText: string): Promise<void> {
-  await fireEventAsync(await screen.findByText(visibleText), 'headerBackButtonClicked');
-}
-
 /** Resolves to the newest document on the server, once `documentCount` have their files. */
 export async function waitForUpload(owner: Owner, documentCount = 1): Promise<VaultDocument> {
   return waitFor(async () => {
@@ -67,11 +47,4 @@ export async function waitForUpload(owner: Owner, documentCount = 1): Promise<Va
     if (newestDocument && documents.length === documentCount) return newestDocument;
     throw new Error(`${documents.length} documents have files, expected ${documentCount}`);
   });
-}
-
-export async function downloadOriginal(owner: Owner, documentId: string): Promise<Buffer> {
-  const response = await fetch(`${getTestApiUrl()}/v1/documents/${documentId}/file`, {
-    headers: { authorization: `Bearer ${owner.accessToken}` },
-  });
-  return Buffer.from(await response.arrayBuffer());
 }

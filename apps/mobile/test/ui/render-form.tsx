@@ -7,7 +7,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { z } from 'zod';
 import { createI18n } from '../../src/i18n/create-i18n';
 import { PlatformContext } from '../../src/platform/PlatformContext';
-import { Button } from '../../src/ui/Button';
+import { Button } from '../../src/ui/controls/Button';
 import { useZodForm } from '../../src/ui/form/use-zod-form';
 import { createFakePlatform } from '../fakes/fake-platform';
 

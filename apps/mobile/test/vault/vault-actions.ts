@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { RecognizedPage, Snapshot } from '@vault/domain';
 import { createSnapshot, TEST_TIME } from '../../../../packages/domain/test/factories';
 import type { FakePlatform } from '../fakes/fake-platform';
@@ -39,4 +39,16 @@ export async function saveDocument(phone: FakePlatform, page: RecognizedPage): P
   await waitForRecognition();
   await pressButton('Save');
   await waitForPreview();
+}
+
+/** Resolves to the JSON body of the first request to a document's URL with `method`. */
+export function waitForDocumentRequest(phone: FakePlatform, method: string): Promise<unknown> {
+  return waitFor(() => {
+    const request = phone.network.requests.find(
+      (other) => other.method === method && /^\/v1\/documents\/[^/]+$/.test(other.path),
+    );
+    if (!request) throw new Error(`No document request has method ${method}`);
+    const body: unknown = JSON.parse(request.body.toString());
+    return body;
+  });
 }

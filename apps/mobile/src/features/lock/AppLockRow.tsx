@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { SwitchRow } from '../../ui/rows/SwitchRow';
 import { useAppLock } from './AppLockContext';
 import { useHasScreenLock } from './use-has-screen-lock';
 

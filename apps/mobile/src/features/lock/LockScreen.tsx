@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { useAppLock } from './AppLockContext';
 import { WindowOverlay } from './WindowOverlay';
 

@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createI18n } from '../../i18n/create-i18n';
 import { Banner } from '../../ui/Banner';
-import { BottomSheet } from '../../ui/BottomSheet';
 import { ConcealmentContext } from '../../ui/ConcealmentContext';
+import { BottomSheet } from '../../ui/screen/BottomSheet';
 import { Text } from '../../ui/Text';
 
 const i18n = createI18n('en');

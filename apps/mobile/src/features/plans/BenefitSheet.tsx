@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
+import { ListRow } from '../../ui/rows/ListRow';
+import { Sheet } from '../../ui/sheet/Sheet';
 
 const BENEFITS = [
   { name: 'unlimited', icon: 'files' },

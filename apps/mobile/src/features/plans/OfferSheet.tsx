@@ -4,8 +4,8 @@ import { FailureBanner } from '../../errors/FailureBanner';
 import type { Offer } from '../../platform/purchases';
 import { Badge } from '../../ui/Badge';
 import { LoadingState } from '../../ui/LoadingState';
-import { RadioRow } from '../../ui/RadioRow';
-import { Sheet } from '../../ui/Sheet';
+import { RadioRow } from '../../ui/rows/RadioRow';
+import { Sheet } from '../../ui/sheet/Sheet';
 
 interface OfferSheetProps {
   offers: Offer[] | null;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/rows/ListRow';
 
 /** The last known plan. `TierNotice` says when it is not in effect. */
 export function PlanStatusRow() {

@@ -1,9 +1,15 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { callApi, createLink, createOwner, getSnapshot } from '../../../test/api-owner';
-import { openPlans, setPurchaseState, simulateOutage } from '../../../test/plans/purchase-actions';
+import {
+  callApi,
+  createLink,
+  createOwner,
+  getSnapshot,
+  setPurchaseState,
+} from '../../../test/api-owner';
+import { openPlans, simulateOutage } from '../../../test/plans/purchase-actions';
 import { renderSignedInApp } from '../../../test/render-app';
 import { renderProfileTab } from '../../../test/settings/account-actions';
-import { enterText, openTab, pressButton } from '../../../test/user-actions';
+import { enterText, openTab, pressButton, pressControl } from '../../../test/user-actions';
 
 it('loads the prices again after the store failed', async () => {
   const phone = await renderSignedInApp(await createOwner());
@@ -45,7 +51,7 @@ it('returns to the unsaved form after a purchase', async () => {
   await openTab('Links');
   await pressButton('New link');
   await enterText('Label', 'Nordwerk');
-  await fireEventAsync.press(await screen.findByRole('switch', { name: /^Watermark/ }));
+  await pressControl('switch', /^Watermark/);
   await screen.findByText('Watermarks are part of Pro.');
 
   await pressButton(/^Get Pro/);

@@ -3,11 +3,10 @@ import { createOwner, getSnapshot } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
 import { openPlans } from '../../../test/plans/purchase-actions';
 import {
-  createPhone,
+  createSignedInPhone,
   renderApp,
   renderSignedInApp,
   restartApp,
-  storeSession,
 } from '../../../test/render-app';
 import { renderProfileTab } from '../../../test/settings/account-actions';
 import { openTab, pressButton } from '../../../test/user-actions';
@@ -166,8 +165,7 @@ it.each([
     receipt: { billingProvider: 'apple', receipt: `fake:${state}:${state}-${owner.userId}` },
     finishTransaction: () => Promise.resolve(),
   }));
-  const phone = await createPhone();
-  await storeSession(phone, owner);
+  const phone = await createSignedInPhone(owner);
   await renderApp({
     ...phone,
     purchases: { ...phone.purchases, restore: () => Promise.resolve(transactions) },

@@ -13,9 +13,9 @@ import { selectCertTypes } from '../../store/selectors';
 import { NumberField } from '../../ui/form/NumberField';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
 import { RemoveCertTypeButton } from './RemoveCertTypeButton';
 

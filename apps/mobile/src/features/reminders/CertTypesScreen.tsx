@@ -5,10 +5,10 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { selectCertTypes } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
-import { ListRow } from '../../ui/ListRow';
-import { Screen } from '../../ui/Screen';
-import { SheetSectionList } from '../../ui/SheetSectionList';
+import { Button } from '../../ui/controls/Button';
+import { ListRow } from '../../ui/rows/ListRow';
+import { Screen } from '../../ui/screen/Screen';
+import { SheetSectionList } from '../../ui/sheet/SheetSectionList';
 import { Text } from '../../ui/Text';
 import { hasEditedPeriod } from './typical-period';
 

@@ -6,7 +6,7 @@ import {
 } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Text } from '../../ui/Text';
 import type { Certificate } from './group-reminders';
 

@@ -1,10 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createDocument, getSnapshot } from '../../../test/api-owner';
 import {
   expectScheduledTimes,
   renderAppWithCertificate,
 } from '../../../test/reminders/reminder-app';
-import { openTab, pressButton } from '../../../test/user-actions';
+import { openTab, pressButton, pressControl } from '../../../test/user-actions';
 
 it('lists certificates by days left', async () => {
   const { owner, phone } = await renderAppWithCertificate({ validUntil: '2027-01-08' });
@@ -36,7 +36,7 @@ it('applies a new lead time to the notification and the server', async () => {
   const { owner, phone } = await renderAppWithCertificate({ validUntil: '2027-04-10' });
   await openTab('Reminders');
 
-  await fireEventAsync.press(await screen.findByRole('radio', { name: '7 days' }));
+  await pressControl('radio', '7 days');
 
   await expectScheduledTimes(phone, ['2027-04-03T09:00:00+02:00']);
   await waitFor(async () =>

@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { callApi, createDocument, createOwner } from '../../../test/api-owner';
-import { setPurchaseState, simulateOutage } from '../../../test/plans/purchase-actions';
+import {
+  callApi,
+  createDocument,
+  createOwner,
+  setPurchaseState,
+  updateDocument,
+} from '../../../test/api-owner';
+import { simulateOutage } from '../../../test/plans/purchase-actions';
 import {
   expectScheduledTimes,
   renderAppWithCertificate,
@@ -62,7 +68,7 @@ it.each([
 it('removes the title when the document becomes private', async () => {
   const { owner, certificate, phone } = await renderAppWithScheduledNotification();
 
-  await callApi(owner, 'PATCH', `/v1/documents/${certificate.id}`, { isPrivate: true });
+  await updateDocument(owner, certificate.id, { isPrivate: true });
   phone.device.setAppState('active');
 
   await waitFor(() =>

@@ -1,10 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { DocumentPatch } from '@vault/domain';
 import { createDocument, createLink, createOwner, createPosition } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
 import { renderSignedInApp } from '../../../test/render-app';
-import { openDocument, selectOption } from '../../../test/scanner/scanner-actions';
-import { enterText, pressButton } from '../../../test/user-actions';
+import { enterText, pressButton, selectOption } from '../../../test/user-actions';
+import { openDocument, waitForDocumentRequest } from '../../../test/vault/vault-actions';
 
 async function editDocument(fields: DocumentPatch) {
   const owner = await createOwner();
@@ -12,21 +12,14 @@ async function editDocument(fields: DocumentPatch) {
   const link = await createLink(owner, { positionIds: [position.id] });
   await createDocument(owner, { title: 'Original', ...fields });
   const phone = await renderSignedInApp(owner);
-  await openDocument(/Original/);
+  await openDocument('Original');
   await pressButton(/^Edit/);
   return { phone, position, link };
 }
 
 async function saveAndGetPatch(phone: FakePlatform): Promise<unknown> {
   await pressButton('Save');
-  const { body } = await waitFor(() => {
-    const request = phone.network.requests.find(
-      ({ method, path }) => method === 'PATCH' && path.startsWith('/v1/documents/'),
-    );
-    if (!request) throw new Error('No document was patched');
-    return request;
-  });
-  return JSON.parse(body.toString());
+  return waitForDocumentRequest(phone, 'PATCH');
 }
 
 it.each<DocumentPatch>([

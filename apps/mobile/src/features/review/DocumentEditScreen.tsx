@@ -12,19 +12,19 @@ import { useDiscardConfirmation } from '../../navigation/use-discard-confirmatio
 import { saveMutation } from '../../store/record-edits';
 import { selectCertTypes, selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { useAppLock } from '../lock/AppLockContext';
 import { ReviewRedactionNotice, ReviewRedactionSummary } from '../redaction/ReviewRedactionNotice';
 import { useReviewRedactions } from '../redaction/use-review-redactions';
-import { DetailsSheet } from './DetailsSheet';
-import { buildDocumentPatch } from './document-patch';
-import { getDocumentValues } from './form-values';
-import { PreviewSheet } from './PreviewSheet';
-import { useDocumentForm } from './use-document-form';
-import { useLiveLinks } from './use-live-links';
-import { ValiditySheet } from './ValiditySheet';
-import { VisibilityNote } from './VisibilityNote';
-import { VisibilitySheets } from './VisibilitySheets';
+import { DetailsSheet } from './form/DetailsSheet';
+import { buildDocumentPatch } from './form/document-patch';
+import { getDocumentValues } from './form/form-values';
+import { PreviewSheet } from './form/PreviewSheet';
+import { useDocumentForm } from './form/use-document-form';
+import { useLiveLinks } from './form/use-live-links';
+import { ValiditySheet } from './form/ValiditySheet';
+import { VisibilityNote } from './form/VisibilityNote';
+import { VisibilitySheets } from './form/VisibilitySheets';
 
 function StoredFilePreview({ document }: { document: VaultDocument }) {
   const navigation = useAppNavigation();

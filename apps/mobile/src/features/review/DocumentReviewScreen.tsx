@@ -7,13 +7,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { LoadingState } from '../../ui/LoadingState';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { NewDocumentForm } from './NewDocumentForm';
-import { PreparationFailure } from './PreparationFailure';
-import type { PreparedPdf } from './prepare-pdf';
+import { PreparationFailure } from './preparation/PreparationFailure';
+import type { PreparedPdf } from './preparation/prepare-pdf';
+import { createReviewFiles } from './preparation/review-files';
+import { UnlockPdfForm } from './preparation/UnlockPdfForm';
 import { ReplacementPreview } from './ReplacementPreview';
-import { createReviewFiles } from './review-files';
-import { UnlockPdfForm } from './UnlockPdfForm';
 
 /** Checks the imported file or joins the scanned pages, then shows the step that fits the result. */
 export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>) {

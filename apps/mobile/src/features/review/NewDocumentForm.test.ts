@@ -10,15 +10,15 @@ import {
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
 import { renderSignedInApp, restartApp } from '../../../test/render-app';
 import { FIRST_AID_PAGE, PAYSLIP_PAGE } from '../../../test/scanner/recognized-pages';
+import { sharePdf, waitForRecognition, waitForUpload } from '../../../test/scanner/scanner-actions';
 import {
+  enterText,
   leaveScreen,
+  openTab,
+  pressButton,
+  pressControl,
   selectOption,
-  sharePdf,
-  toggleSwitch,
-  waitForRecognition,
-  waitForUpload,
-} from '../../../test/scanner/scanner-actions';
-import { enterText, openTab, pressButton } from '../../../test/user-actions';
+} from '../../../test/user-actions';
 
 let owner: Owner;
 let positionId: string;
@@ -154,7 +154,7 @@ describe('input', () => {
     await sharePdf(phone, FIRST_AID_PAGE);
     await waitForRecognition();
 
-    await toggleSwitch(/Does not expire/);
+    await pressControl('switch', /Does not expire/);
     await pressButton('Save');
 
     expect(await waitForUpload(owner)).toMatchObject({ certType: 'first_aid', validUntil: null });
@@ -183,7 +183,7 @@ describe('"Will appear in"', () => {
   it('leaves out a link that is switched off', async () => {
     await sharePdf(phone, FIRST_AID_PAGE);
 
-    await toggleSwitch(/Wind farm/);
+    await pressControl('switch', /Wind farm/);
 
     expect(await saveAndCountSharedDocuments()).toBe(0);
   });

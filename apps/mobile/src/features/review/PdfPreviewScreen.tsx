@@ -1,6 +1,6 @@
 import type { ScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 
 /** Shows the temporary file of the Document Review below it. */
 export function PdfPreviewScreen({ route }: ScreenProps<'PdfPreview'>) {

@@ -6,8 +6,8 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/use-announcement';
-import type { PreparedPdf } from './prepare-pdf';
-import { PreviewSheet } from './PreviewSheet';
+import { PreviewSheet } from './form/PreviewSheet';
+import type { PreparedPdf } from './preparation/prepare-pdf';
 import type { Recognition } from './use-recognition';
 
 function getStatus({ isRunning, result }: Recognition) {

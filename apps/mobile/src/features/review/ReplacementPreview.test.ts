@@ -8,10 +8,11 @@ import {
   type Owner,
 } from '../../../test/api-owner';
 import { createPdf } from '../../../test/fixtures/files';
-import { createPhone, renderApp, storeSession } from '../../../test/render-app';
+import { renderWithRecognizedPage } from '../../../test/render-app';
 import { FIRST_AID_PAGE, PAYSLIP_PAGE } from '../../../test/scanner/recognized-pages';
-import { importPdf, openDocument } from '../../../test/scanner/scanner-actions';
+import { importPdf } from '../../../test/scanner/scanner-actions';
 import { pressButton } from '../../../test/user-actions';
+import { openDocument } from '../../../test/vault/vault-actions';
 
 let owner: Owner;
 
@@ -25,13 +26,8 @@ async function pickReplacement(
 ): Promise<void> {
   const { id } = await createDocument(owner, { title: 'Original', ...fields });
   await createLink(owner, { documentIds: [id] });
-  const phone = await createPhone();
-  await storeSession(phone, owner);
-  await renderApp({
-    ...phone,
-    textRecognizer: { recognizeText: () => Promise.resolve(recognizedPage) },
-  });
-  await openDocument(/Original/);
+  const phone = await renderWithRecognizedPage(owner, recognizedPage);
+  await openDocument('Original');
   await pressButton(/^Replace/);
   await importPdf(phone, await createPdf({ pageCount: 2 }));
 }

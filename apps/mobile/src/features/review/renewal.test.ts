@@ -7,7 +7,7 @@ import {
   type Owner,
 } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
-import { createPhone, renderApp, storeSession } from '../../../test/render-app';
+import { renderWithRecognizedPage } from '../../../test/render-app';
 import { FIRST_AID_PAGE } from '../../../test/scanner/recognized-pages';
 import {
   createJpegs,
@@ -31,12 +31,7 @@ beforeEach(async () => {
   });
   oldDocumentId = oldDocument.id;
   await createLink(owner, { documentIds: [oldDocumentId] });
-  phone = await createPhone();
-  await storeSession(phone, owner);
-  await renderApp({
-    ...phone,
-    textRecognizer: { recognizeText: () => Promise.resolve(FIRST_AID_PAGE) },
-  });
+  phone = await renderWithRecognizedPage(owner, FIRST_AID_PAGE);
   await openTab('Reminders');
   await pressButton(/Add renewal/);
   await scanImages(phone, await createJpegs(1));

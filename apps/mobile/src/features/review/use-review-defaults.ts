@@ -6,7 +6,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { selectDocuments } from '../../store/selectors';
 import { useToday } from '../../ui/form/use-today';
 import type { ReviewRoute } from './close-review';
-import { EMPTY_FORM_VALUES, getRenewalValues } from './form-values';
+import { EMPTY_FORM_VALUES, getRenewalValues } from './form/form-values';
 import { useDuplicateDocument } from './use-duplicate-document';
 
 function convertFileNameToTitle(fileName: string): string {

@@ -8,8 +8,8 @@ import { createDocument } from '../../store/document-files';
 import { useAppLock } from '../lock/AppLockContext';
 import { buildSavedPagesRemoval, readScanDraft } from '../scanner/scan-draft';
 import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
-import type { SubmittedFields } from './form-values';
-import type { PreparedPdf } from './prepare-pdf';
+import type { SubmittedFields } from './form/form-values';
+import type { PreparedPdf } from './preparation/prepare-pdf';
 import { useCompleteRenewal } from './use-complete-renewal';
 
 interface SaveOptions {

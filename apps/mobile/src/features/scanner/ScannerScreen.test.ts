@@ -1,17 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createOwner, createPosition, type Owner } from '../../../test/api-owner';
+import { createOwner, createPosition, downloadOriginal, type Owner } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
 import { createJpeg } from '../../../test/fixtures/files';
 import { renderSignedInApp, restartApp } from '../../../test/render-app';
 import {
   createJpegs,
-  downloadOriginal,
-  leaveScreen,
   scanImages,
   startScan,
   waitForUpload,
 } from '../../../test/scanner/scanner-actions';
-import { openTab, pressButton } from '../../../test/user-actions';
+import { leaveScreen, openTab, pressButton } from '../../../test/user-actions';
 
 let owner: Owner;
 let positionId: string;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Screen } from '../../ui/Screen';
-import { SheetList } from '../../ui/SheetList';
+import { Screen } from '../../ui/screen/Screen';
+import { SheetList } from '../../ui/sheet/SheetList';
 import { DraftPageRow } from './DraftPageRow';
 import { ScannerButtons } from './ScannerButtons';
 import { ScannerNotices } from './ScannerNotices';

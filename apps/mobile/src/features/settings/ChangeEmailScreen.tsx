@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import { hasErrorCode } from '../../errors/app-error';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { CodeForm } from '../auth/CodeForm';
 import { changeEmail, requestEmailChangeCode } from './account-api';
 import { NewEmailForm } from './NewEmailForm';

@@ -5,9 +5,9 @@ import { useAction } from '../../errors/use-action';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import { EMAIL_INPUT_PROPS } from '../auth/input-props';
 
 interface NewEmailFormProps {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
-import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
+import { ListRow } from '../../ui/rows/ListRow';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { PlanStatusRow } from '../plans/PlanStatusRow';
 import { ManageSubscriptionRow, RestorePurchasesRow } from '../plans/StoreRows';
 

@@ -12,9 +12,9 @@ import { DateField } from '../../ui/form/DateField';
 import { TextField } from '../../ui/form/TextField';
 import { useToday } from '../../ui/form/use-today';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import { EMAIL_INPUT_PROPS } from '../auth/input-props';
 import { createProfileFormSchema, type ProfileFieldName } from './profile-form';
 

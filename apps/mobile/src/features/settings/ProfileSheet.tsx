@@ -4,9 +4,9 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
-import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Button } from '../../ui/controls/Button';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
 
 export function ProfileSheet() {

@@ -6,7 +6,7 @@ import { saveMutation } from '../../store/record-edits';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import type { IconName } from '../../ui/icons';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { SwitchRow } from '../../ui/rows/SwitchRow';
 
 interface ProfileSwitchRowProps {
   field: 'hideAgeByDefault' | 'hideGenderByDefault' | 'sendReminderEmails';

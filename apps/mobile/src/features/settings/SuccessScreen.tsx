@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 
 export function SuccessScreen({ title, message }: { title: string; message: string }) {
   const { t } = useTranslation();

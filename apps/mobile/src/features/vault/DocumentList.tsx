@@ -1,11 +1,11 @@
 import type { VaultDocument } from '@vault/domain';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
+import { SearchField } from '../../ui/controls/SearchField';
 import { EmptyState } from '../../ui/EmptyState';
 import { useToday } from '../../ui/form/use-today';
-import { SearchField } from '../../ui/SearchField';
-import { SheetList } from '../../ui/SheetList';
+import { SheetList } from '../../ui/sheet/SheetList';
 import { usePullToRefresh } from '../sync-status/use-pull-to-refresh';
 import { filterDocuments, type DocumentFilter } from './document-filters';
 import { DocumentRow } from './DocumentRow';

@@ -4,7 +4,7 @@ import { useFormatters } from '../../i18n/use-formatters';
 import { useThumbnailUri } from '../../indexing/use-file-index';
 import { useAppNavigation } from '../../navigation/routes';
 import { DocumentThumbnail } from '../../ui/DocumentThumbnail';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/rows/ListRow';
 import { DocumentStatus } from './DocumentStatus';
 
 export const DocumentRow = memo(function DocumentRow({ document }: { document: VaultDocument }) {

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../ui/Chip';
+import { Chip } from '../../ui/controls/Chip';
 import { WrapRow } from '../../ui/WrapRow';
 import { DOCUMENT_FILTERS, type DocumentFilter } from './document-filters';
 

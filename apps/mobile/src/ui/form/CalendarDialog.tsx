@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../i18n/use-locale';
 import { usePlatform } from '../../platform/PlatformContext';
-import { BottomSheet } from '../BottomSheet';
-import { Button } from '../Button';
+import { Button } from '../controls/Button';
+import { BottomSheet } from '../screen/BottomSheet';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 

@@ -2,8 +2,8 @@ import type { CalendarMonth } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
+import { ListRow } from '../rows/ListRow';
+import { Sheet } from '../sheet/Sheet';
 import { NumberGrid } from './NumberGrid';
 import { useToday } from './use-today';
 

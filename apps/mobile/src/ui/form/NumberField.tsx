@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { Input } from '../Input';
+import { Input } from '../controls/Input';
 import { FieldLayout } from './FieldLayout';
 import { useField, type FieldProps } from './use-field';
 

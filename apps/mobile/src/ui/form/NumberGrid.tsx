@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
+import { useRowStyles } from '../rows/use-row-styles';
 import { Text } from '../Text';
 import { createStyles } from '../theme/create-styles';
-import { useRowStyles } from '../use-row-styles';
 
 interface NumberGridProps {
   firstNumber: number;

@@ -1,10 +1,10 @@
 import { foldText } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../BottomSheet';
-import { RadioRow } from '../RadioRow';
-import { SearchField } from '../SearchField';
-import { Sheet } from '../Sheet';
+import { SearchField } from '../controls/SearchField';
+import { RadioRow } from '../rows/RadioRow';
+import { BottomSheet } from '../screen/BottomSheet';
+import { Sheet } from '../sheet/Sheet';
 import { Text } from '../Text';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;

@@ -1,6 +1,6 @@
 import { Keyboard, Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { InputFrame } from '../controls/InputFrame';
 import { Icon } from '../Icon';
-import { InputFrame } from '../InputFrame';
 import { Text } from '../Text';
 import { spacing } from '../theme/tokens';
 

@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import type { IconName } from '../icons';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../rows/SwitchRow';
 import type { FieldProps } from './use-field';
 
 interface SwitchFieldProps<Values extends FieldValues, Output> extends Pick<

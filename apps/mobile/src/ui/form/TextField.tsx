@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { IconButton } from '../IconButton';
-import { Input } from '../Input';
+import { IconButton } from '../controls/IconButton';
+import { Input } from '../controls/Input';
 import { FieldLayout } from './FieldLayout';
 import { useField, type FieldProps } from './use-field';
 

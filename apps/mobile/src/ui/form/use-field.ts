@@ -1,7 +1,7 @@
 import { use, useImperativeHandle, useRef } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
-import { ScrollTargetContext } from '../ScrollTargetContext';
+import { ScrollTargetContext } from '../screen/ScrollTargetContext';
 
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -1,0 +1,36 @@
+import { isPrivateDocument, type VaultDocument } from '@vault/domain';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../store/store';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { SheetContent } from '../../../ui/sheet/SheetContent';
+import { Text } from '../../../ui/Text';
+import { LinkRow } from '../../links/LinkRow';
+import { useSharedLinks } from '../use-shared-links';
+
+function getNoteKey(document: VaultDocument, linkCount: number, hasQueuedFile: boolean) {
+  if (linkCount === 0) return isPrivateDocument(document) ? 'private' : 'notShared';
+  if (document.fileVersion === 0) return 'fileQueued';
+  return hasQueuedFile ? 'replacementQueued' : null;
+}
+
+export function SharedInSheet({ document }: { document: VaultDocument }) {
+  const { t } = useTranslation();
+  const links = useSharedLinks(document.id);
+  const hasQueuedFile = useAppSelector(({ data }) =>
+    data.uploads.some(({ documentId }) => documentId === document.id),
+  );
+  const noteKey = getNoteKey(document, links.length, hasQueuedFile);
+
+  return (
+    <Sheet title={t('vault.sharedIn')}>
+      {noteKey && (
+        <SheetContent>
+          <Text color="textMuted">{t(`vault.sharingNotes.${noteKey}`)}</Text>
+        </SheetContent>
+      )}
+      {links.map((link) => (
+        <LinkRow key={link.id} link={link} />
+      ))}
+    </Sheet>
+  );
+}
