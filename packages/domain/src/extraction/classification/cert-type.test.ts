@@ -17,6 +17,16 @@ describe('certificate type', () => {
     ).toBe('gwo');
   });
 
+  it('is not a certificate that a disclaimer names', () => {
+    const rows = [
+      '# Nachweis',
+      'Bedienen von Hubarbeitsbühnen',
+      'Er ersetzt keinen Staplerschein.',
+    ];
+
+    expect(extractFromRows(rows).certType).toBe('mewp');
+  });
+
   it('is null for a diploma that lists first aid as a subject', () => {
     expect(extractFromRows(['# Abschlusszeugnis', 'Erste Hilfe\tgut']).certType).toBeNull();
   });

@@ -1,6 +1,7 @@
 import { DEFAULT_CERT_TYPES, type DefaultCertTypeCode } from '../../documents/default-cert-types';
 import {
   CERT_TYPE_KEYWORDS,
+  DISCLAIMER_WORDS,
   PERMANENT_QUALIFICATIONS,
   COMPOSITE_CERT_TYPES,
 } from '../keywords/cert-types';
@@ -31,7 +32,9 @@ function scoreCertType(code: DefaultCertTypeCode, foldedText: string, largeText:
 }
 
 export function findCertType(lines: readonly TextLine[]): DefaultCertTypeCode | null {
-  const foldedText = joinFoldedText(lines);
+  const foldedText = joinFoldedText(
+    lines.filter((line) => !DISCLAIMER_WORDS.hasMatch(line.foldedText)),
+  );
   if (PERMANENT_QUALIFICATIONS.hasMatch(foldedText)) return null;
   const largeText = joinFoldedText(
     lines.filter(({ relativeSize }) => relativeSize >= LARGE_TEXT_SIZE),

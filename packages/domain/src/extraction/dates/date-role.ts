@@ -7,7 +7,7 @@ import {
   VALIDITY_WORDS,
   type LabelRole,
 } from '../keywords/date-labels';
-import { findLineAbove, findLineLeft } from '../layout/neighbours';
+import { findLineAbove, findLineBelow, findLineLeft } from '../layout/neighbours';
 import { isInLetterhead, type LineRange } from '../layout/text-lines';
 import { getWords } from '../text/words';
 import {
@@ -67,7 +67,9 @@ function getDatelineRole(range: LineRange): DateRole {
 function getWrappedRole({ line, startIndex, endIndex }: LineRange, isAlone: boolean): DateRole {
   const textBefore = `${findLineAbove(line)?.foldedText ?? ''} ${line.foldedText.slice(0, startIndex)}`;
   const textAfter = line.foldedText.slice(endIndex);
-  const role = findPrecedingRole(textBefore) ?? getSentenceRole(textBefore, textAfter);
+  const role =
+    findPrecedingRole(textBefore) ??
+    getSentenceRole(textBefore, textAfter || ` ${findLineBelow(line)?.foldedText ?? ''}`);
   const lastWord = textBefore.trimEnd().split(' ').at(-1) ?? '';
   const endsSentence = textAfter === '.' || PREPOSITIONS.hasMatchAtStart(lastWord);
   return role === 'prose' && isAlone && !endsSentence ? 'standalone' : role;

@@ -22,6 +22,7 @@ describe('issue date', () => {
     '12/04/2024',
     '12.4.24',
     '12. April 2024',
+    "12. April '24",
     '12.O4.2O24',
     'Frankfurt am Main, 12,04.2024',
     'Given under our seal this 12th day of April 2024.',
@@ -38,6 +39,7 @@ describe('issue date', () => {
     ['the date of a law', 'gemäß Gesetz vom 20. Juli 2000'],
     ['the date of a form', 'Form LT3, revised 14/01/2020'],
     ['the date of another letter', 'Thank you for your letter dated 6 January 2022'],
+    ['the start of a membership', 'Member since\t12 Jun 2019'],
     ['part of a serial number', 'Nr. 7.12.04.2024.1'],
   ])('is not %s', (_, row) => {
     expect(extractFromRows([row]).issueDate).toBeNull();
@@ -82,6 +84,7 @@ describe('printed validity', () => {
     ['Die Bescheinigung gilt drei Jahre.', '2027-04-12'],
     ['Valid for eighteen (18) months', '2025-10-12'],
     ['Gültig: unbefristet', null],
+
     ['Die Ausbildung dauerte drei Jahre.', null],
   ])('of %j is %s', (row, expected) => {
     expect(extractFromRows(['# Zertifikat', 'Datum: 12.04.2024', row]).validUntil).toBe(expected);
@@ -118,6 +121,8 @@ describe('birth date', () => {
   it.each([
     [['geboren in Bad Homburg am 3. Mai 1988']],
     [['ist am 03.05.1988 in Graz geboren']],
+    [['ist am 3. Mai 1988', 'in Graz geboren.']],
+    [['Anna Roth (03.05.1988) hat bei uns gearbeitet.', 'Köln, 04.07.2022']],
     [['Anna Roth, * 03.05.1988']],
     [['D.O.B. 03/05/88']],
     [['D.0.B. 03/05/88']],

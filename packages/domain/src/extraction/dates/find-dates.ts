@@ -51,7 +51,7 @@ const DATE_FORMATS = [
   ),
   createFormat(
     'dmy',
-    `${ORDINAL_GROUP}[ .,/-]{0,3}(?:day )?(?:of )?${MONTH_NAME_GROUP}${TRANSLATED_MONTH}[ ,/-]{0,3}${YEAR_GROUP}`,
+    `${ORDINAL_GROUP}[ .,/-]{0,3}(?:day )?(?:of )?${MONTH_NAME_GROUP}${TRANSLATED_MONTH}[ ,/'’‘-]{0,3}${YEAR_GROUP}`,
   ),
   createFormat('mdy', `(?<![a-z])${MONTH_NAME_GROUP} ?${ORDINAL_GROUP} ?, ?${YEAR_GROUP}`),
   createFormat('dmy', `(?<!\\d )(\\d\\d)[ .](\\d\\d) ${FULL_YEAR_GROUP}`),

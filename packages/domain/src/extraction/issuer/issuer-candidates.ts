@@ -12,7 +12,7 @@ import { findLineAbove, findLineBelow, findLineLeft, findLineRight } from '../la
 import type { TextLine } from '../layout/text-lines';
 import { getWords } from '../text/words';
 import { findLegalFormEnd, hasInstitutionWord, hasOnlyGenericWords } from './name-markers';
-import { findOrganisationNames, type OrganisationName } from './organisation-names';
+import { findOrganisationNames, isProse, type OrganisationName } from './organisation-names';
 
 export interface IssuerCandidate extends OrganisationName {
   line: TextLine;
@@ -43,17 +43,16 @@ function findNameContinuation(line: TextLine): TextLine | undefined {
   const nextLine =
     isNameFragment(line) && findLegalFormEnd(line.text) === -1 ? findLineBelow(line) : undefined;
   if (!nextLine || !isNameFragment(nextLine)) return undefined;
-  if (
-    getVerticalGap(line.frame, nextLine.frame) >
-    MAX_WRAP_GAP_IN_LINES * Math.min(line.frame.height, nextLine.frame.height)
-  )
-    return undefined;
-  const isIncomplete =
+  const isClose =
+    getVerticalGap(line.frame, nextLine.frame) <=
+    MAX_WRAP_GAP_IN_LINES * Math.min(line.frame.height, nextLine.frame.height);
+  const hasConnector =
     /(?: of| for| and| und| fur|[&-])$/.test(line.foldedText) ||
-    /^(?:of|for|and|und|fur|fiir|zu|&) /.test(nextLine.foldedText) ||
-    (hasOnlyGenericWords(nextLine.foldedText)
-      ? !hasInstitutionWord(line.foldedText)
-      : hasOnlyGenericWords(line.foldedText));
+    /^(?:of|for|and|und|fur|fiir|zu|&) /.test(nextLine.foldedText);
+  const hasGenericPart = hasOnlyGenericWords(nextLine.foldedText)
+    ? !hasInstitutionWord(line.foldedText)
+    : hasOnlyGenericWords(line.foldedText);
+  const isIncomplete = isClose ? hasConnector || hasGenericPart : hasConnector && hasGenericPart;
   const isLabel = ISSUER_LABELS.removeMatches(line.foldedText).replace(/\W/g, '') === '';
   const hasHeading = () =>
     CATEGORY_KEYWORDS.some(({ headings }) =>
@@ -83,6 +82,11 @@ function findLabel(line: TextLine, textBefore: string): string {
   );
 }
 
+function continuesSentence(line: TextLine): boolean {
+  const textAbove = findLineAbove(line)?.text ?? '';
+  return isProse(textAbove) && / [a-zäöü]+$/.test(textAbove);
+}
+
 function isNearPageEdge({ index, pageLines }: TextLine): boolean {
   return index < EDGE_LINE_COUNT || index >= pageLines.length - EDGE_LINE_COUNT;
 }
@@ -97,6 +101,7 @@ export function findIssuerCandidates(lines: readonly TextLine[]): IssuerCandidat
     return findOrganisationNames(text).map((name) => ({
       ...name,
       line,
+      isInSentence: name.isInSentence || (isProse(line.text) && continuesSentence(line)),
       label: findLabel(line, name.textBefore),
     }));
   });

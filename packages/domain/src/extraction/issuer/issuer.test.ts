@@ -14,6 +14,13 @@ describe('issuer', () => {
     [['Die Zertis Personal GmbH bescheinigt hiermit, dass'], 'Zertis Personal GmbH'],
     [['Universitit Elbmark'], 'Universität Elbmark'],
     [['Issued by: Cloudmere'], 'Cloudmere'],
+    [['Summit Access Training certifies that'], 'Summit Access Training'],
+    [['Zertifizierungsstelle der Prüfwerk Nord GmbH'], 'Prüfwerk Nord GmbH'],
+    [['windkraft Schulung Rostock GmbH'], 'windkraft Schulung Rostock GmbH'],
+    [['Freight Certification Agency'], 'Freight Certification Agency'],
+    [['Eastmoor Borough Council PAYSLIP'], 'Eastmoor Borough Council'],
+    [['Standesamt Bergheide No 311/1988'], 'Standesamt Bergheide'],
+    [['Merkzeichen aG', 'Landratsamt Hohenfels'], 'Landratsamt Hohenfels'],
   ])('of %j is %j', (rows, expected) => {
     expect(extractFromRows(rows).issuer).toBe(expected);
   });
@@ -21,6 +28,7 @@ describe('issuer', () => {
   it.each([
     'Arbeitgeber\tStahlbau Lenz AG',
     'Accredited by Standards Council Ltd',
+    'zertifiziert durch Nordcert AG',
     'Teilnehmer: Timo Harms, Enerwind GmbH',
   ])('of a certificate is not the third party in %j', (row) => {
     expect(
@@ -49,6 +57,16 @@ describe('issuer', () => {
     ]);
 
     expect(fields.issuer).toBe('Bäckerei Hollerbach');
+  });
+
+  it('of a reference without a letterhead is the employer, not a customer', () => {
+    const fields = extractFromRows([
+      '# Arbeitszeugnis',
+      'Er war bei der Firma Gartenbau Lüdemann tätig und pflegte die Anlagen der',
+      'Wohnbau Elbufer eG. Wir waren mit ihm stets zufrieden.',
+    ]);
+
+    expect(fields.issuer).toBe('Gartenbau Lüdemann');
   });
 
   it('of a CV is null', () => {

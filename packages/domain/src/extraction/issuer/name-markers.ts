@@ -12,8 +12,8 @@ import { getWords, isCapitalised } from '../text/words';
 
 /** The characters between the parts of one legal form, as in `GmbH & Co. Betriebs KG`. */
 const MAX_LEGAL_FORM_GAP = 25;
-/** Rejects the word `limited` and the country code `GBR`. */
-const LEGAL_FORM_CASE_PATTERN = /^(?!GBR$).*(?:[A-Z]|plc|gmbh)/;
+/** Rejects the word `limited`, the country code `GBR` and the disability mark `aG`. */
+const LEGAL_FORM_CASE_PATTERN = /^(?!GBR$|aG$).*(?:[A-Z]|plc|gmbh)/;
 
 export function isKeyword(word: string, keywords: Keywords): boolean {
   return keywords.removeMatches(foldText(word)).replace('.', '') === '';
@@ -48,9 +48,7 @@ export function cutAfterLegalForm(text: string): string {
   return text[endIndex] === '.' && /(?:\. ?\w|Inc|Co|Corp)$/.test(name) ? `${name}.` : name;
 }
 
-/** True for a word of a sentence that shows an organisation, such as `Akademie` or `Ltd`. */
-export function isMarkerWord(word: string): boolean {
-  if (isCapitalised(word) && hasInstitutionWord(foldText(word))) return true;
+export function isLegalForm(word: string): boolean {
   return LEGAL_FORM_CASE_PATTERN.test(word) && isKeyword(word, LEGAL_FORMS);
 }
 

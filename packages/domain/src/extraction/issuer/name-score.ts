@@ -3,7 +3,9 @@ import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
 import {
   BUSINESS_WORDS,
+  INSTITUTION_WORDS,
   ISSUER_LABELS,
+  NAME_CONNECTORS,
   NAMED_INSTITUTIONS,
   ROLE_WORDS,
   STATE_NAMES,
@@ -13,6 +15,14 @@ import { sumWeights } from '../scoring';
 import { foldText } from '../text/fold-text';
 import { getWords } from '../text/words';
 import { findLegalFormEnd, hasInstitutionWord, hasOnlyGenericWords } from './name-markers';
+
+/** `Certification Agency` is a name, although `Certification` is a heading. */
+function isHeading(foldedName: string): boolean {
+  return (
+    CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedName)) &&
+    !(INSTITUTION_WORDS.hasMatchAtEnd(foldedName) && !NAME_CONNECTORS.hasMatch(foldedName))
+  );
+}
 
 /** Scores how much `name` reads like an organisation. */
 export function scoreName(name: string): number {
@@ -33,6 +43,6 @@ export function scoreName(name: string): number {
     [ROLE_WORDS.hasMatch(foldedName), -4],
     [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
     [getWords(ISSUER_LABELS.removeMatches(foldedName)).length === 0, -8],
-    [CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedName)), -7],
+    [isHeading(foldedName), -7],
   ]);
 }

@@ -8,9 +8,16 @@ import {
   NAME_CONNECTORS,
   PHRASE_START_WORDS,
 } from '../keywords/organisations';
+import { PAYSLIP } from '../keywords/private-categories';
 import { foldText } from '../text/fold-text';
 import { cleanFieldText, isCapitalised } from '../text/words';
-import { cutAfterLegalForm, isKeyword, isMarkerWord } from './name-markers';
+import {
+  cutAfterLegalForm,
+  findLegalFormEnd,
+  hasInstitutionWord,
+  isKeyword,
+  isLegalForm,
+} from './name-markers';
 
 export interface OrganisationName {
   name: string;
@@ -34,8 +41,10 @@ const SEGMENT_SEPARATORS = [
   /(?<=[a-z]{5}|[A-Z]{3})\. /,
   // The end of a label that has no colon: `issued by`, `ausgestellt von`.
   /(?<= by| durch|t von| behalf of|\b4c\.?) /,
+  // The end of a department: `Zertifizierungsstelle der`.
+  /(?<=stelle|bteilung|bereich) de[rs] /,
   // The start of another column that OCR joined to the line.
-  / (?=(?:Seite|Page|Blatt) \d|Tel\b|(?:Nr|Az)\.|Dat(?:um|e):)/,
+  / (?=(?:Seite|Page|Blatt|N[oO°]\.?) \d|Tel\b|(?:Nr|Az)\.|Dat(?:um|e):)/,
 ];
 const SEGMENT_SEPARATOR = new RegExp(SEGMENT_SEPARATORS.map(({ source }) => source).join('|'));
 
@@ -57,19 +66,23 @@ function trimName(words: string[]): string {
   return startIndex === -1 ? '' : cutAfterLegalForm(words.slice(startIndex, endIndex).join(' '));
 }
 
-/** Returns the capitalised words around the first word that marks an organisation. */
-function findNameInSentence(words: string[]): string {
-  const anchorIndex = words.findIndex(isMarkerWord);
-  if (anchorIndex === -1) return '';
-  const extendsName = (word: string, index: number) =>
-    (isCapitalised(word) && !isKeyword(word, EMPLOYER_LABELS)) ||
-    word === '&' ||
-    (word === 'und' && words[index - 1]?.endsWith('-') === true);
-  const startIndex = words.slice(0, anchorIndex).map(extendsName).lastIndexOf(false) + 1;
-  const endIndex = words.findIndex(
-    (word, index) => index > anchorIndex && (!isNameWord(word) || /^\d/.test(word)),
-  );
-  return trimName(words.slice(startIndex, endIndex === -1 ? undefined : endIndex));
+/** German capitalises every noun, so a connector extends a name only after a word like `Institut`. */
+function extendsName(nameWords: string[], word: string): boolean {
+  if (findLegalFormEnd(nameWords.join(' ')) !== -1) return word === '&' || isCapitalised(word);
+  if (isCapitalised(word)) return !isKeyword(word, EMPLOYER_LABELS);
+  if (!isKeyword(word, NAME_CONNECTORS)) return /^(?:&|e\.)$/.test(word) || isLegalForm(word);
+  return nameWords.some((other) => other.endsWith('-') || hasInstitutionWord(foldText(other)));
+}
+
+/** Returns each run of at least two capitalised words. */
+function findNamesInSentence(words: string[]): string[] {
+  const runs: string[][] = [[]];
+  for (const word of words) {
+    const run = runs.at(-1) ?? [];
+    if (extendsName(run, word)) run.push(word);
+    else runs.push([]);
+  }
+  return runs.filter((run) => run.length > 1).map(trimName);
 }
 
 /** Logos often spell a name in lower case. */
@@ -78,7 +91,9 @@ function isLowerCaseName(words: string[]): boolean {
   const hasMarker = [INSTITUTION_WORDS, BUSINESS_WORDS, LEGAL_FORMS].some((keywords) =>
     keywords.hasMatchAtEnd(foldedText),
   );
-  return words.length <= 3 && hasMarker && words.slice(0, -1).every((word) => word.length > 3);
+  const lowerCaseWords = words.slice(0, -1).filter((word) => !isNameWord(word));
+  const isShort = words.length <= 3 || words.slice(1).every(isNameWord);
+  return hasMarker && isShort && lowerCaseWords.every((word) => word.length > 3);
 }
 
 function isNameOnly(words: string[]): boolean {
@@ -91,21 +106,39 @@ function isNameOnly(words: string[]): boolean {
   return words.every(isNameWord) || isLowerCaseName(words);
 }
 
+function isPlausibleName(name: string): boolean {
+  const hasOwnWord = /[a-z]{3}/.test(LEGAL_FORMS.removeMatches(foldText(name)));
+  return hasOwnWord && name.length <= MAX_NAME_LENGTH;
+}
+
+/** OCR joins a letterhead and the heading beside it: `Harland Foods PAYSLIP`. */
+function removeHeading(segment: string): string {
+  const [heading] = PAYSLIP.headings.findMatches(foldText(segment));
+  return heading && heading.startIndex > 0
+    ? segment.slice(0, heading.startIndex).replace(/\S*$/, '').trim()
+    : segment;
+}
+
+export function isProse(text: string): boolean {
+  return (text.match(/ [a-zäöü]{2,}(?= )/g)?.length ?? 0) >= MIN_PROSE_WORD_COUNT;
+}
+
 /** Splits `text` at punctuation and returns each part that can be the name of an organisation. */
 export function findOrganisationNames(text: string): OrganisationName[] {
-  const isProse = (text.match(/ [a-zäöü]{2,}(?= )/g)?.length ?? 0) >= MIN_PROSE_WORD_COUNT;
   return text.split(SEGMENT_SEPARATOR).flatMap((segment, segmentIndex) => {
-    const words = cleanFieldText(segment).split(' ');
+    const words = cleanFieldText(removeHeading(segment)).split(' ');
     const isWholeSegment = isNameOnly(words);
-    const name = isWholeSegment ? trimName(words) : findNameInSentence(words);
-    const hasOwnWord = /[a-z]{3}/.test(LEGAL_FORMS.removeMatches(foldText(name)));
-    if (!hasOwnWord || name.length > MAX_NAME_LENGTH || text.includes(`${name}:`)) return [];
-    const nameIndex = text.indexOf(text.includes(name) ? name : segment, text.indexOf(segment));
-    return {
-      name,
-      textBefore: foldText(text.slice(0, nameIndex)),
-      textAfter: foldText(text.slice(nameIndex + name.length)),
-      isInSentence: !isWholeSegment || (isProse && segmentIndex > 0),
-    };
+    const names = isWholeSegment ? [trimName(words)] : findNamesInSentence(words);
+    return names
+      .filter((name) => isPlausibleName(name) && !text.includes(`${name}:`))
+      .map((name) => {
+        const nameIndex = text.indexOf(text.includes(name) ? name : segment, text.indexOf(segment));
+        return {
+          name,
+          textBefore: foldText(text.slice(0, nameIndex)),
+          textAfter: foldText(text.slice(nameIndex + name.length)),
+          isInSentence: !isWholeSegment || (isProse(text) && segmentIndex > 0),
+        };
+      });
   });
 }

@@ -85,7 +85,7 @@ function scoreLabel(
   if (labelParts.some((part) => ISSUER_LABELS.hasMatchAtEnd(part))) return 5;
   if (CERTIFYING_VERBS.hasMatchAtStart(textAfter.trimStart())) return 3;
   if (THIRD_PARTY_LABELS.hasMatch(label)) return -4;
-  if (EMPLOYER_LABELS.hasMatch(label)) return isLetterCategory(category) ? 2 : -3;
+  if (EMPLOYER_LABELS.hasMatch(label)) return isLetterCategory(category) ? 3.5 : -3;
   if (HOLDER_LABELS.hasMatch(textBefore) && !isLetterCategory(category)) return -3;
   return THIRD_PARTY_LABELS.hasMatch(foldText(name)) ? -2 : 0;
 }

@@ -25,15 +25,16 @@ const REFERENCE: CategoryKeywords = {
   headings: defineKeywords(`
     arbeitszeugnis, zwischenzeugnis, dienstzeugnis, praktikumszeugnis, praktikantenzeugnis,
     ausbildungszeugnis, lehrzeugnis, endzeugnis, schlusszeugnis, arbeitsbescheinigung,
-    arbeitsbestätigung, arbeitgeberbescheinigung, arbeitgeberbestätigung,
-    beschäftigungsnachweis, beschäftigungsbescheinigung, beschäftigungsbestätigung,
-    tätigkeitsnachweis, tätigkeitsbescheinigung, dienstzeitbescheinigung, dienstzeitbestätigung,
+    arbeitsbestätigung, arbeitgeberbescheinigung, arbeitgeberbestätigung, beschäftigungsnachweis,
+    beschäftigungsbescheinigung, beschäftigungsbestätigung, tätigkeitsnachweis,
+    tätigkeitsbescheinigung, dienstzeitbescheinigung, dienstzeitbestätigung,
     praktikumsbescheinigung, praktikumsbestätigung, empfehlung*, referenz, referenzschreiben,
     *beurteilung, reference, recommendation, testimonial, to whom it may concern,
     certificate of employment, employment certificate, certificate of service,
     confirmation of employment, proof of employment, employment confirmation,
-    employment verification, verification of employment, experience letter,
-    statement of service, internship certificate`),
+    employment verification, verification of employment, experience letter, statement of service,
+    internship certificate, service certificate, work certificate, experience certificate,
+    letter of employment, employment letter`),
   strongTerms: defineKeywords(`
     zufriedenheit, vorgesetzte*, eigenen wunsch, in unserem unternehmen, in unserem haus*,
     in unserem betrieb, in unser, bei uns, bei mir, aufgabengebiet, aufgabenbereich,
@@ -102,12 +103,13 @@ const CERTIFICATE: CategoryKeywords = {
     unterrichtsstunden, schuljahr, schulabschluss, participated, successfully attended`),
   weakTerms: defineKeywords(`
     *lehrgang*, *ausbildung, *fortbildung, weiterbildung, *unterweisung, besucht, absolviert,
-    punkte, note, befriedigend, dguv, qualification, assessed, assessment, exam, passed,
-    attended, competent, candidate, results, awareness, *prüfung*, *schulung*, seminar*, *kurs,
-    teilnahme, teilnehmer*, gültig bis, ausbilder*, schulleit*, *bescheinig*, *zertifikat,
-    befähigung, berechtigt, inhalte, theorie, certificate, certify, certifies, completed,
-    learner, bachelor, diploma, chancellor, course, training, instructor, trainer, assessor,
-    examination, grade, valid until, expiry, expires, expiration, licence, license`),
+    punkte, note, befriedigend, dguv, qualification, assessed, assessment, exam, passed, attended,
+    competent, candidate, results, awareness, *prüfung*, *schulung*, seminar*, *kurs, teilnahme,
+    teilnehmer*, gültig bis, ausbilder*, schulleit*, *bescheinig*, *zertifikat, befähigung,
+    berechtigt, inhalte, theorie, certificate, certify, certifies, completed, learner, bachelor,
+    diploma, chancellor, course, training, instructor, trainer, assessor, examination, grade,
+    valid until, expiry, expires, expiration, licence, license, certified, certification, earned,
+    issued, valid to, requirements`),
 };
 
 /** A heading belongs to the first entry that matches it, and the first entry wins a tie. */

@@ -131,3 +131,7 @@ export const COMPOSITE_CERT_TYPES: readonly DefaultCertTypeCode[] = [
   'company_paramedic',
   'rescue_lifeguard',
 ];
+
+/** A line with one of these words names a certificate that this one requires or does not replace. */
+export const DISCLAIMER_WORDS = defineKeywords(`
+  voraussetzung, vorausgesetzt, ersetzt, kein, prerequisite*, replace, not a, not an`);

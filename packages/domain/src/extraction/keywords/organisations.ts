@@ -42,13 +42,13 @@ export const FALSE_INSTITUTION_WORDS = defineKeywords(`
 
 export const ISSUER_LABELS = defineKeywords(`
   aussteller, ausgestellt von, ausgestellt durch, ausstellende stelle, *behörde,
-  ermächtigte stelle, ermächtigten stelle, ausbildungsstelle, ausbildungsstätte,
-  *bildungsträger, lehrgangsträger, schulungsträger, *veranstalter, organisator, *anbieter,
-  prüfstelle, zertifizierungsstelle, durchgeführt von, durchgeführt durch, issuer, issued by,
-  issuing authority, autorite, ausstellende behörde, issuing body, issuing organi*, authority,
-  awarded by, awarding body, certified by, certification body, examining body, provider,
-  provided by, delivered by, conducted by, presented by, offered by, organised by, organized by,
-  on behalf of, given at, 4c`);
+  ermächtigte stelle, ermächtigten stelle, ausbildungsstelle, ausbildungsstätte, *bildungsträger,
+  lehrgangsträger, schulungsträger, *veranstalter, organisator, *anbieter, prüfstelle,
+  durchgeführt von, durchgeführt durch, issuer, issued by, issuing authority, autorite,
+  ausstellende behörde, issuing body, issuing organi*, authority, awarded by, awarding body,
+  certified by, certification body, examining body, provider, provided by, delivered by,
+  conducted by, presented by, offered by, organised by, organized by, on behalf of, given at, 4c,
+  *zertifizierungsstelle, property of`);
 
 /** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
 export const EMPLOYER_LABELS = defineKeywords(`
@@ -58,24 +58,24 @@ export const EMPLOYER_LABELS = defineKeywords(`
 
 export const THIRD_PARTY_LABELS = defineKeywords(`
   kostenträger, *versicherungsträger, auftraggeber, anerkannt*, akkreditiert*, zugelassen*,
-  ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, konto, finanzamt,
-  amtsgericht, registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei,
-  erstellt durch, erstellt mit, haftend*, komplementär*, c/o, unternehmen der, tochter*,
-  part of, subsidiary, customer, accrediting, previously, dienststelle, einsatzstelle,
-  einsatzort, kunde, *veranstaltungsort, schulungsort, lehrgangsort, kursort, geburtsort,
-  approved, accredited, regulated, recognised, recognized, endorsed, authorised by,
-  authorized by, licensed by, funded, sponsored, member of, client, venue, location, held at,
-  place of birth, tax office, pension`);
+  ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, finanzamt, amtsgericht,
+  registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei, erstellt durch,
+  erstellt mit, haftend*, komplementär*, c/o, unternehmen der, tochter*, part of, subsidiary,
+  customer, accrediting, previously, dienststelle, einsatzstelle, einsatzort, kunde,
+  *veranstaltungsort, schulungsort, lehrgangsort, kursort, geburtsort, approved, accredited,
+  regulated, recognised, recognized, endorsed, authorised by, authorized by, licensed by, funded,
+  sponsored, member of, client, venue, location, held at, place of birth, tax office, pension,
+  zertifiziert, *konto, vorlage`);
 
 /** A phrase with one of these words names a person's function or a part of an organisation. */
 export const ROLE_WORDS = defineKeywords(`
-  herr, herrn, frau, *leiter, *leiterin, *leitung, *führer, *führerin, *führung, vorsitz*,
-  präsident*, *rektor, *rektorin, dekan*, inhaber*, inh, unterschrift, stempel, siegel,
-  *abteilung, fakultät, fachbereich, mr, mrs, ms, miss, dear, manager, director, president,
-  chair*, dean, owner, proprietor, founder, ceo, *meister, *meisterin, head of, headmaster,
-  headteacher, head teacher, principal, registrar, chancellor, examiner, ausbilder, ausbilderin,
-  prüfer, prüferin, officer, instructor, trainer, assessor, supervisor, coordinator, secretary,
-  signature, stamp, seal, faculty, name, nr, no, number, seite, page`);
+  herr, herrn, frau, *leiter, *leiterin, *leitung, *führer, *führerin, vorsitz*, präsident*,
+  *rektor, *rektorin, dekan*, inhaber*, inh, unterschrift, stempel, siegel, *abteilung, fakultät,
+  fachbereich, mr, mrs, ms, miss, dear, manager, director, president, chair*, dean, owner,
+  proprietor, founder, ceo, *meister, *meisterin, head of, headmaster, headteacher, head teacher,
+  principal, registrar, chancellor, examiner, ausbilder, ausbilderin, prüfer, prüferin, officer,
+  instructor, trainer, assessor, supervisor, coordinator, secretary, signature, stamp, seal,
+  faculty, name, nr, no, number, seite, page, geschäftsführung`);
 
 export const STATE_NAMES = defineKeywords(`
   bundesrepublik, republik, eidgenossenschaft, land, freistaat, europäische union, republic,
@@ -112,4 +112,4 @@ export const STREET_WORDS = defineKeywords(`
 /** A name that follows one of these words in its line is that of the holder or their employer. */
 export const HOLDER_LABELS = defineKeywords(`
   teilnehmer*, geb, geboren, participant, candidate, delegate, awarded to, presented to,
-  congratulations, certify that, born`);
+  congratulations, certify that, born, certifies that, confirm that, confirms that`);

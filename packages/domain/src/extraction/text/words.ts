@@ -1,7 +1,7 @@
 /** Up to three tokens of one or two characters that are not a word, and any symbols after them. */
 const LEADING_NOISE_PATTERN =
-  /^(?:(?:\S|[^\sA-Z]\S|[A-Z][^\sA-Za-z\d.]|[^\sA-Za-z\d]+) (?!& )){0,3}[^A-Za-zÀ-ž\d]*/;
-const TRAILING_NOISE_PATTERN = /(?: [^\sA-Z\d]| [^\sA-Za-z\d]{1,3}|[,:;]){1,3}$/;
+  /^(?:(?:\S|O[oO]|[^\sA-Z]\S|[A-Z][^\sA-Za-z\d.]|[^\sA-Za-z\d]+) (?!& )){0,3}[^A-Za-zÀ-ž\d]*/;
+const TRAILING_NOISE_PATTERN = /(?: [^\sA-Z\d]| O[oO]| [^\sA-Za-z\d]{1,3}|[,:;]){1,3}$/;
 
 /** Returns the runs of at least two letters in `foldedText`. */
 export function getWords(foldedText: string): string[] {
