@@ -8,7 +8,6 @@ import {
   renderLinksTab,
   renderNewLinkEditor,
   submitLink,
-  toggleControl,
 } from '../links/link-actions';
 import { createFairLink, createNamedOwner, getNewestLink } from '../links/link-owner';
 import { readPageTexts } from '../links/read-page-texts';
@@ -16,7 +15,7 @@ import { createRecipient, submitContact } from '../links/recipient';
 import { renderSignedInApp } from '../render-app';
 import { FIRST_AID_PAGE } from '../scanner/recognized-pages';
 import { createJpegs, scanImages, waitForRecognition } from '../scanner/scanner-actions';
-import { enterText, pressButton } from '../user-actions';
+import { enterText, pressButton, pressControl } from '../user-actions';
 
 it('opens the plans screen for a second link on the free tier', async () => {
   const owner = await createNamedOwner('free');
@@ -87,7 +86,7 @@ it('stamps "Shared with Jane Doe" on every downloaded page', async () => {
   await renderNewLinkEditor(owner);
 
   await enterText('Recipient name', 'Jane Doe');
-  await toggleControl('checkbox', 'Reference');
+  await pressControl('checkbox', 'Reference');
   await submitLink('Create link');
 
   const recipient = createRecipient(await getNewestLink(owner));

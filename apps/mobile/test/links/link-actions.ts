@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { Link } from '@vault/domain';
 import type { Owner } from '../api-owner';
 import type { FakePlatform } from '../fakes/fake-platform';
@@ -29,10 +29,6 @@ export async function renderFairMode(owner: Owner): Promise<FakePlatform> {
   const phone = await renderLinksTab(owner);
   await pressButton('Fair mode');
   return phone;
-}
-
-export async function toggleControl(role: 'checkbox' | 'switch', name: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 /** Resolves when Link Detail shows the saved link. */

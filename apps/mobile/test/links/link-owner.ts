@@ -8,11 +8,6 @@ export async function createNamedOwner(tier: Tier): Promise<Owner> {
   return owner;
 }
 
-export async function downgradeOwner(owner: Owner): Promise<void> {
-  const receipt = `fake:revoked:${owner.userId}`;
-  await callApi(owner, 'POST', '/v1/billing/receipts', { billingProvider: 'apple', receipt });
-}
-
 export function createFairLink(owner: Owner, fields: LinkPatch = {}): Promise<Link> {
   return createLink(owner, { label: 'Job Fair', fairName: 'Job Fair', isFair: true, ...fields });
 }

@@ -37,3 +37,10 @@ export async function submitContact(
   const statusCode = await recipient.submitForm('/contacts', contact);
   if (statusCode !== 303) throw new Error(`The contact form returned statusCode ${statusCode}`);
 }
+
+/** Their addresses are visitor0@example.com, visitor1@example.com and so on. */
+export async function submitContacts(link: Link, contactCount: number): Promise<void> {
+  for (let index = 0; index < contactCount; index += 1) {
+    await submitContact(link, { email: `visitor${index}@example.com` });
+  }
+}

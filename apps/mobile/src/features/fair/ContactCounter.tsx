@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { Text } from '../../ui/Text';
 import { useContacts } from './use-contacts';
 
-export function ContactCounter({ linkId }: { linkId: string }) {
+export function ContactCounter({ linkId, onPress }: { linkId: string; onPress: () => void }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { contacts, failure } = useContacts(linkId);
   return (
     <>
@@ -23,7 +21,7 @@ export function ContactCounter({ linkId }: { linkId: string }) {
             ? t('fair.contactCount', { count: contacts.length })
             : t('navigation.titles.Contacts')
         }
-        onPress={() => navigation.navigate('Contacts', { linkId })}
+        onPress={onPress}
       />
     </>
   );

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
 import { useFormatters } from '../../i18n/use-formatters';
-import { usePlatform } from '../../platform/PlatformContext';
-import { Chip } from '../../ui/Chip';
-import { IconButton } from '../../ui/IconButton';
-import { ListRow } from '../../ui/ListRow';
+import { Chip } from '../../ui/controls/Chip';
+import { IconButton } from '../../ui/controls/IconButton';
+import { ListRow } from '../../ui/rows/ListRow';
 import { Text } from '../../ui/Text';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { useOpenNewLink } from '../links/use-open-new-link';
 
 interface ContactRowProps {
@@ -19,15 +19,14 @@ interface ContactRowProps {
 export function ContactRow({ contact, onDelete }: ContactRowProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { dialogs } = usePlatform();
+  const requestConfirmation = useConfirmation();
   const openNewLink = useOpenNewLink();
   const { linkId, company, name, email, note, at } = contact;
   const deleteAction = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('fair.deleteTitle'),
       message: t('fair.deleteMessage', { name, company }),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) await onDelete(contact);

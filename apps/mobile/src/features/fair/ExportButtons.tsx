@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { exportContacts } from './export-contacts';
 
 export function ExportButtons({ fairName, contacts }: { fairName: string; contacts: Contact[] }) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Link } from '@vault/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +15,15 @@ const MIN_QR_CODE_SIZE = 200;
 export function FairQrCode({ link }: { link: Link }) {
   const { t } = useTranslation();
   const { device } = usePlatform();
+  const isFocused = useIsFocused();
   const { displayName, headline } = useAppSelector(selectProfile);
   const [size, setSize] = useState(MIN_QR_CODE_SIZE);
 
   useEffect(() => {
+    if (!isFocused) return;
     device.setKeepAwake(true);
     return () => device.setKeepAwake(false);
-  }, [device]);
+  }, [device, isFocused]);
 
   return (
     <>

@@ -1,16 +1,16 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { hasFeature, type Link } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/store';
 import { useTier } from '../../store/use-tier';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
+import { IconButton } from '../../ui/controls/IconButton';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/theme/tokens';
 import { selectLink } from '../links/link-selectors';
@@ -20,9 +20,8 @@ import { ContactCounter } from './ContactCounter';
 import { getFairName } from './fair-name';
 import { FairQrCode } from './FairQrCode';
 
-function FairContent({ link }: { link: Link }) {
+function FairContent({ link, onExtend }: { link: Link; onExtend: () => void }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const state = useLinkState(link);
   const isFairModeAvailable = hasFeature(useTier(), 'fairMode');
 
@@ -30,10 +29,7 @@ function FairContent({ link }: { link: Link }) {
   if (state === 'expired') {
     return (
       <EmptyState icon="clock" title={t('fair.expiredTitle')} message={t('fair.expiredMessage')}>
-        <Button
-          label={t('navigation.titles.LinkExpiry')}
-          onPress={() => navigation.navigate('LinkExpiry', { linkId: link.id })}
-        />
+        <Button label={t('navigation.titles.LinkExpiry')} onPress={onExtend} />
       </EmptyState>
     );
   }
@@ -46,12 +42,17 @@ function FairContent({ link }: { link: Link }) {
 export function FairQrCodeScreen({ navigation, route }: ScreenProps<'FairQrCode'>) {
   const { t } = useTranslation();
   const { confirmOwner } = useAppLock();
-  const link = useAppSelector((state) => selectLink(state, route.params.linkId));
-  const leaveAction = useAction(async (action: NavigationAction) => {
-    if (await confirmOwner()) navigation.dispatch(action);
+  const { linkId } = route.params;
+  const link = useAppSelector((state) => selectLink(state, linkId));
+  // Every way out of this screen goes through `leaveAction`, because a stranger can hold the phone.
+  const leaveAction = useAction(async (leaveScreen: () => void) => {
+    if (await confirmOwner()) leaveScreen();
   });
-  // `createFairModeRouter` turns every other way of leaving this screen into a removal.
-  usePreventRemove(true, ({ data }) => leaveAction.start(data.action));
+  usePreventRemove(true, ({ data }) => leaveAction.start(() => navigation.dispatch(data.action)));
+
+  function openScreen(name: 'Contacts' | 'LinkExpiry'): void {
+    leaveAction.start(() => navigation.navigate(name, { linkId }));
+  }
 
   const header = (
     <View style={styles.header}>
@@ -61,11 +62,12 @@ export function FairQrCodeScreen({ navigation, route }: ScreenProps<'FairQrCode'
       <IconButton icon="x" label={t('fair.leave')} onPress={() => navigation.goBack()} />
     </View>
   );
+  const footer = link && <ContactCounter linkId={linkId} onPress={() => openScreen('Contacts')} />;
   return (
-    <Screen hasTopInset header={header} footer={link && <ContactCounter linkId={link.id} />}>
+    <Screen hasTopInset header={header} footer={footer}>
       <FailureBanner failure={leaveAction.failure} />
       {link ? (
-        <FairContent link={link} />
+        <FairContent link={link} onExtend={() => openScreen('LinkExpiry')} />
       ) : (
         <EmptyState icon="search" title={t('errors.not_found')} />
       )}

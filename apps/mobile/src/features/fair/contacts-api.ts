@@ -3,18 +3,36 @@ import type { AxiosInstance } from 'axios';
 import { assertStatus, parseResponse } from '../../api/http-client';
 import { hasErrorCode } from '../../errors/app-error';
 
-/** Resolves to the contacts of all pages, newest first. */
-export async function fetchContacts(api: AxiosInstance, linkId: string): Promise<Contact[]> {
-  const contacts: Contact[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: ContactPage = parseResponse(
-      contactPageSchema,
-      await api.get(`/v1/links/${linkId}/contacts`, { params: { cursor } }),
-    );
+async function fetchContactPage(
+  api: AxiosInstance,
+  linkId: string,
+  cursor: string | null,
+): Promise<ContactPage> {
+  const response = await api.get(`/v1/links/${linkId}/contacts`, { params: { cursor } });
+  return parseResponse(contactPageSchema, response);
+}
+
+/**
+ * Resolves to all contacts, newest first. Requests only the first page when that page and
+ * `cachedContacts` together account for the API's `totalCount`.
+ */
+export async function fetchContacts(
+  api: AxiosInstance,
+  linkId: string,
+  cachedContacts: Contact[],
+): Promise<Contact[]> {
+  let page = await fetchContactPage(api, linkId, null);
+  const contacts = [...page.items];
+  const fetchedIds = new Set(contacts.map(({ id }) => id));
+  const olderContacts = cachedContacts.filter(({ id }) => !fetchedIds.has(id));
+  if (contacts.length + olderContacts.length === page.totalCount) {
+    return [...contacts, ...olderContacts];
+  }
+
+  while (page.nextCursor !== null) {
+    page = await fetchContactPage(api, linkId, page.nextCursor);
     contacts.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
+  }
   return contacts;
 }
 

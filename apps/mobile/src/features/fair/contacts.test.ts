@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { callApi, createDocument } from '../../../test/api-owner';
 import { renderFairMode, submitLink } from '../../../test/links/link-actions';
 import { createFairLink, createNamedOwner, getNewestLink } from '../../../test/links/link-owner';
-import { submitContact } from '../../../test/links/recipient';
+import { submitContact, submitContacts } from '../../../test/links/recipient';
 import { restartApp } from '../../../test/render-app';
 import { openTab, pressButton } from '../../../test/user-actions';
 
@@ -86,9 +86,7 @@ it('exports a file with semicolons for Excel, named after the fair', async () =>
 it('exports the contacts of every page', async () => {
   const owner = await createNamedOwner('pro');
   const link = await createFairLink(owner);
-  for (let index = 0; index < 101; index += 1) {
-    await submitContact(link, { email: `visitor${index}@example.com` });
-  }
+  await submitContacts(link, 101);
   const { sharedFiles } = (await renderFairMode(owner)).sharing;
 
   await pressButton('Contacts');

@@ -38,10 +38,10 @@ export function useContacts(linkId: string): ContactList {
     setContacts(latest);
   }
 
-  async function refreshContacts(): Promise<void> {
+  async function refreshContacts(cachedContacts: Contact[]): Promise<void> {
     try {
-      if (!contacts) setContacts(await readSetting(connection, setting));
-      if (isConnected) await storeContacts(await fetchContacts(api, linkId));
+      setContacts(await readSetting(connection, setting));
+      if (isConnected) await storeContacts(await fetchContacts(api, linkId, cachedContacts));
       setFailure(null);
     } catch (error) {
       setFailure(toFailure(error));
@@ -57,12 +57,16 @@ export function useContacts(linkId: string): ContactList {
   }
 
   // The action skips a poll while the previous one is still running.
-  const refreshAction = useAction(() => runExclusively(refreshContacts));
-  const startRefresh = useEffectEvent(() => refreshAction.start());
+  const refreshAction = useAction((cachedContacts: Contact[]) =>
+    runExclusively(() => refreshContacts(cachedContacts)),
+  );
+  // Bypasses the cache, because sending the form again updates a contact on any page.
+  const reloadContacts = useEffectEvent(() => refreshAction.start([]));
+  const pollContacts = useEffectEvent(() => refreshAction.start(contacts ?? []));
   useEffect(() => {
     if (!isFocused) return;
-    startRefresh();
-    const timer = setInterval(() => startRefresh(), POLL_INTERVAL_MS);
+    reloadContacts();
+    const timer = setInterval(() => pollContacts(), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isConnected, isFocused]);
 

@@ -1,7 +1,7 @@
 import type { Link } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/rows/ListRow';
 import { LinkBadges } from './LinkBadges';
 
 export function LinkRow({ link }: { link: Link }) {

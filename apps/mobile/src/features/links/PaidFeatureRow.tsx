@@ -2,7 +2,7 @@ import type { PaidFeature } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/Badge';
 import type { IconName } from '../../ui/icons';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/rows/ListRow';
 import { usePaidFeature } from './use-paid-feature';
 
 interface PaidFeatureRowProps {

@@ -4,7 +4,7 @@ export const fair = defineTranslations({
   en: {
     emptyTitle: 'Your documents in one scan',
     introduction:
-      'Companies scan your QR code, see your documents and can leave their contact details. You can show the code offline too.',
+      'Companies scan your QR code, see your documents and can leave their contact details. Create the link before the fair, and you can show its code offline too.',
     newLink: 'New fair link',
     showQrCode: 'Show the QR code',
     scanHint: 'Scan to see my documents and leave your contact details.',
@@ -31,7 +31,7 @@ export const fair = defineTranslations({
   de: {
     emptyTitle: 'Ihre Unterlagen mit einem Scan',
     introduction:
-      'Unternehmen scannen Ihren QR-Code, sehen Ihre Unterlagen und können Kontaktdaten hinterlassen. Den Code können Sie auch offline zeigen.',
+      'Unternehmen scannen Ihren QR-Code, sehen Ihre Unterlagen und können Kontaktdaten hinterlassen. Erstellen Sie den Link vor der Messe, dann können Sie den Code auch offline zeigen.',
     newLink: 'Neuer Messe-Link',
     showQrCode: 'QR-Code zeigen',
     scanHint: 'Scannen, meine Unterlagen ansehen und Kontaktdaten hinterlassen.',

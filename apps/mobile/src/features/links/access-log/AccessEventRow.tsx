@@ -4,7 +4,7 @@ import { useFormatters } from '../../../i18n/use-formatters';
 import { selectDocument } from '../../../store/selectors';
 import { useAppSelector } from '../../../store/store';
 import type { IconName } from '../../../ui/icons';
-import { ListRow } from '../../../ui/ListRow';
+import { ListRow } from '../../../ui/rows/ListRow';
 import { Text } from '../../../ui/Text';
 
 const ACTION_ICONS: Record<AccessAction, IconName> = {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../account/AccountContext';
 import { useAction } from '../../../errors/use-action';
 import { useAppNavigation } from '../../../navigation/routes';
-import { ListRow } from '../../../ui/ListRow';
-import { Sheet } from '../../../ui/Sheet';
-import { SheetContent } from '../../../ui/SheetContent';
+import { ListRow } from '../../../ui/rows/ListRow';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { withdrawLink } from '../links-api';
 import { OnlineActionButton } from '../OnlineActionButton';
 import { PaidFeatureRow } from '../PaidFeatureRow';
@@ -44,6 +44,14 @@ export function LinkActions({ link, state }: { link: Link; state: LinkState }) {
         title={t('navigation.titles.AccessLog')}
         onPress={() => navigation.navigate('AccessLog', params)}
       />
+      {link.isFair && state === 'active' && (
+        <PaidFeatureRow
+          feature="fairMode"
+          icon="qr-code"
+          title={t('fair.showQrCode')}
+          onPress={() => navigation.navigate('FairQrCode', params)}
+        />
+      )}
       {link.isFair && (
         <PaidFeatureRow
           feature="fairMode"

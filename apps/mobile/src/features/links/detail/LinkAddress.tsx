@@ -4,7 +4,7 @@ import { useAccount } from '../../../account/AccountContext';
 import { ActionButton } from '../../../errors/ActionButton';
 import { useAction } from '../../../errors/use-action';
 import { QrCode } from '../../../ui/QrCode';
-import { SheetContent } from '../../../ui/SheetContent';
+import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { Text } from '../../../ui/Text';
 import { createPreviewUrl } from '../links-api';
 

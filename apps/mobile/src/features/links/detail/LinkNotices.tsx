@@ -46,8 +46,9 @@ interface LinkNoticesProps {
 
 export function LinkNotices({ link, state, newPin }: LinkNoticesProps) {
   const { t } = useTranslation();
-  if (state === 'withdrawn')
+  if (state === 'withdrawn') {
     return <Banner icon="ban" message={t('links.detail.withdrawnNotice')} />;
+  }
   return (
     <>
       {state === 'expired' && (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { selectPositions } from '../../../store/selectors';
 import { useAppSelector } from '../../../store/store';
 import { useTier } from '../../../store/use-tier';
-import { DetailRow } from '../../../ui/DetailRow';
-import { Sheet } from '../../../ui/Sheet';
+import { DetailRow } from '../../../ui/rows/DetailRow';
+import { Sheet } from '../../../ui/sheet/Sheet';
 import { listSuspendedOptions } from './suspended-options';
 
 const OPTION_NAMES = ['includeNewDocuments', 'watermark', 'notifyOnFirstAccess'] as const;

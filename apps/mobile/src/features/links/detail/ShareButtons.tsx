@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../../errors/FailureBanner';
 import { useAction } from '../../../errors/use-action';
 import { usePlatform } from '../../../platform/PlatformContext';
-import { Button } from '../../../ui/Button';
-import { ButtonRow } from '../../../ui/ButtonRow';
+import { Button } from '../../../ui/controls/Button';
+import { ButtonRow } from '../../../ui/controls/ButtonRow';
 import { useCopyText } from './use-copy-text';
 
 export function ShareButtons({ url }: { url: string }) {

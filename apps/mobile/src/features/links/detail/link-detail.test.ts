@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { callApi, createDocument, createLink, createPosition } from '../../../../test/api-owner';
+import {
+  callApi,
+  createDocument,
+  createLink,
+  createPosition,
+  setPurchaseState,
+} from '../../../../test/api-owner';
 import { decodeQrCode } from '../../../../test/links/decode-qr-code';
 import { renderLinkDetail } from '../../../../test/links/link-actions';
-import {
-  createFairLink,
-  createNamedOwner,
-  downgradeOwner,
-  getNewestLink,
-} from '../../../../test/links/link-owner';
+import { createFairLink, createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
 import { createRecipient } from '../../../../test/links/recipient';
 import { restartApp } from '../../../../test/render-app';
 import { openTab, pressButton } from '../../../../test/user-actions';
@@ -68,7 +69,7 @@ it('lists what the link shows', async () => {
 it('names what a downgrade has switched off', async () => {
   const owner = await createNamedOwner('pro');
   const link = await createFairLink(owner, { watermark: true, pin: '004711' });
-  await downgradeOwner(owner);
+  await setPurchaseState(owner, 'revoked');
 
   await renderLinkDetail(owner, link);
 

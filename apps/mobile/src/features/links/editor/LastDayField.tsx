@@ -7,12 +7,11 @@ import {
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../ui/Chip';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { DateField } from '../../../ui/form/DateField';
 import type { FieldProps } from '../../../ui/form/use-field';
 import { useToday } from '../../../ui/form/use-today';
 import { spacing } from '../../../ui/theme/tokens';
-import { WrapRow } from '../../../ui/WrapRow';
 import { extendLastDay } from './extend-last-day';
 
 const SUGGESTED_DAY_COUNTS = [7, DEFAULT_LINK_DURATION_DAYS, 90];
@@ -32,9 +31,10 @@ export function LastDayField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const today = useToday();
   const { field } = useController(fieldProps);
-  const choices = SUGGESTED_DAY_COUNTS.map((dayCount) => ({
+  const getLastDay = (dayCount: number) => extendLastDay(currentLastDay ?? today, dayCount, today);
+  const options = SUGGESTED_DAY_COUNTS.map((dayCount) => ({
+    value: dayCount,
     label: t(currentLastDay ? 'links.editor.extension' : 'links.editor.duration', { dayCount }),
-    lastDay: extendLastDay(currentLastDay ?? today, dayCount, today),
   }));
 
   return (
@@ -46,16 +46,12 @@ export function LastDayField<Values extends FieldValues, Output>({
         minDate={today}
         maxDate={addDays(today, MAX_LINK_DURATION_DAYS)}
       />
-      <WrapRow>
-        {choices.map(({ label, lastDay }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={field.value === lastDay}
-            onPress={() => field.onChange(lastDay)}
-          />
-        ))}
-      </WrapRow>
+      <SegmentedControl
+        label={t('links.editor.durationChoices')}
+        options={options}
+        value={SUGGESTED_DAY_COUNTS.find((dayCount) => getLastDay(dayCount) === field.value) ?? 0}
+        onChange={(dayCount) => field.onChange(getLastDay(dayCount))}
+      />
     </View>
   );
 }

@@ -9,10 +9,10 @@ import { useDiscardConfirmation } from '../../../navigation/use-discard-confirma
 import { useAppSelector } from '../../../store/store';
 import { useToday } from '../../../ui/form/use-today';
 import { useZodForm } from '../../../ui/form/use-zod-form';
-import { ListRow } from '../../../ui/ListRow';
-import { Screen } from '../../../ui/Screen';
-import { Sheet } from '../../../ui/Sheet';
-import { SheetContent } from '../../../ui/SheetContent';
+import { ListRow } from '../../../ui/rows/ListRow';
+import { Screen } from '../../../ui/screen/Screen';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { selectLink } from '../link-selectors';
 import { LinkBadges } from '../LinkBadges';
 import { updateLink } from '../links-api';

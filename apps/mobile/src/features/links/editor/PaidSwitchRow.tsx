@@ -1,7 +1,7 @@
 import type { PaidFeature } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../ui/Badge';
-import { SwitchRow } from '../../../ui/SwitchRow';
+import { SwitchRow } from '../../../ui/rows/SwitchRow';
 import { usePaidFeature } from '../use-paid-feature';
 
 interface PaidSwitchRowProps {

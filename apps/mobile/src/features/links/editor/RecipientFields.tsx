@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../ui/form/TextField';
-import { Sheet } from '../../../ui/Sheet';
-import { SheetContent } from '../../../ui/SheetContent';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { SheetContent } from '../../../ui/sheet/SheetContent';
 import type { LinkForm, LinkFormValues } from './link-form';
 
 interface RecipientFieldsProps {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../ui/Chip';
+import { useAppNavigation } from '../../../navigation/routes';
+import { Chip } from '../../../ui/controls/Chip';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme/tokens';
 import { WrapRow } from '../../../ui/WrapRow';
@@ -21,6 +22,7 @@ interface SelectionHeaderProps {
 export function SelectionHeader(props: SelectionHeaderProps) {
   const { groups, selection, onToggle, isCollapsed, onCollapse } = props;
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const fullSelection = getFullSelection(groups);
   const unselected = subtractSelection(fullSelection, selection);
   const isComplete = isSelectionEmpty(unselected);
@@ -36,6 +38,13 @@ export function SelectionHeader(props: SelectionHeaderProps) {
           : t('links.editor.noDocuments')}
       </Text>
       <WrapRow>
+        {totalCount === 0 && (
+          <Chip
+            icon="plus"
+            label={t('timeline.addDocument')}
+            onPress={() => navigation.navigate('Scanner', {})}
+          />
+        )}
         {groups.length > 0 && (
           <Chip
             label={t(isComplete ? 'links.editor.deselectAll' : 'links.editor.selectAll')}

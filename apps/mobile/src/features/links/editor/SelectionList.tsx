@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../store/store';
-import { FormSectionList } from '../../../ui/FormSectionList';
+import { FormSectionList } from '../../../ui/sheet/FormSectionList';
 import { spacing } from '../../../ui/theme/tokens';
 import { usePeriodFormatter } from '../../timeline/use-period-formatter';
 import { selectShareableGroups, type DocumentGroup } from '../link-selectors';

@@ -1,7 +1,7 @@
 import type { Position, VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CheckboxRow } from '../../../ui/CheckboxRow';
+import { CheckboxRow } from '../../../ui/rows/CheckboxRow';
 import { spacing } from '../../../ui/theme/tokens';
 import { AvailabilityBadge } from '../AvailabilityBadge';
 import { getFullSelection, type Selection } from './selection';

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../../ui/form/SwitchField';
-import { Sheet } from '../../../ui/Sheet';
+import { Sheet } from '../../../ui/sheet/Sheet';
 import { SensitiveDataNotice } from '../../redaction/SensitiveDataNotice';
 import { useSelectedDocuments } from '../use-selected-documents';
 import type { LinkForm } from './link-form';

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { callApi, createDocument, createPosition, getSnapshot } from '../../../../test/api-owner';
-import {
-  renderNewLinkEditor,
-  submitLink,
-  toggleControl,
-} from '../../../../test/links/link-actions';
+import { renderNewLinkEditor, submitLink } from '../../../../test/links/link-actions';
 import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
-import { pressButton } from '../../../../test/user-actions';
+import { pressButton, pressControl } from '../../../../test/user-actions';
 
 async function renderEditorWithPosition() {
   const owner = await createNamedOwner('free');
@@ -35,8 +31,7 @@ it('groups documents by position from the newest, with unlinked ones last', asyn
 it('shares a checked document and its position, but no other document', async () => {
   const { owner, positionId, reference } = await renderEditorWithPosition();
 
-  await toggleControl('checkbox', 'Reference');
-  expect(screen.getByRole('checkbox', { name: 'Electrician' })).toBeChecked();
+  await pressControl('checkbox', 'Reference');
   await submitLink('Create link');
 
   expect(await getNewestLink(owner)).toMatchObject({
@@ -45,19 +40,35 @@ it('shares a checked document and its position, but no other document', async ()
   });
 });
 
+it('checks the position of a checked document', async () => {
+  await renderEditorWithPosition();
+
+  await pressControl('checkbox', 'Reference');
+
+  expect(screen.getByRole('checkbox', { name: 'Electrician' })).toBeChecked();
+});
+
+it('leads to the Scanner when there is no document to share', async () => {
+  await renderNewLinkEditor(await createNamedOwner('free'));
+
+  await pressButton('Add document');
+
+  expect(await screen.findByRole('button', { name: 'Import PDF' })).toBeOnTheScreen();
+});
+
 it('selects the documents of a checked position', async () => {
   await renderEditorWithPosition();
 
-  await toggleControl('checkbox', 'Electrician');
+  await pressControl('checkbox', 'Electrician');
 
   expect(screen.getByText(/^2 of 2 selected/)).toBeOnTheScreen();
 });
 
 it('deselects the documents of an unchecked position', async () => {
   await renderEditorWithPosition();
-  await toggleControl('checkbox', 'Reference');
+  await pressControl('checkbox', 'Reference');
 
-  await toggleControl('checkbox', 'Electrician');
+  await pressControl('checkbox', 'Electrician');
 
   expect(screen.queryAllByRole('checkbox', { checked: true })).toHaveLength(0);
 });
@@ -67,7 +78,7 @@ it('shares a position that has no document', async () => {
   const position = await createPosition(owner, { title: 'Electrician' });
   await renderNewLinkEditor(owner);
 
-  await toggleControl('checkbox', 'Electrician');
+  await pressControl('checkbox', 'Electrician');
   await submitLink('Create link');
 
   expect((await getNewestLink(owner)).positionIds).toEqual([position.id]);

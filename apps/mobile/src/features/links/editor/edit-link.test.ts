@@ -5,17 +5,17 @@ import {
   createLink,
   createPosition,
   getSnapshot,
+  setPurchaseState,
 } from '../../../../test/api-owner';
 import {
   expireLinkOnPhone,
   findPlansScreen,
   renderLinkDetail,
   submitLink,
-  toggleControl,
 } from '../../../../test/links/link-actions';
-import { createNamedOwner, downgradeOwner, getNewestLink } from '../../../../test/links/link-owner';
+import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
 import { createRecipient } from '../../../../test/links/recipient';
-import { enterText, pressButton } from '../../../../test/user-actions';
+import { enterText, pressButton, pressControl } from '../../../../test/user-actions';
 
 describe('Edit', () => {
   it('sends only the changed field', async () => {
@@ -40,7 +40,7 @@ describe('Edit', () => {
     const link = await createLink(owner, { documentIds: [reference.id] });
     await renderLinkDetail(owner, link);
     await pressButton('Edit');
-    await toggleControl('checkbox', 'Licence');
+    await pressControl('checkbox', 'Licence');
     await callApi(owner, 'PATCH', `/v1/links/${link.id}`, { documentIds: [] });
 
     await submitLink('Save');
@@ -59,16 +59,29 @@ describe('Edit', () => {
 
     expect(await getNewestLink(owner)).toMatchObject({ label: 'Nordwerk', lastDay: link.lastDay });
   });
+});
 
-  it('removes a PIN after a downgrade, but offers no new one', async () => {
+describe('Edit of a link with a PIN after a downgrade', () => {
+  async function renderDowngradedEditor() {
     const owner = await createNamedOwner('pro');
     const link = await createLink(owner, { pin: '004711' });
-    await downgradeOwner(owner);
+    await setPurchaseState(owner, 'revoked');
     await renderLinkDetail(owner, link);
     await pressButton('Edit');
-    expect(screen.queryByLabelText('New PIN')).toBeNull();
+    await screen.findByRole('switch', { name: 'PIN protection' });
+    return owner;
+  }
 
-    await toggleControl('switch', 'PIN protection');
+  it('offers no new PIN', async () => {
+    await renderDowngradedEditor();
+
+    expect(screen.queryByLabelText('New PIN')).toBeNull();
+  });
+
+  it('removes the PIN', async () => {
+    const owner = await renderDowngradedEditor();
+
+    await pressControl('switch', 'PIN protection');
     await submitLink('Save');
 
     expect((await getNewestLink(owner)).hasPin).toBe(false);

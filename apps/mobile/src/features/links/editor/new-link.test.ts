@@ -6,11 +6,10 @@ import {
   renderLinksTab,
   renderNewLinkEditor,
   submitLink,
-  toggleControl,
 } from '../../../../test/links/link-actions';
 import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
 import { createRecipient } from '../../../../test/links/recipient';
-import { enterText, pressButton } from '../../../../test/user-actions';
+import { enterText, pressButton, pressControl } from '../../../../test/user-actions';
 
 it('saves every entered field', async () => {
   const owner = await createNamedOwner('pro');
@@ -26,7 +25,7 @@ it('saves every entered field', async () => {
     'Watermark',
     'E-mail on first view',
   ]) {
-    await toggleControl('switch', name);
+    await pressControl('switch', name);
   }
   await submitLink('Create link');
 
@@ -95,7 +94,7 @@ describe('expiry', () => {
     const owner = await createNamedOwner('free');
     await renderNewLinkEditor(owner);
 
-    await pressButton('90 days');
+    await pressControl('radio', '90 days');
     await submitLink('Create link');
 
     const { createdAt, lastDay } = await getNewestLink(owner);
@@ -132,14 +131,14 @@ describe('PIN', () => {
   it('suggests 6 digits', async () => {
     await renderNewLinkEditor(await createNamedOwner('pro'));
 
-    await toggleControl('switch', 'PIN protection');
+    await pressControl('switch', 'PIN protection');
 
     expect(screen.getByLabelText('PIN')).toHaveDisplayValue(/^\d{6}$/);
   });
 
   it.each(['', '123', '1234567', '12a4'])('refuses "%s"', async (pin) => {
     await renderNewLinkEditor(await createNamedOwner('pro'));
-    await toggleControl('switch', 'PIN protection');
+    await pressControl('switch', 'PIN protection');
 
     await enterText('PIN', pin);
     await pressButton('Create link');
@@ -150,7 +149,7 @@ describe('PIN', () => {
   it('protects the link, with its leading zeros', async () => {
     const owner = await createNamedOwner('pro');
     await renderNewLinkEditor(owner);
-    await toggleControl('switch', 'PIN protection');
+    await pressControl('switch', 'PIN protection');
 
     await enterText('PIN', '004711');
     await submitLink('Create link');
@@ -164,7 +163,7 @@ describe('PIN', () => {
 
   it('can be copied after saving', async () => {
     const phone = await renderNewLinkEditor(await createNamedOwner('pro'));
-    await toggleControl('switch', 'PIN protection');
+    await pressControl('switch', 'PIN protection');
     await enterText('PIN', '004711');
     await submitLink('Create link');
 
@@ -180,7 +179,7 @@ describe('on the free tier', () => {
     async (name) => {
       await renderNewLinkEditor(await createNamedOwner('free'));
 
-      await toggleControl('switch', name);
+      await pressControl('switch', name);
 
       expect(await findPlansScreen()).toBeOnTheScreen();
     },
@@ -190,10 +189,10 @@ describe('on the free tier', () => {
     const owner = await createNamedOwner('free');
     await renderNewLinkEditor(owner);
     await enterText('Label', 'Nordwerk');
-    await toggleControl('switch', 'Watermark');
+    await pressControl('switch', 'Watermark');
 
     await pressButton(/^Get Pro/);
-    await toggleControl('switch', 'Watermark');
+    await pressControl('switch', 'Watermark');
     await submitLink('Create link');
 
     expect(await getNewestLink(owner)).toMatchObject({ label: 'Nordwerk', watermark: true });

@@ -6,24 +6,31 @@ import {
   renderLinkDetail,
   renderNewLinkEditor,
   submitLink,
-  toggleControl,
 } from '../../../../test/links/link-actions';
 import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
 import { renderSignedInApp, restartApp } from '../../../../test/render-app';
-import { enterText, openTab, pressButton } from '../../../../test/user-actions';
+import { enterText, openTab, pressButton, pressControl } from '../../../../test/user-actions';
 
 const CREATE_REQUEST = { method: 'POST', path: '/v1/links' };
 
-it('says "Needs connection" offline and saves the same form after reconnecting', async () => {
-  const owner = await createNamedOwner('free');
-  const phone = await renderNewLinkEditor(owner);
+it('disables "Create link" and says "Needs connection" while offline', async () => {
+  const phone = await renderNewLinkEditor(await createNamedOwner('free'));
 
   phone.device.setConnected(false);
+
   await screen.findByText('Needs connection');
   expect(screen.getByRole('button', { name: 'Create link' })).toBeDisabled();
+});
+
+it('saves the same form after reconnecting', async () => {
+  const owner = await createNamedOwner('free');
+  const phone = await renderNewLinkEditor(owner);
+  phone.device.setConnected(false);
+  await screen.findByText('Needs connection');
 
   phone.device.setConnected(true);
   await submitLink('Create link');
+
   expect((await getNewestLink(owner)).label).toBe('Application');
 });
 
@@ -61,11 +68,11 @@ it('sends a field that was reverted after an edit whose response was lost', asyn
   const phone = await renderLinkDetail(owner, await createLink(owner, { hideAge: true }));
   await pressButton('Edit');
   phone.network.loseResponse({ method: 'PATCH', path: '/v1/links' });
-  await toggleControl('switch', 'Hide age');
+  await pressControl('switch', 'Hide age');
   await pressButton('Save');
   await screen.findByText('Needs connection');
 
-  await toggleControl('switch', 'Hide age');
+  await pressControl('switch', 'Hide age');
   await submitLink('Save');
 
   expect((await getNewestLink(owner)).hideAge).toBe(true);
@@ -101,7 +108,7 @@ it('creates no link while the server refuses a selected document', async () => {
   await openTab('Links');
   await pressButton('New link');
   await enterText('Label', 'Nordwerk');
-  await toggleControl('checkbox', 'Reference');
+  await pressControl('checkbox', 'Reference');
 
   await pressButton('Create link');
 

@@ -39,10 +39,10 @@ export async function saveEditedLink(
   const state = await getSyncedState(account);
   const { documentIds, positionIds } = selectLink(state, link.id) ?? link;
   const savedSelection = { documentIds, positionIds };
-  const mergedSelection = previousValues.reduce(
-    (selection, previous) => mergeSelections(previous, values, selection),
-    savedSelection,
-  );
+  let mergedSelection = savedSelection;
+  for (const previous of previousValues) {
+    mergedSelection = mergeSelections(previous, values, mergedSelection);
+  }
   const selection = restrictSelection(mergedSelection, selectShareableGroups(state));
 
   const input = toLinkInput({ ...values, ...selection });

@@ -12,6 +12,7 @@ import { useAppSelector } from '../../../store/store';
 import { useTier } from '../../../store/use-tier';
 import { useToday } from '../../../ui/form/use-today';
 import { useZodForm } from '../../../ui/form/use-zod-form';
+import { useConfirmation } from '../../../ui/use-confirmation';
 import { selectLink } from '../link-selectors';
 import { getEditValues, getNewLinkValues } from './initial-values';
 import { createLinkFormSchema, type LinkFormValues } from './link-form';
@@ -51,7 +52,8 @@ function useSaveLink(editedLink: Link | undefined, initialValues: LinkFormValues
 
 export function useLinkEditor(params: LinkEditorParams) {
   const { t } = useTranslation();
-  const { dialogs, sharing } = useAccount().platform;
+  const { sharing } = useAccount().platform;
+  const requestConfirmation = useConfirmation();
   const navigation = useAppNavigation();
   const editedLink = useAppSelector((state) => selectLink(state, params.linkId));
   const initialValues = useInitialValues(params);
@@ -61,21 +63,22 @@ export function useLinkEditor(params: LinkEditorParams) {
 
   async function confirmSelection({ documentIds }: LinkFormValues): Promise<boolean> {
     if (editedLink !== undefined || documentIds.length > 0) return true;
-    return dialogs.requestConfirmation({
+    return requestConfirmation({
       title: t('links.editor.noSelectionTitle'),
       message: t('links.editor.noSelectionMessage'),
       confirmLabel: t('links.editor.create'),
       cancelLabel: t('navigation.keepEditing'),
-      isDestructive: false,
     });
   }
 
   async function showSavedLink({ id, isFair, url }: Link, newPin: string | null): Promise<void> {
     markSaved();
     if (!navigation.isFocused()) return;
-    if (editedLink) navigation.popTo('LinkDetail', { linkId: id, newPin });
-    else if (isFair && newPin === null) navigation.replace('FairQrCode', { linkId: id });
-    else {
+    if (editedLink) {
+      navigation.popTo('LinkDetail', { linkId: id, newPin });
+    } else if (isFair && newPin === null) {
+      navigation.replace('FairQrCode', { linkId: id });
+    } else {
       navigation.replace('LinkDetail', { linkId: id, newPin });
       await sharing.shareUrl(url);
     }
