@@ -30,14 +30,28 @@ if (process.env.S3_ENDPOINT) {
       expect((await readBytes(fileStore, key))?.equals(bytes)).toBe(true);
     });
 
-    it('lists more than one page of 1,000 keys', async () => {
+    /** Writes 1,050 files and returns their prefix. */
+    async function writeManyFiles(): Promise<`${string}/`> {
       const prefix = `${randomUUID()}/` as const;
       for (let directory = 0; directory < 21; directory += 1) {
         const keys = Array.from({ length: 50 }, (_, index) => `${prefix}${directory}/${index}.pdf`);
         await Promise.all(keys.map((key) => fileStore.writeFile(key, [Buffer.from('content')])));
       }
+      return prefix;
+    }
+
+    it('lists more than one page of 1,000 keys', async () => {
+      const prefix = await writeManyFiles();
 
       expect(new Set(await listKeys(fileStore, prefix)).size).toBe(1050);
+    });
+
+    it('deletes a prefix of more than one page', async () => {
+      const prefix = await writeManyFiles();
+
+      await fileStore.deletePrefix(prefix);
+
+      expect(await listKeys(fileStore, prefix)).toEqual([]);
     });
 
     it.each([

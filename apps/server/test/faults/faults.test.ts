@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createClient, retryUntilAnswered } from './client';
 import { startCluster } from './cluster';
 import { injectFault, shuffleFaults, type Fault } from './fault-injection';
+import type { Instance } from './instance';
 import { runOwnerScenario, verifyOriginal, type AcknowledgedState } from './owner-workload';
 import { verifyDownload } from './recipient-workload';
 
@@ -32,10 +33,11 @@ async function repeatWhileRunning(operation: () => Promise<void>): Promise<void>
 }
 
 /** The newest links are those whose files are being replaced or which were just withdrawn. */
-async function downloadNewestLinks(origin: string): Promise<void> {
+async function downloadNewestLinks(instance: Instance): Promise<void> {
   for (const link of state.links.slice(-OWNER_COUNT)) {
-    downloadCounts[await verifyDownload(origin, link, 'document')] += 1;
-    downloadCounts[await verifyDownload(origin, link, 'merged')] += 1;
+    if (!instance.isRunning()) break;
+    downloadCounts[await verifyDownload(instance.url, link, 'document')] += 1;
+    downloadCounts[await verifyDownload(instance.url, link, 'merged')] += 1;
   }
   await sleep(WAIT_OPTIONS.interval);
 }
@@ -62,7 +64,7 @@ beforeAll(async () => {
     ...Array.from({ length: OWNER_COUNT }, () =>
       repeatWhileRunning(() => runOwnerScenario(client, state)),
     ),
-    ...cluster.instances.map(({ url }) => repeatWhileRunning(() => downloadNewestLinks(url))),
+    ...cluster.instances.map((instance) => repeatWhileRunning(() => downloadNewestLinks(instance))),
   ]);
   console.log({ faultCount, uploadCount: state.uploadCount, downloadCounts });
 }, RUN_TIMEOUT_MS);
