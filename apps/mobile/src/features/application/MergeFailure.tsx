@@ -1,6 +1,6 @@
 import type { VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { isRefusal, type Failure } from '../../errors/app-error';
+import type { Failure } from '../../errors/app-error';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { isRetryable } from '../redaction/pdf-downloads';
 import { DocumentFacts } from './DocumentFacts';
 
 interface MergeFailureProps {
@@ -25,8 +26,7 @@ export function MergeFailure({ failure, documents, onRetry }: MergeFailureProps)
   const largestDocuments = documentIds.flatMap((documentId) =>
     documents.filter(({ id }) => id === documentId),
   );
-  const isRetryable = !isRefusal(failure) && failure.code !== 'document_changed';
-  const footer = isRetryable ? (
+  const footer = isRetryable(failure) ? (
     <Button label={t('common.retry')} onPress={onRetry} />
   ) : (
     <Button label={t('application.change')} onPress={() => navigation.goBack()} />

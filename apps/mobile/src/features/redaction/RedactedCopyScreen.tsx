@@ -5,7 +5,7 @@ import { FailureBanner } from '../../errors/FailureBanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
-import { downloadRedactedCopy } from './pdf-downloads';
+import { downloadRedactedCopy, isRetryable } from './pdf-downloads';
 import { useTemporaryPdf } from './use-temporary-pdf';
 
 /** The server's copy includes form values and annotations, which Android's renderer can omit. */
@@ -22,7 +22,11 @@ export function RedactedCopyScreen({ route }: ScreenProps<'RedactedCopy'>) {
     const title = failure.code === 'network' ? t('common.needsConnection') : undefined;
     return (
       <Screen>
-        <FailureBanner failure={failure} title={title} onRetry={retryWrite} />
+        <FailureBanner
+          failure={failure}
+          title={title}
+          onRetry={isRetryable(failure) ? retryWrite : undefined}
+        />
       </Screen>
     );
   }

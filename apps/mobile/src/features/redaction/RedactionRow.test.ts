@@ -9,10 +9,11 @@ import {
 } from '../../../test/api-owner';
 import { createPdf } from '../../../test/fixtures/files';
 import { dragOnPage, layOutCanvas } from '../../../test/redaction/canvas-actions';
-import { LOWER_BOX, TEXT_BOX } from '../../../test/redaction/fixtures';
+import { EMPTY_PAGE, LOWER_BOX, PERSONAL_PAGE, TEXT_BOX } from '../../../test/redaction/fixtures';
 import {
   createRedactedDocument,
   downloadAsRecipient,
+  renderWithRecognizedPage,
   setConnected,
   waitForCheckedDocument,
 } from '../../../test/redaction/redaction-actions';
@@ -72,11 +73,11 @@ describe('with queued boxes', () => {
 });
 
 describe('after Replace with a one-page file', () => {
-  async function replaceFile(redactions: Redaction[]) {
+  async function replaceFile(redactions: Redaction[], page = EMPTY_PAGE) {
     const pdf = await createPdf({ pageCount: 2 });
     const { id } = await createRedactedDocument(owner, { title: 'Diploma', pdf, redactions });
     const link = await createLink(owner, { documentIds: [id] });
-    const phone = await renderSignedInApp(owner);
+    const phone = await renderWithRecognizedPage(owner, page);
     await openDocument('Diploma');
     await pressButton(/^Replace/);
     await importPdf(phone, await createPdf());
@@ -85,7 +86,7 @@ describe('after Replace with a one-page file', () => {
     await waitFor(async () =>
       expect((await getSnapshot(owner)).documents).toMatchObject([{ fileVersion: 2 }]),
     );
-    return { getRecipientStatus: async () => (await downloadAsRecipient(link, id)).status };
+    return { phone, getRecipientStatus: async () => (await downloadAsRecipient(link, id)).status };
   }
 
   it('hides the file from recipients until the boxes are confirmed', async () => {
@@ -104,6 +105,19 @@ describe('after Replace with a one-page file', () => {
     await pressButton('Confirm boxes');
 
     expect((await waitForCheckedDocument(owner)).redactions).toEqual([TEXT_BOX]);
+  });
+
+  it('asks before it confirms boxes that miss the birth date', async () => {
+    const { phone } = await replaceFile([LOWER_BOX], PERSONAL_PAGE);
+    await screen.findByText('Black out date of birth');
+    phone.dialogs.queueAnswer(false);
+
+    await pressButton('Confirm boxes');
+
+    await screen.findByRole('button', { name: 'Confirm boxes', busy: false });
+    expect(phone.dialogs.confirmations).toMatchObject([
+      { message: 'The new file still shows: date of birth, salutation or gender.' },
+    ]);
   });
 
   it('asks for a check when the editor is left unconfirmed', async () => {

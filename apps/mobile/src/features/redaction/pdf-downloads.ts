@@ -1,8 +1,12 @@
 import type { VaultDocument } from '@vault/domain';
 import type { Account } from '../../account/account';
 import { sendFileRequest } from '../../api/file-requests';
-import { AppError } from '../../errors/app-error';
+import { AppError, isRefusal, type Failure } from '../../errors/app-error';
 import { waitForBackup } from './wait-for-backup';
+
+export function isRetryable(failure: Failure): boolean {
+  return !isRefusal(failure) && failure.code !== 'document_changed';
+}
 
 /** Rejects for a successful response that is no PDF, such as a captive portal's page. */
 export async function downloadPdf(

@@ -6,6 +6,7 @@ import {
 } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
@@ -17,7 +18,8 @@ import { SwitchRow } from '../../ui/rows/SwitchRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
-import { ReviewRedactionNotice } from '../redaction/ReviewRedactionNotice';
+import { spacing } from '../../ui/theme/tokens';
+import { ReviewRedactionNotice, ReviewRedactionSummary } from '../redaction/ReviewRedactionNotice';
 import { useReviewRedactions } from '../redaction/use-review-redactions';
 import { buildSavedPagesRemoval } from '../scanner/scan-draft';
 import { useSharedLinks } from '../vault/use-shared-links';
@@ -68,7 +70,6 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
 
   const footer = (
     <>
-      {duplicate && <DuplicateBanner document={duplicate} />}
       {isPrivacyOffered && (
         <Sheet>
           <SwitchRow
@@ -79,7 +80,7 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
           />
         </Sheet>
       )}
-      <ReviewRedactionNotice review={reviewRedactions} />
+      <ReviewRedactionSummary review={reviewRedactions} />
       <Text variant="secondary" color="textMuted" isCentered>
         {t(isAwaitingRecognition ? 'review.recognition.running' : 'review.replaceHint')}
       </Text>
@@ -94,6 +95,16 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
   return (
     <Screen isScrollable={false} footer={footer}>
       <PdfView path={pdf.path} />
+      <ScrollView style={styles.notices} contentContainerStyle={styles.noticeContent}>
+        <ReviewRedactionNotice review={reviewRedactions} />
+        {duplicate && <DuplicateBanner document={duplicate} />}
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Scrolls, so that the notices cannot push the button off a small screen.
+  notices: { flexGrow: 0, maxHeight: '60%' },
+  noticeContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

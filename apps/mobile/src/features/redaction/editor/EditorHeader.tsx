@@ -10,14 +10,16 @@ import { IconButton } from '../../../ui/IconButton';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/theme/tokens';
 import { EDITOR_MODES, type Editor } from './use-editor';
+import { useSaveBoxes } from './use-save-boxes';
 
-function useViewCopyAction(document: VaultDocument, { draft }: Editor) {
+function useViewCopyAction(document: VaultDocument, editor: Editor) {
   const { t } = useTranslation();
   const { dialogs } = usePlatform();
   const navigation = useAppNavigation();
+  const saveBoxes = useSaveBoxes(document, editor);
 
   return useAction(async () => {
-    if (!draft.hasEdits && !hasOutdatedRedactions(document)) {
+    if (!editor.draft.hasEdits && !hasOutdatedRedactions(document)) {
       navigation.navigate('RedactedCopy', { document });
       return;
     }
@@ -28,9 +30,8 @@ function useViewCopyAction(document: VaultDocument, { draft }: Editor) {
       cancelLabel: t('common.cancel'),
       isDestructive: false,
     });
-    if (!isConfirmed) return;
-    const redactions = await draft.saveDraft();
-    navigation.navigate('RedactedCopy', { document: { ...document, redactions } });
+    const redactions = isConfirmed ? await saveBoxes() : null;
+    if (redactions) navigation.navigate('RedactedCopy', { document: { ...document, redactions } });
   });
 }
 

@@ -19,6 +19,7 @@ import { EditorHeader } from './EditorHeader';
 import { LineEditor } from './LineEditor';
 import { PageEditor } from './PageEditor';
 import { useEditor, type Editor } from './use-editor';
+import { useSaveBoxes } from './use-save-boxes';
 
 function EditorHint({ editor, isReview }: { editor: Editor; isReview: boolean }) {
   const { t } = useTranslation();
@@ -41,10 +42,11 @@ function RedactionEditor({ document, pdfPath }: { document: VaultDocument; pdfPa
   const navigation = useAppNavigation();
   const editor = useEditor(document);
   const markSaved = useDiscardConfirmation(editor.draft.hasEdits);
+  const saveBoxes = useSaveBoxes(document, editor);
   const isReview = hasOutdatedRedactions(document);
 
   const saveAction = useAction(async () => {
-    await editor.draft.saveDraft();
+    if (!(await saveBoxes())) return;
     markSaved();
     navigation.goBack();
   });

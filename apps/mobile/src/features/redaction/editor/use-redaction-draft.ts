@@ -1,4 +1,4 @@
-import { hasOutdatedRedactions, type Redaction, type VaultDocument } from '@vault/domain';
+import { type Redaction, type VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { useAccount } from '../../../account/AccountContext';
 import { addRedactions, hasRedaction, saveRedactions } from '../redactions';
@@ -21,6 +21,10 @@ export function useRedactionDraft(document: VaultDocument): RedactionDraft {
   const redactions = edits.at(-1)?.after ?? storedRedactions;
 
   async function saveDraft(): Promise<Redaction[]> {
+    // Resending unchanged boxes could overwrite newer ones that this phone has not received yet.
+    if (edits.length === 0 && document.redactedFileSha256 === document.fileSha256)
+      return redactions;
+
     // Keeps the boxes that another phone has added since the first edit.
     const initialRedactions = edits[0]?.before ?? storedRedactions;
     const syncedBoxes = storedRedactions.filter((box) => !hasRedaction(initialRedactions, box));
