@@ -38,6 +38,17 @@ describe('manifest', () => {
     },
   );
 
+  it('launches through a standard activity, which leaves an open scanner in the task', () => {
+    const launcherActivities = readAndroidXml(MANIFEST_PATH, 'activity').filter((activity) =>
+      getAttributeValues(findElements(activity, 'category'), 'android:name').includes(
+        'android.intent.category.LAUNCHER',
+      ),
+    );
+
+    expect(getAttributeValues(launcherActivities, 'android:name')).toEqual(['.LaunchActivity']);
+    expect(launcherActivities[0]?.hasAttribute('android:launchMode')).toBe(false);
+  });
+
   it('removes the service through which ML Kit reports its usage', () => {
     const removedServices = readAndroidXml(MANIFEST_PATH, 'service').filter(
       (service) => service.getAttribute('tools:node') === 'remove',

@@ -34,6 +34,8 @@ export function createFileInputCamera(disk: MemoryDisk): Camera {
       const imagePaths = await pickPhotos(maxPageCount);
       return imagePaths.length > 0 ? { status: 'scanned', imagePaths } : { status: 'cancelled' };
     },
+    // The preview's files do not outlast a reload.
+    listScannedPages: () => Promise.resolve([]),
     takePhoto: async () => (await pickPhotos(1))[0] ?? null,
     pickPhotos,
   };

@@ -11,6 +11,11 @@ export interface Camera {
   hasPermission: () => Promise<boolean>;
   /** Opens the platform's scanner. iOS can return more than `maxPageCount` pages. */
   scanPages: (maxPageCount: number) => Promise<ScanResult>;
+  /**
+   * Resolves to the scanned pages that have not been deleted, in order. At start-up, they belong to
+   * a scan during which the OS terminated the app.
+   */
+  listScannedPages: () => Promise<string[]>;
   /** Opens the plain camera, without edge detection. Resolves to `null` when cancelled. */
   takePhoto: () => Promise<string | null>;
   /** Resolves to an empty array when cancelled. */

@@ -4,7 +4,8 @@ export interface FileSystem {
   createTemporaryDirectory: () => Promise<string>;
   /**
    * Deletes all temporary directories and every plaintext file that a native library left behind,
-   * except a PDF that `PdfSource` still holds.
+   * except a PDF that `PdfSource` still holds and the pages of `Camera.listScannedPages`. On Android
+   * it first waits for the app to be in the foreground.
    */
   deleteTemporaryFiles: () => Promise<void>;
   /** Deletes a file or a directory tree. A missing `path` is not an error. */

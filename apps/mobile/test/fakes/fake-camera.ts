@@ -1,6 +1,6 @@
 import { makeAsync } from '../../dev/make-async';
 import type { MemoryDisk } from '../../dev/memory-disk';
-import type { Camera, ScanResult } from '../../src/platform/camera';
+import type { Camera } from '../../src/platform/camera';
 
 type CameraPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -10,12 +10,16 @@ export interface FakeCamera extends Camera {
   setScannerAvailable: (isAvailable: boolean) => void;
   /** The result of the next scan, photo or photo selection. Without images, it is cancelled. */
   setNextImages: (images: Uint8Array[]) => void;
+  /** The next scan writes its pages but never settles, as when the OS terminates the app. */
+  interruptNextScan: () => void;
 }
 
 export function createFakeCamera(disk: MemoryDisk): FakeCamera {
   let permission: CameraPermission = 'undetermined';
   let isScannerAvailable = true;
+  let isNextScanInterrupted = false;
   let nextImages: Uint8Array[] = [];
+  const scannedPaths: string[] = [];
 
   function writeNextImages(maxImageCount: number): string[] {
     const images = nextImages.slice(0, maxImageCount);
@@ -33,13 +37,22 @@ export function createFakeCamera(disk: MemoryDisk): FakeCamera {
       return permission === 'granted';
     }),
     hasPermission: makeAsync(() => permission === 'granted'),
-    scanPages: makeAsync((): ScanResult => {
+    async scanPages() {
       assertPermission();
       if (!isScannerAvailable) return { status: 'unavailable' };
       // Ignores `maxPageCount`, as iOS does.
       const imagePaths = writeNextImages(Infinity);
+      scannedPaths.push(...imagePaths);
+      for (const path of imagePaths) disk.retainedPaths.add(path);
+      if (isNextScanInterrupted) {
+        isNextScanInterrupted = false;
+        await new Promise(() => undefined);
+      }
       return imagePaths.length > 0 ? { status: 'scanned', imagePaths } : { status: 'cancelled' };
-    }),
+    },
+    listScannedPages: makeAsync(() =>
+      disk.listFiles().filter((path) => scannedPaths.includes(path)),
+    ),
     takePhoto: makeAsync(() => {
       assertPermission();
       return writeNextImages(1)[0] ?? null;
@@ -53,6 +66,9 @@ export function createFakeCamera(disk: MemoryDisk): FakeCamera {
     },
     setNextImages(images) {
       nextImages = images;
+    },
+    interruptNextScan() {
+      isNextScanInterrupted = true;
     },
   };
 }

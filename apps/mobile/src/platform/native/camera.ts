@@ -7,9 +7,12 @@ import {
   launchImageLibrary,
 } from 'react-native-image-picker';
 import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { v7 as createSortableUuid } from 'uuid';
 import type { Camera } from '../camera';
 import { convertUriToPath } from './file-uri';
-import { createTemporaryPath } from './temporary-files';
+import { listDirectory, SCANNED_PAGES_DIRECTORY } from './temporary-files';
+
+const { fs } = BlobUtil;
 
 const CAMERA_PERMISSION =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
@@ -28,11 +31,15 @@ async function scanImageUris(maxPageCount: number): Promise<string[] | null> {
   }
 }
 
-// The iOS scanner writes to the Documents directory, which is not temporary.
-async function moveToTemporaryPath(uri: string): Promise<string> {
-  const path = createTemporaryPath('.jpg');
-  await BlobUtil.fs.mv(convertUriToPath(uri), path);
-  return path;
+async function moveScannedPages(uris: string[]): Promise<string[]> {
+  if (!(await fs.exists(SCANNED_PAGES_DIRECTORY))) await fs.mkdir(SCANNED_PAGES_DIRECTORY);
+  return Promise.all(
+    uris.map(async (uri) => {
+      const path = `${SCANNED_PAGES_DIRECTORY}/${createSortableUuid()}.jpg`;
+      await fs.mv(convertUriToPath(uri), path);
+      return path;
+    }),
+  );
 }
 
 function getPhotoPaths({ assets = [], errorCode, errorMessage }: ImagePickerResponse): string[] {
@@ -47,8 +54,9 @@ export const camera: Camera = {
     const uris = await scanImageUris(maxPageCount);
     if (uris === null) return { status: 'unavailable' };
     if (uris.length === 0) return { status: 'cancelled' };
-    return { status: 'scanned', imagePaths: await Promise.all(uris.map(moveToTemporaryPath)) };
+    return { status: 'scanned', imagePaths: await moveScannedPages(uris) };
   },
+  listScannedPages: async () => (await listDirectory(SCANNED_PAGES_DIRECTORY)).sort(),
   async takePhoto() {
     const response = await launchCamera({ mediaType: 'photo', saveToPhotos: false });
     return getPhotoPaths(response)[0] ?? null;

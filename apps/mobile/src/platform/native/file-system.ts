@@ -1,6 +1,8 @@
+import { AppState, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { FileSystem } from '../file-system';
 import { createTemporaryPath, listTemporaryPaths } from './temporary-files';
+import { waitUntilActive } from './wait-until-active';
 
 const { fs } = BlobUtil;
 
@@ -56,6 +58,9 @@ export function createFileSystem(getRetainedPaths: () => Promise<string[]>): Fil
       return path;
     },
     async deleteTemporaryFiles() {
+      // Android can destroy and recreate the activity, and so stop and start the app, while the
+      // scanner, the camera or a share target in front of it still uses a temporary file.
+      if (Platform.OS === 'android') await waitUntilActive(AppState);
       // Listed first, so that a file shared in the meantime is either unlisted or retained.
       const paths = await listTemporaryPaths();
       const retainedPaths = await getRetainedPaths();
