@@ -5,6 +5,7 @@ import type { SqlDriver } from '../sql';
 import { deletePath } from './file-system';
 import { createSqlConnection } from './sql-connection';
 
+const BUSY_TIMEOUT_MS = 30_000;
 const DATABASE_FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
 
 async function getDatabasePath(name: string): Promise<string> {
@@ -21,6 +22,8 @@ export const sqlDriver: SqlDriver = {
     const location = await NativeVault.prepareDatabaseDirectory();
     const connection = createSqlConnection(open({ name, location, encryptionKey }));
     try {
+      // After Android recreates the activity, the previous connection can still be committing.
+      await connection.queryRows(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`, []);
       // SQLCipher detects a wrong key only on the first read.
       await connection.queryRows('SELECT count(*) FROM sqlite_master', []);
       // A plain fsync does not flush the drive's cache on iOS.
