@@ -18,7 +18,6 @@ import { CertTypeFormScreen } from '../features/reminders/CertTypeFormScreen';
 import { CertTypesScreen } from '../features/reminders/CertTypesScreen';
 import { DocumentEditScreen } from '../features/review/DocumentEditScreen';
 import { DocumentReviewScreen } from '../features/review/DocumentReviewScreen';
-import { PdfPreviewScreen } from '../features/review/PdfPreviewScreen';
 import { UnreadableImportScreen } from '../features/review/preparation/UnreadableImportScreen';
 import { ScannerScreen } from '../features/scanner/ScannerScreen';
 import { ChangeEmailScreen } from '../features/settings/ChangeEmailScreen';
@@ -55,7 +54,6 @@ export function RootNavigator() {
       <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} />
       <Stack.Screen name="DocumentReview" component={DocumentReviewScreen} />
-      <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="UnreadableImport" component={UnreadableImportScreen} />
       <Stack.Screen name="DocumentEdit" component={DocumentEditScreen} />
       {/* On iOS 26 the back gesture starts anywhere on the screen, as does drawing a box. */}

@@ -2,25 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { useAccountManager } from '../account/AccountContext';
 import type { Failure } from '../errors/app-error';
 import { useFailureMessage } from '../errors/use-failure-message';
-import { usePlatform } from '../platform/PlatformContext';
 import { Button } from '../ui/controls/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/screen/Screen';
+import { useConfirmation } from '../ui/use-confirmation';
 
 export function StartFailureScreen({ failure }: { failure: Failure }) {
   const { t } = useTranslation();
-  const { dialogs } = usePlatform();
+  const requestConfirmation = useConfirmation();
   const manager = useAccountManager();
   const getFailureMessage = useFailureMessage();
-  // A full disk or a Keychain error passes, so neither is a reason to give up the local database.
+  // A full disk and a Keychain error are transient, so neither justifies deleting the database.
   const canReset = failure.code === 'database_key_lost' || failure.code === 'unknown';
 
   async function confirmReset(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('start.resetTitle'),
       message: t('start.resetMessage'),
       confirmLabel: t('start.reset'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) await manager.resetDatabase();

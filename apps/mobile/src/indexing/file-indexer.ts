@@ -45,9 +45,9 @@ export function createFileIndexer(services: AccountServices): FileIndexer {
   const { connection, platform, store } = services;
   const listeners = new Set<(fileSha256: string) => void>();
   const pagesBySha256 = new Map<string, readonly RecognizedPage[]>();
-  // Not persisted, so that a file which failed for a passing reason is retried on the next start.
+  // Not persisted, so that a file which failed for a transient reason is retried on the next start.
   const failedSha256s = new Set<string>();
-  let pauseEnd: Promise<unknown> = Promise.resolve();
+  let pausePromise: Promise<unknown> = Promise.resolve();
 
   async function indexFile(
     { fileSha256, pageCount }: StoredFile,
@@ -59,7 +59,7 @@ export function createFileIndexer(services: AccountServices): FileIndexer {
     const pages = [...(pagesBySha256.get(fileSha256) ?? [])];
     pagesBySha256.delete(fileSha256);
     while (pages.length < pageCount) {
-      await pauseEnd;
+      await pausePromise;
       if (signal.aborted) return;
       pages.push(await recognizePage(platform, pdfPath, pages.length));
     }
@@ -71,7 +71,7 @@ export function createFileIndexer(services: AccountServices): FileIndexer {
 
   async function indexFiles(signal: AbortSignal): Promise<void> {
     while (!signal.aborted) {
-      await pauseEnd;
+      await pausePromise;
       const file = await findUnindexedFile(services, failedSha256s);
       if (!file) return;
       await withTemporaryDirectory(platform.fileSystem, (directory) =>
@@ -97,7 +97,7 @@ export function createFileIndexer(services: AccountServices): FileIndexer {
       return () => listeners.delete(listener);
     },
     pauseUntil(task) {
-      pauseEnd = Promise.allSettled([pauseEnd, task]).then(() => undefined);
+      pausePromise = Promise.allSettled([pausePromise, task]).then(() => undefined);
     },
     setRecognizedPages(fileSha256, pages) {
       pagesBySha256.set(fileSha256, pages);

@@ -39,11 +39,11 @@ export type RootStackParamList = {
   Scanner: ScanTarget & { previousDocument?: { title: string; source: 'scan' | 'import' } };
   /** Without `importedFile` it reviews the scan draft. A shared PDF has no `scannerKey`. */
   DocumentReview: { target: ScanTarget; importedFile?: ImportedFile; scannerKey?: string };
-  PdfPreview: { path: string };
   UnreadableImport: undefined;
   DocumentEdit: { documentId: string };
   DocumentDetail: { documentId: string };
-  DocumentViewer: { documentId: string };
+  /** `path` is the temporary file of the Document Review below it. */
+  DocumentViewer: { documentId: string } | { path: string };
   Redaction: { documentId: string };
   RedactedCopy: { document: VaultDocument };
   ApplicationPdf: undefined;

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlatform } from '../platform/PlatformContext';
+import { useConfirmation } from '../ui/use-confirmation';
 
 /**
  * Asks before the screen closes with unsaved input, by button, gesture or Android's back key. Call
@@ -9,14 +9,14 @@ import { usePlatform } from '../platform/PlatformContext';
  */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   const { t } = useTranslation();
-  const { dialogs } = usePlatform();
+  const requestConfirmation = useConfirmation();
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
   async function confirmRemoval(action: NavigationAction): Promise<void> {
     const isConfirmed =
       isSavedRef.current ||
-      (await dialogs.requestConfirmation({
+      (await requestConfirmation({
         title: t('navigation.discardTitle'),
         message: t('navigation.discardMessage'),
         confirmLabel: t('common.discard'),

@@ -1,13 +1,10 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Award from 'lucide-react-native/icons/award';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -27,12 +24,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import File from 'lucide-react-native/icons/file';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileUser from 'lucide-react-native/icons/file-user';
@@ -41,7 +36,6 @@ import FolderLock from 'lucide-react-native/icons/folder-lock';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import History from 'lucide-react-native/icons/history';
-import IdCard from 'lucide-react-native/icons/id-card';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -51,12 +45,10 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Milestone from 'lucide-react-native/icons/milestone';
-import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Radio from 'lucide-react-native/icons/radio';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -69,7 +61,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Unlink from 'lucide-react-native/icons/unlink';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -81,15 +72,12 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 // Imported individually because Metro does not tree-shake the 1.5 MB package index.
 export const ICONS = {
   'arrow-down': ArrowDown,
-  'arrow-left': ArrowLeft,
-  'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   award: Award,
   'badge-check': BadgeCheck,
   ban: Ban,
   bell: Bell,
   'bell-off': BellOff,
-  'book-open': BookOpen,
   briefcase: Briefcase,
   calendar: Calendar,
   'calendar-clock': CalendarClock,
@@ -109,12 +97,10 @@ export const ICONS = {
   'copy-plus': CopyPlus,
   'credit-card': CreditCard,
   download: Download,
-  ellipsis: Ellipsis,
   'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,
   file: File,
-  'file-plus': FilePlus,
   'file-text': FileText,
   'file-up': FileUp,
   'file-user': FileUser,
@@ -123,7 +109,6 @@ export const ICONS = {
   'graduation-cap': GraduationCap,
   highlighter: Highlighter,
   history: History,
-  'id-card': IdCard,
   image: Image,
   info: Info,
   'key-round': KeyRound,
@@ -133,12 +118,10 @@ export const ICONS = {
   'log-out': LogOut,
   mail: Mail,
   milestone: Milestone,
-  minus: Minus,
   pencil: Pencil,
   plus: Plus,
   'qr-code': QrCode,
   radio: Radio,
-  'receipt-text': ReceiptText,
   'refresh-cw': RefreshCw,
   'rotate-cw': RotateCw,
   'scan-line': ScanLine,
@@ -151,7 +134,6 @@ export const ICONS = {
   trash: Trash,
   'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
-  unlink: Unlink,
   user: User,
   users: Users,
   'wifi-off': WifiOff,

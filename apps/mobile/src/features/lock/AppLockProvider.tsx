@@ -5,6 +5,7 @@ import { useAccount } from '../../account/AccountContext';
 import { ConcealableView } from '../../ui/ConcealableView';
 import { ConcealmentContext } from '../../ui/ConcealmentContext';
 import { createStyles } from '../../ui/theme/create-styles';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { createAppLock, INITIAL_APP_LOCK_STATE } from './app-lock';
 import { AppLockContext } from './AppLockContext';
 import { LockScreen } from './LockScreen';
@@ -12,9 +13,10 @@ import { LockScreen } from './LockScreen';
 /** Mounts `children` on the first unlock. A later lock only conceals them, so forms keep input. */
 export function AppLockProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const styles = useStyles();
   const account = useAccount();
-  const { device, dialogs } = account.platform;
+  const { device } = account.platform;
   const [{ isEnabled, status }, setState] = useState(INITIAL_APP_LOCK_STATE);
   const [lock] = useState(() =>
     createAppLock(account, { title: t('lock.prompt'), cancelLabel: t('common.cancel') }, setState),
@@ -30,12 +32,11 @@ export function AppLockProvider({ children }: { children: ReactNode }) {
   }, [device, isEnabled]);
 
   function requestConsent(): Promise<boolean> {
-    return dialogs.requestConfirmation({
+    return requestConfirmation({
       title: t('lock.offerTitle'),
       message: t('lock.offerMessage'),
       confirmLabel: t('lock.turnOn'),
       cancelLabel: t('common.notNow'),
-      isDestructive: false,
     });
   }
 

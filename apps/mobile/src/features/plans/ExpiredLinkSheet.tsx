@@ -1,24 +1,15 @@
-import { canAddLink, getLinkState, type Link } from '@vault/domain';
+import type { Link } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import { useAction } from '../../errors/use-action';
 import { useAppNavigation } from '../../navigation/routes';
-import type { RootState } from '../../store/store';
 import { Button } from '../../ui/controls/Button';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
-import { selectUnwithdrawnLinks } from '../links/link-selectors';
 import { withdrawLink } from '../links/links-api';
 import { OnlineActionButton } from '../links/OnlineActionButton';
 import { useWithdrawConfirmation } from '../links/use-withdraw-confirmation';
-
-/** The expired link whose withdrawal would allow a new one on the free tier. */
-export function selectReplaceableLink(state: RootState, now: Date): Link | undefined {
-  const links = selectUnwithdrawnLinks(state);
-  if (!canAddLink('free', links.length - 1)) return undefined;
-  return links.find((link) => getLinkState(link, now) === 'expired');
-}
 
 export function ExpiredLinkSheet({ link }: { link: Link }) {
   const { t } = useTranslation();

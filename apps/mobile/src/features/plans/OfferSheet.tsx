@@ -1,6 +1,7 @@
 import type { Entitlement, Plan } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
+import type { Loader } from '../../errors/use-loader';
 import type { Offer } from '../../platform/purchases';
 import { Badge } from '../../ui/Badge';
 import { LoadingState } from '../../ui/LoadingState';
@@ -8,25 +9,19 @@ import { RadioRow } from '../../ui/rows/RadioRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 
 interface OfferSheetProps {
-  offers: Offer[] | null;
+  offerLoader: Loader<Offer[]>;
   currentPlan: Entitlement['tierSource'];
   selectedPlan: Plan | undefined;
   onSelect: (plan: Plan) => void;
-  onRetry: () => void;
 }
 
-export function OfferSheet({
-  offers,
-  currentPlan,
-  selectedPlan,
-  onSelect,
-  onRetry,
-}: OfferSheetProps) {
+export function OfferSheet({ offerLoader, currentPlan, selectedPlan, onSelect }: OfferSheetProps) {
   const { t } = useTranslation();
-  if (offers === null) return <LoadingState message={t('plans.loadingPrices')} />;
-  if (offers.length === 0) {
-    return <FailureBanner failure={{ code: 'store_unavailable' }} onRetry={onRetry} />;
+  const { value: offers, failure, retryLoad } = offerLoader;
+  if (failure || offers?.length === 0) {
+    return <FailureBanner failure={{ code: 'store_unavailable' }} onRetry={retryLoad} />;
   }
+  if (offers === null) return <LoadingState message={t('plans.loadingPrices')} />;
 
   return (
     <Sheet title={t('plans.choosePlan')}>

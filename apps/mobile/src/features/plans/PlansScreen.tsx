@@ -1,6 +1,7 @@
 import { TIER_LIMITS, type Plan } from '@vault/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLoader } from '../../errors/use-loader';
 import type { ScreenProps, UpgradeReason } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
 import { selectProfile } from '../../store/selectors';
@@ -10,26 +11,27 @@ import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
 import { BenefitSheet } from './BenefitSheet';
-import { ExpiredLinkSheet, selectReplaceableLink } from './ExpiredLinkSheet';
+import { ExpiredLinkSheet } from './ExpiredLinkSheet';
 import { OfferSheet } from './OfferSheet';
 import { PlanStatusRow } from './PlanStatusRow';
 import { PurchaseButton } from './PurchaseButton';
+import { selectReplaceableLink } from './replaceable-link';
 import { ManageSubscriptionRow, RestorePurchasesRow } from './StoreRows';
 import { TermsSheet } from './TermsSheet';
 import { TierNotice } from './TierNotice';
 import { useCloseAfterPurchase } from './use-close-after-purchase';
-import { useOffers } from './use-offers';
 
 export function PlansScreen({ route }: ScreenProps<'Plans'>) {
   const { t } = useTranslation();
   const currentPlan = useAppSelector(selectProfile).tierSource;
   const hasPlan = currentPlan !== 'none';
   const isForSale = currentPlan !== 'lifetime';
-  const { offers, reloadOffers } = useOffers();
+  const { purchases } = usePlatform();
+  const offerLoader = useLoader(useCallback(() => purchases.getOffers(), [purchases]));
   const [selectedPlan, setSelectedPlan] = useState<Plan | undefined>(
     hasPlan ? undefined : 'yearly',
   );
-  const selectedOffer = offers?.find(({ plan }) => plan === selectedPlan);
+  const selectedOffer = offerLoader.value?.find(({ plan }) => plan === selectedPlan);
   useCloseAfterPurchase();
 
   return (
@@ -38,11 +40,10 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>) {
       <TierNotice />
       {isForSale && (
         <OfferSheet
-          offers={offers}
+          offerLoader={offerLoader}
           currentPlan={currentPlan}
           selectedPlan={selectedPlan}
           onSelect={setSelectedPlan}
-          onRetry={reloadOffers}
         />
       )}
       {hasPlan && isForSale && selectedPlan === 'lifetime' && (

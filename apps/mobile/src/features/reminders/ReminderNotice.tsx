@@ -40,7 +40,7 @@ export function ReminderNotice() {
         icon="bell-off"
         title={t('reminders.freeTitle')}
         message={t('reminders.freeMessage')}
-        actions={[{ label: t('reminders.seePlans'), onPress: openPlans }]}
+        actions={[{ label: t('plans.seePlans'), onPress: openPlans }]}
       />
     );
   }

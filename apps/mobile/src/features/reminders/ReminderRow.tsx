@@ -46,7 +46,7 @@ export const ReminderRow = memo(function ReminderRow({ certificate, today }: Rem
     <>
       <ListRow
         title={title}
-        subtitle={t('reminders.validUntil', { date: formatDate(validUntil) })}
+        subtitle={t('vault.validUntil', { date: formatDate(validUntil) })}
         hasChevron
         onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}
       >
@@ -87,7 +87,7 @@ function DaysLeftBadge({ certificate, today }: ReminderRowProps) {
   const { validUntil } = certificate;
   const isUrgent = validUntil <= getExpiringThreshold(today) && !isReminderDismissed(certificate);
   const label = isExpired(validUntil, today)
-    ? t('reminders.expired')
+    ? t('vault.expired')
     : t('reminders.daysLeft', { count: countDaysBetween(today, validUntil) });
 
   return <Badge tone={isUrgent ? 'danger' : 'neutral'} icon="calendar-clock" label={label} />;

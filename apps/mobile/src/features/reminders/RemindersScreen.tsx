@@ -1,13 +1,11 @@
-import { getCalendarDate, SYSTEM_TIME_ZONE } from '@vault/domain';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { usePlatform } from '../../platform/PlatformContext';
 import { selectDocuments } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Button } from '../../ui/controls/Button';
 import { IconButton } from '../../ui/controls/IconButton';
 import { EmptyState } from '../../ui/EmptyState';
+import { useToday } from '../../ui/form/use-today';
 import { TabScreen } from '../../ui/screen/TabScreen';
 import { SheetSectionList } from '../../ui/sheet/SheetSectionList';
 import { SyncBanner } from '../sync-status/SyncBanner';
@@ -18,13 +16,9 @@ import { ReminderRow } from './ReminderRow';
 
 export function RemindersScreen() {
   const { t } = useTranslation();
-  const { clock, device } = usePlatform();
   const navigation = useAppNavigation();
   const refreshProps = usePullToRefresh();
-  // The tab stays mounted while the app is in the background for days.
-  const today = useSyncExternalStore(device.onAppStateChange, () =>
-    getCalendarDate(clock.getNow(), SYSTEM_TIME_ZONE),
-  );
+  const today = useToday();
   const sections = groupReminders(useAppSelector(selectDocuments), today).map(
     ({ name, certificates }) => ({
       key: name,

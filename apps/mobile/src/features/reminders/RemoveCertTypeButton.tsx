@@ -4,6 +4,7 @@ import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { saveMutation } from '../../store/record-edits';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { findTypicalMonths, hasEditedPeriod } from './typical-period';
 
 interface RemoveCertTypeButtonProps {
@@ -14,6 +15,7 @@ interface RemoveCertTypeButtonProps {
 /** Deletes the user's own type, or resets the edited period of a default type. */
 export function RemoveCertTypeButton({ certType, onRemove }: RemoveCertTypeButtonProps) {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const account = useAccount();
   const typicalMonths = findTypicalMonths(certType);
 
@@ -24,11 +26,10 @@ export function RemoveCertTypeButton({ certType, onRemove }: RemoveCertTypeButto
 
   const resetAction = useAction(removeCertType);
   const deleteAction = useAction(async () => {
-    const isConfirmed = await account.platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('reminders.certTypes.deleteTitle', { name: certType.name }),
       message: t('reminders.certTypes.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) await removeCertType();

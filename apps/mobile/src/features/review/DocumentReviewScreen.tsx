@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
-import { toFailure, type Failure } from '../../errors/app-error';
 import { useFailureMessage } from '../../errors/use-failure-message';
+import { useLoader } from '../../errors/use-loader';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
@@ -22,15 +22,15 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>) {
   const account = useAccount();
   const getFailureMessage = useFailureMessage();
   const [files] = useState(() => createReviewFiles(account, importedFile?.path));
-  const [pdf, setPdf] = useState<PreparedPdf | null>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const { value: preparedPdf, failure } = useLoader(files.preparePdf);
+  const [unlockedPdf, setUnlockedPdf] = useState<PreparedPdf | null>(null);
+  const pdf = preparedPdf ?? unlockedPdf;
   // When another phone has deleted the document, the file is offered as a new one.
   const replacedDocument = useAppSelector((state) =>
     target.replacedDocumentId ? selectDocument(state, target.replacedDocumentId) : undefined,
   );
 
   useEffect(() => {
-    files.preparePdf().then(setPdf, (error: unknown) => setFailure(toFailure(error)));
     // The next start deletes any file that cannot be deleted now.
     return () => void files.deleteFiles().catch(() => undefined);
   }, [files]);
@@ -42,7 +42,7 @@ export function DocumentReviewScreen({ route }: ScreenProps<'DocumentReview'>) {
   if (importedFile && failure?.code === 'pdf_password_required') {
     return (
       <UnlockPdfForm
-        onSubmit={(password) => files.unlockPdf(importedFile.path, password).then(setPdf)}
+        onSubmit={(password) => files.unlockPdf(importedFile.path, password).then(setUnlockedPdf)}
       />
     );
   }

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLoader } from '../../errors/use-loader';
 import { createJpegUri, renderThumbnail } from '../../indexing/page-images';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
@@ -26,20 +27,18 @@ export function RecognitionSheet({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const platform = usePlatform();
-  const [thumbnailBase64, setThumbnailBase64] = useState<string | null>(null);
+  const { value: thumbnailBase64 } = useLoader(
+    useCallback(() => renderThumbnail(platform, pdf.path), [pdf.path, platform]),
+  );
   const statusText = t(`review.recognition.${getStatus(recognition)}`);
   useAnnouncement(statusText);
-
-  useEffect(() => {
-    renderThumbnail(platform, pdf.path).then(setThumbnailBase64, () => setThumbnailBase64(null));
-  }, [pdf.path, platform]);
 
   return (
     <PreviewSheet
       thumbnailUri={thumbnailBase64 && createJpegUri(thumbnailBase64)}
       pageCount={pdf.pageCount}
       sizeBytes={pdf.sizeBytes}
-      onPress={() => navigation.navigate('PdfPreview', { path: pdf.path })}
+      onPress={() => navigation.navigate('DocumentViewer', { path: pdf.path })}
     >
       <Text variant="secondary">{statusText}</Text>
       {recognition.isRunning && (

@@ -6,7 +6,9 @@ import { toFailure } from '../../errors/app-error';
 import { useFailureMessage } from '../../errors/use-failure-message';
 import { saveMutation } from '../../store/record-edits';
 import { selectLinks } from '../../store/selectors';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { updateLink } from '../links/links-api';
+import { findSharedLinks } from '../vault/use-shared-links';
 
 /**
  * Returns a function that ends the old certificate's reminder and offers to swap it in its links.
@@ -16,12 +18,7 @@ export function useCompleteRenewal() {
   const { t } = useTranslation();
   const account = useAccount();
   const getFailureMessage = useFailureMessage();
-
-  function requestConfirmation(title: string, message: string, confirmLabel: string) {
-    const cancelLabel = t('common.notNow');
-    const confirmation = { title, message, confirmLabel, cancelLabel, isDestructive: false };
-    return account.platform.dialogs.requestConfirmation(confirmation);
-  }
+  const requestConfirmation = useConfirmation();
 
   async function runWithRetryDialog(
     failureTitle: string,
@@ -30,20 +27,22 @@ export function useCompleteRenewal() {
     try {
       await task();
     } catch (error) {
-      const message = getFailureMessage(toFailure(error));
-      const isRetried = await requestConfirmation(failureTitle, message, t('common.retry'));
+      const isRetried = await requestConfirmation({
+        title: failureTitle,
+        message: getFailureMessage(toFailure(error)),
+        confirmLabel: t('common.retry'),
+        cancelLabel: t('common.notNow'),
+      });
       if (isRetried) await runWithRetryDialog(failureTitle, task);
     }
   }
 
-  function getLinksShowing(documentId: string): Link[] {
-    return selectLinks(account.store.getState()).filter(
-      ({ state, documentIds }) => state !== 'withdrawn' && documentIds.includes(documentId),
-    );
+  function getSharedLinks(documentId: string): Link[] {
+    return findSharedLinks(selectLinks(account.store.getState()), documentId);
   }
 
   function swapInLinks(oldDocumentId: string, newDocumentId: string): Promise<void> {
-    return runEach(getLinksShowing(oldDocumentId), async (link) => {
+    return runEach(getSharedLinks(oldDocumentId), async (link) => {
       const otherIds = link.documentIds.filter(
         (id) => id !== oldDocumentId && id !== newDocumentId,
       );
@@ -60,10 +59,15 @@ export function useCompleteRenewal() {
       }),
     );
 
-    const labels = getLinksShowing(oldDocument.id).map(({ label }) => label);
+    const labels = getSharedLinks(oldDocument.id).map(({ label }) => label);
     if (newDocument.isPrivate || labels.length === 0) return;
-    const message = t('review.swapMessage', { labels: labels.join(', ') });
-    if (!(await requestConfirmation(t('review.swapTitle'), message, t('review.swap')))) return;
+    const isSwapConfirmed = await requestConfirmation({
+      title: t('review.swapTitle'),
+      message: t('review.swapMessage', { labels: labels.join(', ') }),
+      confirmLabel: t('review.swap'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (!isSwapConfirmed) return;
     await runWithRetryDialog(t('review.swapFailed'), () =>
       swapInLinks(oldDocument.id, newDocument.id),
     );

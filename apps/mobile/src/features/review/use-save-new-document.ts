@@ -57,13 +57,13 @@ export function useSaveNewDocument({
     }
   }
 
-  async function checkForRemainingPages(): Promise<boolean> {
+  async function hasRemainingPages(): Promise<boolean> {
     if (route.params.importedFile) return false;
     return (await readScanDraft(account.connection)).pages.length > pdf.pageCount;
   }
 
   return async (input: DocumentInput & SubmittedFields, isNextRequested: boolean) => {
-    const opensScanner = isNextRequested || (await checkForRemainingPages());
+    const opensScanner = isNextRequested || (await hasRemainingPages());
     const id = await storeDocument(input);
     if (id === null) {
       navigation.navigate('Plans', { reason: 'documentLimit' });

@@ -1,23 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { useAccount } from '../../account/AccountContext';
+import { useLoader } from '../../errors/use-loader';
 import { createJpegUri } from '../../indexing/page-images';
-import { usePlatform } from '../../platform/PlatformContext';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Row } from '../../ui/rows/Row';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/create-styles';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { deletePage, movePage, rotatePage } from './draft-page-edits';
 import { readPageThumbnail, type DraftPage, type DraftPagesUpdate } from './scan-draft';
 
 function DraftPageThumbnail({ page }: { page: DraftPage }) {
   const styles = useStyles();
   const { connection } = useAccount();
-  const [base64, setBase64] = useState<string | null>(null);
-  useEffect(() => {
-    readPageThumbnail(connection, page.id).then(setBase64, () => setBase64(null));
-  }, [connection, page.id]);
+  const { value: base64 } = useLoader(
+    useCallback(() => readPageThumbnail(connection, page.id), [connection, page.id]),
+  );
 
   return (
     <View aria-hidden style={styles.thumbnail}>
@@ -42,16 +42,15 @@ interface DraftPageRowProps {
 
 export function DraftPageRow({ page, pageIndex, isLast, isDisabled, onEdit }: DraftPageRowProps) {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const styles = useStyles();
-  const { dialogs } = usePlatform();
   const pageNumber = pageIndex + 1;
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('scanner.deletePageTitle', { pageNumber }),
       message: t('scanner.deletePageMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) onEdit((pages) => deletePage(pages, page.id));

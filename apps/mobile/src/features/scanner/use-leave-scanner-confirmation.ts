@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import type { Failure } from '../../errors/app-error';
 import { useAction } from '../../errors/use-action';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { updateDraftPages } from './scan-draft';
 
 /**
@@ -14,14 +15,15 @@ export function useLeaveScannerConfirmation(state: {
   isStoringPages: boolean;
 }): Failure | null {
   const { t } = useTranslation();
-  const { connection, platform } = useAccount();
+  const requestConfirmation = useConfirmation();
+  const { connection } = useAccount();
   const navigation = useNavigation();
 
   const leaveAction = useAction(async (navigationAction: NavigationAction) => {
     // Document Review closes the Scanner with RESET after saving. Remaining pages are then kept.
     const isDiscarded =
       navigationAction.type !== 'RESET' &&
-      (await platform.dialogs.requestConfirmation({
+      (await requestConfirmation({
         title: t('scanner.discardTitle'),
         message: t('scanner.unsavedPages', { count: state.pageCount }),
         confirmLabel: t('common.discard'),

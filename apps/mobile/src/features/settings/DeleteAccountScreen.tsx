@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { ManageSubscriptionRow } from '../plans/StoreRows';
 import { deleteAccount } from './account-api';
 import { ExportRow } from './ExportRow';
@@ -19,16 +20,16 @@ type Step = 'explanation' | 'reauthentication' | 'deletion';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const account = useAccount();
   const manager = useAccountManager();
   const [step, setStep] = useState<Step>('explanation');
   const deleteAction = useAction(async () => {
     setStep('deletion');
-    const isConfirmed = await account.platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('settings.deletion.confirmTitle'),
       message: t('settings.deletion.consequences'),
       confirmLabel: t('settings.deletion.confirm'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

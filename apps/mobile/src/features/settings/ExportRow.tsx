@@ -4,26 +4,26 @@ import { useAccount } from '../../account/AccountContext';
 import { ActionRow } from '../../errors/ActionRow';
 import { useAction } from '../../errors/use-action';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { downloadExport } from './download-export';
 import { describeUnsentChanges } from './unsent-changes';
 import { useWaitUntilVisible } from './use-wait-until-visible';
 
 export function ExportRow() {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const account = useAccount();
-  const { dialogs, sharing } = account.platform;
+  const { sharing } = account.platform;
   const waitUntilVisible = useWaitUntilVisible();
   const [progress, setProgress] = useState(0);
 
   async function confirmOmissions(): Promise<boolean> {
     const unsentChanges = await describeUnsentChanges(account, t);
     if (unsentChanges.length === 0) return true;
-    return dialogs.requestConfirmation({
+    return requestConfirmation({
       title: t('settings.export.incompleteTitle'),
       message: [...unsentChanges, t('settings.export.incompleteMessage')].join('\n\n'),
       confirmLabel: t('settings.export.confirm'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: false,
     });
   }
 

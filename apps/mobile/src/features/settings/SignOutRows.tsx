@@ -3,21 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useAccountManager } from '../../account/AccountContext';
 import { ActionRow } from '../../errors/ActionRow';
 import { useAction } from '../../errors/use-action';
+import { useConfirmation } from '../../ui/use-confirmation';
 import { endCurrentSession, endOtherSessions } from './account-api';
 import { describeUnsentChanges } from './unsent-changes';
 
 export function SignOutRow() {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const account = useAccount();
   const manager = useAccountManager();
   const signOutAction = useAction(async () => {
     const unsentChanges = await describeUnsentChanges(account, t);
     const variant = unsentChanges.length > 0 ? 'unsent' : 'synced';
-    const isConfirmed = await account.platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
       message: [...unsentChanges, t(`settings.signOut.${variant}.message`)].join('\n\n'),
       confirmLabel: t(`settings.signOut.${variant}.confirm`),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

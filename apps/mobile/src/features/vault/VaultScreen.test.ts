@@ -83,6 +83,17 @@ describe('a row', () => {
   });
 });
 
+it('marks a certificate that expired while the app was in the background', async () => {
+  const phone = await renderOfflineVault({
+    documents: [createRecord({ validUntil: '2027-01-07' })],
+  });
+
+  phone.clock.setNow('2027-01-08T08:00:00+01:00');
+  phone.device.setAppState('active');
+
+  expect(await screen.findByText('Expired')).toBeVisible();
+});
+
 describe('search and filters', () => {
   it('finds a document by its recognised text', async () => {
     await renderOfflineVault({ documents: [PAY_SLIP, REFERENCE] }, TEXTS);

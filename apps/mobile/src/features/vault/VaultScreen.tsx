@@ -35,7 +35,7 @@ export function VaultScreen() {
   const counter =
     tier === 'free'
       ? t('vault.quota', { documentCount, maxDocumentCount: TIER_LIMITS.free.maxDocumentCount })
-      : t('vault.documentCount', { count: documentCount });
+      : t('timeline.documentCount', { count: documentCount });
 
   return (
     <TabScreen

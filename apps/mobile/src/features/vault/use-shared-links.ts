@@ -20,11 +20,14 @@ export function usePendingRemoval(documentId: string): PendingRemoval | undefine
 }
 
 /** Includes expired links, because extending one revives it. */
+export function findSharedLinks(links: Link[], documentId: string): Link[] {
+  return links.filter(
+    (link) => link.state !== 'withdrawn' && link.documentIds.includes(documentId),
+  );
+}
+
 export function useSharedLinks(documentId: string): Link[] {
   const pendingRemoval = usePendingRemoval(documentId);
   const links = useAppSelector(selectLinks);
-  return (
-    pendingRemoval?.links ??
-    links.filter((link) => link.state !== 'withdrawn' && link.documentIds.includes(documentId))
-  );
+  return pendingRemoval?.links ?? findSharedLinks(links, documentId);
 }

@@ -2,8 +2,6 @@ import { defineTranslations } from '../define-translations';
 
 export const common = defineTranslations({
   en: {
-    add: 'Add',
-    back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
     continue: 'Continue',
@@ -17,12 +15,9 @@ export const common = defineTranslations({
     needsConnection: 'Needs connection',
     none: 'None',
     notNow: 'Not now',
-    ok: 'OK',
     openSettings: 'Open settings',
-    remove: 'Remove',
     retry: 'Retry',
     save: 'Save',
-    saved: 'Saved',
     search: 'Search',
     clearSearch: 'Clear search',
     share: 'Share',
@@ -42,8 +37,6 @@ export const common = defineTranslations({
     },
   },
   de: {
-    add: 'Hinzufügen',
-    back: 'Zurück',
     cancel: 'Abbrechen',
     close: 'Schließen',
     continue: 'Weiter',
@@ -57,12 +50,9 @@ export const common = defineTranslations({
     needsConnection: 'Verbindung erforderlich',
     none: 'Keine Angabe',
     notNow: 'Jetzt nicht',
-    ok: 'OK',
     openSettings: 'Einstellungen öffnen',
-    remove: 'Entfernen',
     retry: 'Erneut versuchen',
     save: 'Speichern',
-    saved: 'Gespeichert',
     search: 'Suchen',
     clearSearch: 'Suche löschen',
     share: 'Teilen',

@@ -11,8 +11,6 @@ export const reminders = defineTranslations({
     emptyTitle: 'Nothing expires',
     emptyMessage: 'Documents with a valid-until date appear here, the most urgent first.',
     scanCertificate: 'Scan a certificate',
-    validUntil: 'Valid until {{date}}',
-    expired: 'Expired',
     daysLeft_zero: 'Last day',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
@@ -26,7 +24,6 @@ export const reminders = defineTranslations({
     freeTitle: 'Reminders are off on the free plan',
     freeMessage:
       'You can check your dates here. Pro notifies you 30, 14 or 7 days before a certificate expires.',
-    seePlans: 'See plans',
     deniedTitle: 'Notifications are off',
     deniedMessage: 'This phone cannot remind you until you allow notifications for this app.',
     notification: {
@@ -62,8 +59,6 @@ export const reminders = defineTranslations({
     emptyTitle: 'Keine Fristen',
     emptyMessage: 'Dokumente mit Ablaufdatum erscheinen hier, die dringendsten zuerst.',
     scanCertificate: 'Nachweis scannen',
-    validUntil: 'Gültig bis {{date}}',
-    expired: 'Abgelaufen',
     daysLeft_zero: 'Letzter Tag',
     daysLeft_one: 'Noch {{count}} Tag',
     daysLeft_other: 'Noch {{count}} Tage',
@@ -77,7 +72,6 @@ export const reminders = defineTranslations({
     freeTitle: 'Keine Erinnerungen im kostenlosen Tarif',
     freeMessage:
       'Ihre Fristen sehen Sie hier. Pro benachrichtigt Sie 30, 14 oder 7 Tage, bevor ein Nachweis abläuft.',
-    seePlans: 'Tarife ansehen',
     deniedTitle: 'Mitteilungen sind ausgeschaltet',
     deniedMessage:
       'Dieses Telefon kann Sie erst erinnern, wenn Sie Mitteilungen für diese App erlauben.',

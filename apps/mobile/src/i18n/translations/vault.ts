@@ -3,8 +3,6 @@ import { defineTranslations } from '../define-translations';
 export const vault = defineTranslations({
   en: {
     quota: '{{documentCount}}/{{maxDocumentCount}} documents',
-    documentCount_one: '{{count}} document',
-    documentCount_other: '{{count}} documents',
     emptyTitle: 'Your vault is empty',
     emptyMessage:
       'Scan a certificate or a reference, or import a PDF. Nobody sees it until you share it.',
@@ -22,7 +20,6 @@ export const vault = defineTranslations({
     },
     uploadProgress: 'Upload progress',
     backupFailed: '{{reason}} What you saved stays on this phone.',
-    showPlans: 'See plans',
     fileMissing: 'Waiting for its file',
     fileOnOtherPhone:
       'The file is still on the phone that added this document. Open the app there while it is online.',
@@ -57,8 +54,6 @@ export const vault = defineTranslations({
   },
   de: {
     quota: '{{documentCount}}/{{maxDocumentCount}} Dokumente',
-    documentCount_one: '{{count}} Dokument',
-    documentCount_other: '{{count}} Dokumente',
     emptyTitle: 'Ihr Tresor ist leer',
     emptyMessage:
       'Scannen Sie ein Zertifikat oder Zeugnis oder importieren Sie ein PDF. Niemand sieht es, bevor Sie es teilen.',
@@ -76,7 +71,6 @@ export const vault = defineTranslations({
     },
     uploadProgress: 'Fortschritt der Sicherung',
     backupFailed: '{{reason}} Was Sie gespeichert haben, bleibt auf diesem Telefon.',
-    showPlans: 'Tarife ansehen',
     fileMissing: 'Datei fehlt noch',
     fileOnOtherPhone:
       'Die Datei liegt noch auf dem Telefon, mit dem das Dokument hinzugefügt wurde. Öffnen Sie dort die App, während es online ist.',

@@ -1,6 +1,6 @@
-import { foldText } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { normalizeSearchText } from '../../indexing/search-text';
 import { SearchField } from '../controls/SearchField';
 import { RadioRow } from '../rows/RadioRow';
 import { BottomSheet } from '../screen/BottomSheet';
@@ -34,7 +34,7 @@ export function OptionPicker<Value extends string | number | null>({
   const [query, setQuery] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   const matchingOptions = options.filter(({ label, description }) =>
-    foldText(`${label} ${description ?? ''}`).includes(foldText(query.trim())),
+    normalizeSearchText(`${label} ${description ?? ''}`).includes(normalizeSearchText(query)),
   );
   return (
     <BottomSheet

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../../ui/Text';
 import { isFormPrivate, type FormValues } from './form-values';
 
-/** Stands above Save, because the switches that it summarises can be scrolled out of view. */
+/** Rendered above Save, because the switches that it summarises can be scrolled out of view. */
 export function VisibilityNote({ values, links }: { values: FormValues; links: Link[] }) {
   const { t } = useTranslation();
   const isPrivate = isFormPrivate(values);

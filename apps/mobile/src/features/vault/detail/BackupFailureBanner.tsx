@@ -19,7 +19,7 @@ export function BackupFailureBanner({ documentId }: { documentId: string }) {
 
   const retry = { label: t('common.retry'), onPress: retryAction.start };
   const showPlans = {
-    label: t('vault.showPlans'),
+    label: t('plans.seePlans'),
     onPress: () => navigation.navigate('Plans', { reason: 'documentLimit' }),
   };
   const reason = getFailureMessage(retryAction.failure ?? status.failure);

@@ -10,8 +10,12 @@ import { FileFailureBanner } from '../FileFailureBanner';
 import { exportUntilAborted } from '../plaintext-files';
 import { useDocumentFile } from '../use-document-file';
 
-function DocumentViewer({ document }: { document: VaultDocument }) {
+function PdfViewer({ path }: { path: string | null }) {
   const { PdfView } = usePlatform().views;
+  return <Screen isScrollable={false}>{path ? <PdfView path={path} /> : <LoadingState />}</Screen>;
+}
+
+function StoredFileViewer({ document }: { document: VaultDocument }) {
   const { value: path, failure, retryLoad } = useDocumentFile(document, exportUntilAborted);
 
   if (failure) {
@@ -21,10 +25,13 @@ function DocumentViewer({ document }: { document: VaultDocument }) {
       </Screen>
     );
   }
-  return <Screen isScrollable={false}>{path ? <PdfView path={path} /> : <LoadingState />}</Screen>;
+  return <PdfViewer path={path} />;
 }
 
-export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>) {
-  const document = useAppSelector((state) => selectDocument(state, route.params.documentId));
-  return document ? <DocumentViewer document={document} /> : <MissingRecordScreen />;
+export function DocumentViewerScreen({ route: { params } }: ScreenProps<'DocumentViewer'>) {
+  const document = useAppSelector((state) =>
+    'documentId' in params ? selectDocument(state, params.documentId) : undefined,
+  );
+  if ('path' in params) return <PdfViewer path={params.path} />;
+  return document ? <StoredFileViewer document={document} /> : <MissingRecordScreen />;
 }

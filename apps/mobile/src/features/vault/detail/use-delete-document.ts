@@ -6,11 +6,13 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { saveMutation } from '../../../store/record-edits';
 import { useAppSelector } from '../../../store/store';
 import { selectSyncFailure } from '../../../store/sync-selectors';
+import { useConfirmation } from '../../../ui/use-confirmation';
 import { getLinkLabelValues } from '../link-labels';
 import { useSharedLinks } from '../use-shared-links';
 
 export function useDeleteDocument({ id, title }: VaultDocument): Action {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const account = useAccount();
   const navigation = useAppNavigation();
   const links = useSharedLinks(id);
@@ -23,11 +25,10 @@ export function useDeleteDocument({ id, title }: VaultDocument): Action {
   }
 
   return useAction(async () => {
-    const isConfirmed = await account.platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('vault.deleteTitle', { title }),
       message: buildMessage(),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

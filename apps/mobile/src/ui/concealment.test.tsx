@@ -2,11 +2,11 @@ import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { createI18n } from '../../i18n/create-i18n';
-import { Banner } from '../../ui/Banner';
-import { ConcealmentContext } from '../../ui/ConcealmentContext';
-import { BottomSheet } from '../../ui/screen/BottomSheet';
-import { Text } from '../../ui/Text';
+import { createI18n } from '../i18n/create-i18n';
+import { Banner } from './Banner';
+import { ConcealmentContext } from './ConcealmentContext';
+import { BottomSheet } from './screen/BottomSheet';
+import { Text } from './Text';
 
 const i18n = createI18n('en');
 
