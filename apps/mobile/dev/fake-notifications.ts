@@ -1,12 +1,12 @@
 import type { Clock } from '@vault/domain';
 import { Platform } from 'react-native';
-import { createBufferedEmitter } from './emitter';
-import { makeAsync } from './make-async';
 import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
 } from '../src/platform/notifications';
+import { createBufferedEmitter } from './emitter';
+import { makeAsync } from './make-async';
 
 interface TimedNotification extends LocalNotification {
   notifyAt: Date;
@@ -64,6 +64,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     cancelNotifications: makeAsync((ids) => {
       displayDueNotifications();
       for (const id of ids) scheduledById.delete(id);
+      displayedNotifications = displayedNotifications.filter(({ id }) => !ids.includes(id));
     }),
     cancelAllNotifications: makeAsync(() => {
       scheduledById.clear();

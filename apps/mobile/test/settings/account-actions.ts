@@ -25,7 +25,7 @@ export async function enterMailedCode(email: string, buttonName: string): Promis
   await enterText('6-digit code', await captureMailedCode(email, () => pressButton(buttonName)));
 }
 
-export async function signInWithCode(email: string): Promise<void> {
+export async function reauthenticateWithCode(email: string): Promise<void> {
   await enterMailedCode(email, 'Send me a code');
   await pressButton('Sign in');
 }

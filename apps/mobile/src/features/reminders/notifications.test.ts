@@ -6,14 +6,14 @@ import {
   setPurchaseState,
   updateDocument,
 } from '../../../test/api-owner';
+import { signInWithCode } from '../../../test/auth/sign-in';
 import { simulateOutage } from '../../../test/plans/purchase-actions';
 import {
   expectScheduledTimes,
   renderAppWithCertificate,
 } from '../../../test/reminders/reminder-app';
 import { renderApp, renderSignedInApp, restartApp } from '../../../test/render-app';
-import { signInWithCode } from '../../../test/settings/account-actions';
-import { enterText, openTab } from '../../../test/user-actions';
+import { openTab } from '../../../test/user-actions';
 
 const NOTIFY_AT = '2027-03-11T09:00:00+01:00';
 
@@ -78,6 +78,18 @@ it('removes the title when the document becomes private', async () => {
   );
 });
 
+it('removes a displayed notification when its document becomes private', async () => {
+  const { owner, certificate, phone } = await renderAppWithCertificate({
+    validUntil: '2027-01-31',
+  });
+  await waitFor(() => expect(phone.notifications.listDisplayed()).toHaveLength(1));
+
+  await updateDocument(owner, certificate.id, { isPrivate: true });
+  phone.device.setAppState('active');
+
+  await waitFor(() => expect(phone.notifications.listDisplayed()).toEqual([]));
+});
+
 it('cancels the notification after a downgrade', async () => {
   const { owner, phone } = await renderAppWithScheduledNotification();
 
@@ -106,7 +118,6 @@ it('removes the notifications of the previous account when another one signs in'
 
   await callApi(owner, 'DELETE', '/v1/auth/sessions/others');
   phone.device.setAppState('active');
-  await enterText('E-mail address', email);
   await signInWithCode(email);
   await screen.findByTestId('tab-Reminders');
 

@@ -136,6 +136,23 @@ describe('after the notifyAt of a scheduled notification', () => {
     });
   });
 
+  it.each<[Partial<VaultDocument>[], string[]]>([
+    [[{}], []],
+    [[{ isPrivate: true }], ['document']],
+    [[{ category: 'id', validUntil: '2028-01-01' }], ['document']],
+    [[], ['document']],
+  ])('with the documents %j, removes the displayed notifications %j', (documents, expectedIds) => {
+    expect(createPlan(documents, { deliveries, now }).cancelledIds).toEqual(expectedIds);
+  });
+
+  it('keeps a displayed notification that has no title', () => {
+    const firstPlan = createPlan([{ isPrivate: true }]);
+
+    const plan = createPlan([{ isPrivate: true }], { deliveries: firstPlan.deliveries, now });
+
+    expect(plan.cancelledIds).toEqual([]);
+  });
+
   it('drops the delivery of a deleted document', () => {
     expect(createPlan([], { deliveries, now }).deliveries).toEqual([]);
   });

@@ -19,6 +19,8 @@ export const deliverySchema = z.object({
   validUntil: z.string(),
   leadDays: z.number(),
   notifyAt: z.string(),
+  /** Whether its text names the document. */
+  hasTitle: z.boolean().default(true),
 });
 
 export type Delivery = z.infer<typeof deliverySchema>;
@@ -48,6 +50,7 @@ interface PlanInput {
 }
 
 export interface NotificationPlan {
+  /** To be removed, whether scheduled or already displayed. */
   cancelledIds: string[];
   /** To be shown at once. */
   overdue: PlannedNotification[];
@@ -88,10 +91,12 @@ export function planNotifications(input: PlanInput): NotificationPlan {
     .slice(0, MAX_SCHEDULED_COUNT);
   const newDeliveries = [...overdue, ...upcoming].map((planned) => deliverySchema.parse(planned));
 
+  const unscheduledIds = input.scheduledIds.filter(
+    (id) => !upcoming.some(({ documentId }) => documentId === id),
+  );
+
   return {
-    cancelledIds: input.scheduledIds.filter(
-      (id) => !upcoming.some(({ documentId }) => documentId === id),
-    ),
+    cancelledIds: [...new Set([...unscheduledIds, ...findIdsWithExposedTitle(input)])],
     overdue,
     upcoming,
     deliveries: [...firedDeliveries, ...newDeliveries],
@@ -111,6 +116,7 @@ function listActiveNotifications({
     .filter(({ isDismissed, validUntil }) => !isDismissed && !isExpired(validUntil, today))
     .map((source) => ({
       ...source,
+      hasTitle: source.title !== null,
       notifyAt: getNotifyAt(source.validUntil, source.leadDays, timeZone).toISOString(),
     }))
     .sort((left, right) => compareIsoStrings(left.notifyAt, right.notifyAt));
@@ -128,6 +134,21 @@ function findFiredDeliveries({ deliveries, sources, scheduledIds, now }: PlanInp
       !pendingDeliveries.includes(delivery) &&
       sources.some((source) => isSameExpiry(delivery, source)),
   );
+}
+
+/** Finds displayed notifications that name a document which is now private or has no reminder. */
+function findIdsWithExposedTitle({ deliveries, sources, now }: PlanInput): string[] {
+  // A document's notification replaces its earlier ones, because they have the same id.
+  const displayedById = new Map(
+    deliveries
+      .filter(({ notifyAt }) => notifyAt <= now.toISOString())
+      .map((delivery) => [delivery.documentId, delivery]),
+  );
+  const titledSources = sources.filter(({ title }) => title !== null);
+  return [...displayedById.values()]
+    .filter(({ hasTitle }) => hasTitle)
+    .map(({ documentId }) => documentId)
+    .filter((id) => !titledSources.some(({ documentId }) => documentId === id));
 }
 
 function isSameExpiry(delivery: Delivery, source: ReminderSource): boolean {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { callApi, createEmail, createOwner } from '../../../test/api-owner';
 import {
   enterMailedCode,
+  reauthenticateWithCode,
   renderProfileTab,
-  signInWithCode,
 } from '../../../test/settings/account-actions';
 import { enterText, pressButton } from '../../../test/user-actions';
 
@@ -41,7 +41,7 @@ describe('changing the e-mail address', () => {
     const owner = await createOwner();
     const phone = await renderProfileTab(owner);
     await pressButton(/^Change e-mail address/);
-    await signInWithCode(owner.email);
+    await reauthenticateWithCode(owner.email);
     await enterText('New e-mail address', newEmail);
     await enterMailedCode(newEmail, 'Send me a code');
     return { owner, phone };
@@ -74,7 +74,7 @@ describe('changing the e-mail address', () => {
     });
 
     await pressButton('Confirm address');
-    await signInWithCode(owner.email);
+    await reauthenticateWithCode(owner.email);
 
     expect(await screen.findByLabelText('New e-mail address')).toHaveDisplayValue(newEmail);
   });

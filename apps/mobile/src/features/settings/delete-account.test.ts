@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createLink, createOwner, getSnapshot, type Owner } from '../../../test/api-owner';
 import {
   createOwnerWithPassword,
+  reauthenticateWithCode,
   renderProfileTab,
-  signInWithCode,
   waitForWelcomeScreen,
 } from '../../../test/settings/account-actions';
 import { enterText, pressButton } from '../../../test/user-actions';
@@ -31,7 +31,7 @@ it('ends the links after a sign-in by code', async () => {
   const link = await createLink(owner);
   await startDeletion(owner);
 
-  await signInWithCode(owner.email);
+  await reauthenticateWithCode(owner.email);
   await waitForWelcomeScreen();
 
   expect((await fetch(link.url)).status).toBe(404);
@@ -61,7 +61,7 @@ it('keeps the account when the last confirmation is cancelled', async () => {
   const phone = await startDeletion(owner);
   phone.dialogs.queueAnswer(false);
 
-  await signInWithCode(owner.email);
+  await reauthenticateWithCode(owner.email);
   await screen.findByRole('button', { name: 'Delete permanently', disabled: false });
 
   expect((await getSnapshot(owner)).profile.email).toBe(owner.email);
@@ -72,7 +72,7 @@ it('erases the phone when the response to the deletion is lost', async () => {
   const phone = await startDeletion(owner);
   phone.network.loseResponse(DELETION_REQUEST);
 
-  await signInWithCode(owner.email);
+  await reauthenticateWithCode(owner.email);
 
   await waitFor(() => expect(phone.sqlDriver.listDatabaseNames()).toEqual([]));
 });
@@ -82,7 +82,7 @@ it('keeps the data when the request does not reach the API', async () => {
   const phone = await startDeletion(owner);
   phone.network.loseRequest({ ...DELETION_REQUEST, count: Infinity });
 
-  await signInWithCode(owner.email);
+  await reauthenticateWithCode(owner.email);
   await screen.findByText('Sign-in unavailable');
 
   expect(phone.sqlDriver.listDatabaseNames()).toHaveLength(1);

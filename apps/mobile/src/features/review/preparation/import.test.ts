@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { captureMailedCode } from '../../../../../server/test/test-api';
 import {
   createDocument,
   createOwner,
   downloadOriginal,
   getSnapshot,
 } from '../../../../test/api-owner';
+import { signInWithCode } from '../../../../test/auth/sign-in';
 import { createPdf } from '../../../../test/fixtures/files';
 import { createPhone, renderApp, renderSignedInApp } from '../../../../test/render-app';
 import { FIRST_AID_PAGE } from '../../../../test/scanner/recognized-pages';
@@ -127,10 +127,7 @@ describe('a shared PDF', () => {
     phone.pdfSource.receivePdf({ fileName: 'Reference.pdf', bytes: await createPdf() });
     await renderApp(phone);
 
-    await enterText('E-mail address', email);
-    const code = await captureMailedCode(email, () => pressButton('Send me a code'));
-    await enterText('6-digit code', code);
-    await pressButton('Sign in');
+    await signInWithCode(email);
 
     await screen.findByPlaceholderText('Reference');
     expect(screen.getAllByLabelText('Title', { includeHiddenElements: true })).toHaveLength(1);
