@@ -1,31 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../errors/ActionButton';
-import { useAction, type Action } from '../../errors/use-action';
+import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { spacing } from '../../ui/theme/tokens';
-import type { CameraPermission } from './use-camera-permission';
-import type { PageSource } from './use-page-capture';
-
-interface ScannerButtonsProps {
-  hasPages: boolean;
-  permission: CameraPermission;
-  captureAction: Action<[PageSource]>;
-  importAction: Action;
-}
+import type { Scanner } from './use-scanner';
 
 /** The three sources of a document: the photo library, a PDF and the camera. */
-export function ScannerButtons({
-  hasPages,
-  permission,
-  captureAction,
-  importAction,
-}: ScannerButtonsProps) {
+export function ScannerButtons({ scanner }: { scanner: Scanner }) {
   const { t } = useTranslation();
   const settingsAction = useAction(usePlatform().device.openSettings);
-  const isBusy = captureAction.isRunning || importAction.isRunning;
+  const { captureAction, importAction, permission } = scanner;
+  const hasPages = scanner.pages.length > 0;
+  const isDisabled =
+    captureAction.isRunning || importAction.isRunning || scanner.failedPages !== null;
   const cameraVariant = hasPages ? 'secondary' : 'primary';
 
   return (
@@ -35,14 +25,14 @@ export function ScannerButtons({
           variant="secondary"
           icon="image"
           label={t('scanner.choosePhotos')}
-          isDisabled={isBusy}
+          isDisabled={isDisabled}
           onPress={() => captureAction.start('photoLibrary')}
         />
         <Button
           variant="secondary"
           icon="file-up"
           label={t('scanner.importPdf')}
-          isDisabled={isBusy}
+          isDisabled={isDisabled}
           onPress={importAction.start}
         />
       </ButtonRow>
@@ -58,7 +48,7 @@ export function ScannerButtons({
           variant={cameraVariant}
           icon="scan-line"
           label={t(hasPages ? 'scanner.scanMorePages' : 'scanner.scanPages')}
-          isDisabled={isBusy || permission === 'pending'}
+          isDisabled={isDisabled || permission === 'pending'}
           onPress={() => captureAction.start('camera')}
         />
       )}

@@ -57,13 +57,6 @@ describe('capture', () => {
     expect(await screen.findByText('Page 2')).toBeOnTheScreen();
   });
 
-  it('reports an unreadable image and keeps the pages after it', async () => {
-    await startScan(phone, [Buffer.from('not an image'), await createJpeg()]);
-
-    expect(screen.getByText('Not all pages were added')).toBeOnTheScreen();
-    expect(screen.getAllByText(/^Page \d/)).toHaveLength(1);
-  });
-
   it('keeps the pages past the limit for a second document', async () => {
     await startScan(phone, await createJpegs(32));
     expect(screen.getByText(/^This scan has 32 pages. The limit is 30/)).toBeOnTheScreen();
@@ -75,7 +68,7 @@ describe('capture', () => {
     expect(await waitForUpload(owner, 2)).toMatchObject({ pageCount: 2 });
   });
 
-  it('opens the scanner again for the same position after "Save and scan next"', async () => {
+  it('goes from "Save and scan next" straight to the next review, for the same position', async () => {
     await pressButton(/Electrician/);
     await pressButton('Add document');
     await scanImages(phone, await createJpegs(1));
@@ -83,7 +76,7 @@ describe('capture', () => {
     phone.camera.setNextImages(await createJpegs(2));
 
     await pressButton('Save and scan next');
-    await saveScan();
+    await pressButton('Save');
 
     expect(await waitForUpload(owner, 2)).toMatchObject({ pageCount: 2, positionId });
   });

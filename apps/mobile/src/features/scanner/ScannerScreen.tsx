@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../errors/FailureBanner';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/screen/Screen';
 import { SheetList } from '../../ui/sheet/SheetList';
 import { DraftPageRow } from './DraftPageRow';
 import { ScannerButtons } from './ScannerButtons';
+import { ScannerFooter } from './ScannerFooter';
 import { ScannerNotices } from './ScannerNotices';
 import { ScanTargetBanner } from './ScanTargetBanner';
 import { useScanner } from './use-scanner';
@@ -35,35 +33,9 @@ export function ScannerScreen(screenProps: ScreenProps<'Scanner'>) {
   const { params } = screenProps.route;
   const scanner = useScanner(screenProps);
   const { captureAction, pages, permission, progress } = scanner;
-  const hasPages = pages.length > 0;
-
-  const sourceButtons = (
-    <ScannerButtons
-      hasPages={hasPages}
-      permission={permission}
-      captureAction={captureAction}
-      importAction={scanner.importAction}
-    />
-  );
-  const footer = (
-    <>
-      <FailureBanner failure={captureAction.failure} title={t('scanner.captureFailed')} />
-      <FailureBanner failure={scanner.failure} />
-      {progress !== null && <ProgressBar progress={progress} label={t('scanner.storingPages')} />}
-      {hasPages ? (
-        <Button
-          label={t('common.continue')}
-          isDisabled={captureAction.isRunning}
-          onPress={scanner.openReview}
-        />
-      ) : (
-        sourceButtons
-      )}
-    </>
-  );
 
   return (
-    <Screen isScrollable={false} footer={footer}>
+    <Screen isScrollable={false} footer={<ScannerFooter scanner={scanner} />}>
       <SheetList
         data={pages}
         renderRow={(page, pageIndex) => (
@@ -93,7 +65,7 @@ export function ScannerScreen(screenProps: ScreenProps<'Scanner'>) {
             <LoadingState />
           )
         }
-        ListFooterComponent={hasPages ? sourceButtons : null}
+        ListFooterComponent={pages.length > 0 ? <ScannerButtons scanner={scanner} /> : null}
       />
     </Screen>
   );

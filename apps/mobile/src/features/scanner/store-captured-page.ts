@@ -33,21 +33,18 @@ async function encodePage(
   throw new Error(`No encoding of ${imagePath} fits MAX_PAGE_SIZE_BYTES ${MAX_PAGE_SIZE_BYTES}`);
 }
 
-/** Appends the image to the draft, without its metadata, and deletes the file at `imagePath`. */
+/** Appends the image to the draft, without its metadata, and only then deletes `imagePath`. */
 export async function storeCapturedPage(
   { connection, platform }: Pick<AccountServices, 'connection' | 'platform'>,
   target: ScanTarget,
   imagePath: string,
 ): Promise<void> {
   const { fileSystem, imageEncoder } = platform;
-  try {
-    const { path, width, height } = await encodePage(platform, imagePath);
-    const jpegBase64Chunks = await readAndDeleteFile(fileSystem, path);
-    const thumbnail = await imageEncoder.encodeJpeg(imagePath, THUMBNAIL_OPTIONS);
-    const thumbnailBase64 = (await readAndDeleteFile(fileSystem, thumbnail.path)).join('');
-    const page = { id: generateUuid(), width, height, rotationDegrees: 0 };
-    await appendDraftPage(connection, target, page, { jpegBase64Chunks, thumbnailBase64 });
-  } finally {
-    await fileSystem.deletePath(imagePath);
-  }
+  const { path, width, height } = await encodePage(platform, imagePath);
+  const jpegBase64Chunks = await readAndDeleteFile(fileSystem, path);
+  const thumbnail = await imageEncoder.encodeJpeg(imagePath, THUMBNAIL_OPTIONS);
+  const thumbnailBase64 = (await readAndDeleteFile(fileSystem, thumbnail.path)).join('');
+  const page = { id: generateUuid(), width, height, rotationDegrees: 0 };
+  await appendDraftPage(connection, target, page, { jpegBase64Chunks, thumbnailBase64 });
+  await fileSystem.deletePath(imagePath);
 }

@@ -6,8 +6,10 @@ import type { ImportedFile } from '../../platform/pdf-source';
 import { updateDraftPages, type DraftPagesUpdate } from './scan-draft';
 import { useCameraPermission } from './use-camera-permission';
 import { useLeaveScannerConfirmation } from './use-leave-scanner-confirmation';
-import { usePageCapture } from './use-page-capture';
+import { usePageCapture, type PageSource } from './use-page-capture';
 import { useScanDraft } from './use-scan-draft';
+
+export type Scanner = ReturnType<typeof useScanner>;
 
 /** The state and the actions of the Scanner screen. */
 export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
@@ -28,6 +30,13 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
     draftPageCount: pages.length,
     onPageStored: reloadDraft,
   });
+  const captureAction = useAction(async (source: PageSource) => {
+    const isComplete = await capture.addPages(source);
+    // The platform's scanner has shown the pages, so the next document of a series skips this list.
+    const isNextInSeries = previousDocument?.source === 'scan' && pages.length === 0;
+    if (isNextInSeries && isComplete) openReview();
+  });
+  const discardAction = useAction(capture.discardFailedPages);
   const importAction = useAction(async () => {
     const importedFile = await platform.pdfSource.pickPdf();
     if (importedFile) openReview(importedFile);
@@ -36,16 +45,13 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
     await updateDraftPages(connection, updatePages);
     await reloadDraft();
   });
-  const discardFailure = useLeaveScannerConfirmation({
-    pageCount: pages.length,
-    isStoringPages: capture.progress !== null,
-  });
+  const leaveFailure = useLeaveScannerConfirmation(pages.length, capture);
 
   const isReady = initialPageIds !== null && permission !== 'pending';
   const openPreviousSource = useEffectEvent(() => {
     if (previousDocument?.source === 'import') importAction.start();
     if (previousDocument?.source === 'scan' && permission === 'granted' && pages.length === 0) {
-      capture.captureAction.start('camera');
+      captureAction.start('camera');
     }
   });
   useEffect(() => {
@@ -58,7 +64,14 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
     pages,
     isLoaded: draft !== null,
     hasEarlierPages: pages.some(({ id }) => initialPageIds?.includes(id)),
-    failure: readFailure ?? editAction.failure ?? importAction.failure ?? discardFailure,
+    failure:
+      readFailure ??
+      editAction.failure ??
+      importAction.failure ??
+      captureAction.failure ??
+      leaveFailure,
+    captureAction,
+    discardAction,
     importAction,
     editPages: editAction.start,
     openReview,

@@ -14,7 +14,10 @@ export const scanner = defineTranslations({
     choosePhotos: 'Add photos',
     importPdf: 'Import PDF',
     storingPages: 'Adding pages',
-    captureFailed: 'Not all pages were added',
+    failedPages_one: '{{count}} page could not be added',
+    failedPages_other: '{{count}} pages could not be added',
+    failedPagesLost_one: 'If you leave now, you will have to scan it again.',
+    failedPagesLost_other: 'If you leave now, you will have to scan them again.',
     croppingOff:
       'This phone has no document scanner, so automatic cropping is off. Fill the photo with the page.',
     tooManyPages:
@@ -50,7 +53,11 @@ export const scanner = defineTranslations({
     choosePhotos: 'Fotos',
     importPdf: 'PDF-Import',
     storingPages: 'Seiten werden hinzugefügt',
-    captureFailed: 'Nicht alle Seiten wurden hinzugefügt',
+    failedPages_one: '{{count}} Seite wurde nicht hinzugefügt',
+    failedPages_other: '{{count}} Seiten wurden nicht hinzugefügt',
+    failedPagesLost_one: 'Wenn Sie den Scanner jetzt verlassen, müssen Sie die Seite neu scannen.',
+    failedPagesLost_other:
+      'Wenn Sie den Scanner jetzt verlassen, müssen Sie die Seiten neu scannen.',
     croppingOff:
       'Dieses Telefon hat keinen Dokumentenscanner, daher wird nicht automatisch zugeschnitten. Fotografieren Sie die Seite bildfüllend.',
     tooManyPages:
