@@ -4,7 +4,6 @@ import { ApplicationOrderScreen } from '../features/application/ApplicationOrder
 import { ApplicationPdfScreen } from '../features/application/ApplicationPdfScreen';
 import { ApplicationResultScreen } from '../features/application/ApplicationResultScreen';
 import { ContactsScreen } from '../features/fair/ContactsScreen';
-import { createFairModeRouter } from '../features/fair/fair-mode-router';
 import { FairModeScreen } from '../features/fair/FairModeScreen';
 import { FairQrCodeScreen } from '../features/fair/FairQrCodeScreen';
 import { AccessLogScreen } from '../features/links/access-log/AccessLogScreen';
@@ -41,7 +40,6 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
-      UNSTABLE_router={createFairModeRouter}
       screenOptions={({ route }) => ({
         ...getStackScreenOptions(theme),
         title: t(`navigation.titles.${route.name}`),

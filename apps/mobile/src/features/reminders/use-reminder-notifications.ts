@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
+import { useIsFairQrCodeShown } from '../fair/use-is-fair-qr-code-shown';
 import { startNotificationReconciler } from './reconcile-notifications';
 
 /** Maintains the account's local notifications, and opens the document of a pressed one. */
@@ -11,6 +12,7 @@ export function useReminderNotifications(): void {
   const { formatDate } = useFormatters();
   const account = useAccount();
   const navigation = useAppNavigation();
+  const isFairQrCodeShown = useIsFairQrCodeShown();
 
   useEffect(
     () =>
@@ -30,11 +32,11 @@ export function useReminderNotifications(): void {
     [account, formatDate, t],
   );
 
-  useEffect(
-    () =>
-      account.platform.notifications.onNotificationPress((documentId) =>
-        navigation.push('DocumentDetail', { documentId }),
-      ),
-    [account, navigation],
-  );
+  useEffect(() => {
+    // The platform holds a press until there is a listener again.
+    if (isFairQrCodeShown) return;
+    return account.platform.notifications.onNotificationPress((documentId) =>
+      navigation.push('DocumentDetail', { documentId }),
+    );
+  }, [isFairQrCodeShown, account, navigation]);
 }
