@@ -19,6 +19,7 @@ export interface Notifications {
   /** `notifyAt` must be in the future. Replaces a scheduled notification with the same id. */
   scheduleNotification: (notification: LocalNotification, notifyAt: Date) => Promise<void>;
   showNotification: (notification: LocalNotification) => Promise<void>;
+  /** Removes the scheduled and the displayed notifications with `ids`. */
   cancelNotifications: (ids: string[]) => Promise<void>;
   /** Removes scheduled and displayed notifications. */
   cancelAllNotifications: () => Promise<void>;
