@@ -16,7 +16,7 @@ export function getTestApiUrl(): string {
 }
 
 /** Newest first. */
-export async function listMails(email: string): Promise<Mail[]> {
+async function listMails(email: string): Promise<Mail[]> {
   const response = await fetch(`${getTestApiUrl()}/dev/mail?to=${encodeURIComponent(email)}`);
   return (await response.json()) as Mail[];
 }
