@@ -3,6 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import type { ServerProcess } from '../../../server/test/server-process';
+import { waitUntil } from './wait-until';
+
+const DUE_JOBS_SQL =
+  'select task_identifier as name from graphile_worker.jobs where run_at <= now()';
 
 async function runSql(databaseUrl: string, sql: string): Promise<{ name: string }[]> {
   const client = new pg.Client(databaseUrl);
@@ -41,6 +45,8 @@ export async function createBackup({
   await cp(storageDirectory, backupDirectory, { recursive: true });
 
   return async () => {
+    // A job would fail if its rows and files disappeared while it runs.
+    await waitUntil(async () => (await runSql(databaseUrl, DUE_JOBS_SQL)).length === 0);
     const deletions = tables.map((table) => `delete from ${table}`);
     const insertions = tables.map(
       (table) => `insert into ${table} overriding system value table backup.${table}`,
