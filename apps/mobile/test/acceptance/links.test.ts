@@ -11,7 +11,7 @@ import {
 } from '../links/link-actions';
 import { createFairLink, createNamedOwner, getNewestLink } from '../links/link-owner';
 import { readPageTexts } from '../links/read-page-texts';
-import { createRecipient, submitContact } from '../links/recipient';
+import { createRecipient, downloadAsRecipient, submitContact } from '../links/recipient';
 import { renderSignedInApp } from '../render-app';
 import { FIRST_AID_PAGE } from '../scanner/recognized-pages';
 import { createJpegs, scanImages, waitForRecognition } from '../scanner/scanner-actions';
@@ -44,9 +44,9 @@ it('neither offers a pay slip in Link Editor nor serves it through the link', as
   await pressButton('Select all');
   await submitLink('Create link');
 
-  const { requestPath } = createRecipient(await getNewestLink(owner));
-  expect((await requestPath(`/documents/${reference.id}/download`)).status).toBe(200);
-  expect((await requestPath(`/documents/${paySlip.id}/download`)).status).toBe(404);
+  const link = await getNewestLink(owner);
+  expect((await downloadAsRecipient(link, reference.id)).status).toBe(200);
+  expect((await downloadAsRecipient(link, paySlip.id)).status).toBe(404);
 });
 
 it('shows a document that is added to a position of a live link', async () => {
@@ -89,8 +89,8 @@ it('stamps "Shared with Jane Doe" on every downloaded page', async () => {
   await pressControl('checkbox', 'Reference');
   await submitLink('Create link');
 
-  const recipient = createRecipient(await getNewestLink(owner));
-  const response = await recipient.requestPath(`/documents/${document.id}/download`);
+  const link = await getNewestLink(owner);
+  const response = await downloadAsRecipient(link, document.id);
   expect(await readPageTexts(new Uint8Array(await response.arrayBuffer()))).toEqual(
     Array(3).fill(expect.stringContaining('Shared with Jane Doe')),
   );

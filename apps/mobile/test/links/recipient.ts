@@ -44,3 +44,7 @@ export async function submitContacts(link: Link, contactCount: number): Promise<
     await submitContact(link, { email: `visitor${index}@example.com` });
   }
 }
+
+export function downloadAsRecipient(link: Link, documentId: string): Promise<Response> {
+  return createRecipient(link).requestPath(`/documents/${documentId}/download`);
+}

@@ -1,5 +1,6 @@
 import type { RecognizedPage, Redaction } from '@vault/domain';
 import { createRecognizedPage } from '../scanner/recognized-pages';
+import { matchNumbers } from './match-numbers';
 
 /** Covers the text that `createPdf` prints on the first page. */
 export const TEXT_BOX: Redaction = { pageIndex: 0, left: 0.1, top: 0.08, width: 0.6, height: 0.04 };
@@ -11,4 +12,8 @@ export const PERSONAL_PAGE = createRecognizedPage(
   'Frau Mara Lindqvist',
   'geboren am 23.08.1994',
 );
+/** Matchers for the boxes that are suggested on `PERSONAL_PAGE`. */
+export const BIRTH_DATE_BOX = matchNumbers({ pageIndex: 0, top: 0.188 });
+export const SALUTATION_BOX = matchNumbers({ pageIndex: 0, top: 0.124 });
+
 export const EMPTY_PAGE: RecognizedPage = createRecognizedPage();

@@ -1,56 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { useFormatters } from '../../i18n/use-formatters';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectDocument } from '../../store/selectors';
+import { selectDocument, selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { selectIsConnected } from '../../store/sync-selectors';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
-import { SheetList } from '../../ui/SheetList';
-import { Text } from '../../ui/Text';
+import { Button } from '../../ui/controls/Button';
+import { Screen } from '../../ui/screen/Screen';
+import { SheetList } from '../../ui/sheet/SheetList';
+import { SensitiveDataNotice } from '../redaction/SensitiveDataNotice';
+import { SensitiveDataSummary } from '../redaction/SensitiveDataSummary';
 import { ContentSummary } from './ContentSummary';
 import { OrderRow } from './OrderRow';
 import { isIncludable, moveId } from './selection';
+import { SizeLimitSheet } from './SizeLimitSheet';
 
-// Decimal, so that the file also passes a portal that reads "MB" as 1,048,576 bytes.
-const SIZE_LIMITS_BYTES = [2_000_000, 5_000_000, 10_000_000, null];
 const DEFAULT_SIZE_LIMIT_BYTES = 5_000_000;
-
-interface SizeLimitSheetProps {
-  maxSizeBytes: number | null;
-  onChange: (maxSizeBytes: number | null) => void;
-}
-
-function SizeLimitSheet({ maxSizeBytes, onChange }: SizeLimitSheetProps) {
-  const { t } = useTranslation();
-  const { formatFileSize } = useFormatters();
-  const title = t('application.sizeLimit');
-  const options = SIZE_LIMITS_BYTES.map((value) => ({
-    value,
-    label: value === null ? t('application.noLimit') : formatFileSize(value),
-  }));
-  return (
-    <Sheet title={title}>
-      <SheetContent>
-        <SegmentedControl
-          label={title}
-          options={options}
-          value={maxSizeBytes}
-          onChange={onChange}
-        />
-        <Text variant="secondary" color="textMuted">
-          {t('application.sizeLimitHint')}
-        </Text>
-      </SheetContent>
-    </Sheet>
-  );
-}
 
 export function ApplicationOrderScreen({ navigation, route }: ScreenProps<'ApplicationOrder'>) {
   const { t } = useTranslation();
@@ -62,9 +28,12 @@ export function ApplicationOrderScreen({ navigation, route }: ScreenProps<'Appli
     shallowEqual,
   ).filter((document) => isIncludable(document, route.params.confirmedPrivateIds));
   const documentIds = documents.map(({ id }) => id);
+  const { hideAgeByDefault, hideGenderByDefault } = useAppSelector(selectProfile);
+  const hidingOptions = { hideAge: hideAgeByDefault, hideGender: hideGenderByDefault };
 
   const footer = (
     <>
+      <SensitiveDataSummary documents={documents} {...hidingOptions} />
       {!isConnected && <Banner icon="wifi-off" message={t('common.needsConnection')} />}
       <ContentSummary documents={documents} />
       <Button
@@ -82,6 +51,7 @@ export function ApplicationOrderScreen({ navigation, route }: ScreenProps<'Appli
         ListHeaderComponent={
           <SizeLimitSheet maxSizeBytes={maxSizeBytes} onChange={setMaxSizeBytes} />
         }
+        ListFooterComponent={<SensitiveDataNotice documents={documents} {...hidingOptions} />}
         renderRow={(document, index) => (
           <OrderRow
             document={document}

@@ -7,17 +7,17 @@ import {
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
-import { CheckboxRow } from '../../ui/CheckboxRow';
-import { Chip } from '../../ui/Chip';
+import { Button } from '../../ui/controls/Button';
+import { Chip } from '../../ui/controls/Chip';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListRow } from '../../ui/ListRow';
-import { Screen } from '../../ui/Screen';
-import { SheetSectionList } from '../../ui/SheetSectionList';
+import { CheckboxRow } from '../../ui/rows/CheckboxRow';
+import { ListRow } from '../../ui/rows/ListRow';
+import { Screen } from '../../ui/screen/Screen';
+import { SheetSectionList } from '../../ui/sheet/SheetSectionList';
 import { Text } from '../../ui/Text';
 import { WrapRow } from '../../ui/WrapRow';
 import { ContentSummary } from './ContentSummary';
-import { DocumentFacts } from './DocumentFacts';
+import { DocumentMetadata } from './DocumentMetadata';
 import { exceedsMergeLimits, type DocumentSection } from './selection';
 import { useDocumentSelection } from './use-document-selection';
 
@@ -69,7 +69,7 @@ function SelectionRow({ document, selection }: SelectionProps & { document: Vaul
       isDisabled={!hasFile}
       onChange={(isChecked) => (isChecked ? void addDocument(document) : removeDocument(document))}
     >
-      <DocumentFacts document={document} />
+      <DocumentMetadata document={document} />
     </CheckboxRow>
   );
 }

@@ -7,16 +7,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { LoadingState } from '../../ui/LoadingState';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import type { TemporaryPdf } from '../redaction/use-temporary-pdf';
 import { ContentSummary } from './ContentSummary';
 import { MergeFailure } from './MergeFailure';
-import { sharePdf } from './share-pdf';
+import { shareFile } from './share-file';
 import { MERGE_STAGES, useMergedPdf, type MergeProgress } from './use-merged-pdf';
 
 function MergeStatus({ progress, onCancel }: { progress: MergeProgress; onCancel: () => void }) {
@@ -49,7 +49,7 @@ function MergeResult({ pdf, documents }: { pdf: TemporaryPdf; documents: VaultDo
 
   const shareAction = useAction(() => {
     const copyPdf = (path: string) => platform.fileSystem.appendFile(path, pdf.path);
-    return sharePdf(platform, t('application.fileName', { name }), copyPdf);
+    return shareFile(platform, t('application.fileName', { name }), 'pdf', copyPdf);
   });
 
   const footer = (
@@ -70,9 +70,9 @@ function MergeResult({ pdf, documents }: { pdf: TemporaryPdf; documents: VaultDo
 
 export function ApplicationResultScreen({ navigation, route }: ScreenProps<'ApplicationResult'>) {
   const { documents, maxSizeBytes } = route.params;
-  const { pdf, failure, progress, retryWrite } = useMergedPdf(documents, maxSizeBytes);
+  const { value: pdf, failure, progress, retryLoad } = useMergedPdf(documents, maxSizeBytes);
 
-  if (failure) return <MergeFailure failure={failure} documents={documents} onRetry={retryWrite} />;
+  if (failure) return <MergeFailure failure={failure} documents={documents} onRetry={retryLoad} />;
   if (pdf) return <MergeResult pdf={pdf} documents={documents} />;
   return <MergeStatus progress={progress} onCancel={() => navigation.goBack()} />;
 }

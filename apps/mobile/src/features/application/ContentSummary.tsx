@@ -5,7 +5,7 @@ import { countPages } from './selection';
 
 export function ContentSummary({ documents }: { documents: VaultDocument[] }) {
   const { t } = useTranslation();
-  const documentCountText = t('application.documentCount', { count: documents.length });
+  const documentCountText = t('timeline.documentCount', { count: documents.length });
   const pageCountText = t('review.pageCount', { count: countPages(documents) });
   return (
     <Text variant="secondary" color="textMuted" isCentered isTabular>

@@ -4,13 +4,13 @@ import type { Failure } from '../../errors/app-error';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
-import { ListRow } from '../../ui/ListRow';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
+import { Button } from '../../ui/controls/Button';
+import { ListRow } from '../../ui/rows/ListRow';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
 import { isRetryable } from '../redaction/pdf-downloads';
-import { DocumentFacts } from './DocumentFacts';
+import { DocumentMetadata } from './DocumentMetadata';
 
 interface MergeFailureProps {
   failure: Failure;
@@ -41,7 +41,7 @@ export function MergeFailure({ failure, documents, onRetry }: MergeFailureProps)
           <Sheet title={t('application.largestDocuments')}>
             {largestDocuments.map((document, index) => (
               <ListRow key={document.id} title={`${index + 1}. ${document.title}`}>
-                <DocumentFacts document={document} />
+                <DocumentMetadata document={document} />
               </ListRow>
             ))}
           </Sheet>

@@ -1,11 +1,11 @@
 import type { VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/Row';
-import { RowText } from '../../ui/RowText';
+import { IconButton } from '../../ui/controls/IconButton';
+import { Row } from '../../ui/rows/Row';
+import { RowText } from '../../ui/rows/RowText';
 import { spacing } from '../../ui/theme/tokens';
-import { DocumentFacts } from './DocumentFacts';
+import { DocumentMetadata } from './DocumentMetadata';
 
 const MIN_TEXT_WIDTH = 170;
 
@@ -24,8 +24,8 @@ export function OrderRow({ document, index, rowCount, onMove, onRemove }: OrderR
     <Row>
       <View style={styles.content}>
         <View style={styles.text}>
-          <RowText title={`${index + 1}. ${title}`}>
-            <DocumentFacts document={document} />
+          <RowText title={`${index + 1}.\u00A0${title}`}>
+            <DocumentMetadata document={document} />
           </RowText>
         </View>
         <View style={styles.buttons}>

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { DocumentPatch } from '@vault/domain';
-import { createOwner } from '../../../test/api-owner';
+import { createOwner, updateDocument } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
 import { createPdf } from '../../../test/fixtures/files';
 import { dragOnPage } from '../../../test/redaction/canvas-actions';
@@ -8,13 +8,12 @@ import { TEXT_BOX } from '../../../test/redaction/fixtures';
 import { inspectFirstPage } from '../../../test/redaction/inspect-first-page';
 import {
   createRedactedDocument,
-  patchDocument,
   setConnected,
   waitForSharedFile,
 } from '../../../test/redaction/redaction-actions';
 import { renderSignedInApp } from '../../../test/render-app';
-import { importPdf, leaveScreen } from '../../../test/scanner/scanner-actions';
-import { pressButton } from '../../../test/user-actions';
+import { importPdf } from '../../../test/scanner/scanner-actions';
+import { leaveScreen, pressButton } from '../../../test/user-actions';
 import { openDocument, waitForPreview } from '../../../test/vault/vault-actions';
 
 const UPLOAD = { method: 'PUT', path: '/v1/uploads/' };
@@ -170,7 +169,7 @@ describe('with redactions', () => {
   it('shares nothing when another phone has removed the boxes', async () => {
     const { owner, document, phone } = await openDetail({ redactions: [TEXT_BOX] });
     await pressButton('Send PDF');
-    await patchDocument(owner, document.id, { redactions: [] });
+    await updateDocument(owner, document.id, { redactions: [] });
 
     await pressButton('Send redacted copy');
 

@@ -5,7 +5,7 @@ import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { exportDocumentFile } from '../../sync/download-files';
-import { sharePdf } from './share-pdf';
+import { shareFile } from './share-file';
 import { usePrivateConfirmation } from './use-private-confirmation';
 import { VersionSheet } from './VersionSheet';
 
@@ -17,7 +17,7 @@ export function SendPdfButton({ document }: { document: VaultDocument }) {
 
   function shareOriginal(): Promise<void> {
     const writePdf = (path: string) => exportDocumentFile(account, document, path);
-    return sharePdf(account.platform, document.title, writePdf);
+    return shareFile(account.platform, document.title, 'pdf', writePdf);
   }
 
   const sendAction = useAction(async () => {

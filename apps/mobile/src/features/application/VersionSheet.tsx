@@ -5,11 +5,11 @@ import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { Banner } from '../../ui/Banner';
-import { BottomSheet } from '../../ui/BottomSheet';
+import { BottomSheet } from '../../ui/screen/BottomSheet';
 import { Text } from '../../ui/Text';
 import { OnlineActionButton } from '../links/OnlineActionButton';
 import { downloadRedactedCopy } from '../redaction/pdf-downloads';
-import { sharePdf } from './share-pdf';
+import { shareFile } from './share-file';
 
 interface VersionSheetProps {
   document: VaultDocument;
@@ -31,7 +31,7 @@ export function VersionSheet({ document, shareOriginal, onClose }: VersionSheetP
 
   const originalAction = useAction(() => shareOriginal().then(onClose));
   const redactedAction = useAction(async () => {
-    await sharePdf(account.platform, document.title, async (path) => {
+    await shareFile(account.platform, document.title, 'pdf', async (path) => {
       await downloadRedactedCopy(account, document, path);
       if (!isOpenRef.current) throw new Error(`Sharing of document ${document.id} was cancelled`);
     });

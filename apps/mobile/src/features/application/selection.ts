@@ -17,8 +17,9 @@ export interface DocumentSection {
 const isCv = ({ category }: VaultDocument) => category === 'cv';
 
 function sortByIssueDate(documents: VaultDocument[]): VaultDocument[] {
-  const getTime = ({ issueDate }: VaultDocument) => (issueDate ? Date.parse(issueDate) : 0);
-  return [...documents].sort((first, second) => getTime(second) - getTime(first));
+  return [...documents].sort((first, second) =>
+    (second.issueDate ?? '').localeCompare(first.issueDate ?? ''),
+  );
 }
 
 /**
@@ -29,13 +30,13 @@ export function groupInDefaultOrder(
   positions: Position[],
   documentsByPositionId: ReadonlyMap<string | null, VaultDocument[]>,
 ): DocumentSection[] {
-  const cvs = [...documentsByPositionId.values()].flat().filter(isCv);
+  const cvDocuments = [...documentsByPositionId.values()].flat().filter(isCv);
   const positionSections = [...positions, null].map((position) => {
     const documents = documentsByPositionId.get(position?.id ?? null) ?? [];
     const data = documents.filter((document) => !isCv(document));
     return { key: position?.id ?? 'unlinked', position, data };
   });
-  return [{ key: 'cv', position: null, data: cvs }, ...positionSections]
+  return [{ key: 'cv', position: null, data: cvDocuments }, ...positionSections]
     .filter(({ data }) => data.length > 0)
     .map((section) => ({ ...section, data: sortByIssueDate(section.data) }));
 }

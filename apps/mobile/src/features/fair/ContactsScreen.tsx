@@ -43,7 +43,7 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
         ListHeaderComponent={
           <>
             <Text color="textMuted" isTabular>
-              {`${fairName} · ${t('fair.contactCount', { count: contacts.length })}`}
+              {`${t('fair.contactCount', { count: contacts.length })} · ${fairName}`}
             </Text>
             <OutdatedContactsNotice failure={failure} />
           </>

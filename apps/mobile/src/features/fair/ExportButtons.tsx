@@ -1,16 +1,18 @@
-import type { Contact, CsvDelimiter } from '@vault/domain';
+import { formatContactsCsv, type Contact, type CsvDelimiter } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../../ui/controls/Button';
-import { exportContacts } from './export-contacts';
+import { shareFile } from '../application/share-file';
 
 export function ExportButtons({ fairName, contacts }: { fairName: string; contacts: Contact[] }) {
   const { t } = useTranslation();
   const platform = usePlatform();
   const { failure, start } = useAction((delimiter: CsvDelimiter) =>
-    exportContacts(platform, t('fair.fileTitle', { fairName }), contacts, delimiter),
+    shareFile(platform, t('fair.fileTitle', { fairName }), 'csv', (path) =>
+      platform.fileSystem.appendText(path, formatContactsCsv(contacts, delimiter)),
+    ),
   );
   return (
     <>

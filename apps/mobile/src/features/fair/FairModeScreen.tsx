@@ -74,7 +74,7 @@ export function FairModeScreen({ navigation }: ScreenProps<'FairMode'>) {
         renderRow={(link) => (
           <RadioRow
             title={getFairName(link)}
-            subtitle={t('links.documentCount', { count: link.documentIds.length })}
+            subtitle={t('timeline.documentCount', { count: link.documentIds.length })}
             isSelected={link === selectedLink}
             onSelect={() => setChosenLinkId(link.id)}
           >

@@ -7,11 +7,11 @@ import { LinkBadges } from './LinkBadges';
 export function LinkRow({ link }: { link: Link }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const documentCount = t('links.documentCount', { count: link.documentIds.length });
+  const documentCountText = t('timeline.documentCount', { count: link.documentIds.length });
   return (
     <ListRow
       title={link.label}
-      subtitle={[link.recipientName, documentCount].filter(Boolean).join(' · ')}
+      subtitle={[documentCountText, link.recipientName].filter(Boolean).join(' · ')}
       hasChevron
       onPress={() => navigation.navigate('LinkDetail', { linkId: link.id })}
     >

@@ -2,7 +2,7 @@ import type { VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/rows/ListRow';
 
 const PAGE_SIZE = 10;
 
@@ -10,7 +10,7 @@ interface AffectedDocumentsProps {
   entries: { document: VaultDocument; reason: string }[];
 }
 
-/** Rows that open each document's editor. Paged, because they stand inside a virtualised list. */
+/** Rows that open each document's editor. Paged, because they are nested in a virtualised list. */
 export function AffectedDocuments({ entries }: AffectedDocumentsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -30,7 +30,7 @@ export function AffectedDocuments({ entries }: AffectedDocumentsProps) {
       {entries.length > maxRowCount && (
         <ListRow
           icon="chevron-down"
-          title={t('redaction.notice.more', { number: entries.length - maxRowCount })}
+          title={t('redaction.notice.more', { remainingCount: entries.length - maxRowCount })}
           onPress={() => setMaxRowCount(maxRowCount + PAGE_SIZE)}
         />
       )}

@@ -4,7 +4,7 @@ import { useAccount } from '../../account/AccountContext';
 import { FailureBanner } from '../../errors/FailureBanner';
 import type { ScreenProps } from '../../navigation/routes';
 import { LoadingState } from '../../ui/LoadingState';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { downloadRedactedCopy, isRetryable } from './pdf-downloads';
 import { useTemporaryPdf } from './use-temporary-pdf';
 
@@ -14,7 +14,11 @@ export function RedactedCopyScreen({ route }: ScreenProps<'RedactedCopy'>) {
   const account = useAccount();
   const { PdfView } = account.platform.views;
   const { document } = route.params;
-  const { pdf, failure, retryWrite } = useTemporaryPdf(
+  const {
+    value: pdf,
+    failure,
+    retryLoad,
+  } = useTemporaryPdf(
     useCallback((path) => downloadRedactedCopy(account, document, path), [account, document]),
   );
 
@@ -25,7 +29,7 @@ export function RedactedCopyScreen({ route }: ScreenProps<'RedactedCopy'>) {
         <FailureBanner
           failure={failure}
           title={title}
-          onRetry={isRetryable(failure) ? retryWrite : undefined}
+          onRetry={isRetryable(failure) ? retryLoad : undefined}
         />
       </Screen>
     );

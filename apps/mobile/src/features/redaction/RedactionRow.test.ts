@@ -8,18 +8,17 @@ import {
   type Owner,
 } from '../../../test/api-owner';
 import { createPdf } from '../../../test/fixtures/files';
+import { downloadAsRecipient } from '../../../test/links/recipient';
 import { dragOnPage, layOutCanvas } from '../../../test/redaction/canvas-actions';
 import { EMPTY_PAGE, LOWER_BOX, PERSONAL_PAGE, TEXT_BOX } from '../../../test/redaction/fixtures';
 import {
   createRedactedDocument,
-  downloadAsRecipient,
-  renderWithRecognizedPage,
   setConnected,
   waitForCheckedDocument,
 } from '../../../test/redaction/redaction-actions';
-import { renderSignedInApp } from '../../../test/render-app';
-import { importPdf, leaveScreen } from '../../../test/scanner/scanner-actions';
-import { pressButton } from '../../../test/user-actions';
+import { renderSignedInApp, renderWithRecognizedPage } from '../../../test/render-app';
+import { importPdf } from '../../../test/scanner/scanner-actions';
+import { leaveScreen, pressButton } from '../../../test/user-actions';
 import { openDocument } from '../../../test/vault/vault-actions';
 
 let owner: Owner;
@@ -89,14 +88,19 @@ describe('after Replace with a one-page file', () => {
     return { phone, getRecipientStatus: async () => (await downloadAsRecipient(link, id)).status };
   }
 
-  it('hides the file from recipients until the boxes are confirmed', async () => {
+  it('hides the file from recipients while the boxes are unconfirmed', async () => {
     const { getRecipientStatus } = await replaceFile([TEXT_BOX]);
-    const statusBefore = await getRecipientStatus();
+
+    expect(await getRecipientStatus()).toBe(404);
+  });
+
+  it('serves the file once the boxes are confirmed', async () => {
+    const { getRecipientStatus } = await replaceFile([TEXT_BOX]);
 
     await pressButton('Confirm boxes');
     await waitForCheckedDocument(owner);
 
-    expect([statusBefore, await getRecipientStatus()]).toEqual([404, 200]);
+    expect(await getRecipientStatus()).toBe(200);
   });
 
   it('drops the boxes of pages that no longer exist', async () => {

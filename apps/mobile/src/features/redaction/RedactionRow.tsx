@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/store';
 import { selectIsConnected } from '../../store/sync-selectors';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/rows/ListRow';
 import { Text } from '../../ui/Text';
 import { selectRedactionWarning } from './redaction-warning';
 

@@ -8,26 +8,17 @@ import {
   type Owner,
 } from '../../../test/api-owner';
 import { createPdf } from '../../../test/fixtures/files';
-import { EMPTY_PAGE, PERSONAL_PAGE } from '../../../test/redaction/fixtures';
-import { matchNumbers } from '../../../test/redaction/match-numbers';
 import {
-  renderWithRecognizedPage,
-  waitForCheckedDocument,
-  waitForDocumentRequest,
-} from '../../../test/redaction/redaction-actions';
-import { renderSignedInApp } from '../../../test/render-app';
-import {
-  importPdf,
-  selectOption,
-  sharePdf,
-  toggleSwitch,
-  waitForRecognition,
-} from '../../../test/scanner/scanner-actions';
-import { pressButton } from '../../../test/user-actions';
-import { openDocument } from '../../../test/vault/vault-actions';
-
-const BIRTH_DATE_BOX = matchNumbers({ pageIndex: 0, top: 0.188 });
-const SALUTATION_BOX = matchNumbers({ pageIndex: 0, top: 0.124 });
+  BIRTH_DATE_BOX,
+  EMPTY_PAGE,
+  PERSONAL_PAGE,
+  SALUTATION_BOX,
+} from '../../../test/redaction/fixtures';
+import { waitForCheckedDocument } from '../../../test/redaction/redaction-actions';
+import { renderSignedInApp, renderWithRecognizedPage } from '../../../test/render-app';
+import { importPdf, sharePdf, waitForRecognition } from '../../../test/scanner/scanner-actions';
+import { openTab, pressButton, pressControl, selectOption } from '../../../test/user-actions';
+import { openDocument, waitForDocumentRequest } from '../../../test/vault/vault-actions';
 
 let owner: Owner;
 
@@ -82,7 +73,7 @@ it('announces the boxes above Save', async () => {
 it('adds no box when the owner declines it', async () => {
   const { phone } = await reviewNewDocument({ hideAge: true });
 
-  await toggleSwitch(/Black out date of birth/);
+  await pressControl('switch', /Black out date of birth/);
   await pressButton('Save');
 
   expect(await waitForDocumentRequest(phone, 'PUT')).not.toHaveProperty('redactions');
@@ -133,4 +124,18 @@ it('covers the birth date in the replacement of a shared file', async () => {
     fileVersion: 2,
     redactions: [BIRTH_DATE_BOX],
   });
+});
+
+it('covers the birth date in the renewal of a shared certificate', async () => {
+  const { id } = await createDocument(owner, { certType: 'first_aid', issueDate: '2022-05-01' });
+  await createLink(owner, { documentIds: [id], hideAge: true, hideGender: false });
+  const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
+  await openTab('Reminders');
+  await pressButton(/Add renewal/);
+  await importPdf(phone, await createPdf());
+  await waitForRecognition();
+
+  await pressButton('Save');
+
+  expect((await waitForCheckedDocument(owner)).redactions).toEqual([BIRTH_DATE_BOX]);
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner';
-import { Sheet } from '../../ui/Sheet';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { SwitchRow } from '../../ui/rows/SwitchRow';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
 import type { ReviewRedactions } from './use-review-redactions';
 
@@ -34,7 +34,7 @@ export function ReviewRedactionNotice({ review }: { review: ReviewRedactions }) 
   );
 }
 
-/** Stands above Save, because the switches of the notice can be scrolled out of view. */
+/** Belongs above Save, because the switches of the notice can be scrolled out of view. */
 export function ReviewRedactionSummary({ review }: { review: ReviewRedactions }) {
   const { t } = useTranslation();
   const kindNames = review.offeredKinds

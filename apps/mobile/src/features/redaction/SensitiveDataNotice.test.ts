@@ -13,16 +13,16 @@ import { createPdf, readSample } from '../../../test/fixtures/files';
 import { submitLink } from '../../../test/links/link-actions';
 import { getNewestLink } from '../../../test/links/link-owner';
 import { readPageTexts } from '../../../test/links/read-page-texts';
-import { EMPTY_PAGE, LOWER_BOX, PERSONAL_PAGE } from '../../../test/redaction/fixtures';
-import { matchNumbers } from '../../../test/redaction/match-numbers';
+import { downloadAsRecipient } from '../../../test/links/recipient';
 import {
-  createRedactedDocument,
-  downloadAsRecipient,
-  renderWithRecognizedPage,
-} from '../../../test/redaction/redaction-actions';
-import { createPhone, renderApp, storeSession } from '../../../test/render-app';
-import { toggleSwitch } from '../../../test/scanner/scanner-actions';
-import { enterText, openTab, pressButton } from '../../../test/user-actions';
+  EMPTY_PAGE,
+  LOWER_BOX,
+  PERSONAL_PAGE,
+  SALUTATION_BOX,
+} from '../../../test/redaction/fixtures';
+import { createRedactedDocument } from '../../../test/redaction/redaction-actions';
+import { createSignedInPhone, renderApp, renderWithRecognizedPage } from '../../../test/render-app';
+import { enterText, openTab, pressButton, pressControl } from '../../../test/user-actions';
 import { recognizePage } from '../../indexing/page-images';
 
 let owner: Owner;
@@ -40,7 +40,7 @@ async function startLinkWithAllDocuments(switchName: RegExp): Promise<void> {
   await openTab('Links');
   await pressButton('New link');
   await pressButton('Select all');
-  await toggleSwitch(switchName);
+  await pressControl('switch', switchName);
 }
 
 async function coverAllAndCreateLink(): Promise<void> {
@@ -60,8 +60,7 @@ async function readAllText(phone: FakePlatform, bytes: Uint8Array): Promise<stri
 
 it('removes the birth date of the employer reference from the download of a recipient', async () => {
   const { id } = await createDocument(owner, { pdf: readSample('employer-reference.pdf') });
-  const phone = await createPhone();
-  await storeSession(phone, owner);
+  const phone = await createSignedInPhone(owner);
   await renderApp({ ...phone, textRecognizer: createTesseractTextRecognizer(phone.disk) });
   await startLinkWithAllDocuments(/Hide age/);
 
@@ -83,10 +82,9 @@ it('adds a box to every affected document and keeps its other boxes', async () =
   await coverAllAndCreateLink();
 
   const { documents } = await getSnapshot(owner);
-  const salutationBox = matchNumbers({ top: 0.124 });
   expect(documents.map(({ redactions }) => redactions)).toEqual([
-    [salutationBox],
-    [LOWER_BOX, salutationBox],
+    [SALUTATION_BOX],
+    [LOWER_BOX, SALUTATION_BOX],
   ]);
 });
 
@@ -104,10 +102,9 @@ it.each([
 
 it('lists a document as not yet checked until its text is recognised', async () => {
   await createDocument(owner);
-  const phone = await createPhone();
+  const phone = await createSignedInPhone(owner);
   phone.textRecognizer.setNextPages([PERSONAL_PAGE]);
   const releaseResults = phone.textRecognizer.holdResults();
-  await storeSession(phone, owner);
   await renderApp(phone);
   await startLinkWithAllDocuments(/Hide age/);
   await screen.findByText('Not yet checked');

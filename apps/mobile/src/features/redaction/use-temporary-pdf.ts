@@ -1,41 +1,25 @@
-import { useEffect, useState } from 'react';
-import { toFailure, type Failure } from '../../errors/app-error';
+import { useCallback } from 'react';
+import { useLoader, type Loader } from '../../errors/use-loader';
 import { usePlatform } from '../../platform/PlatformContext';
-import { withTemporaryDirectory } from '../../platform/temporary-directory';
+import { writeTemporaryPdf } from '../vault/plaintext-files';
 
 export interface TemporaryPdf {
   path: string;
   sizeBytes: number;
 }
 
-/** Holds the file that `writePdf` creates, and deletes it on unmount, when `signal` aborts too. */
-export function useTemporaryPdf(writePdf: (path: string, signal: AbortSignal) => Promise<void>) {
+/** `writePdf` must be memoised. On unmount, `signal` aborts and the file is deleted. */
+export function useTemporaryPdf(
+  writePdf: (path: string, signal: AbortSignal) => Promise<void>,
+): Loader<TemporaryPdf> {
   const { fileSystem } = usePlatform();
-  const [pdf, setPdf] = useState<TemporaryPdf | null>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const [retryCount, setRetryCount] = useState(0);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const abortEvent = new Promise((resolve) => signal.addEventListener('abort', resolve));
-
-    withTemporaryDirectory(fileSystem, async (directory) => {
-      const path = `${directory}/document.pdf`;
-      await writePdf(path, signal);
-      const sizeBytes = await fileSystem.getSizeBytes(path);
-      if (!signal.aborted) setPdf({ path, sizeBytes });
-      await abortEvent;
-    }).catch((error: unknown) => {
-      if (!signal.aborted) setFailure(toFailure(error));
-    });
-
-    return () => {
-      controller.abort();
-      setPdf(null);
-      setFailure(null);
-    };
-  }, [fileSystem, retryCount, writePdf]);
-
-  return { pdf, failure, retryWrite: () => setRetryCount(retryCount + 1) };
+  const loadPdf = useCallback(
+    (signal: AbortSignal) =>
+      writeTemporaryPdf(fileSystem, signal, async (path) => {
+        await writePdf(path, signal);
+        return { path, sizeBytes: await fileSystem.getSizeBytes(path) };
+      }),
+    [fileSystem, writePdf],
+  );
+  return useLoader(loadPdf);
 }

@@ -23,8 +23,6 @@ export const application = defineTranslations({
     emptyTitle: 'No documents yet',
     emptyMessage: 'Add your CV and certificates, then join them into one PDF for job portals.',
     addDocument: 'Add document',
-    documentCount_one: '{{count}} document',
-    documentCount_other: '{{count}} documents',
     redacted: 'Redacted',
     sizeLimit: 'Size limit',
     noLimit: 'None',
@@ -70,8 +68,6 @@ export const application = defineTranslations({
     emptyMessage:
       'Fügen Sie Lebenslauf und Zeugnisse hinzu und machen Sie daraus ein PDF für Jobportale.',
     addDocument: 'Dokument hinzufügen',
-    documentCount_one: '{{count}} Dokument',
-    documentCount_other: '{{count}} Dokumente',
     redacted: 'Geschwärzt',
     sizeLimit: 'Höchstgröße',
     noLimit: 'Keine',

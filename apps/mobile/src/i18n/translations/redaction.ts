@@ -31,10 +31,16 @@ export const redaction = defineTranslations({
       uncheckedTitle: 'Not yet checked',
       unread: 'Not all of its text has been read. Check it yourself.',
       replaced: 'The file was replaced. Check its boxes.',
-      more: '{{number}} more',
+      more: '{{remainingCount}} more',
       checking: 'Checking the documents…',
       nothingFound:
         'Nothing left to black out was found. Photos, names and handwriting are not checked.',
+    },
+    summary: {
+      exposed_one: '{{count}} document still shows your age or gender.',
+      exposed_other: '{{count}} documents still show your age or gender.',
+      unchecked_one: '{{count}} document is not checked for age or gender.',
+      unchecked_other: '{{count}} documents are not checked for age or gender.',
     },
     review: {
       birthDate: 'This document prints it, and a link hides your age.',
@@ -71,7 +77,7 @@ export const redaction = defineTranslations({
       boxes: 'Black boxes',
       lines: 'Recognised lines',
       coverText: 'Black out “{{text}}”',
-      removeBox: 'Remove box {{number}}',
+      removeBox: 'Remove box {{boxNumber}}',
       boxLocation: 'In: {{text}}',
       noLines: 'No text has been recognised on this page. You can still draw boxes.',
     },
@@ -110,10 +116,16 @@ export const redaction = defineTranslations({
       uncheckedTitle: 'Noch nicht geprüft',
       unread: 'Der Text wurde nicht vollständig gelesen. Bitte prüfen Sie selbst.',
       replaced: 'Die Datei wurde ersetzt. Prüfen Sie die Schwärzungen.',
-      more: '{{number}} weitere',
+      more: '{{remainingCount}} weitere',
       checking: 'Die Dokumente werden geprüft …',
       nothingFound:
         'Es wurde nichts mehr zum Schwärzen gefunden. Fotos, Namen und Handschrift werden nicht geprüft.',
+    },
+    summary: {
+      exposed_one: '{{count}} Dokument nennt noch Alter oder Geschlecht.',
+      exposed_other: '{{count}} Dokumente nennen noch Alter oder Geschlecht.',
+      unchecked_one: '{{count}} Dokument ist nicht auf Alter und Geschlecht geprüft.',
+      unchecked_other: '{{count}} Dokumente sind nicht auf Alter und Geschlecht geprüft.',
     },
     review: {
       birthDate: 'Es steht im Dokument, und ein Link verbirgt Ihr Alter.',
@@ -150,7 +162,7 @@ export const redaction = defineTranslations({
       boxes: 'Schwärzungen',
       lines: 'Erkannte Zeilen',
       coverText: '„{{text}}“ schwärzen',
-      removeBox: 'Balken {{number}} entfernen',
+      removeBox: 'Balken {{boxNumber}} entfernen',
       boxLocation: 'In: {{text}}',
       noLines: 'Auf dieser Seite wurde bisher kein Text erkannt. Sie können Balken zeichnen.',
     },

@@ -5,18 +5,21 @@ import { TextField } from '../../../ui/form/TextField';
 import { Screen } from '../../../ui/screen/Screen';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { SheetContent } from '../../../ui/sheet/SheetContent';
+import { SensitiveDataSummary } from '../../redaction/SensitiveDataSummary';
 import { OnlineActionButton } from '../OnlineActionButton';
 import { LastDayField } from './LastDayField';
 import { ProtectionFields } from './ProtectionFields';
 import { RecipientFields } from './RecipientFields';
 import { SelectionList } from './SelectionList';
 import { useLinkEditor } from './use-link-editor';
+import { useSensitiveDataProps } from './use-sensitive-data-props';
 import { VisibilityFields } from './VisibilityFields';
 
 export function LinkEditorScreen({ navigation, route }: ScreenProps<'LinkEditor'>) {
   const { t } = useTranslation();
   const { form, editedLink, initialValues, saveAction } = useLinkEditor(route.params);
   const { control } = form;
+  const sensitiveDataProps = useSensitiveDataProps(control);
 
   useLayoutEffect(() => {
     if (editedLink) navigation.setOptions({ title: t('links.editor.editTitle') });
@@ -42,11 +45,14 @@ export function LinkEditorScreen({ navigation, route }: ScreenProps<'LinkEditor'
     </>
   );
   const saveLabel = t(editedLink ? 'common.save' : 'links.editor.create');
+  const footer = (
+    <>
+      <SensitiveDataSummary {...sensitiveDataProps} />
+      <OnlineActionButton label={saveLabel} action={saveAction} />
+    </>
+  );
   return (
-    <Screen
-      isScrollable={false}
-      footer={<OnlineActionButton label={saveLabel} action={saveAction} />}
-    >
+    <Screen isScrollable={false} footer={footer}>
       <SelectionList
         form={form}
         header={<RecipientFields control={control} initialValues={initialValues} />}

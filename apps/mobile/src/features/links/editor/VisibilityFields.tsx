@@ -1,20 +1,15 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../../ui/form/SwitchField';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { SensitiveDataNotice } from '../../redaction/SensitiveDataNotice';
-import { useSelectedDocuments } from '../use-selected-documents';
 import type { LinkForm } from './link-form';
+import { useSensitiveDataProps } from './use-sensitive-data-props';
 
 const SWITCH_NAMES = ['includeNewDocuments', 'hideAge', 'hideGender'] as const;
 
 export function VisibilityFields({ control }: Pick<LinkForm, 'control'>) {
   const { t } = useTranslation();
-  const [documentIds, hideAge, hideGender] = useWatch({
-    control,
-    name: ['documentIds', 'hideAge', 'hideGender'],
-  });
-  const documents = useSelectedDocuments(documentIds);
+  const sensitiveDataProps = useSensitiveDataProps(control);
   return (
     <>
       <Sheet title={t('links.editor.visibility')}>
@@ -28,7 +23,7 @@ export function VisibilityFields({ control }: Pick<LinkForm, 'control'>) {
           />
         ))}
       </Sheet>
-      <SensitiveDataNotice documents={documents} hideAge={hideAge} hideGender={hideGender} />
+      <SensitiveDataNotice {...sensitiveDataProps} />
     </>
   );
 }

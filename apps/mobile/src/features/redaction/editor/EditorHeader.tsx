@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { FailureBanner } from '../../../errors/FailureBanner';
 import { useAction } from '../../../errors/use-action';
 import { useAppNavigation } from '../../../navigation/routes';
-import { usePlatform } from '../../../platform/PlatformContext';
 import { Banner } from '../../../ui/Banner';
-import { IconButton } from '../../../ui/IconButton';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { IconButton } from '../../../ui/controls/IconButton';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { spacing } from '../../../ui/theme/tokens';
+import { useConfirmation } from '../../../ui/use-confirmation';
 import { EDITOR_MODES, type Editor } from './use-editor';
 import { useSaveBoxes } from './use-save-boxes';
 
 function useViewCopyAction(document: VaultDocument, editor: Editor) {
   const { t } = useTranslation();
-  const { dialogs } = usePlatform();
+  const requestConfirmation = useConfirmation();
   const navigation = useAppNavigation();
   const saveBoxes = useSaveBoxes(document, editor);
 
@@ -23,12 +23,10 @@ function useViewCopyAction(document: VaultDocument, editor: Editor) {
       navigation.navigate('RedactedCopy', { document });
       return;
     }
-    const isConfirmed = await dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('redaction.copy.saveTitle'),
       message: t('redaction.copy.saveMessage'),
       confirmLabel: t('common.save'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: false,
     });
     const redactions = isConfirmed ? await saveBoxes() : null;
     if (redactions) navigation.navigate('RedactedCopy', { document: { ...document, redactions } });

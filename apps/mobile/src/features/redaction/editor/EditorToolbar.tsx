@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../ui/IconButton';
+import { IconButton } from '../../../ui/controls/IconButton';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';

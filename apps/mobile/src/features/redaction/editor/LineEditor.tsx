@@ -1,9 +1,9 @@
 import type { Redaction } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui/Banner';
-import { CheckboxRow } from '../../../ui/CheckboxRow';
-import { ListRow } from '../../../ui/ListRow';
-import { SheetSectionList } from '../../../ui/SheetSectionList';
+import { CheckboxRow } from '../../../ui/rows/CheckboxRow';
+import { ListRow } from '../../../ui/rows/ListRow';
+import { SheetSectionList } from '../../../ui/sheet/SheetSectionList';
 import { hasOverlap } from '../geometry';
 import { hasRedaction, isCovered } from '../redactions';
 import type { SensitiveKind } from '../sensitive-data';
@@ -12,7 +12,7 @@ import type { Editor } from './use-editor';
 
 type Item = { redaction: Redaction } & (
   | { type: 'suggestion'; text: string; kind: SensitiveKind }
-  | { type: 'box'; number: number }
+  | { type: 'box'; boxNumber: number }
   | { type: 'line'; text: string }
 );
 
@@ -46,7 +46,7 @@ function ItemRow({ item, editor }: { item: Item; editor: Editor }) {
     return (
       <ListRow
         icon="trash"
-        title={t('redaction.editor.removeBox', { number: item.number })}
+        title={t('redaction.editor.removeBox', { boxNumber: item.boxNumber })}
         subtitle={text && t('redaction.editor.boxLocation', { text })}
         onPress={() => removeBox(redaction)}
       />
@@ -82,7 +82,7 @@ export function LineEditor({ editor }: { editor: Editor }) {
     {
       key: 'boxes',
       title: t('redaction.editor.boxes'),
-      data: boxes.map((redaction, index) => ({ type: 'box', redaction, number: index + 1 })),
+      data: boxes.map((redaction, index) => ({ type: 'box', redaction, boxNumber: index + 1 })),
     },
   ];
 

@@ -1,14 +1,13 @@
-import type { VaultDocument } from '@vault/domain';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLoader } from '../../../errors/use-loader';
 import { createJpegUri, PAGE_DIMENSION, readAndDeleteFile } from '../../../indexing/page-images';
-import type { AccountServices } from '../../../store/local-store';
-import { IconButton } from '../../../ui/IconButton';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { IconButton } from '../../../ui/controls/IconButton';
 import { LoadingState } from '../../../ui/LoadingState';
 import { createStyles } from '../../../ui/theme/create-styles';
 import { FileFailureBanner } from '../../vault/FileFailureBanner';
-import { useDocumentFile } from '../../vault/use-document-file';
 import type { Size } from '../geometry';
 import { EditorToolbar } from './EditorToolbar';
 import { PageCanvas } from './PageCanvas';
@@ -19,31 +18,23 @@ import { INITIAL_VIEWPORT, MAX_ZOOM, MIN_ZOOM, scaleViewport } from './viewport'
 
 const ZOOM_FACTOR = 2;
 
-interface PageEditorProps {
-  document: VaultDocument;
-  pdfPath: string;
-  editor: Editor;
-}
-
 /** The image exists only in memory. */
-function useRenderedPage(document: VaultDocument, pdfPath: string, pageIndex: number) {
-  const renderPage = useCallback(
-    async ({ platform: { fileSystem, pdfRenderer } }: AccountServices): Promise<RenderedPage> => {
-      const { path, ...size } = await pdfRenderer.renderPage(pdfPath, pageIndex, PAGE_DIMENSION);
-      const base64Chunks = await readAndDeleteFile(fileSystem, path);
-      return { ...size, uri: createJpegUri(base64Chunks.join('')) };
-    },
-    [pageIndex, pdfPath],
-  );
-  return useDocumentFile(document, renderPage);
+function useRenderedPage(pdfPath: string, pageIndex: number) {
+  const { fileSystem, pdfRenderer } = usePlatform();
+  const renderPage = useCallback(async (): Promise<RenderedPage> => {
+    const { path, ...size } = await pdfRenderer.renderPage(pdfPath, pageIndex, PAGE_DIMENSION);
+    const base64Chunks = await readAndDeleteFile(fileSystem, path);
+    return { ...size, uri: createJpegUri(base64Chunks.join('')) };
+  }, [fileSystem, pageIndex, pdfPath, pdfRenderer]);
+  return useLoader(renderPage);
 }
 
 /** Shows one page outside any scroll view, so that no drag competes with scrolling. */
-export function PageEditor({ document, pdfPath, editor }: PageEditorProps) {
+export function PageEditor({ pdfPath, editor }: { pdfPath: string; editor: Editor }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { pageIndex, selectedBox } = editor;
-  const { value: image, failure, retryLoad } = useRenderedPage(document, pdfPath, pageIndex);
+  const { value: image, failure, retryLoad } = useRenderedPage(pdfPath, pageIndex);
   const [canvas, setCanvas] = useState<Size | null>(null);
   const [viewport, setViewport] = useState(INITIAL_VIEWPORT);
 

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { RecognizedPage, Redaction } from '@vault/domain';
-import { createOwner } from '../../../../test/api-owner';
+import { createOwner, updateDocument } from '../../../../test/api-owner';
 import type { FakePlatform } from '../../../../test/fakes/fake-platform';
 import { createPdf } from '../../../../test/fixtures/files';
 import {
@@ -17,16 +17,10 @@ import {
 } from '../../../../test/redaction/fixtures';
 import { inspectFirstPage } from '../../../../test/redaction/inspect-first-page';
 import { matchNumbers } from '../../../../test/redaction/match-numbers';
-import {
-  createRedactedDocument,
-  patchDocument,
-  pressControl,
-  renderWithRecognizedPage,
-  waitForDocumentRequest,
-} from '../../../../test/redaction/redaction-actions';
-import { leaveScreen } from '../../../../test/scanner/scanner-actions';
-import { pressButton } from '../../../../test/user-actions';
-import { openDocument } from '../../../../test/vault/vault-actions';
+import { createRedactedDocument } from '../../../../test/redaction/redaction-actions';
+import { renderWithRecognizedPage } from '../../../../test/render-app';
+import { leaveScreen, pressButton, pressControl } from '../../../../test/user-actions';
+import { openDocument, waitForDocumentRequest } from '../../../../test/vault/vault-actions';
 
 interface EditorOptions {
   redactions?: Redaction[];
@@ -216,7 +210,7 @@ it('keeps a box that another phone adds during editing', async () => {
   const { owner, document, phone } = await openEditor();
   await dragOnPage([0.2, 0.3], [0.7, 0.35]);
 
-  await patchDocument(owner, document.id, { redactions: [LOWER_BOX] });
+  await updateDocument(owner, document.id, { redactions: [LOWER_BOX] });
   act(() => phone.device.setAppState('active'));
   await screen.findByText('1 black box', { includeHiddenElements: true });
 

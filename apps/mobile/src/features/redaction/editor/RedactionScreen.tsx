@@ -9,7 +9,7 @@ import { useDiscardConfirmation } from '../../../navigation/use-discard-confirma
 import { selectDocument } from '../../../store/selectors';
 import { useAppSelector } from '../../../store/store';
 import { LoadingState } from '../../../ui/LoadingState';
-import { Screen } from '../../../ui/Screen';
+import { Screen } from '../../../ui/screen/Screen';
 import { Text } from '../../../ui/Text';
 import { typography } from '../../../ui/theme/tokens';
 import { FileFailureBanner } from '../../vault/FileFailureBanner';
@@ -21,18 +21,18 @@ import { PageEditor } from './PageEditor';
 import { useEditor, type Editor } from './use-editor';
 import { useSaveBoxes } from './use-save-boxes';
 
-function EditorHint({ editor, isReview }: { editor: Editor; isReview: boolean }) {
+function EditorHint({ editor, needsConfirmation }: { editor: Editor; needsConfirmation: boolean }) {
   const { t } = useTranslation();
   const modeHint = editor.selectedBox ? 'selected' : editor.mode;
   return (
     <Text
-      variant={isReview ? 'label' : 'secondary'}
-      color={isReview ? 'danger' : 'textMuted'}
+      variant={needsConfirmation ? 'label' : 'secondary'}
+      color={needsConfirmation ? 'danger' : 'textMuted'}
       isCentered
       maxFontSizeMultiplier={1.3}
       style={styles.hint}
     >
-      {t(`redaction.editor.hints.${isReview ? 'review' : modeHint}`)}
+      {t(`redaction.editor.hints.${needsConfirmation ? 'review' : modeHint}`)}
     </Text>
   );
 }
@@ -43,7 +43,7 @@ function RedactionEditor({ document, pdfPath }: { document: VaultDocument; pdfPa
   const editor = useEditor(document);
   const markSaved = useDiscardConfirmation(editor.draft.hasEdits);
   const saveBoxes = useSaveBoxes(document, editor);
-  const isReview = hasOutdatedRedactions(document);
+  const needsConfirmation = hasOutdatedRedactions(document);
 
   const saveAction = useAction(async () => {
     if (!(await saveBoxes())) return;
@@ -54,9 +54,9 @@ function RedactionEditor({ document, pdfPath }: { document: VaultDocument; pdfPa
   const header = <EditorHeader document={document} editor={editor} />;
   const footer = (
     <>
-      <EditorHint editor={editor} isReview={isReview} />
+      <EditorHint editor={editor} needsConfirmation={needsConfirmation} />
       <ActionButton
-        label={t(isReview ? 'redaction.editor.confirm' : 'common.save')}
+        label={t(needsConfirmation ? 'redaction.editor.confirm' : 'common.save')}
         action={saveAction}
       />
     </>
@@ -67,7 +67,7 @@ function RedactionEditor({ document, pdfPath }: { document: VaultDocument; pdfPa
       {editor.mode === 'lines' ? (
         <LineEditor editor={editor} />
       ) : (
-        <PageEditor key={editor.pageIndex} document={document} pdfPath={pdfPath} editor={editor} />
+        <PageEditor key={editor.pageIndex} pdfPath={pdfPath} editor={editor} />
       )}
     </Screen>
   );

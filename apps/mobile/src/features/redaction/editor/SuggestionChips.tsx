@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../../ui/Chip';
+import { Chip } from '../../../ui/controls/Chip';
 import { spacing } from '../../../ui/theme/tokens';
 import { listKinds } from '../sensitive-data';
 import type { Editor } from './use-editor';

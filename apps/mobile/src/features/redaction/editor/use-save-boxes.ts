@@ -1,13 +1,13 @@
 import { hasOutdatedRedactions, type Redaction, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { usePlatform } from '../../../platform/PlatformContext';
+import { useConfirmation } from '../../../ui/use-confirmation';
 import { listKinds } from '../sensitive-data';
 import type { Editor } from './use-editor';
 
 /** Returns a function that resolves to the saved boxes, or to `null` if the user keeps editing. */
 export function useSaveBoxes(document: VaultDocument, editor: Editor) {
   const { t } = useTranslation();
-  const { dialogs } = usePlatform();
+  const requestConfirmation = useConfirmation();
 
   /** The previous file's boxes rarely align with the same text in a new scan. */
   async function confirmUncoveredText(): Promise<boolean> {
@@ -19,7 +19,7 @@ export function useSaveBoxes(document: VaultDocument, editor: Editor) {
     const kindNames = listKinds(editor.suggestions).map((kind) =>
       t(`redaction.review.kinds.${kind}`),
     );
-    return dialogs.requestConfirmation({
+    return requestConfirmation({
       title: t('redaction.editor.uncoveredTitle'),
       message: t('redaction.editor.uncoveredMessage', { kinds: kindNames.join(', ') }),
       confirmLabel: t('redaction.editor.confirmAnyway'),

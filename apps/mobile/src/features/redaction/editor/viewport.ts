@@ -18,7 +18,7 @@ export interface CanvasLayout {
   image: Size;
 }
 
-/** Zooming in from here shows the top of the page, where personal details usually stand. */
+/** Zooming in from here shows the top of the page, where personal details are usually printed. */
 export const INITIAL_VIEWPORT: Viewport = { zoom: MIN_ZOOM, center: { x: 0.5, y: 0.25 } };
 
 /** Centres a page that fits the canvas, and stops a larger one at `margin`. */

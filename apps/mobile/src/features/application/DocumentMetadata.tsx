@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 import { WrapRow } from '../../ui/WrapRow';
 
 /** The lines below a document's title in the lists of an application. */
-export function DocumentFacts({ document }: { document: VaultDocument }) {
+export function DocumentMetadata({ document }: { document: VaultDocument }) {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const { pageCount, sizeBytes, redactions } = document;
