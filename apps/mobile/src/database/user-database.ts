@@ -37,8 +37,8 @@ async function readOrCreateKey(platform: Platform, userId: string): Promise<stri
     throw new AppError('database_key_lost', `The database of userId ${userId} has no key`);
   }
 
-  // 244 bits from the platform's secure generator.
-  const newKey = generateUuid() + generateUuid();
+  // 64 hexadecimal digits, SQLCipher's raw key format, with 244 bits from the secure generator.
+  const newKey = (generateUuid() + generateUuid()).replaceAll('-', '');
   await writeSecret(platform.secretStore, getKeyName(userId), newKey);
   return newKey;
 }
