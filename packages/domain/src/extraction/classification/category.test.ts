@@ -29,6 +29,9 @@ describe('category', () => {
     ['id', ['ROTH<<ANNA<<<<<<<<<<<<<<<<<<<<']],
     ['id', ['Standesamt Graz', 'Vater: Josef Roth', 'Mutter: Eva Roth']],
     ['id', ['Hans Maier', 'GdB 80']],
+    ['id', ['Registry of Births', 'Certified on 11 August 2003']],
+    ['id', ['Date of birth: 07/12/1982', 'Wexcombe County Council']],
+    ['certificate', ['Verhalten\tgut', 'Mathematik\tausreichend', '2. Halbjahr']],
     ['reference', ['Sie arbeitete stets zu unserer vollen Zufriedenheit.']],
     ['cv', ['Education', '2016 - 2018\tLeeds City College', 'Skills']],
   ])('is %s without a heading, by its wording', (expected, rows) => {
@@ -45,6 +48,19 @@ describe('category', () => {
     expect(extractFromRows([row, 'Anna Roth', 'Staplerschein']).category).toBe('certificate');
   });
 
+  it.each([
+    ['id', ['# Ausweis', 'für schwerbehinderte Menschen', 'Gültig bis 02/2028']],
+    ['reference', ['# Bestätigung', 'Er steht bei uns in einem Arbeitsverhältnis.']],
+  ])('is %s below a generic heading, by its wording', (expected, rows) => {
+    expect(extractFromRows(rows).category).toBe(expected);
+  });
+
+  it('of a reference that mentions a licence in a sentence is reference', () => {
+    const fields = extractFromRows(['He drove the forklift for us and was our first trainer.']);
+
+    expect(fields.category).toBe('reference');
+  });
+
   it('of a payroll course is certificate', () => {
     const fields = extractFromRows([
       '# Zertifikat',
@@ -57,7 +73,7 @@ describe('category', () => {
   });
 
   it("of an authority's letter about a disability is id", () => {
-    const fields = extractFromRows(['# Bescheid', 'Der Grad der Behinderung (GdB) beträgt 50.']);
+    const fields = extractFromRows(['# Bescheid', 'Es wird ein GdB von 50 festgestellt.']);
 
     expect(fields.category).toBe('id');
   });

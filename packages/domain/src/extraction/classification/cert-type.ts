@@ -31,10 +31,12 @@ function scoreCertType(code: DefaultCertTypeCode, foldedText: string, largeText:
   );
 }
 
+function cutAtDisclaimer({ foldedText }: TextLine): string {
+  return foldedText.slice(0, DISCLAIMER_WORDS.findMatches(foldedText)[0]?.startIndex);
+}
+
 export function findCertType(lines: readonly TextLine[]): DefaultCertTypeCode | null {
-  const foldedText = joinFoldedText(
-    lines.filter((line) => !DISCLAIMER_WORDS.hasMatch(line.foldedText)),
-  );
+  const foldedText = lines.map(cutAtDisclaimer).join(' ');
   if (PERMANENT_QUALIFICATIONS.hasMatch(foldedText)) return null;
   const largeText = joinFoldedText(
     lines.filter(({ relativeSize }) => relativeSize >= LARGE_TEXT_SIZE),

@@ -1,6 +1,9 @@
 import type { CategoryKeywords } from '../keywords/category-keywords';
+import { CONCLUSIVE_IDENTITY_TERMS } from '../keywords/private-categories';
+import { sumWeights } from '../scoring';
 
 const STRONG_TERM_SCORE = 2;
+const CONCLUSIVE_TERM_SCORE = 4;
 const MACHINE_READABLE_ZONE_SCORE = 8;
 const MACHINE_READABLE_ZONE_PATTERN = /[a-z\d]<<[a-z\d<]*<<|\d{7}[mfx<]\d{7}/;
 
@@ -41,9 +44,13 @@ export function scoreTerms(keywords: CategoryKeywords, foldedText: string): numb
     weakTerms.countDistinctMatches(foldedText);
   switch (category) {
     case 'id':
-      return MACHINE_READABLE_ZONE_PATTERN.test(foldedText)
-        ? score + MACHINE_READABLE_ZONE_SCORE
-        : score;
+      return (
+        score +
+        sumWeights([
+          [MACHINE_READABLE_ZONE_PATTERN.test(foldedText), MACHINE_READABLE_ZONE_SCORE],
+          [CONCLUSIVE_IDENTITY_TERMS.hasMatch(foldedText), CONCLUSIVE_TERM_SCORE],
+        ])
+      );
     case 'payslip':
       // A payroll course or a payroll clerk's reference has the terms, but not the amounts.
       return (

@@ -95,6 +95,8 @@ export function getDateRole(range: LineRange): DateRole {
   const textAfter = line.text.slice(endIndex);
   const isContinued = CONTINUATION_PATTERN.test(textAfter);
 
+  // In `Die Anerkennung gilt bis`, the label is not about this document.
+  if (IMPRINT_WORDS.hasMatch(textBefore.replace(/^.*[\d|·•-]/, ''))) return 'unrelated';
   const inlineRole =
     NUMBERED_FIELD_ROLES[trimFiller(textBefore).slice(-2)] ?? findPrecedingRole(textBefore);
   if (inlineRole === 'issue' && (isContinued || textAfter.startsWith('.')))

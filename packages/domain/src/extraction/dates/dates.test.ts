@@ -53,9 +53,12 @@ describe('issue date', () => {
     expect(extractFromRows(rows).issueDate).toBe('2024-04-12');
   });
 
-  it('is a date on its own below an address', () => {
-    expect(extractFromRows(['Luton LU1 2AB', '12 April 2024']).issueDate).toBe('2024-04-12');
-  });
+  it.each(['Luton LU1 2AB', '# Kingsway Training Centre'])(
+    'is a date on its own below %j',
+    (row) => {
+      expect(extractFromRows([row, '12 April 2024', 'Dear Ms Ahmed']).issueDate).toBe('2024-04-12');
+    },
+  );
 
   it('is the last day of the course on a certificate without another date', () => {
     const fields = extractFromRows([
@@ -83,7 +86,9 @@ describe('printed validity', () => {
     ['It expires at the end of June 2026.', '2026-06-30'],
     ['Die Bescheinigung gilt drei Jahre.', '2027-04-12'],
     ['Valid for eighteen (18) months', '2025-10-12'],
+    ['Es hat eine Laufzeit von einem Jahr.', '2025-04-12'],
     ['Gültig: unbefristet', null],
+    ['Die Anerkennung gilt bis 31.12.2027.', null],
 
     ['Die Ausbildung dauerte drei Jahre.', null],
   ])('of %j is %s', (row, expected) => {

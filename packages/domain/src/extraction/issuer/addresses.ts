@@ -1,4 +1,4 @@
-import { GREETINGS } from '../keywords/organisations';
+import { ADDRESSEE_WORDS, GREETINGS } from '../keywords/organisations';
 import { findLineAbove, findLineBelow } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 
@@ -41,6 +41,7 @@ export function isRecipientLine(line: TextLine): boolean {
   // A name with its address in the same line is the sender's return address.
   if (!isInWindow || hasAddress(line) || !collectBlockLines(line, findLineBelow).some(hasAddress))
     return false;
+  if (ADDRESSEE_WORDS.hasMatchAtStart(findLineAbove(line)?.foldedText ?? '')) return true;
   const blockStart = collectBlockLines(line, findLineAbove).at(-1) ?? line;
   // A date above the block is not a letterhead.
   const followsLetterhead = line.pageLines

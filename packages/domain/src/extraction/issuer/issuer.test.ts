@@ -14,6 +14,20 @@ describe('issuer', () => {
     [['Die Zertis Personal GmbH bescheinigt hiermit, dass'], 'Zertis Personal GmbH'],
     [['Universitit Elbmark'], 'Universität Elbmark'],
     [['Issued by: Cloudmere'], 'Cloudmere'],
+    [['Nordsee Sicherheitstraining', 'GmbH & Co. KG'], 'Nordsee Sicherheitstraining GmbH & Co. KG'],
+    [['Westshire Rescue Service 4'], 'Westshire Rescue Service'],
+    [['Municipal Corporation of Navapur'], 'Municipal Corporation of Navapur'],
+    [['Skyreach', 'Operator Card', 'Anna Roth'], 'Skyreach'],
+    [['# Autohaus Wehner', 'Vertragspartner der Nordmotor AG', 'Zeugnis'], 'Autohaus Wehner'],
+    [['Training centre\tAtlantic Wind Skills'], 'Atlantic Wind Skills'],
+    [
+      ['Landesamt für Soziales, Jugend und Versorgung, Mainz'],
+      'Landesamt für Soziales, Jugend und Versorgung',
+    ],
+    [['Praxis Dr. med. Sabine Kolb'], 'Praxis Dr. med. Sabine Kolb'],
+    [['# EMBERGUARD', 'Fire Consultants', '', 'Anna Roth'], 'EMBERGUARD Fire Consultants'],
+    [['Department of Chemistry\tUniversity of Westmoor'], 'University of Westmoor'],
+    [['Staatlich anerkannte Ausbildung', 'Kranschule Obermeier'], 'Kranschule Obermeier'],
     [['Summit Access Training certifies that'], 'Summit Access Training'],
     [['Zertifizierungsstelle der Prüfwerk Nord GmbH'], 'Prüfwerk Nord GmbH'],
     [['windkraft Schulung Rostock GmbH'], 'windkraft Schulung Rostock GmbH'],
@@ -29,11 +43,28 @@ describe('issuer', () => {
     'Arbeitgeber\tStahlbau Lenz AG',
     'Accredited by Standards Council Ltd',
     'zertifiziert durch Nordcert AG',
+    'tätig für die Polytec Folien GmbH',
+    '(Cambrian Telecom Ltd)',
     'Teilnehmer: Timo Harms, Enerwind GmbH',
   ])('of a certificate is not the third party in %j', (row) => {
     expect(
       extractFromRows(['# Zertifikat', row, ...BLANK_ROWS, 'Kranschule Obermeier']).issuer,
     ).toBe('Kranschule Obermeier');
+  });
+
+  it.each([
+    [['# Laura Finch', 'Acorn Primary School']],
+    [['Laura Finch', 'Acorn Primary School', 'has completed the course.']],
+  ])('of a certificate is not the affiliation in %j', (rows) => {
+    const fields = extractFromRows([
+      '# Certificate',
+      ...rows,
+      ...BLANK_ROWS,
+      'Instructor',
+      'Meridian Training',
+    ]);
+
+    expect(fields.issuer).toBe('Meridian Training');
   });
 
   it('of a pay slip is the employer', () => {
@@ -57,6 +88,14 @@ describe('issuer', () => {
     ]);
 
     expect(fields.issuer).toBe('Bäckerei Hollerbach');
+  });
+
+  it('of a letter is not the company below the name of its addressee', () => {
+    const recipientRows = ['Mr Alun Rees', 'Western Power Ltd', 'Swansea SA1 4PQ'];
+
+    const fields = extractFromRows(['Gridskills Training', '25 September 2020', ...recipientRows]);
+
+    expect(fields.issuer).toBe('Gridskills Training');
   });
 
   it('of a reference without a letterhead is the employer, not a customer', () => {

@@ -10,6 +10,8 @@ import {
   ROLE_WORDS,
   STATE_NAMES,
   STREET_WORDS,
+  SUBDIVISION_WORDS,
+  TRAINING_CENTRE_LABELS,
 } from '../keywords/organisations';
 import { sumWeights } from '../scoring';
 import { foldText } from '../text/fold-text';
@@ -21,6 +23,12 @@ function isHeading(foldedName: string): boolean {
   return (
     CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedName)) &&
     !(INSTITUTION_WORDS.hasMatchAtEnd(foldedName) && !NAME_CONNECTORS.hasMatch(foldedName))
+  );
+}
+
+function isLabel(foldedName: string): boolean {
+  return [ISSUER_LABELS, TRAINING_CENTRE_LABELS].some(
+    (labels) => getWords(labels.removeMatches(foldedName)).length === 0,
   );
 }
 
@@ -38,11 +46,12 @@ export function scoreName(name: string): number {
     [isInstitution, 4.5],
     [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.75],
     [!isInstitution && isCourse(), -2],
-    [isGeneric, getWords(foldedName).length === 1 ? -4 : -1],
+    [isGeneric, getWords(foldedName).length === 1 ? -6 : -1],
     [/\d\d| \d/.test(name) || STREET_WORDS.hasMatchAtEnd(foldedName), -4],
     [ROLE_WORDS.hasMatch(foldedName), -4],
+    [SUBDIVISION_WORDS.hasMatchAtStart(foldedName), -2],
     [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
-    [getWords(ISSUER_LABELS.removeMatches(foldedName)).length === 0, -8],
+    [isLabel(foldedName), -8],
     [isHeading(foldedName), -7],
   ]);
 }

@@ -10,7 +10,7 @@ import {
 } from '../keywords/organisations';
 import { PAYSLIP } from '../keywords/private-categories';
 import { foldText } from '../text/fold-text';
-import { cleanFieldText, isCapitalised } from '../text/words';
+import { cleanFieldText, isCapitalised, isProse } from '../text/words';
 import {
   cutAfterLegalForm,
   findLegalFormEnd,
@@ -30,13 +30,13 @@ export interface OrganisationName {
 
 const MAX_NAME_WORD_COUNT = 10;
 const MAX_NAME_LENGTH = 100;
-/** A line with this many lower-case words is part of a sentence. */
-const MIN_PROSE_WORD_COUNT = 3;
 
 const SEGMENT_SEPARATORS = [
   // OCR reads a centred dot as any of these.
   / [-+/»«=~.] | ?[|·•*] ?/,
-  /[:;] | \(|,(?! (?:Inc|LLC|Ltd)) /,
+  /[:;] | \(/,
+  // A comma, except before a legal form and in `Amt für Soziales, Jugend und Familie`.
+  /(?<! (?:f[üui]+r|of|for) \S{1,30}(?=, \S+ (?:und|and|&) )),(?! (?:Inc|LLC|Ltd)) /,
   // A full stop, unless it ends an abbreviation.
   /(?<=[a-z]{5}|[A-Z]{3})\. /,
   // The end of a label that has no colon: `issued by`, `ausgestellt von`.
@@ -58,7 +58,9 @@ function isNameWord(word: string): boolean {
 }
 
 function trimName(words: string[]): string {
-  const isEdgeWord = (word: string) => word === 'The' || !isKeyword(word, NAME_CONNECTORS);
+  // OCR reads a logo beside the name as a single digit.
+  const isEdgeWord = (word: string) =>
+    word === 'The' || !(isKeyword(word, NAME_CONNECTORS) || /^\d$/.test(word));
   const isLabel = (word: string) =>
     [LEADING_WORDS, EMPLOYER_LABELS, ISSUER_LABELS].some((labels) => isKeyword(word, labels));
   const startIndex = words.findIndex((word) => isEdgeWord(word) && !isLabel(word));
@@ -117,10 +119,6 @@ function removeHeading(segment: string): string {
   return heading && heading.startIndex > 0
     ? segment.slice(0, heading.startIndex).replace(/\S*$/, '').trim()
     : segment;
-}
-
-export function isProse(text: string): boolean {
-  return (text.match(/ [a-zäöü]{2,}(?= )/g)?.length ?? 0) >= MIN_PROSE_WORD_COUNT;
 }
 
 /** Splits `text` at punctuation and returns each part that can be the name of an organisation. */

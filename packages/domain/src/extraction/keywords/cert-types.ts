@@ -38,7 +38,8 @@ export const CERT_TYPE_KEYWORDS: Record<DefaultCertTypeCode, CertTypeKeywords> =
     at height*, from height*, height rescue, height safety, tower rescue, safety harness`,
   ),
   company_paramedic: defineCertType(
-    'betriebssanit*, 304 002, company paramedic, industrial paramedic, occupational paramedic',
+    `betriebssanit*, betrieblichen sanitätsdienst, 304 002, company paramedic,
+    industrial paramedic, occupational paramedic`,
     'sanitätsdienst*',
   ),
   adr: defineCertType(
@@ -49,7 +50,7 @@ export const CERT_TYPE_KEYWORDS: Record<DefaultCertTypeCode, CertTypeKeywords> =
   driver_cpc: defineCertType(
     `bkrfq*, schlüsselzahl 95, code 95, fahrerqualifizierung*, driver cpc,
     driver qualification card, berufskraftfahrer qualifikation*, czv`,
-    'berufskraftfahrer*, beschleunigte grundqualifikation, cpc, periodic training',
+    'berufskraftfahrer*, grundqualifikation, cpc, periodic training',
   ),
   welder: defineCertType(
     `9606, en 287, schweißerprüf*, schweißer prüf*, schweißerzert*, welder qualification,
@@ -132,6 +133,6 @@ export const COMPOSITE_CERT_TYPES: readonly DefaultCertTypeCode[] = [
   'rescue_lifeguard',
 ];
 
-/** A line with one of these words names a certificate that this one requires or does not replace. */
+/** These words precede a certificate that this one requires or does not replace. */
 export const DISCLAIMER_WORDS = defineKeywords(`
   voraussetzung, vorausgesetzt, ersetzt, kein, prerequisite*, replace, not a, not an`);

@@ -23,7 +23,7 @@ export const DATE_LABELS = [
       in force until, expiry, expiry date, expires, expire, expiring, expiration, expiration date,
       exp, exp date, renew by, renew before, renewal, renewal date, recertification, recertify by,
       revalidation, due, retest, re evaluation, next, next examination, active through,
-      active until, requalify`),
+      active until, requalify, ends, laufzeit bis`),
   },
   {
     role: 'validFrom',
@@ -46,38 +46,40 @@ export const DATE_LABELS = [
       date started, end date, hire, hire date, hired, joined, joining, leaving, leaving date,
       commenced, admission, enrolment, enrollment, entry, registration, registration date,
       registered, filed, pay period, period ending, period end, period beginning, week ending,
-      first issued, originally issued, initial certification, since, seit`),
+      first issued, originally issued, initial certification, since, seit, admitted, enrolled,
+      received, eingang, eingegangen, immatrikul*`),
   },
   {
     role: 'issue',
     labels: defineKeywords(`
       ausgestellt, ausgest, ausstellung, ausstellungsdatum, ausstelldatum, ausstellungstag,
-      ausst datum, ausgabedatum, ausgabetag, der ausgabe, ausgegeben, ausgefertigt,
-      ausfertigung, erteilt, erteilungsdatum, erstellt, erstelldatum, erstellungsdatum,
-      abrechnungsdatum, zertifikatsdatum, zeugnisdatum, bescheiddatum, belegdatum,
-      rechnungsdatum, briefdatum, issue, issued, issue date, issued date, issuing date,
-      issuance, iss, date of certificate, certificate date, report date, statement date,
-      advice date, generated, created, erzeugt, given`),
+      ausst datum, ausgabedatum, ausgabetag, der ausgabe, ausgegeben, ausgefertigt, ausfertigung,
+      erteilt, erteilungsdatum, erstellt, erstelldatum, erstellungsdatum, abrechnungsdatum,
+      zertifikatsdatum, zeugnisdatum, bescheiddatum, belegdatum, rechnungsdatum, briefdatum,
+      issue, issued, issue date, issued date, issuing date, issuance, iss, date of certificate,
+      certificate date, report date, statement date, advice date, generated, created, erzeugt,
+      given, produced, prepared, abgerechnet, urkundendatum, bescheinigungsdatum`),
   },
   {
     role: 'completion',
     labels: defineKeywords(`
       *prüfung, prüfungsdatum, prüfungstag, prüfdatum, geprüft, bestanden, abgeschlossen,
-      absolviert, abschlussdatum, verliehen, teilgenommen, teilnahme, *kurs, kursdatum,
-      kursdaten, kurstag, *lehrgang, lehrgangsdatum, *schulung, schulungsdatum, seminar,
-      seminardatum, *unterweisung, *belehrung, *untersuchung, untersuchungsdatum,
-      veranstaltungsdatum, *termin, *zeitraum, *dauer, completed, completion, completion date,
-      passed, achieved, attended, earned, awarded, award, award date, conferred, granted,
-      graduated, graduation, graduation date, certified, certification, certification date,
-      qualified, assessed, assessment, assessment date, exam, exam date, examination,
-      examination date, test, test date, tested, course, course date, course dates, training,
-      training date, training dates, held, datum der, datum des, date of`),
+      absolviert, abschlussdatum, verliehen, teilgenommen, teilnahme, *kurs, kursdatum, kursdaten,
+      kurstag, *lehrgang, lehrgangsdatum, *schulung, schulungsdatum, seminar, seminardatum,
+      *unterweisung, *belehrung, *untersuchung, untersuchungsdatum, veranstaltungsdatum, *termin,
+      *zeitraum, *dauer, completed, completion, completion date, passed, achieved, attended,
+      earned, awarded, award, award date, conferred, granted, graduated, graduation,
+      graduation date, certified, certification, certification date, qualified, assessed,
+      assessment, assessment date, exam, exam date, examination, examination date, test,
+      test date, tested, course, course date, course dates, training, training date,
+      training dates, held, datum der, datum des, date of, trained, unterwiesen, geschult,
+      kursende, lehrgangsende`),
   },
   {
     role: 'dateField',
     labels: defineKeywords(`
-      datum, druckdatum, gedruckt, zahltag, auszahlungsdatum, date, dated, signed, printed,
-      paid, pay day`),
+      datum, druckdatum, gedruckt, zahltag, auszahlungsdatum, date, dated, signed, printed, paid,
+      pay day, last updated, überwiesen, ausgezahlt`),
   },
 ] as const;
 
@@ -96,9 +98,10 @@ export const DEADLINE_WORDS = defineKeywords(`
 
 /** Words that make a nearby date or period the end of the document's validity. */
 export const VALIDITY_WORDS = defineKeywords(`
-  *gültig*, gilt, geltungsdauer, befristet, läuft, verfällt, erlischt, auffrisch*,
-  aufzufrischen, erneuer*, nächste, wiederholen, valid, validity, expires, expire, renew*,
-  refresher, revalidat*, recertif*, requalif*, in effect, in force, current`);
+  *gültig*, gilt, geltungsdauer, befristet, läuft, verfällt, erlischt, auffrisch*, aufzufrischen,
+  erneuer*, nächste, wiederholen, valid, validity, expires, expire, renew*, refresher, revalidat*,
+  recertif*, requalif*, in effect, in force, current, laufzeit, aktualisier*, good for, lapse*,
+  retrain*`);
 
 export const PREPOSITIONS = defineKeywords(`
   vom, bis, zum, seit, dem, ab, from, to, until, since, of, and`);
@@ -107,9 +110,10 @@ export const EXPIRY_VERBS = defineKeywords(`
   läuft, verliert, erlischt, verfällt, lapse, lapses, ceases`);
 
 export const ATTESTATION_WORDS = defineKeywords(`
-  ausgestellt, ausgefertigt, erstellt, given, witness, dated, sealed, issued`);
+  ausgestellt, ausgefertigt, erstellt, given, witness, dated, sealed, issued, beglaubigt,
+  unterzeichnet, certified, signed`);
 
 /** An unlabelled date in a line with one of these words is about the form or the organisation. */
 export const IMPRINT_WORDS = defineKeywords(`
   vordruck, formular, formblatt, auflage, version, rev, gegründet, form, doc, edition, founded,
-  established, charter`);
+  established, charter, anerkennung, akkreditierung, ermächtigung, accreditation`);

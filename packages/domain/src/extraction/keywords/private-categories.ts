@@ -58,20 +58,28 @@ export const IDENTITY_DOCUMENT: CategoryKeywords = {
     augenfarbe, künstlername, art des titels, erwerbstätigkeit gestattet,
     erwerbstätigkeit erlaubt, aufenthg, aufenthaltstitel, aufenthaltserlaubnis,
     aufenthaltsbewilligung, niederlassungserlaubnis, einreisedatum, begleitperson,
-    nachteilsausgleich*, abstammung, geburtenbuch, ausländerbehörde, migrationsamt,
-    grad der behinderung, gdb, merkzeichen, *schwerbehindert*, versorgungsamt,
-    sozialministeriumservice, standesamt*, standesbeamt*, zivilstandsamt, geburtenregister,
-    colour of eyes, eyes, type of permit, residence permit, biometric, permission to stay,
-    public funds, sight impaired, registered disabled, degree of disability,
+    nachteilsausgleich*, abstammung, ausländerbehörde, migrationsamt, *schwerbehindert*,
+    versorgungsamt, sozialministeriumservice, standesamt*, zivilstandsamt, colour of eyes, eyes,
+    type of permit, residence permit, biometric, permission to stay, public funds, sight impaired,
     disability benefit*, your disability, independence payment, leave to remain, leave to enter,
-    settled status, work permitted, uscis, resident since, passport office, dvla,
-    severely disabled, register office, registrar of births, births and deaths,
-    registration district, vital records, vital statistics, state registrar, maiden`),
+    settled status, work permitted, uscis, resident since, passport office, dvla, register office,
+    registration district, vital records, vital statistics, state registrar, maiden,
+    urkundsperson, registernummer, sgb ix, gleichgestellt, wertmarke, place of registration,
+    date of registration, deputy registrar, superintendent registrar, true copy, true extract,
+    disabled person*, companion, für versorgung, equality act`),
   weakTerms: defineKeywords(`
     bundesrepublik deutschland, republik österreich, schweizerische eidgenossenschaft,
     staatsangehörigkeit, geschlecht, vornamen, geburtsname, geburtsort, größe, *behörde, mutter,
     vater, kind, eltern, heimatort, nationalität, was born, parents, *behinderung, disabled,
     disability, citizen, nationality, sex, given names, place of birth, height, authority,
-    mother*, father*, child, informant, united kingdom, united states of america, home office,
-    4a, 4b, 4c`),
+    mother*, father*, child, informant, united kingdom, united states of america, home office, 4a,
+    4b, 4c, weiblich*, männlich*, male, female, impairment, landratsamt, für soziales,
+    county council, city council, borough council`),
 };
+
+/** Wording that only an official record of a birth or a disability has. */
+export const CONCLUSIVE_IDENTITY_TERMS = defineKeywords(`
+  grad der behinderung, gdb, merkzeichen, *behindertenausweis*, degree of disability,
+  geburtenregister, geburtenbuch, standesbeamt*, of births, births and deaths, births deaths,
+  schwerbehinderte, schwerbehinderten menschen, schwerbehinderteneigenschaft, severely disabled,
+  registered disabled, registered as disabled`);

@@ -3,6 +3,9 @@ const LEADING_NOISE_PATTERN =
   /^(?:(?:\S|O[oO]|[^\sA-Z]\S|[A-Z][^\sA-Za-z\d.]|[^\sA-Za-z\d]+) (?!& )){0,3}[^A-Za-zÀ-ž\d]*/;
 const TRAILING_NOISE_PATTERN = /(?: [^\sA-Z\d]| O[oO]| [^\sA-Za-z\d]{1,3}|[,:;]){1,3}$/;
 
+/** A line with this many lower-case words is part of a sentence. */
+const MIN_PROSE_WORD_COUNT = 3;
+
 /** Returns the runs of at least two letters in `foldedText`. */
 export function getWords(foldedText: string): string[] {
   return foldedText.match(/[a-zß]{2,}/g) ?? [];
@@ -10,6 +13,10 @@ export function getWords(foldedText: string): string[] {
 
 export function isCapitalised(text: string): boolean {
   return !text.startsWith(text.charAt(0).toLowerCase());
+}
+
+export function isProse(text: string): boolean {
+  return (text.match(/ [a-zäöü]{2,}(?= )/g)?.length ?? 0) >= MIN_PROSE_WORD_COUNT;
 }
 
 /**
