@@ -13,7 +13,10 @@ export interface SqlConnection {
 /** Encrypted databases in a directory that is excluded from OS backups. */
 export interface SqlDriver {
   hasDatabase: (name: string) => Promise<boolean>;
-  /** Creates a missing database. Rejects when `encryptionKey` does not open an existing one. */
+  /**
+   * Creates a missing database. Rejects when `encryptionKey`, which is 64 hexadecimal digits, does
+   * not open an existing one.
+   */
   openDatabase: (name: string, encryptionKey: string) => Promise<SqlConnection>;
   /** The database must be closed. A missing one is not an error. */
   deleteDatabase: (name: string) => Promise<void>;

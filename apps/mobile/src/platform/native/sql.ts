@@ -3,6 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 import NativeVault from '../../../modules/vault-native/src/NativeVault';
 import type { SqlDriver } from '../sql';
 import { deletePath } from './file-system';
+import { formatRawKey } from './raw-key';
 import { createSqlConnection } from './sql-connection';
 
 const BUSY_TIMEOUT_MS = 30_000;
@@ -15,12 +16,12 @@ async function getDatabasePath(name: string): Promise<string> {
 export const sqlDriver: SqlDriver = {
   hasDatabase: async (name) => BlobUtil.fs.exists(await getDatabasePath(name)),
   async openDatabase(name, encryptionKey) {
-    // In either case op-sqlite would store plaintext without an error.
+    // op-sqlite would ignore the key and store plaintext without an error.
     if (!isSQLCipher()) throw new Error('op-sqlite was built without SQLCipher');
-    if (encryptionKey === '') throw new Error(`encryptionKey of database "${name}" is empty`);
 
     const location = await NativeVault.prepareDatabaseDirectory();
-    const connection = createSqlConnection(open({ name, location, encryptionKey }));
+    const database = open({ name, location, encryptionKey: formatRawKey(encryptionKey) });
+    const connection = createSqlConnection(database);
     try {
       // After Android recreates the activity, the previous connection can still be committing.
       await connection.queryRows(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`, []);
