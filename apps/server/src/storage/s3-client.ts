@@ -1,6 +1,9 @@
 import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import { StorageError } from './file-store';
+
+const RETRY_DELAYS_MS = [100, 500];
 
 export interface S3Options {
   endpoint: string;
@@ -59,7 +62,7 @@ export function createS3Client({ endpoint, bucket, timeoutMs, ...credentials }: 
     }
   }
 
-  async function sendRequest({ method, path, headers, body }: S3Request): Promise<S3Response> {
+  async function sendAttempt({ method, path, headers, body }: S3Request): Promise<S3Response> {
     const signed = await signer.sign(`${endpoint}/${bucket}/${path}`, { method, headers });
     // A compressed response would lack the object's Content-Length.
     signed.headers.set('accept-encoding', 'identity');
@@ -72,6 +75,17 @@ export function createS3Client({ endpoint, bucket, timeoutMs, ...credentials }: 
     const stream = Readable.from(readChunks(response, controller), { objectMode: false });
     stream.once('close', () => controller.abort());
     return { status: response.status, headers: response.headers, body: stream };
+  }
+
+  /** A healthy cluster returns an occasional 5xx, and all these requests are idempotent. */
+  async function sendRequest(request: S3Request): Promise<S3Response> {
+    for (const delayMs of RETRY_DELAYS_MS) {
+      const response = await sendAttempt(request);
+      if (response.status < 500) return response;
+      response.body.destroy();
+      await sleep(delayMs);
+    }
+    return sendAttempt(request);
   }
 
   return { sendRequest };

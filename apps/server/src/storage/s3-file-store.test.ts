@@ -86,6 +86,15 @@ describe('on a faulty server', () => {
     await expect(fileStore.writeFile('a/1.pdf', [])).rejects.toThrow(`status ${status}`);
   });
 
+  it('repeats a write after two 5xx responses', async () => {
+    const statuses = [500, 503];
+    const fileStore = await createStore((_request, response) => {
+      response.writeHead(statuses.shift() ?? 200).end();
+    });
+
+    await expect(fileStore.writeFile('a/1.pdf', [])).resolves.toBeUndefined();
+  });
+
   it.each<[string, RequestListener]>([
     ['sends no response', (request) => request.resume()],
     ['stalls during the body', (_request, response) => response.write('part')],
