@@ -4,6 +4,7 @@ import { LinksScreen } from '../features/links/LinksScreen';
 import { RemindersScreen } from '../features/reminders/RemindersScreen';
 import { useReminderNotifications } from '../features/reminders/use-reminder-notifications';
 import { useIncomingPdfs } from '../features/scanner/use-incoming-pdfs';
+import { useInterruptedScan } from '../features/scanner/use-interrupted-scan';
 import { ProfileScreen } from '../features/settings/ProfileScreen';
 import { TimelineScreen } from '../features/timeline/TimelineScreen';
 import { VaultScreen } from '../features/vault/VaultScreen';
@@ -27,6 +28,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const theme = useTheme();
   useIncomingPdfs();
+  useInterruptedScan();
   useReminderNotifications();
 
   return (

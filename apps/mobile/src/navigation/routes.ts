@@ -36,7 +36,10 @@ export type RootStackParamList = {
   PositionForm: { positionId?: string };
   PositionDetail: { positionId: string };
   /** `previousDocument` was just saved. The Scanner confirms that and opens its source again. */
-  Scanner: ScanTarget & { previousDocument?: { title: string; source: 'scan' | 'import' } };
+  Scanner: ScanTarget & {
+    previousDocument?: { title: string; source: 'scan' | 'import' };
+    hasInterruptedScan?: boolean;
+  };
   /** Without `importedFile` it reviews the scan draft. A shared PDF has no `scannerKey`. */
   DocumentReview: { target: ScanTarget; importedFile?: ImportedFile; scannerKey?: string };
   UnreadableImport: undefined;

@@ -15,22 +15,23 @@ const draftPageSchema = z.object({
   rotationDegrees: z.number(),
 });
 
-const scanDraftSchema = z.object({
-  target: z
-    .object({
-      positionId: z.string(),
-      replacedDocumentId: z.string(),
-      renewedDocumentId: z.string(),
-    })
-    .partial(),
-  pages: z.array(draftPageSchema),
-});
+const scanTargetSchema = z
+  .object({
+    positionId: z.string(),
+    replacedDocumentId: z.string(),
+    renewedDocumentId: z.string(),
+  })
+  .partial();
+
+const scanDraftSchema = z.object({ target: scanTargetSchema, pages: z.array(draftPageSchema) });
 
 export type DraftPage = z.infer<typeof draftPageSchema>;
 export type ScanDraft = z.infer<typeof scanDraftSchema>;
 export type DraftPagesUpdate = (pages: DraftPage[]) => DraftPage[];
 
 const DRAFT_SETTING = { name: 'scanDraft', schema: scanDraftSchema };
+/** Exists from the opening of the system's scanner until its pages are in the draft. */
+export const OPEN_SCAN_SETTING = { name: 'openScanTarget', schema: scanTargetSchema };
 
 function getThumbnailSetting(pageId: string) {
   return { name: `draftThumbnail:${pageId}`, schema: z.string() };

@@ -2,23 +2,20 @@ import { MAX_PAGE_COUNT } from '@vault/domain';
 import { useState } from 'react';
 import { useAccount } from '../../account/AccountContext';
 import { runEach } from '../../async/run-each';
+import { writeSetting } from '../../database/settings';
 import { toFailure, type Failure } from '../../errors/app-error';
 import type { ScanTarget } from '../../navigation/routes';
+import { OPEN_SCAN_SETTING } from './scan-draft';
+import { scanImages } from './scan-images';
 import { storeCapturedPage } from './store-captured-page';
 
 /** `failedPages` retries the images that could not be stored. */
-export type PageSource = 'camera' | 'photoLibrary' | 'failedPages';
+export type PageSource = 'camera' | 'photoLibrary' | 'interruptedScan' | 'failedPages';
 
 interface PageCaptureOptions {
   target: ScanTarget;
   draftPageCount: number;
   onPageStored: () => Promise<void>;
-}
-
-interface CapturedImages {
-  imagePaths: string[];
-  /** The user finished them in the platform's scanner, and they fit one document. */
-  isComplete?: boolean;
 }
 
 /** Their images remain as temporary files, so that a retry needs no new scan. */
@@ -50,42 +47,38 @@ export function usePageCapture({
   // Pages past MAX_PAGE_COUNT stay in the draft for the next document, so this is never 0.
   const maxImageCount = MAX_PAGE_COUNT - (draftPageCount % MAX_PAGE_COUNT);
 
-  async function captureImages(source: PageSource): Promise<CapturedImages> {
-    if (source === 'failedPages') return { imagePaths: failedPages?.imagePaths ?? [] };
-    if (source === 'photoLibrary') return { imagePaths: await camera.pickPhotos(maxImageCount) };
+  /** Resolves to whether all images were stored. */
+  async function storeImages(imagePaths: string[]): Promise<boolean> {
+    const unstoredPaths = new Set(imagePaths);
+    setFailedPages(null);
+    await runEach(imagePaths, async (imagePath) => {
+      setProgress(imagePaths.indexOf(imagePath) / imagePaths.length);
+      await storeCapturedPage(account, target, imagePath);
+      unstoredPaths.delete(imagePath);
+      await onPageStored();
+    }).catch((error: unknown) =>
+      setFailedPages({ imagePaths: [...unstoredPaths], failure: toFailure(error) }),
+    );
+    setProgress(null);
+    if (unstoredPaths.size > 0) return false;
 
-    const result = await camera.scanPages(maxImageCount);
-    setIsScannerUnavailable(result.status === 'unavailable');
-    if (result.status === 'cancelled') return { imagePaths: [] };
-    if (result.status === 'scanned') {
-      const { imagePaths } = result;
-      return {
-        imagePaths,
-        isComplete: imagePaths.length > 0 && imagePaths.length <= maxImageCount,
-      };
-    }
-    const photoPath = await camera.takePhoto();
-    return { imagePaths: photoPath === null ? [] : [photoPath] };
+    await writeSetting(account.connection, OPEN_SCAN_SETTING, null);
+    return true;
+  }
+
+  async function addScannedPages(): Promise<boolean> {
+    const { imagePaths, hasScanner } = await scanImages(account, target, maxImageCount);
+    setIsScannerUnavailable(!hasScanner);
+    const isStored = await storeImages(imagePaths);
+    return isStored && hasScanner && imagePaths.length > 0 && imagePaths.length <= maxImageCount;
   }
 
   async function addPages(source: PageSource): Promise<boolean> {
-    const { imagePaths, isComplete = false } = await captureImages(source);
-    const unstoredPaths = new Set(imagePaths);
-    setFailedPages(null);
-    try {
-      await runEach(imagePaths, async (imagePath) => {
-        setProgress(imagePaths.indexOf(imagePath) / imagePaths.length);
-        await storeCapturedPage(account, target, imagePath);
-        unstoredPaths.delete(imagePath);
-        await onPageStored();
-      });
-      return isComplete;
-    } catch (error) {
-      setFailedPages({ imagePaths: [...unstoredPaths], failure: toFailure(error) });
-      return false;
-    } finally {
-      setProgress(null);
-    }
+    if (source === 'camera') return addScannedPages();
+    if (source === 'photoLibrary') await storeImages(await camera.pickPhotos(maxImageCount));
+    if (source === 'interruptedScan') await storeImages(await camera.listScannedPages());
+    if (source === 'failedPages') await storeImages(failedPages?.imagePaths ?? []);
+    return false;
   }
 
   async function discardFailedPages(): Promise<void> {

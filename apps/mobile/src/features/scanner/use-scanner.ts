@@ -13,7 +13,7 @@ export type Scanner = ReturnType<typeof useScanner>;
 
 /** The state and the actions of the Scanner screen. */
 export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
-  const { previousDocument, ...target } = route.params;
+  const { previousDocument, hasInterruptedScan, ...target } = route.params;
   const { connection, platform } = useAccount();
   const permission = useCameraPermission();
   const { draft, failure: readFailure, reloadDraft } = useScanDraft();
@@ -48,14 +48,15 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
   const leaveFailure = useLeaveScannerConfirmation(pages.length, capture);
 
   const isReady = initialPageIds !== null && permission !== 'pending';
-  const openPreviousSource = useEffectEvent(() => {
+  const openInitialSource = useEffectEvent(() => {
+    if (hasInterruptedScan) captureAction.start('interruptedScan');
     if (previousDocument?.source === 'import') importAction.start();
     if (previousDocument?.source === 'scan' && permission === 'granted' && pages.length === 0) {
       captureAction.start('camera');
     }
   });
   useEffect(() => {
-    if (isReady) openPreviousSource();
+    if (isReady) openInitialSource();
   }, [isReady]);
 
   return {
