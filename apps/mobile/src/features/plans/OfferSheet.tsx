@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
 import type { Loader } from '../../errors/use-loader';
 import type { Offer } from '../../platform/purchases';
-import { Badge } from '../../ui/Badge';
 import { LoadingState } from '../../ui/LoadingState';
+import { ListRow } from '../../ui/rows/ListRow';
 import { RadioRow } from '../../ui/rows/RadioRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 
@@ -25,19 +25,28 @@ export function OfferSheet({ offerLoader, currentPlan, selectedPlan, onSelect }:
 
   return (
     <Sheet title={t('plans.choosePlan')}>
-      {offers.map(({ plan, displayPrice }) => (
-        <RadioRow
-          key={plan}
-          title={t(`plans.names.${plan}`)}
-          value={t(`plans.prices.${plan}`, { price: displayPrice })}
-          subtitle={t(`plans.renewals.${plan}`)}
-          isSelected={plan === selectedPlan}
-          isDisabled={plan === currentPlan}
-          onSelect={() => onSelect(plan)}
-        >
-          {plan === currentPlan && <Badge tone="accent" label={t('plans.currentPlan')} />}
-        </RadioRow>
-      ))}
+      {offers.map(({ plan, displayPrice }) => {
+        const title = t(`plans.names.${plan}`);
+        const price = t(`plans.prices.${plan}`, { price: displayPrice });
+        return plan === currentPlan ? (
+          <ListRow
+            key={plan}
+            icon="badge-check"
+            title={title}
+            value={price}
+            subtitle={t('plans.currentPlan')}
+          />
+        ) : (
+          <RadioRow
+            key={plan}
+            title={title}
+            value={price}
+            subtitle={t(`plans.renewals.${plan}`)}
+            isSelected={plan === selectedPlan}
+            onSelect={() => onSelect(plan)}
+          />
+        );
+      })}
     </Sheet>
   );
 }

@@ -142,6 +142,18 @@ it.each([
   },
 );
 
+it('offers a subscriber no second plan during the 72-hour fallback', async () => {
+  const owner = await createOwner();
+  await setPurchaseState(owner, 'monthly');
+  await simulateOutage(await renderSignedInApp(owner), 73);
+  await openTab('Profile');
+
+  await pressButton('Change plan');
+
+  await screen.findByText('What Pro unlocks');
+  expect(screen.queryByText(/^Choose a plan|^Loading prices/)).toBeNull();
+});
+
 it('says what a downgrade has switched off', async () => {
   const owner = await createOwner({ tier: 'pro' });
   await createLink(owner);

@@ -20,12 +20,14 @@ import { ManageSubscriptionRow, RestorePurchasesRow } from './StoreRows';
 import { TermsSheet } from './TermsSheet';
 import { TierNotice } from './TierNotice';
 import { useCloseAfterPurchase } from './use-close-after-purchase';
+import { useIsTierFallback } from './use-is-tier-fallback';
 
 export function PlansScreen({ route }: ScreenProps<'Plans'>) {
   const { t } = useTranslation();
   const currentPlan = useAppSelector(selectProfile).tierSource;
   const hasPlan = currentPlan !== 'none';
-  const isForSale = currentPlan !== 'lifetime';
+  const isFallback = useIsTierFallback();
+  const isForSale = currentPlan !== 'lifetime' && !isFallback;
   const { purchases } = usePlatform();
   const offerLoader = useLoader(useCallback(() => purchases.getOffers(), [purchases]));
   const [selectedPlan, setSelectedPlan] = useState<Plan | undefined>(

@@ -120,19 +120,29 @@ it('offers the app lock after saving a private document', async () => {
   );
 });
 
-it('saves the same form after a purchase at the free limit', async () => {
-  for (const title of ['First', 'Second', 'Third']) await createDocument(owner, { title });
-  await restartApp(phone);
-  await openTab('Vault');
-  await screen.findByText('3/3 documents');
-  await sharePdf(phone, FIRST_AID_PAGE);
-  await enterText('Title', 'Fourth');
-  await pressButton('Save');
+describe('at the free limit', () => {
+  beforeEach(async () => {
+    for (const title of ['First', 'Second', 'Third']) await createDocument(owner, { title });
+    await restartApp(phone);
+    await openTab('Vault');
+    await screen.findByText('3/3 documents');
+    await sharePdf(phone, FIRST_AID_PAGE);
+    await enterText('Title', 'Fourth');
+    await pressButton('Save');
+  });
 
-  await pressButton(/^Get Pro/);
-  await pressButton('Save');
+  it('saves the form after a purchase, without another tap', async () => {
+    await pressButton(/^Get Pro/);
 
-  expect(await waitForUpload(owner, 4)).toMatchObject({ title: 'Fourth' });
+    expect(await waitForUpload(owner, 4)).toMatchObject({ title: 'Fourth' });
+  });
+
+  it('returns to the form without a purchase', async () => {
+    await leaveScreen('Choose a plan');
+
+    await screen.findByRole('button', { name: 'Save', disabled: false });
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Fourth');
+  });
 });
 
 describe('input', () => {

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { createDocument } from '../../store/document-files';
 import { useAppLock } from '../lock/AppLockContext';
+import { useUpgradeRequest } from '../plans/use-upgrade-request';
 import { buildSavedPagesRemoval, readScanDraft } from '../scanner/scan-draft';
 import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
 import type { SubmittedFields } from './form/form-values';
@@ -30,7 +31,7 @@ function getResultRoutes({ params }: ReviewRoute, documentId: string): NextRoute
   return params.target.positionId ? [] : [{ name: 'DocumentDetail', params: { documentId } }];
 }
 
-/** Returns a function that saves the document and closes the review, or opens Plans above it. */
+/** Returns a function that saves the document and closes the review. */
 export function useSaveNewDocument({
   route,
   pdf,
@@ -43,17 +44,18 @@ export function useSaveNewDocument({
   const navigation = useAppNavigation();
   const { offerAppLock } = useAppLock();
   const completeRenewal = useCompleteRenewal();
+  const requestUpgrade = useUpgradeRequest();
   const markSaved = useDiscardConfirmation(hasUserInput);
 
-  /** Resolves to `null` at the plan's limit. */
+  /** At the plan's limit it opens Plans, and resolves to `null` unless the user upgrades. */
   async function storeDocument(input: DocumentInput): Promise<string | null> {
     indexer.setRecognizedPages(pdf.fileSha256, recognizedPages);
     const draftRemoval = await buildSavedPagesRemoval(account.connection, pdf.draftPageIds);
     try {
       return await createDocument(account, input, pdf, draftRemoval);
     } catch (error) {
-      if (hasErrorCode(error, 'document_limit_reached')) return null;
-      throw error;
+      if (!hasErrorCode(error, 'document_limit_reached')) throw error;
+      return (await requestUpgrade('documentLimit')) ? storeDocument(input) : null;
     }
   }
 
@@ -65,10 +67,7 @@ export function useSaveNewDocument({
   return async (input: DocumentInput & SubmittedFields, isNextRequested: boolean) => {
     const opensScanner = isNextRequested || (await hasRemainingPages());
     const id = await storeDocument(input);
-    if (id === null) {
-      navigation.navigate('Plans', { reason: 'documentLimit' });
-      return;
-    }
+    if (id === null) return;
 
     markSaved();
     if (renewedDocument) await completeRenewal(renewedDocument, { id, isPrivate: input.isPrivate });
