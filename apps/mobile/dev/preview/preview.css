@@ -69,3 +69,9 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* The app draws its own focus outline around an input. */
+input[dir],
+textarea {
+  outline: none;
+}

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 import { spacing } from './theme/tokens';
+
+/** Below this window height at font scale 1, the illustration would push the text out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -14,9 +18,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <Illustration icon={icon} />
+      {height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
+        <Icon name={icon} size={48} color="accent" />
+      ) : (
+        <Illustration icon={icon} />
+      )}
       <View style={styles.group}>
         <Text variant="heading" isCentered>
           {title}

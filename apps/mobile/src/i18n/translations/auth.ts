@@ -36,7 +36,7 @@ export const auth = defineTranslations({
       NewPassword: 'Passwort festlegen',
     },
     introduction:
-      'Bewahren Sie Zeugnisse und Nachweise sicher auf und teilen Sie sie mit einem Link, den Sie zurückziehen können.',
+      'Bewahren Sie Zertifikate und Zeugnisse sicher auf und teilen Sie sie mit einem Link, den Sie zurückziehen können.',
     privacyPromise: 'In der EU gespeichert. Keine Werbung, kein Tracking.',
     signInOrUp: 'Anmelden oder Konto erstellen',
     sessionEnded:

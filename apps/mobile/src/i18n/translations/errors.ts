@@ -14,7 +14,7 @@ export const errors = defineTranslations({
     document_private: 'Private documents cannot be shared.',
     email_in_use: 'Another account already uses this e-mail address.',
     expiry_out_of_range: 'Choose a date between today and {{maxDayCount}} days from now.',
-    file_not_stored: 'This document’s file has not been uploaded yet.',
+    file_not_stored: 'This document’s file has not been backed up yet.',
     file_too_large: 'This file is {{size}} MB. The limit is {{maxSize}} MB.',
     file_version_conflict:
       'This file was replaced on another phone. Yours is kept as a new document.',
@@ -25,7 +25,7 @@ export const errors = defineTranslations({
     invalid_pdf: 'This file is not a PDF, or it is damaged.',
     invalid_receipt: 'The store did not confirm this purchase.',
     invalid_request: 'These details were not accepted. Check them and try again.',
-    invalid_upload_ticket: 'The upload took too long to start and will be repeated.',
+    invalid_upload_ticket: 'The backup took too long to start and will be repeated.',
     link_limit_reached: 'Your free plan has no room for another link.',
     link_withdrawn: 'This link was withdrawn and cannot be changed.',
     mail_unavailable: 'We could not send the e-mail. Check the address and try again.',
@@ -69,7 +69,7 @@ export const errors = defineTranslations({
     document_private: 'Private Dokumente lassen sich nicht teilen.',
     email_in_use: 'Diese E-Mail-Adresse gehört bereits zu einem anderen Konto.',
     expiry_out_of_range: 'Wählen Sie ein Datum zwischen heute und in {{maxDayCount}} Tagen.',
-    file_not_stored: 'Die Datei dieses Dokuments wurde noch nicht hochgeladen.',
+    file_not_stored: 'Die Datei dieses Dokuments ist noch nicht gesichert.',
     file_too_large: 'Diese Datei ist {{size}} MB groß. Erlaubt sind {{maxSize}} MB.',
     file_version_conflict:
       'Diese Datei wurde auf einem anderen Telefon ersetzt. Ihre bleibt als neues Dokument erhalten.',
@@ -82,7 +82,7 @@ export const errors = defineTranslations({
     invalid_receipt: 'Der Store hat diesen Kauf nicht bestätigt.',
     invalid_request:
       'Diese Angaben wurden nicht angenommen. Prüfen Sie sie und versuchen Sie es erneut.',
-    invalid_upload_ticket: 'Der Upload hat zu spät begonnen und wird wiederholt.',
+    invalid_upload_ticket: 'Die Sicherung hat zu spät begonnen und wird wiederholt.',
     link_limit_reached: 'Ihr kostenloser Tarif hat keinen Platz für einen weiteren Link.',
     link_withdrawn: 'Dieser Link wurde zurückgezogen und lässt sich nicht mehr ändern.',
     mail_unavailable:

@@ -120,7 +120,7 @@ export const plans = defineTranslations({
     },
     purchase: 'Pro für {{price}} kaufen',
     cancelAfterLifetime:
-      'Der Einmalkauf beendet Ihr Abo nicht. Kündigen Sie es unter „Abo verwalten“.',
+      'Der Tarif „Dauerhaft“ beendet Ihr Abo nicht. Kündigen Sie es unter „Abo verwalten“.',
     outcomes: {
       purchased: 'Vielen Dank für Ihren Kauf.',
       unconfirmed:
@@ -137,7 +137,7 @@ export const plans = defineTranslations({
     benefits: {
       unlimited: {
         title: 'Beliebig viele Dokumente und Links',
-        description: 'Alle Nachweise und ein Link je Bewerbung',
+        description: 'Alle Zertifikate und ein Link je Bewerbung',
       },
       reminders: {
         title: 'Erinnerungen an Fristen',

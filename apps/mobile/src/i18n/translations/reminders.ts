@@ -3,7 +3,7 @@ import { defineTranslations } from '../define-translations';
 export const reminders = defineTranslations({
   en: {
     groups: {
-      expired: 'Overdue',
+      expired: 'Already expired',
       expiring: 'Expiring soon',
       later: 'Later',
       dismissed: 'Dismissed',
@@ -51,14 +51,14 @@ export const reminders = defineTranslations({
   },
   de: {
     groups: {
-      expired: 'Überfällig',
+      expired: 'Bereits abgelaufen',
       expiring: 'Läuft bald ab',
       later: 'Später',
       dismissed: 'Erledigt',
     },
     emptyTitle: 'Keine Fristen',
     emptyMessage: 'Dokumente mit Ablaufdatum erscheinen hier, die dringendsten zuerst.',
-    scanCertificate: 'Nachweis scannen',
+    scanCertificate: 'Zertifikat scannen',
     daysLeft_zero: 'Letzter Tag',
     daysLeft_one: 'Noch {{count}} Tag',
     daysLeft_other: 'Noch {{count}} Tage',
@@ -71,7 +71,7 @@ export const reminders = defineTranslations({
     undoDismissal: 'Wieder aktivieren',
     freeTitle: 'Keine Erinnerungen im kostenlosen Tarif',
     freeMessage:
-      'Ihre Fristen sehen Sie hier. Pro benachrichtigt Sie 30, 14 oder 7 Tage, bevor ein Nachweis abläuft.',
+      'Ihre Fristen sehen Sie hier. Pro benachrichtigt Sie 30, 14 oder 7 Tage, bevor ein Zertifikat abläuft.',
     deniedTitle: 'Mitteilungen sind ausgeschaltet',
     deniedMessage:
       'Dieses Telefon kann Sie erst erinnern, wenn Sie Mitteilungen für diese App erlauben.',

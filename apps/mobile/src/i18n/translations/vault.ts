@@ -14,11 +14,11 @@ export const vault = defineTranslations({
     validUntil: 'Valid until {{date}}',
     syncStates: {
       local: 'Waiting for backup',
-      uploading: 'Uploading {{percent}}%',
+      uploading: 'Backing up {{percent}}%',
       synced: 'Backed up',
       failed: 'Not backed up',
     },
-    uploadProgress: 'Upload progress',
+    uploadProgress: 'Backup progress',
     backupFailed: '{{reason}} What you saved stays on this phone.',
     fileMissing: 'Waiting for its file',
     fileOnOtherPhone:

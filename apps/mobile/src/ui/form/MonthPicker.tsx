@@ -8,12 +8,12 @@ import { NumberGrid } from './NumberGrid';
 import { useToday } from './use-today';
 
 const FUTURE_YEAR_COUNT = 5;
-const DECADE_COUNT = 9;
+const YEAR_COUNT = 85;
+const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => index + 1);
 
-/** Returns the first year of each selectable decade, newest first. */
-function listDecades(currentYear: number): number[] {
-  const lastDecade = Math.floor((currentYear + FUTURE_YEAR_COUNT) / 10) * 10;
-  return Array.from({ length: DECADE_COUNT }, (_, index) => lastDecade - index * 10);
+/** Newest first. */
+function listYears(currentYear: number): number[] {
+  return Array.from({ length: YEAR_COUNT }, (_, index) => currentYear + FUTURE_YEAR_COUNT - index);
 }
 
 interface MonthPickerProps {
@@ -32,17 +32,13 @@ export function MonthPicker({ value, onSelect }: MonthPickerProps) {
   if (year === null) {
     return (
       <Sheet title={t('common.form.chooseYear')}>
-        {listDecades(currentYear).map((decade) => (
-          <NumberGrid
-            key={decade}
-            firstNumber={decade}
-            cellCount={decade > currentYear ? FUTURE_YEAR_COUNT : 10}
-            columnCount={5}
-            selectedNumber={selectedYear}
-            formatLabel={String}
-            onSelect={setYear}
-          />
-        ))}
+        <NumberGrid
+          values={listYears(currentYear)}
+          columnCount={5}
+          selectedNumber={selectedYear}
+          formatLabel={String}
+          onSelect={setYear}
+        />
       </Sheet>
     );
   }
@@ -55,8 +51,7 @@ export function MonthPicker({ value, onSelect }: MonthPickerProps) {
         onPress={() => setYear(null)}
       />
       <NumberGrid
-        firstNumber={1}
-        cellCount={12}
+        values={MONTH_NUMBERS}
         columnCount={3}
         selectedNumber={year === selectedYear ? selectedMonth : null}
         formatLabel={formatMonthName}

@@ -4,18 +4,16 @@ import { Text } from '../Text';
 import { createStyles } from '../theme/create-styles';
 
 interface NumberGridProps {
-  firstNumber: number;
-  cellCount: number;
+  values: number[];
   columnCount: number;
   selectedNumber: number | null;
   formatLabel: (value: number) => string;
   onSelect: (value: number) => void;
 }
 
-/** A block of consecutive years or months in a sheet. */
+/** A block of years or months in a sheet. */
 export function NumberGrid({
-  firstNumber,
-  cellCount,
+  values,
   columnCount,
   selectedNumber,
   formatLabel,
@@ -25,7 +23,6 @@ export function NumberGrid({
   const rowStyles = useRowStyles();
   // 1% short, so that rounding cannot wrap the last column. Large text widens and wraps the cells.
   const minWidthPercent = 100 / columnCount - 1;
-  const values = Array.from({ length: cellCount }, (_, index) => firstNumber + index);
   return (
     <View style={[rowStyles.separator, styles.grid]}>
       {values.map((value) => {

@@ -38,6 +38,5 @@ export function getTabScreenOptions({ colors, sizes, spacing }: Theme): BottomTa
     tabBarLabelStyle: { fontFamily: 'System', fontWeight: '600', marginHorizontal: -spacing.xs },
     // The bar has a fixed height. iOS offers its large content viewer on a long press instead.
     tabBarAllowFontScaling: false,
-    tabBarBadgeStyle: { color: colors.surface, fontWeight: '600' },
   };
 }

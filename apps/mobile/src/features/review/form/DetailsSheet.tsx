@@ -11,6 +11,13 @@ import { usePeriodFormatter } from '../../timeline/use-period-formatter';
 import { CandidateChips } from './CandidateChips';
 import type { DocumentForm } from './use-document-form';
 
+// A recognised value can only be checked when all of it is visible.
+const WRAPPING_INPUT_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  returnKeyType: 'done',
+} as const;
+
 interface DetailsSheetProps {
   form: DocumentForm;
   candidates?: FieldCandidates;
@@ -39,15 +46,14 @@ export function DetailsSheet({ form, candidates, isHighlighted }: DetailsSheetPr
           name="title"
           label={t('review.title')}
           placeholder={form.defaultTitle}
-          multiline
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
+          {...WRAPPING_INPUT_PROPS}
         />
         <TextField
           {...fieldProps}
           name="issuer"
           label={t('review.issuer')}
           autoCapitalize="words"
+          {...WRAPPING_INPUT_PROPS}
         />
         <CandidateChips
           candidates={candidates?.issuers.filter((issuer) => issuer !== values.issuer) ?? []}

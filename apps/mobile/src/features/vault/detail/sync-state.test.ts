@@ -32,8 +32,8 @@ it('shows the progress during an upload', async () => {
 
   await saveDocument(phone, FIRST_AID_PAGE);
 
-  expect(await screen.findByText('Uploading 0%')).toBeVisible();
-  expect(screen.getByRole('progressbar', { name: 'Upload progress' })).toBeVisible();
+  expect(await screen.findByText('Backing up 0%')).toBeVisible();
+  expect(screen.getByRole('progressbar', { name: 'Backup progress' })).toBeVisible();
 });
 
 describe('a refused upload', () => {
