@@ -11,6 +11,13 @@ describe('certificate type', () => {
     expect(extractFromRows(['# Certificate', name]).certType).toBe(code);
   });
 
+  it.each(['Hubarbeitsbithnen', 'Hubarbeitsbiihnen', 'Hubarbeitsbuehnen'])(
+    'is read from the misspelt umlaut in %j',
+    (row) => {
+      expect(extractFromRows(['# Nachweis', row]).certType).toBe('mewp');
+    },
+  );
+
   it('is the scheme, not one of its modules', () => {
     expect(
       extractFromRows(['# First Aid', 'according to the GWO standard', 'Anna Roth']).certType,

@@ -25,6 +25,13 @@ const MONTH_FIRST_PATTERN = /\b(?:0?[1-9]|1[0-2])([/-])(?:1[3-9]|2\d|3[01])\1(?:
 const DAY_FIRST_PATTERN = /\b(?:1[3-9]|2\d|3[01])([/-])(?:0?[1-9]|1[0-2])\1(?:19|20)?\d\d\b/;
 const US_ORIGIN_PATTERN = /[A-Za-z], [A-Z]{2},? \d{5}\b|\b(?:OSHA|FICA|USCIS|Medicare)\b/;
 
+/**
+ * OCR reads the slashed zero of payroll fonts as 6, 8 or 9. This matches such a digit where it
+ * makes the day or the month impossible: `91.07.1995`, `01.87.1995`, `27.18.2026`.
+ */
+const SLASHED_ZERO_PATTERN =
+  /\b[689](?=[1-9]\.(?:\d\d\.)?(?:19|20)\d\d\b)|(?<=\d\.1)[689](?=[.,] ?(?:19|20)\d\d\b)/g;
+
 /** Matches the text before the last date of `11.06. - 12.06.2025` or `3 to 5 May 2025`. */
 const SHORT_RANGE_START_PATTERN =
   /(?:^| )\d\d?(?:\.\d\d?)?(?:\.|st|nd|rd|th)? ?(?:-|\/|bis|bis zum|und|to|and) ?$/;
@@ -87,7 +94,7 @@ function createMention(line: TextLine, match: DateMatch): DateMention {
 }
 
 function findLineMentions(line: TextLine, context: DateContext): DateMention[] {
-  const dates = findDates(line.foldedText, context);
+  const dates = findDates(line.foldedText.replace(SLASHED_ZERO_PATTERN, '0'), context);
   dates.push(...findWrappedDates(line, context).filter((match) => !hasOverlap(match, dates)));
   const createOtherMentions = (matches: DateMatch[]) =>
     matches.filter((match) => !hasOverlap(match, dates)).map((match) => createMention(line, match));

@@ -107,5 +107,8 @@ export function getDateRole(range: LineRange): DateRole {
   if (getWords(trimFiller(textBefore)).length > 0)
     return isContinued ? getWrappedRole(range, false) : getRoleAfterWords(range);
   const columnRole = isContinued ? undefined : findColumnRole(range);
-  return findCellRole(findLineLeft(line)) ?? columnRole ?? getWrappedRole(range, !isContinued);
+  const lineLeft = findLineLeft(line);
+  // An unknown label such as `Staplerschein vom` is about something other than this document.
+  const isAlone = !isContinued && !PREPOSITIONS.hasMatchAtEnd(lineLeft?.foldedText ?? '');
+  return findCellRole(lineLeft) ?? columnRole ?? getWrappedRole(range, isAlone);
 }

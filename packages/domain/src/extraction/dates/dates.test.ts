@@ -40,6 +40,7 @@ describe('issue date', () => {
     ['the date of a form', 'Form LT3, revised 14/01/2020'],
     ['the date of another letter', 'Thank you for your letter dated 6 January 2022'],
     ['the start of a membership', 'Member since\t12 Jun 2019'],
+    ['the date of another certificate', 'Staplerschein vom\t14.06.2013'],
     ['part of a serial number', 'Nr. 7.12.04.2024.1'],
   ])('is not %s', (_, row) => {
     expect(extractFromRows([row]).issueDate).toBeNull();
@@ -59,6 +60,14 @@ describe('issue date', () => {
       expect(extractFromRows([row, '12 April 2024', 'Dear Ms Ahmed']).issueDate).toBe('2024-04-12');
     },
   );
+
+  it.each([
+    ['91.07.2024', '2024-07-01'],
+    ['01.87.2024', '2024-07-01'],
+    ['27.18.2024', '2024-10-27'],
+  ])('of %s with a misread slashed zero is %s', (text, expected) => {
+    expect(extractFromRows([`Datum: ${text}`]).issueDate).toBe(expected);
+  });
 
   it('is the last day of the course on a certificate without another date', () => {
     const fields = extractFromRows([
@@ -115,11 +124,14 @@ describe('printed validity', () => {
     expect(extractFromRows(['# Staplerschein', 'Datum: 12.04.2024']).validUntil).toBeNull();
   });
 
-  it('is not taken from a certificate that a CV lists', () => {
-    expect(
-      extractFromRows(['# Lebenslauf', 'Staplerschein, gültig bis 14.03.2028']).validUntil,
-    ).toBeNull();
-  });
+  it.each(['# Lebenslauf', '# Arbeitsvertrag'])(
+    'is not taken from a certificate that %j names',
+    (heading) => {
+      expect(
+        extractFromRows([heading, 'Staplerschein, gültig bis 14.03.2028']).validUntil,
+      ).toBeNull();
+    },
+  );
 });
 
 describe('birth date', () => {

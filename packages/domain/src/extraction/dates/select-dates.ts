@@ -98,13 +98,12 @@ function selectValidUntil(
   issueDate: CalendarDate | null,
 ): CalendarDate | null {
   const { mentions, category } = evidence;
-  // These categories do not expire; a validity in their text belongs to another document.
-  if (category === 'cv' || category === 'reference' || category === 'payslip') return null;
+  // Other categories do not expire; a deadline in their text is about something else.
+  if (category !== null && category !== 'certificate' && category !== 'id') return null;
   const labelledDate = getLatestDate(
     getDates(mentions, 'expiry').filter((date) => issueDate === null || date > issueDate),
   );
-  // A period in a contract or a letter is a deadline, such as a notice period.
-  if (labelledDate || issueDate === null || category === 'other') return labelledDate;
+  if (labelledDate || issueDate === null) return labelledDate;
   return computePeriodEnd(evidence, issueDate);
 }
 

@@ -12,7 +12,7 @@ import type { IssuerCandidate } from './issuer-candidates';
 import type { IssuerContext } from './issuer-context';
 
 /** Matches the text before the holder's employer in `of Calder Packaging plc`. */
-const AFFILIATION_PATTERN = /^(?:of |from |\()$/;
+const AFFILIATION_PATTERN = /(?:^of |^from |\()$/;
 
 /** A label can be repeated in other languages after a slash, and followed by an article. */
 function endsWithKeyword(label: string, keywords: Keywords): boolean {

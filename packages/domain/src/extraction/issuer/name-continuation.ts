@@ -32,8 +32,9 @@ function isNameFragment({ foldedText }: TextLine): boolean {
 
 function isWrappedName(line: TextLine, nextLine: TextLine): boolean {
   const isClose =
+    (isInLetterhead(line) && line.relativeSize >= LARGE_TEXT_SIZE) ||
     getVerticalGap(line.frame, nextLine.frame) <=
-    MAX_GAP_IN_LINES * Math.min(line.frame.height, nextLine.frame.height);
+      MAX_GAP_IN_LINES * Math.min(line.frame.height, nextLine.frame.height);
   const hasConnector =
     /(?: of| for| and| und| fur|[&-])$/.test(line.foldedText) ||
     /^(?:of|for|and|und|fur|fiir|zu|&) /.test(nextLine.foldedText) ||

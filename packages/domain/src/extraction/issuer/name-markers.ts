@@ -13,7 +13,7 @@ import { getWords, isCapitalised } from '../text/words';
 /** The characters between the parts of one legal form, as in `GmbH & Co. Betriebs KG`. */
 const MAX_LEGAL_FORM_GAP = 25;
 /** Rejects the word `limited`, the country code `GBR` and the disability mark `aG`. */
-const LEGAL_FORM_CASE_PATTERN = /^(?!GBR$|aG$).*(?:[A-Z]|plc|gmbh)/;
+const LEGAL_FORM_CASE_PATTERN = /^(?!GBR$|aG$).*(?:[A-Z]|plc|gmbh|e\.v)/;
 
 export function isKeyword(word: string, keywords: Keywords): boolean {
   return keywords.removeMatches(foldText(word)).replace('.', '') === '';

@@ -10,7 +10,7 @@ import {
   ROLE_WORDS,
   STATE_NAMES,
   STREET_WORDS,
-  SUBDIVISION_WORDS,
+  SECONDARY_BODY_WORDS,
   TRAINING_CENTRE_LABELS,
 } from '../keywords/organisations';
 import { sumWeights } from '../scoring';
@@ -24,6 +24,13 @@ function isHeading(foldedName: string): boolean {
     CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedName)) &&
     !(INSTITUTION_WORDS.hasMatchAtEnd(foldedName) && !NAME_CONNECTORS.hasMatch(foldedName))
   );
+}
+
+/** True for `Centre Manager`, but not for `Office of the Registrar General`. */
+function isRole(foldedName: string): boolean {
+  return INSTITUTION_WORDS.hasMatchAtStart(foldedName)
+    ? ROLE_WORDS.hasMatchAtEnd(foldedName)
+    : ROLE_WORDS.hasMatch(foldedName);
 }
 
 function isLabel(foldedName: string): boolean {
@@ -48,8 +55,8 @@ export function scoreName(name: string): number {
     [!isInstitution && isCourse(), -2],
     [isGeneric, getWords(foldedName).length === 1 ? -6 : -1],
     [/\d\d| \d/.test(name) || STREET_WORDS.hasMatchAtEnd(foldedName), -4],
-    [ROLE_WORDS.hasMatch(foldedName), -4],
-    [SUBDIVISION_WORDS.hasMatchAtStart(foldedName), -2],
+    [isRole(foldedName), -4],
+    [SECONDARY_BODY_WORDS.hasMatchAtStart(foldedName), -2],
     [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
     [isLabel(foldedName), -8],
     [isHeading(foldedName), -7],

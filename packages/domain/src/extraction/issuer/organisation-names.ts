@@ -79,7 +79,7 @@ function extendsName(nameWords: string[], word: string): boolean {
 /** Returns each run of at least two capitalised words. */
 function findNamesInSentence(words: string[]): string[] {
   const runs: string[][] = [[]];
-  for (const word of words) {
+  for (const word of words[0] === 'The' ? words.slice(1) : words) {
     const run = runs.at(-1) ?? [];
     if (extendsName(run, word)) run.push(word);
     else runs.push([]);

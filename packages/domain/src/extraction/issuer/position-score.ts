@@ -70,7 +70,7 @@ export function scorePosition(
     [!isInLetterhead(line) && isAtEnd, 1.25],
     [startsLine && (hasAddress(line) || hasAddress(findLineBelow(line))), 1],
     [isRecipientLine(line), -5],
-    [category === 'certificate' && isHolderAffiliation(line), -4],
+    [category === 'certificate' && isHolderAffiliation(line), -3],
     [followsClosingPhrase(line), 1.5],
     [ROLE_WORDS.hasMatch(label) && line.index > line.pageLines.length / 2, 1],
   ]);

@@ -50,7 +50,8 @@ const REFERENCE: CategoryKeywords = {
     volunteered, für uns, empfehlen ihn, empfehlen sie, our records, *arbeitsverhältnis*,
     *beschäftigungsverhältnis*, *dienstverhältnis*, anstellungsverhältnis*, ehrenamtlich*,
     *arbeitszeit beträgt, danken ihm, danken ihr, unseren diensten, for us, on our payroll,
-    annual salary, joined us, left us, re employ, hire him, hire her`),
+    annual salary, joined us, left us, re employ, hire him, hire her, ist seit, des arbeitgebers,
+    personalabteilung`),
   weakTerms: defineKeywords(`
     stets, jederzeit, tätig, beschäftigt, angestellt, aufgaben, *praktikum*, verhalten, kollegen,
     zuverlässig*, pünktlich*, wir danken, wünsche*, wir, unser*, er, ihm, ihn, seine*, war,
@@ -94,12 +95,12 @@ const CERTIFICATE: CategoryKeywords = {
   category: 'certificate',
   headings: defineKeywords(`
     *zertifikat, *urkunde, *bescheinigung, *bestätigung, *nachweis, *zeugnis, *ausweis, *schein,
-    *diplom, *pass, *abzeichen, gesellenbrief, meisterbrief, facharbeiterbrief, lehrbrief,
-    brevet, notenspiegel, leistungsübersicht, certificate, certification, diploma, licence,
-    license, card, transcript, award, statement of attainment, bachelor of, master of,
-    doctor of, statement of results, statement of completion, statement of participation,
-    record of training, training record, record of achievement, school report, year report,
-    report card, test report`),
+    *diplom, *pass, *abzeichen, gesellenbrief, meisterbrief, facharbeiterbrief, lehrbrief, brevet,
+    notenspiegel, leistungsübersicht, certificate, certification, diploma, licence, license, card,
+    transcript, award, statement of attainment, bachelor of, master of, doctor of,
+    statement of results, statement of completion, statement of participation, record of training,
+    training record, record of achievement, school report, year report, report card, test report,
+    *unterweisung, *belehrung, certified`),
   strongTerms: defineKeywords(`
     teilgenommen, bestanden*, erfolgreich absolviert, erfolgreich abgeschlossen,
     erfolgreichen abschluss, unterrichtseinheiten, prüfungskommission, verleiht, verliehen,

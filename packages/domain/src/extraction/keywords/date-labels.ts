@@ -21,9 +21,9 @@ export const DATE_LABELS = [
       nächste belehrung, nächste vorsorge, valid until, valid till, valid to, valid up to,
       valid through, valid thru, good through, current until, certified until, certified through,
       in force until, expiry, expiry date, expires, expire, expiring, expiration, expiration date,
-      exp, exp date, renew by, renew before, renewal, renewal date, recertification, recertify by,
-      revalidation, due, retest, re evaluation, next, next examination, active through,
-      active until, requalify, ends, laufzeit bis`),
+      exp, exp date, renewal, renewal date, recertification, revalidation, due, retest,
+      re evaluation, next, next examination, active through, active until, requalify, ends,
+      laufzeit bis, renew, recertify, renew by, renew before, recertify by, requalify by`),
   },
   {
     role: 'validFrom',
@@ -88,9 +88,9 @@ export type LabelRole = (typeof DATE_LABELS)[number]['role'];
 /** Words that can stand between a label and its date. */
 export const FILLER_WORDS = defineKeywords(`
   am, den, dem, zum, ende, einschließlich, einschl, spätestens, ist, on, the, this, is, end of,
-  at the end of, and including, tt mm jjjj, dd mm yyyy, mm dd yyyy, yyyy mm dd, montag,
-  dienstag, mittwoch, donnerstag, freitag, samstag, sonntag, monday, tuesday, wednesday,
-  thursday, friday, saturday, sunday`);
+  at the end of, and including, tt mm jjjj, dd mm yyyy, mm dd yyyy, yyyy mm dd, montag, dienstag,
+  mittwoch, donnerstag, freitag, samstag, sonntag, monday, tuesday, wednesday, thursday, friday,
+  saturday, sunday`);
 
 export const RANGE_END_WORDS = defineKeywords('bis, to, until, till, through, thru');
 export const DEADLINE_WORDS = defineKeywords(`

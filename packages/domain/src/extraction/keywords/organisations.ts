@@ -59,7 +59,7 @@ export const ISSUER_LABELS = defineKeywords(`
   *zertifizierungsstelle, property of, trained by, assessed by, ausgebildet durch,
   ausgebildet von, ausfertigende stelle, *einrichtung, träger, awarding organi*, training organi*,
   certifying body, institution, organiser, organizer, run by, hosted by, granted by, conferred by,
-  verliehen von, verliehen durch, veranstaltet von`);
+  verliehen von, verliehen durch, veranstaltet von, ausstellungsbehörde`);
 
 /** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
 export const EMPLOYER_LABELS = defineKeywords(`
@@ -137,10 +137,10 @@ export const TRAINING_CENTRE_LABELS = defineKeywords(`
 
 export const ADDRESSEE_WORDS = defineKeywords('herr, herrn, frau, mr, mrs, ms, miss');
 
-/** The parent organisation is the issuer where the document names both. */
-export const SUBDIVISION_WORDS = defineKeywords(`
+/** A department, or the town that runs a school, is the issuer only where no other is named. */
+export const SECONDARY_BODY_WORDS = defineKeywords(`
   department, school of, office of, lehrstuhl, landesverband, regionalverband, kreisverband,
-  ortsverein, bezirksverband`);
+  ortsverein, bezirksverband, freie, stadt, landkreis, kanton`);
 
 /** The subject of these verbs is the holder of a certificate. */
 export const HOLDER_VERBS = defineKeywords(`

@@ -61,12 +61,12 @@ export const IDENTITY_DOCUMENT: CategoryKeywords = {
     nachteilsausgleich*, abstammung, ausländerbehörde, migrationsamt, *schwerbehindert*,
     versorgungsamt, sozialministeriumservice, standesamt*, zivilstandsamt, colour of eyes, eyes,
     type of permit, residence permit, biometric, permission to stay, public funds, sight impaired,
-    disability benefit*, your disability, independence payment, leave to remain, leave to enter,
-    settled status, work permitted, uscis, resident since, passport office, dvla, register office,
+    disability benefit*, independence payment, leave to remain, leave to enter, settled status,
+    work permitted, uscis, resident since, passport office, dvla, register office,
     registration district, vital records, vital statistics, state registrar, maiden,
     urkundsperson, registernummer, sgb ix, gleichgestellt, wertmarke, place of registration,
     date of registration, deputy registrar, superintendent registrar, true copy, true extract,
-    disabled person*, companion, für versorgung, equality act`),
+    disabled person*, companion, für versorgung, equality act, a disability`),
   weakTerms: defineKeywords(`
     bundesrepublik deutschland, republik österreich, schweizerische eidgenossenschaft,
     staatsangehörigkeit, geschlecht, vornamen, geburtsname, geburtsort, größe, *behörde, mutter,
@@ -82,4 +82,5 @@ export const CONCLUSIVE_IDENTITY_TERMS = defineKeywords(`
   grad der behinderung, gdb, merkzeichen, *behindertenausweis*, degree of disability,
   geburtenregister, geburtenbuch, standesbeamt*, of births, births and deaths, births deaths,
   schwerbehinderte, schwerbehinderten menschen, schwerbehinderteneigenschaft, severely disabled,
-  registered disabled, registered as disabled`);
+  registered disabled, registered as disabled, disability status, permanent disability,
+  your disability, is a disabled person`);

@@ -13,14 +13,15 @@ export interface Keywords {
 
 /** What a character of a keyword can become through transliteration or an OCR error. */
 const CHARACTER_PATTERNS: Record<string, string> = {
-  ä: '(?:ae?|i|e)',
-  ö: '(?:oe?|e|6)',
-  ü: '(?:u[ei]?|[ilt]?i)',
+  ä: '(?:ae?|i[ai]?|[de4])',
+  ö: '(?:oe?|[de6])',
+  ü: '(?:u[ei]?|[fhijlt]{1,2})',
   ß: '(?:ß|ss|f?b)',
   i: '[il1]',
   l: '[il1]',
   m: '(?:m|rn)',
   o: '[o0]',
+  u: '[uv]',
   ' ': '[ .,/-]{0,3}',
   "'": "['’]?",
   '.': '\\.',

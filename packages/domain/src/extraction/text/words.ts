@@ -1,6 +1,6 @@
 /** Up to three tokens of one or two characters that are not a word, and any symbols after them. */
 const LEADING_NOISE_PATTERN =
-  /^(?:(?:\S|O[oO]|[^\sA-Z]\S|[A-Z][^\sA-Za-z\d.]|[^\sA-Za-z\d]+) (?!& )){0,3}[^A-Za-zÀ-ž\d]*/;
+  /^(?:(?:\S|O[oO]|\(\S{2,3}|[^\sA-Z]\S|[A-Z][^\sA-Za-z\d.]|[^\sA-Za-z\d]+) (?!& )){0,3}[^A-Za-zÀ-ž\d]*/;
 const TRAILING_NOISE_PATTERN = /(?: [^\sA-Z\d]| O[oO]| [^\sA-Za-z\d]{1,3}|[,:;]){1,3}$/;
 
 /** A line with this many lower-case words is part of a sentence. */
