@@ -26,10 +26,6 @@ export async function pressControl(
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
-export function toggleSwitch(name: RegExp): Promise<void> {
-  return pressControl('switch', name);
-}
-
 export async function selectOption(label: string, optionName: string | RegExp): Promise<void> {
   await pressButton(label);
   await pressControl('radio', optionName);

@@ -48,5 +48,3 @@ export async function waitForUpload(owner: Owner, documentCount = 1): Promise<Va
     throw new Error(`${documents.length} documents have files, expected ${documentCount}`);
   });
 }
-
-export { leaveScreen, selectOption, toggleSwitch } from '../user-actions';

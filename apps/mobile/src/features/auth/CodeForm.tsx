@@ -1,15 +1,15 @@
 import { codeCredentialsSchema, type CodeCredentials } from '@vault/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
+import { CODE_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
-import { CODE_INPUT_PROPS } from './input-props';
+import { AuthButton } from './AuthButton';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface CodeFormProps {
@@ -27,15 +27,8 @@ export function CodeForm({ email, submitLabel, sendCode, onSubmit, children }: C
   const form = useZodForm(codeCredentialsSchema, { email, code: '' });
   const submitAction = useAction(form.handleSubmit(onSubmit));
 
-  const footer = (
-    <ActionButton
-      label={submitLabel}
-      action={submitAction}
-      unreachableTitle={t('auth.unavailable')}
-    />
-  );
   return (
-    <Screen footer={footer}>
+    <Screen footer={<AuthButton label={submitLabel} action={submitAction} />}>
       <Sheet>
         <SheetContent>
           <Text>{t('auth.codeSent', { email })}</Text>

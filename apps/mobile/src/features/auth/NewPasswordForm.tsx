@@ -1,16 +1,16 @@
 import { MIN_PASSWORD_LENGTH, passwordResetSchema, type PasswordReset } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { requestCode } from '../../api/auth-api';
-import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
+import { CODE_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
-import { CODE_INPUT_PROPS } from './input-props';
+import { AuthButton } from './AuthButton';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface NewPasswordFormProps {
@@ -25,15 +25,8 @@ export function NewPasswordForm({ email, onSubmit }: NewPasswordFormProps) {
   const form = useZodForm(passwordResetSchema, { email, code: '', password: '' });
   const saveAction = useAction(form.handleSubmit(onSubmit));
 
-  const footer = (
-    <ActionButton
-      label={t('auth.savePassword')}
-      action={saveAction}
-      unreachableTitle={t('auth.unavailable')}
-    />
-  );
   return (
-    <Screen footer={footer}>
+    <Screen footer={<AuthButton label={t('auth.savePassword')} action={saveAction} />}>
       <Sheet>
         <SheetContent>
           <Text>{t('auth.codeSent', { email })}</Text>

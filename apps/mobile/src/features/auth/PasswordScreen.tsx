@@ -2,16 +2,16 @@ import { emailSchema, passwordCredentialsSchema } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { useAccountManager } from '../../account/AccountContext';
 import { requestCode, requestSession } from '../../api/auth-api';
-import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
+import { EMAIL_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import type { AuthScreenProps } from './auth-routes';
-import { EMAIL_INPUT_PROPS } from './input-props';
+import { AuthButton } from './AuthButton';
 
 export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'>) {
   const { t } = useTranslation();
@@ -30,15 +30,8 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
     navigation.navigate('NewPassword', { email });
   });
 
-  const footer = (
-    <ActionButton
-      label={t('auth.signIn')}
-      action={signInAction}
-      unreachableTitle={t('auth.unavailable')}
-    />
-  );
   return (
-    <Screen footer={footer}>
+    <Screen footer={<AuthButton label={t('auth.signIn')} action={signInAction} />}>
       <Sheet>
         <SheetContent>
           <TextField
@@ -58,12 +51,7 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
           />
         </SheetContent>
       </Sheet>
-      <ActionButton
-        variant="plain"
-        label={t('auth.forgotPassword')}
-        action={resetAction}
-        unreachableTitle={t('auth.unavailable')}
-      />
+      <AuthButton variant="plain" label={t('auth.forgotPassword')} action={resetAction} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { Banner } from '../../ui/Banner';
+import { AuthButton } from './AuthButton';
 
 export function ResendCodeButton({ sendCode }: { sendCode: () => Promise<void> }) {
   const { t } = useTranslation();
@@ -15,12 +15,7 @@ export function ResendCodeButton({ sendCode }: { sendCode: () => Promise<void> }
 
   return (
     <>
-      <ActionButton
-        variant="plain"
-        label={t('auth.resendCode')}
-        action={resendAction}
-        unreachableTitle={t('auth.unavailable')}
-      />
+      <AuthButton variant="plain" label={t('auth.resendCode')} action={resendAction} />
       {isSent && <Banner icon="mail" message={t('auth.codeResent')} />}
     </>
   );

@@ -1,19 +1,19 @@
 import { codeRequestSchema } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { requestCode } from '../../api/auth-api';
-import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { EMAIL_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import type { AuthScreenProps } from './auth-routes';
-import { EMAIL_INPUT_PROPS } from './input-props';
+import { AuthButton } from './AuthButton';
 
 export function WelcomeScreen({ navigation, route }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -29,11 +29,7 @@ export function WelcomeScreen({ navigation, route }: AuthScreenProps<'Welcome'>)
 
   const footer = (
     <>
-      <ActionButton
-        label={t('auth.sendCode')}
-        action={codeAction}
-        unreachableTitle={t('auth.unavailable')}
-      />
+      <AuthButton label={t('auth.sendCode')} action={codeAction} />
       <Button
         variant="plain"
         label={t('auth.usePassword')}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useAccountManager } from '../../account/AccountContext';
-import { ActionButton } from '../../errors/ActionButton';
 import { hasErrorCode } from '../../errors/app-error';
 import { useAction } from '../../errors/use-action';
 import { Button } from '../../ui/controls/Button';
@@ -11,6 +10,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
 import { useConfirmation } from '../../ui/use-confirmation';
+import { AuthButton } from '../auth/AuthButton';
 import { ManageSubscriptionRow } from '../plans/StoreRows';
 import { deleteAccount } from './account-api';
 import { ExportRow } from './ExportRow';
@@ -51,11 +51,10 @@ export function DeleteAccountScreen() {
         onPress={() => setStep('reauthentication')}
       />
     ) : (
-      <ActionButton
+      <AuthButton
         variant="destructive"
         label={t('settings.deletion.confirm')}
         action={deleteAction}
-        unreachableTitle={t('auth.unavailable')}
       />
     );
   return (

@@ -1,14 +1,14 @@
 import { codeRequestSchema } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
+import { EMAIL_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
-import { EMAIL_INPUT_PROPS } from '../auth/input-props';
+import { AuthButton } from '../auth/AuthButton';
 
 interface NewEmailFormProps {
   initialEmail: string;
@@ -21,15 +21,8 @@ export function NewEmailForm({ initialEmail, onSubmit }: NewEmailFormProps) {
   const sendAction = useAction(form.handleSubmit(({ email }) => onSubmit(email)));
   useDiscardConfirmation(form.formState.isDirty);
 
-  const footer = (
-    <ActionButton
-      label={t('auth.sendCode')}
-      action={sendAction}
-      unreachableTitle={t('auth.unavailable')}
-    />
-  );
   return (
-    <Screen footer={footer}>
+    <Screen footer={<AuthButton label={t('auth.sendCode')} action={sendAction} />}>
       <Sheet>
         <SheetContent>
           <TextField

@@ -9,13 +9,13 @@ import { useDiscardConfirmation } from '../../navigation/use-discard-confirmatio
 import { saveMutation } from '../../store/record-edits';
 import { selectProfile } from '../../store/selectors';
 import { DateField } from '../../ui/form/DateField';
+import { EMAIL_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useToday } from '../../ui/form/use-today';
 import { useZodForm } from '../../ui/form/use-zod-form';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
-import { EMAIL_INPUT_PROPS } from '../auth/input-props';
 import { createProfileFormSchema, type ProfileFieldName } from './profile-form';
 
 export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {

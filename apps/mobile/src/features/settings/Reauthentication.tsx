@@ -2,7 +2,6 @@ import { passwordCredentialsSchema, type Credentials } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
-import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
@@ -12,6 +11,7 @@ import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
+import { AuthButton } from '../auth/AuthButton';
 import { CodeForm } from '../auth/CodeForm';
 import { requestOwnCode, signInAgain } from './account-api';
 
@@ -54,12 +54,11 @@ function MethodForm({ sendCode, onSubmit }: MethodFormProps) {
   const form = useZodForm(passwordCredentialsSchema, { email, password: '' });
   const passwordAction = useAction(form.handleSubmit(onSubmit));
   const codeAction = useAction(sendCode);
-  const unreachableTitle = t('auth.unavailable');
-  const codeButtonProps = { label: t('auth.sendCode'), action: codeAction, unreachableTitle };
-  const signInButtonProps = { label: t('auth.signIn'), action: passwordAction, unreachableTitle };
+  const codeButtonProps = { label: t('auth.sendCode'), action: codeAction };
+  const signInButtonProps = { label: t('auth.signIn'), action: passwordAction };
 
   return (
-    <Screen footer={<ActionButton {...(hasPassword ? signInButtonProps : codeButtonProps)} />}>
+    <Screen footer={<AuthButton {...(hasPassword ? signInButtonProps : codeButtonProps)} />}>
       <Sheet title={t('settings.reauthentication.title')}>
         <SheetContent>
           <Text>{t('settings.reauthentication.message', { email })}</Text>
@@ -75,7 +74,7 @@ function MethodForm({ sendCode, onSubmit }: MethodFormProps) {
           )}
         </SheetContent>
       </Sheet>
-      {hasPassword && <ActionButton variant="plain" {...codeButtonProps} />}
+      {hasPassword && <AuthButton variant="plain" {...codeButtonProps} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { discardOutboxEntry } from '../../store/record-edits';
 import { selectDocument, selectPosition } from '../../store/selectors';
 import { useAppSelector, type RootState } from '../../store/store';
 import { Banner } from '../../ui/Banner';
+import { useConfirmation } from '../../ui/use-confirmation';
 
 function selectRecordName(state: RootState, mutation: Mutation): string | undefined {
   if (mutation.type === 'saveCertType') return mutation.body.name;
@@ -24,16 +25,16 @@ function useRefusalTitle(mutation: Mutation): string {
 
 export function RefusedEditBanner({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const account = useAccount();
   const getFailureMessage = useFailureMessage();
   const title = useRefusalTitle(entry.mutation);
   const retryAction = useAction(() => account.sync.retryRecord(entry.mutation.recordId));
   const discardAction = useAction(async () => {
-    const isConfirmed = await account.platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('sync.discardTitle'),
       message: t('sync.discardMessage'),
       confirmLabel: t('common.discard'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) await discardOutboxEntry(account, entry.id);

@@ -5,7 +5,7 @@ import { spacing } from '../../ui/theme/tokens';
 import { RefusedEditBanner } from './RefusedEditBanner';
 import { SyncFailureNotice } from './SyncFailureNotice';
 
-/** Stands above the list of a tab screen. */
+/** Rendered above the list of a tab screen. */
 export function SyncBanner() {
   const failure = useAppSelector(selectSyncFailure);
   const refusedEntry = useAppSelector(selectDiscardableEntry);

@@ -7,7 +7,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
 
-/** A failure that passes without the user's help gets one quiet line. */
+/** A transient failure needs no user action, so it is a status line and not a banner. */
 export function SyncFailureNotice({ failure }: { failure: Failure }) {
   const { t } = useTranslation();
   if (isDeviceFailure(failure)) return <FailureBanner failure={failure} />;

@@ -7,13 +7,14 @@ import { useAction } from '../../errors/use-action';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { selectPosition } from '../../store/selectors';
+import { WRAPPING_INPUT_PROPS } from '../../ui/form/input-props';
 import { MonthField } from '../../ui/form/MonthField';
 import { SelectField } from '../../ui/form/SelectField';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
-import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
-import { SheetContent } from '../../ui/SheetContent';
+import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetContent } from '../../ui/sheet/SheetContent';
 import { savePosition } from './save-position';
 
 const EMPTY_POSITION: PositionInput = {
@@ -64,6 +65,7 @@ export function PositionFormScreen({ navigation, route }: ScreenProps<'PositionF
             label={t('timeline.title')}
             placeholder={t('timeline.titleExample')}
             textContentType="jobTitle"
+            {...WRAPPING_INPUT_PROPS}
           />
           <TextField
             control={control}
@@ -72,6 +74,7 @@ export function PositionFormScreen({ navigation, route }: ScreenProps<'PositionF
             isOptional
             autoCapitalize="words"
             textContentType="organizationName"
+            {...WRAPPING_INPUT_PROPS}
           />
           <MonthField control={control} name="startMonth" label={t('timeline.startMonth')} />
           <MonthField

@@ -3,18 +3,19 @@ import { useAccount } from '../../account/AccountContext';
 import { useAction, type Action } from '../../errors/use-action';
 import { useAppNavigation } from '../../navigation/routes';
 import { saveMutation } from '../../store/record-edits';
+import { useConfirmation } from '../../ui/use-confirmation';
 
 export function useDeletePosition(positionId: string): Action {
   const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const account = useAccount();
   const navigation = useAppNavigation();
 
   return useAction(async () => {
-    const isConfirmed = await account.platform.dialogs.requestConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: t('timeline.deleteTitle'),
       message: t('timeline.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

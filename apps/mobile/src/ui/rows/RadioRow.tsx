@@ -11,15 +11,14 @@ interface RadioRowProps {
   value?: string;
   isSelected: boolean;
   onSelect: () => void;
-  isDisabled?: boolean;
   /** Badges below the subtitle. */
   children?: ReactNode;
 }
 
-export function RadioRow({ isSelected, onSelect, isDisabled, ...textProps }: RadioRowProps) {
+export function RadioRow({ isSelected, onSelect, ...textProps }: RadioRowProps) {
   const styles = useStyles();
   return (
-    <Row role="radio" aria-checked={isSelected} isDisabled={isDisabled} onPress={onSelect}>
+    <Row role="radio" aria-checked={isSelected} onPress={onSelect}>
       <View style={[styles.radio, isSelected && styles.selected]} />
       <RowText {...textProps} />
     </Row>

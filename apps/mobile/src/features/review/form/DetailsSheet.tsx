@@ -2,6 +2,7 @@ import type { FieldCandidates } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { DateField } from '../../../ui/form/DateField';
+import { WRAPPING_INPUT_PROPS } from '../../../ui/form/input-props';
 import { SelectField } from '../../../ui/form/SelectField';
 import { TextField } from '../../../ui/form/TextField';
 import { useToday } from '../../../ui/form/use-today';
@@ -10,13 +11,6 @@ import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { usePeriodFormatter } from '../../timeline/use-period-formatter';
 import { CandidateChips } from './CandidateChips';
 import type { DocumentForm } from './use-document-form';
-
-// A recognised value can only be checked when all of it is visible.
-const WRAPPING_INPUT_PROPS = {
-  multiline: true,
-  submitBehavior: 'blurAndSubmit',
-  returnKeyType: 'done',
-} as const;
 
 interface DetailsSheetProps {
   form: DocumentForm;

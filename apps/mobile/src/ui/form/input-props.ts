@@ -12,3 +12,10 @@ export const CODE_INPUT_PROPS = {
   autoFocus: true,
   inputMode: 'numeric',
 } satisfies TextInputProps;
+
+/** Wraps a long single-line value, so that all of it is visible. */
+export const WRAPPING_INPUT_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  returnKeyType: 'done',
+} satisfies TextInputProps;
