@@ -34,6 +34,7 @@ export function useLeaveScannerConfirmation(
 
     // Document Review closes the Scanner with RESET after saving. Remaining pages are then kept.
     const isDiscarded =
+      pageCount > 0 &&
       navigationAction.type !== 'RESET' &&
       (await requestConfirmation({
         title: t('scanner.discardTitle'),
