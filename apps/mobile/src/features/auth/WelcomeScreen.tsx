@@ -12,6 +12,7 @@ import { useZodForm } from '../../ui/form/use-zod-form';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
+import { LegalPageRow } from '../plans/LegalPageRow';
 import type { AuthScreenProps } from './auth-routes';
 import { AuthButton } from './AuthButton';
 
@@ -56,6 +57,10 @@ export function WelcomeScreen({ navigation, route }: AuthScreenProps<'Welcome'>)
             {...EMAIL_INPUT_PROPS}
           />
         </SheetContent>
+      </Sheet>
+      <Sheet>
+        <LegalPageRow page="terms" />
+        <LegalPageRow page="privacy" />
       </Sheet>
     </Screen>
   );

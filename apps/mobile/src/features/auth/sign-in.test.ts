@@ -15,6 +15,15 @@ it('creates an account with a code and shows the empty timeline', async () => {
   expect(await screen.findByText('Add first position')).toBeOnTheScreen();
 });
 
+it('opens the privacy notice before an account exists', async () => {
+  const phone = await createPhone();
+  await renderApp(phone);
+
+  await pressButton('Privacy notice');
+
+  expect(phone.device.state.openedUrls).toEqual([`${phone.apiUrl}/privacy`]);
+});
+
 it('stays signed in after a restart', async () => {
   const phone = await createPhone();
   await renderApp(phone);

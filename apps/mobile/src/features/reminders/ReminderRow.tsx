@@ -65,12 +65,14 @@ export const ReminderRow = memo(function ReminderRow({ certificate, today }: Rem
             <Chip
               icon="scan-line"
               label={t('reminders.addRenewal')}
+              accessibilityHint={title}
               onPress={() => navigation.navigate('Scanner', { renewedDocumentId: id })}
             />
           )}
           <Chip
             icon={isDismissed ? 'bell' : 'bell-off'}
             label={t(isDismissed ? 'reminders.undoDismissal' : 'reminders.dismiss')}
+            accessibilityHint={title}
             onPress={() =>
               updateAction.start({ reminderDismissedFor: isDismissed ? null : validUntil })
             }

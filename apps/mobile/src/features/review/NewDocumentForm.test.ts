@@ -56,10 +56,17 @@ describe('recognition', () => {
     });
   });
 
-  it('shows its progress, and its late result keeps what was typed', async () => {
+  it('shows its progress', async () => {
+    phone.textRecognizer.holdResults();
+
+    await sharePdf(phone, FIRST_AID_PAGE);
+
+    expect(screen.getByRole('progressbar', { name: 'Reading the text…' })).toBeOnTheScreen();
+  });
+
+  it('keeps what was typed before its result arrived', async () => {
     const releaseResults = phone.textRecognizer.holdResults();
     await sharePdf(phone, FIRST_AID_PAGE);
-    expect(screen.getByRole('progressbar', { name: 'Reading the text…' })).toBeOnTheScreen();
 
     await enterText('Issuer', 'Red Cross');
     releaseResults();
@@ -67,6 +74,17 @@ describe('recognition', () => {
 
     expect(screen.getByLabelText('Issuer')).toHaveDisplayValue('Red Cross');
     expect(screen.getByLabelText('Issue date')).toHaveDisplayValue('12 Apr 2024');
+  });
+
+  it('shows the validity beside the preview', async () => {
+    phone.clock.setNow('2025-01-07T12:00:00+01:00');
+
+    await sharePdf(phone, FIRST_AID_PAGE);
+    await waitForRecognition();
+
+    expect(screen.getByRole('button', { name: 'View pages' })).toHaveTextContent(
+      /Valid until 12 Apr 2026/,
+    );
   });
 
   it('offers another printed date as a one-tap choice', async () => {
@@ -92,10 +110,16 @@ describe('recognition', () => {
     expect(await screen.findByText('Teilnahmebescheinigung Erste Hilfe')).toBeOnTheScreen();
   });
 
-  it('highlights the empty fields and allows saving after a failure', async () => {
+  it('highlights the empty fields after a failure', async () => {
     await sharePdf(phone, new Error('The model is missing'));
     await waitForRecognition();
+
     expect(screen.getAllByText('Not recognised')).toHaveLength(6);
+  });
+
+  it('allows saving after a failure', async () => {
+    await sharePdf(phone, new Error('The model is missing'));
+    await waitForRecognition();
 
     await pressButton('Save');
 

@@ -79,7 +79,11 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
   return (
     <Screen footer={footer}>
       {duplicate && <DuplicateBanner document={duplicate} />}
-      <RecognitionSheet pdf={pdf} recognition={recognition} />
+      <RecognitionSheet
+        pdf={pdf}
+        recognition={recognition}
+        validUntilText={form.values.doesNotExpire ? null : form.values.validUntil}
+      />
       <ReviewRedactionNotice review={reviewRedactions} />
       <DetailsSheet form={form} candidates={result?.candidates} isHighlighted={isHighlighted} />
       <ValiditySheet

@@ -24,7 +24,7 @@ it('lists only the documents of the position', async () => {
 it('unlinks the documents of a deleted position and keeps them', async () => {
   const { owner } = await openPosition();
 
-  await pressButton('Delete');
+  await pressButton('Delete position');
 
   expect(await screen.findByText('Add first position')).toBeOnTheScreen();
   await waitFor(async () =>
@@ -39,7 +39,7 @@ it('keeps the position when the deletion is cancelled', async () => {
   const { phone } = await openPosition();
   phone.dialogs.queueAnswer(false);
 
-  await pressButton('Delete');
+  await pressButton('Delete position');
 
   expect(phone.dialogs.confirmations).toMatchObject([{ title: 'Delete this position?' }]);
   expect(screen.getByText('Job · Voltwerk')).toBeOnTheScreen();

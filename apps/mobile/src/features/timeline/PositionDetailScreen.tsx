@@ -6,7 +6,7 @@ import { selectPosition, selectPositionDocuments } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/controls/Button';
-import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { ListRow } from '../../ui/rows/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
@@ -25,35 +25,36 @@ export function PositionDetailScreen({ navigation, route }: ScreenProps<'Positio
   const deleteAction = useDeletePosition(positionId);
   if (!position) return <MissingRecordScreen />;
 
-  const header = (
-    <>
-      <Sheet title={formatPeriod(position)}>
-        <SheetContent>
-          <Text variant="heading">{position.title}</Text>
-          <Text color="textMuted">
-            {[t(`timeline.types.${position.type}`), position.organisation]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-          {position.note ? <Text>{position.note}</Text> : null}
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              icon="pencil"
-              label={t('common.edit')}
-              onPress={() => navigation.navigate('PositionForm', { positionId })}
-            />
-            <Button
-              variant="destructive"
-              icon="trash"
-              label={t('common.delete')}
-              onPress={deleteAction.start}
-            />
-          </ButtonRow>
-        </SheetContent>
-      </Sheet>
-      <FailureBanner failure={deleteAction.failure} />
-    </>
+  const summarySheet = (
+    <Sheet title={formatPeriod(position)}>
+      <SheetContent>
+        <Text variant="heading">{position.title}</Text>
+        <Text color="textMuted">
+          {[t(`timeline.types.${position.type}`), position.organisation]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        {position.note ? <Text>{position.note}</Text> : null}
+      </SheetContent>
+      <ListRow
+        icon="pencil"
+        title={t('common.edit')}
+        hasChevron
+        onPress={() => navigation.navigate('PositionForm', { positionId })}
+      />
+    </Sheet>
+  );
+  const deleteSheet = (
+    <Sheet>
+      <ListRow
+        icon="trash"
+        title={t('timeline.deletePosition')}
+        isDestructive
+        onPress={deleteAction.start}
+      >
+        <FailureBanner failure={deleteAction.failure} />
+      </ListRow>
+    </Sheet>
   );
   return (
     <Screen
@@ -69,7 +70,8 @@ export function PositionDetailScreen({ navigation, route }: ScreenProps<'Positio
       <SheetSectionList
         sections={documents.length > 0 ? [{ title: t('timeline.documents'), data: documents }] : []}
         renderRow={(document) => <DocumentRow document={document} />}
-        ListHeaderComponent={header}
+        ListHeaderComponent={summarySheet}
+        ListFooterComponent={deleteSheet}
         ListEmptyComponent={
           <Banner
             tone="danger"

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { callApi, createOwner, createPosition, getSnapshot } from '../../../test/api-owner';
-import { createPhone, renderApp, renderSignedInApp, storeSession } from '../../../test/render-app';
+import { createSignedInPhone, renderApp, renderSignedInApp } from '../../../test/render-app';
 import { enterText, pressButton, selectMonth } from '../../../test/user-actions';
 
 const ENGLISH = {
@@ -33,9 +33,8 @@ const GERMAN: typeof ENGLISH = {
 
 describe.each([ENGLISH, GERMAN])('in $languageTag', (texts) => {
   async function fillForm(title: string, endYear: string) {
-    const phone = await createPhone();
+    const phone = await createSignedInPhone(await createOwner());
     phone.device.setLanguageTags([texts.languageTag]);
-    await storeSession(phone, await createOwner());
     await renderApp(phone);
     await pressButton(texts.add);
     await enterText(texts.title, title);

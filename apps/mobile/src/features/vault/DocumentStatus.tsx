@@ -1,29 +1,13 @@
-import {
-  getExpiringThreshold,
-  isExpired,
-  isPrivateDocument,
-  type CalendarDate,
-  type VaultDocument,
-} from '@vault/domain';
+import { getExpiringThreshold, isPrivateDocument, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { useFormatters } from '../../i18n/use-formatters';
 import { useAppSelector } from '../../store/store';
 import { selectSyncStatus, type SyncStatus } from '../../store/sync-selectors';
 import { Badge } from '../../ui/Badge';
 import { useToday } from '../../ui/form/use-today';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { WrapRow } from '../../ui/WrapRow';
-
-function ExpiryBadge({ validUntil }: { validUntil: CalendarDate }) {
-  const { t } = useTranslation();
-  const date = useFormatters().formatDate(validUntil);
-  const today = useToday();
-  if (validUntil > getExpiringThreshold(today)) return null;
-
-  const label = isExpired(validUntil, today) ? t('vault.expired') : t('vault.validUntil', { date });
-  return <Badge tone="danger" icon="calendar-clock" label={label} />;
-}
+import { ValidityBadge } from './ValidityBadge';
 
 function SyncBadge({ status, hasFile }: { status: SyncStatus; hasFile: boolean }) {
   const { t } = useTranslation();
@@ -46,6 +30,9 @@ function SyncBadge({ status, hasFile }: { status: SyncStatus; hasFile: boolean }
 export function DocumentStatus({ document }: { document: VaultDocument }) {
   const { t } = useTranslation();
   const status = useAppSelector((state) => selectSyncStatus(state, document.id), shallowEqual);
+  const today = useToday();
+  const { validUntil } = document;
+  const isExpiring = validUntil !== null && validUntil <= getExpiringThreshold(today);
   return (
     <>
       <WrapRow>
@@ -53,7 +40,7 @@ export function DocumentStatus({ document }: { document: VaultDocument }) {
         {isPrivateDocument(document) && (
           <Badge tone="accent" icon="lock" label={t('review.private')} />
         )}
-        {document.validUntil !== null && <ExpiryBadge validUntil={document.validUntil} />}
+        {isExpiring && <ValidityBadge validUntil={validUntil} />}
       </WrapRow>
       {status.syncState === 'uploading' && (
         <ProgressBar progress={status.progress} label={t('vault.uploadProgress')} />

@@ -10,9 +10,11 @@ interface ChipProps {
   /** Set for a filter, and omitted for a one-tap suggestion. */
   isSelected?: boolean;
   icon?: IconName;
+  /** Tells screen readers which row a repeated chip belongs to. */
+  accessibilityHint?: string;
 }
 
-export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
+export function Chip({ label, onPress, isSelected, icon, accessibilityHint }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
   const iconName = isSelected ? 'check' : icon;
@@ -20,6 +22,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
     <Pressable
       role="button"
       aria-selected={isSelected}
+      accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >

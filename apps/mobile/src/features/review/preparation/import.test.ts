@@ -45,19 +45,12 @@ describe('a picked file', () => {
     await waitFor(() => expect(phone.disk.listFiles()).toEqual([]));
   });
 
-  it('is named as a duplicate, and is as private as the document that has it', async () => {
-    const owner = await createOwner();
-    const pdf = await createPdf();
-    await createDocument(owner, { pdf, title: 'Contract', isPrivate: true });
-    const phone = await renderSignedInApp(owner);
-    await pressButton('Scan document');
+  it('opens in the zoomable view before it is saved', async () => {
+    await pickFile(await createPdf());
 
-    await importPdf(phone, pdf);
+    await pressButton('View pages');
 
-    expect(
-      await screen.findByText('This file is already in your vault as “Contract”.'),
-    ).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: /^Private/ })).toBeChecked();
+    expect(await screen.findByTestId('pdf-view')).toHaveTextContent(/\.pdf$/);
   });
 
   it('is saved offline and uploaded on reconnecting', async () => {
@@ -69,6 +62,27 @@ describe('a picked file', () => {
     phone.device.setConnected(true);
 
     expect(await waitForUpload(owner)).toMatchObject({ title: 'Picked file' });
+  });
+});
+
+describe('a file that a private document already has', () => {
+  beforeEach(async () => {
+    const owner = await createOwner();
+    const pdf = await createPdf();
+    await createDocument(owner, { pdf, title: 'Contract', isPrivate: true });
+    const phone = await renderSignedInApp(owner);
+    await pressButton('Scan document');
+    await importPdf(phone, pdf);
+  });
+
+  it('is named as a duplicate', async () => {
+    expect(
+      await screen.findByText('This file is already in your vault as “Contract”.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('starts as private', async () => {
+    expect(await screen.findByRole('switch', { name: /^Private/ })).toBeChecked();
   });
 });
 
@@ -90,6 +104,22 @@ describe('an encrypted PDF', () => {
 
     const storedPdf = await downloadOriginal(owner, (await waitForUpload(owner)).id);
     expect(storedPdf.includes('/Encrypt')).toBe(false);
+  });
+
+  it('is named as a duplicate when it is imported again', async () => {
+    const pdf = await createPdf({ userPassword: 'secret' });
+    const { owner, phone } = await pickFile(pdf);
+    await enterText('Password of the PDF', 'secret');
+    await pressButton('Unlock');
+    await pressButton('Save and import next');
+    await waitForUpload(owner);
+    await createDocument(owner, { pdf: await createPdf({ pageCount: 30 }) });
+
+    await importPdf(phone, pdf);
+    await enterText('Password of the PDF', 'secret');
+    await pressButton('Unlock');
+
+    expect(await screen.findByText(/^This file is already in your vault/)).toBeOnTheScreen();
   });
 
   it('names a wrong password and keeps it in the field', async () => {

@@ -38,6 +38,30 @@ describe('the fields', () => {
   );
 });
 
+describe('"Add renewal"', () => {
+  it('opens the Scanner for an expiring document', async () => {
+    await renderOfflineVault({ documents: [createDocument({ validUntil: '2027-04-07' })] });
+    await pressButton('Certificate');
+
+    await pressButton('Add renewal');
+
+    expect(await screen.findByText('Renews “Certificate”.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { validUntil: null },
+    { validUntil: '2027-04-08' },
+    { validUntil: '2027-01-01', reminderDismissedFor: '2027-01-01' },
+  ])('is not offered for %j', async (fields) => {
+    await renderOfflineVault({ documents: [createDocument(fields)] });
+
+    await pressButton('Certificate');
+
+    await screen.findByText('Shared in');
+    expect(screen.queryByText('Add renewal')).toBeNull();
+  });
+});
+
 describe('"Shared in"', () => {
   it('lists the links that select the document and are not withdrawn', async () => {
     await renderOfflineVault({

@@ -21,6 +21,7 @@ import { usePendingRemoval } from '../use-shared-links';
 import { BackupFailureBanner } from './BackupFailureBanner';
 import { DocumentFieldsSheet } from './DocumentFieldsSheet';
 import { DocumentPreview } from './DocumentPreview';
+import { RenewalRow } from './RenewalRow';
 import { SharedInSheet } from './SharedInSheet';
 import { useDeleteDocument } from './use-delete-document';
 
@@ -63,6 +64,7 @@ export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>) {
             <DocumentStatus document={document} />
           </View>
         </SheetContent>
+        <RenewalRow document={document} />
         <DocumentPreview document={document} />
       </Sheet>
       <DocumentFieldsSheet document={document} />
