@@ -34,7 +34,7 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
     const isComplete = await capture.addPages(source);
     // The platform's scanner has shown the pages, so the next document of a series skips this list.
     const isNextInSeries = previousDocument?.source === 'scan' && pages.length === 0;
-    if (isNextInSeries && isComplete) openReview();
+    if (isNextInSeries && isComplete && navigation.isFocused()) openReview();
   });
   const discardAction = useAction(capture.discardFailedPages);
   const importAction = useAction(async () => {

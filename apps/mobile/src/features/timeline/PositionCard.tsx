@@ -30,14 +30,10 @@ export const PositionCard = memo(function PositionCard({ position }: { position:
           onPress={() => navigation.navigate('PositionDetail', { positionId: position.id })}
         >
           <WrapRow>
-            {documentCount === 0 ? (
+            {documentCount === 0 && (
               <Badge tone="danger" icon="circle-alert" label={t('timeline.missingEvidence')} />
-            ) : (
-              <Badge
-                icon="file-text"
-                label={t('timeline.documentCount', { count: documentCount })}
-              />
             )}
+            <Badge icon="file-text" label={t('timeline.documentCount', { count: documentCount })} />
           </WrapRow>
         </ListRow>
       </Sheet>

@@ -68,6 +68,7 @@ export function DetailsSheet({ form, candidates, isHighlighted }: DetailsSheetPr
           label={t('review.position')}
           nullLabel={t('review.noPosition')}
           options={positionOptions}
+          isHighlighted={isHighlighted && positionOptions.length > 0}
         />
       </SheetContent>
     </Sheet>
