@@ -1,8 +1,12 @@
 import type { RecognizedPage } from '@vault/domain';
-import type { ImageLike, Worker } from 'tesseract.js';
+import type { Bbox, ImageLike, Worker } from 'tesseract.js';
 
 /** The German model also reads English, and adding the English model loses umlauts. */
 export const TESSERACT_LANGUAGE = 'deu';
+
+function convertText({ text, bbox: { x0, y0, x1, y1 } }: { text: string; bbox: Bbox }) {
+  return { text: text.trim(), frame: { left: x0, top: y0, width: x1 - x0, height: y1 - y0 } };
+}
 
 export async function recognizeLines(
   worker: Worker,
@@ -12,8 +16,5 @@ export async function recognizeLines(
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
-    .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
-      text: text.trim(),
-      frame: { left: x0, top: y0, width: x1 - x0, height: y1 - y0 },
-    }));
+    .map((line) => ({ ...convertText(line), words: line.words.map(convertText) }));
 }

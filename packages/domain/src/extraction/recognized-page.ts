@@ -7,7 +7,12 @@ const frameSchema = z.object({
   height: z.number(),
 });
 
-const recognizedLineSchema = z.object({ text: z.string(), frame: frameSchema });
+const recognizedTextSchema = z.object({ text: z.string(), frame: frameSchema });
+
+const recognizedLineSchema = recognizedTextSchema.extend({
+  /** In reading order. They make redaction boxes exact. */
+  words: z.array(recognizedTextSchema).optional(),
+});
 
 /** Frames are in pixels of the page image, from its top-left corner. */
 export const recognizedPageSchema = z.object({

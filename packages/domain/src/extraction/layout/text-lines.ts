@@ -36,7 +36,7 @@ export interface LineRange extends TextRange {
 
 type Line = Pick<TextLine, 'source' | 'text' | 'frame'>;
 
-function normaliseText(text: string): string {
+export function normaliseText(text: string): string {
   const plainText = text
     .normalize('NFKC')
     .replace(/[‐-―−]/g, '-')
@@ -65,7 +65,10 @@ function joinFragments(row: Line[]): Line[] {
     else
       lines[lines.length - 1] = {
         ...joinLines(previous, line),
-        source: joinLines(previous.source, line.source),
+        source: {
+          ...joinLines(previous.source, line.source),
+          words: [previous, line].flatMap(({ source }) => source.words ?? []),
+        },
       };
   }
   return lines;

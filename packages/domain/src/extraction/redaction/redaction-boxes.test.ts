@@ -53,6 +53,46 @@ describe('the box of a phrase', () => {
   });
 });
 
+describe('the box of a phrase in a line with word frames', () => {
+  /** Each word is 96 px wide and starts 128 px after the previous one. */
+  function createWordPage(text: string, wordTexts: string[]): RecognizedPage {
+    const frame = { left: 4, top: 132, width: 736, height: 16 };
+    const words = wordTexts.map((wordText, index) => ({
+      text: wordText,
+      frame: { ...frame, left: 4 + index * 128, width: 96 },
+    }));
+    return { width: PAGE_SIZE, height: PAGE_SIZE, lines: [{ text, frame, words }] };
+  }
+
+  it.each([
+    {
+      text: 'geb. 03.05.1988, seit 01.03.2019',
+      words: ['geb.', '03.05.1988,', 'seit', '01.03.2019'],
+      width: 104,
+    },
+    {
+      text: 'geb. 3. Mai 1988 in Köln',
+      words: ['geb.', '3.', 'Mai', '1988', 'in', 'Köln'],
+      width: 360,
+    },
+    { text: 'geb.03.05.1988,  Köln', words: ['geb.', '03.05.', '1988', ',', 'Köln'], width: 232 },
+  ])('covers only the words of the date in $text', ({ text, words, width }) => {
+    expect(findRedactions(createWordPage(text, words))).toEqual([
+      { pageIndex: 0, left: 0.125, top: 0.125, width: width / PAGE_SIZE, height: 24 / PAGE_SIZE },
+    ]);
+  });
+
+  it('is estimated when the words do not spell the line', () => {
+    const text = 'Anna Roth, geb. 03.05.1988 in Köln';
+
+    const redactions = findRedactions(
+      createWordPage(text, ['Roth,', 'geb.', '03.05.1988', 'in', 'Köln']),
+    );
+
+    expect(redactions).toEqual(findRedactions(createWordPage(text, [])));
+  });
+});
+
 describe('getLineRedaction', () => {
   it('returns the padded frame in fractions of the page', () => {
     const line = { text: 'Anna Roth', frame: { left: 272, top: 144, width: 480, height: 64 } };

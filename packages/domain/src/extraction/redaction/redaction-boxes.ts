@@ -3,6 +3,7 @@ import { isUpright } from '../layout/orientation';
 import type { LineRange } from '../layout/text-lines';
 import type { Frame, RecognizedLine, RecognizedPage } from '../recognized-page';
 import { estimateSmallEmSize, getMinWidth } from './text-width';
+import { findWordsFrame } from './word-frames';
 
 /** The margin around a frame, as a fraction of its shorter side. OCR frames can clip accents. */
 const PADDING_RATIO = 0.25;
@@ -41,36 +42,45 @@ export function getLineRedaction(
   return createRedaction(page, pageIndex, line.frame);
 }
 
-/**
- * Returns a function that gives the box of a phrase on `page`. Frames are per line, so the box is
- * the line's frame less the width that the text before and after the phrase takes at least.
- */
+/** The line's frame less the width that the text before and after the phrase takes at least. */
+function estimatePhraseFrame(
+  { line, startIndex, endIndex }: LineRange,
+  smallEmSize: number,
+): Frame {
+  const {
+    text,
+    source: { frame },
+  } = line;
+  const widthBefore = getMinWidth(
+    { part: text.slice(0, startIndex), rest: text.slice(startIndex) },
+    line,
+    smallEmSize,
+  );
+  const widthAfter = getMinWidth(
+    { part: text.slice(endIndex), rest: text.slice(0, endIndex) },
+    line,
+    smallEmSize,
+  );
+  return {
+    ...frame,
+    left: frame.left + widthBefore,
+    width: frame.width - widthBefore - widthAfter,
+  };
+}
+
+/** Returns a function that gives the box of a phrase on `page`. */
 export function createPhraseRedactor(
   page: RecognizedPage,
   pageIndex: number,
 ): (range: LineRange) => Redaction {
   const isPageUpright = isUpright(page);
   const smallEmSize = estimateSmallEmSize(page);
-  return ({ line, startIndex, endIndex }) => {
-    const { frame } = line.source;
-    // In rotated text the frame does not show at which end the line starts.
-    if (!isPageUpright || frame.height > frame.width)
-      return createRedaction(page, pageIndex, frame);
-    const { text } = line;
-    const widthBefore = getMinWidth(
-      { part: text.slice(0, startIndex), rest: text.slice(startIndex) },
-      line,
-      smallEmSize,
-    );
-    const widthAfter = getMinWidth(
-      { part: text.slice(endIndex), rest: text.slice(0, endIndex) },
-      line,
-      smallEmSize,
-    );
-    return createRedaction(page, pageIndex, {
-      ...frame,
-      left: frame.left + widthBefore,
-      width: frame.width - widthBefore - widthAfter,
-    });
+  return (range) => {
+    const lineFrame = range.line.source.frame;
+    // In rotated text the line's frame does not show at which end it starts.
+    const isRotated = !isPageUpright || lineFrame.height > lineFrame.width;
+    const frame =
+      findWordsFrame(range) ?? (isRotated ? lineFrame : estimatePhraseFrame(range, smallEmSize));
+    return createRedaction(page, pageIndex, frame);
   };
 }
