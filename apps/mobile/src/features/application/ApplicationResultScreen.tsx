@@ -16,8 +16,8 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import type { TemporaryPdf } from '../redaction/use-temporary-pdf';
 import { ContentSummary } from './ContentSummary';
 import { MergeFailure } from './MergeFailure';
-import { shareFile } from './share-file';
 import { MERGE_STAGES, useMergedPdf, type MergeProgress } from './use-merged-pdf';
+import { useShareFile } from './use-share-file';
 
 function MergeStatus({ progress, onCancel }: { progress: MergeProgress; onCancel: () => void }) {
   const { t } = useTranslation();
@@ -41,16 +41,13 @@ function MergeStatus({ progress, onCancel }: { progress: MergeProgress; onCancel
 function MergeResult({ pdf, documents }: { pdf: TemporaryPdf; documents: VaultDocument[] }) {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
-  const platform = usePlatform();
-  const { PdfView } = platform.views;
+  const { fileSystem, views } = usePlatform();
   const name = useAppSelector((state) => selectProfile(state).displayName ?? '');
   const readyText = t('application.ready', { size: formatFileSize(pdf.sizeBytes) });
   useAnnouncement(readyText);
 
-  const shareAction = useAction(() => {
-    const copyPdf = (path: string) => platform.fileSystem.appendFile(path, pdf.path);
-    return shareFile(platform, t('application.fileName', { name }), 'pdf', copyPdf);
-  });
+  const sharePdf = useShareFile(t('application.fileName', { name }), 'pdf');
+  const shareAction = useAction(() => sharePdf((path) => fileSystem.appendFile(path, pdf.path)));
 
   const footer = (
     <>
@@ -63,7 +60,7 @@ function MergeResult({ pdf, documents }: { pdf: TemporaryPdf; documents: VaultDo
   );
   return (
     <Screen isScrollable={false} footer={footer}>
-      <PdfView path={pdf.path} />
+      <views.PdfView path={pdf.path} />
     </Screen>
   );
 }

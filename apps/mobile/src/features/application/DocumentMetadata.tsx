@@ -26,6 +26,11 @@ export function DocumentMetadata({ document }: { document: VaultDocument }) {
           {isRedacted && <Badge icon="highlighter" label={t('application.redacted')} />}
         </WrapRow>
       )}
+      {isRedacted && document.category === 'cv' && (
+        <Text variant="secondary" color="textMuted">
+          {t('application.redactedCvHint')}
+        </Text>
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { DocumentPatch } from '@vault/domain';
 import { createOwner, updateDocument } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
 import { createPdf } from '../../../test/fixtures/files';
+import { lockApp, toggleAppLock } from '../../../test/lock/lock-actions';
 import { dragOnPage } from '../../../test/redaction/canvas-actions';
 import { TEXT_BOX } from '../../../test/redaction/fixtures';
 import { inspectFirstPage } from '../../../test/redaction/inspect-first-page';
@@ -191,4 +192,24 @@ describe('with redactions', () => {
     await waitFor(() => expect(deletePath).toHaveBeenCalled());
     expect([...phone.sharing.sharedFiles, ...phone.disk.listFiles()]).toEqual([]);
   });
+});
+
+it('opens no share sheet when the app locks during the download', async () => {
+  const owner = await createOwner();
+  await createRedactedDocument(owner, { title: 'Diploma', redactions: [TEXT_BOX] });
+  const phone = await renderSignedInApp(owner);
+  await toggleAppLock();
+  await openDocument('Diploma');
+  await waitForPreview();
+  const heldDownload = phone.network.holdResponse(REDACTED_FILE);
+  await sendRedactedCopy();
+  await heldDownload.arrival;
+  await waitFor(() => expect(phone.disk.listFiles()).toEqual([]));
+  const deletePath = jest.spyOn(phone.fileSystem, 'deletePath');
+
+  await lockApp(phone);
+  heldDownload.release();
+
+  await waitFor(() => expect(deletePath).toHaveBeenCalled());
+  expect(phone.sharing.sharedFiles).toEqual([]);
 });

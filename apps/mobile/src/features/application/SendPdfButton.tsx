@@ -5,8 +5,8 @@ import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { exportDocumentFile } from '../../sync/download-files';
-import { shareFile } from './share-file';
 import { usePrivateConfirmation } from './use-private-confirmation';
+import { useShareFile } from './use-share-file';
 import { VersionSheet } from './VersionSheet';
 
 export function SendPdfButton({ document }: { document: VaultDocument }) {
@@ -14,16 +14,13 @@ export function SendPdfButton({ document }: { document: VaultDocument }) {
   const account = useAccount();
   const confirmPrivateDocument = usePrivateConfirmation('send');
   const [isVersionSheetOpen, setIsVersionSheetOpen] = useState(false);
-
-  function shareOriginal(): Promise<void> {
-    const writePdf = (path: string) => exportDocumentFile(account, document, path);
-    return shareFile(account.platform, document.title, 'pdf', writePdf);
-  }
+  const sharePdf = useShareFile(document.title, 'pdf');
+  const writeOriginal = (path: string) => exportDocumentFile(account, document, path);
 
   const sendAction = useAction(async () => {
     if (isPrivateDocument(document) && !(await confirmPrivateDocument(document))) return;
     if (document.redactions.length > 0) setIsVersionSheetOpen(true);
-    else await shareOriginal();
+    else await sharePdf(writeOriginal);
   });
 
   return (
@@ -37,7 +34,7 @@ export function SendPdfButton({ document }: { document: VaultDocument }) {
       {isVersionSheetOpen && (
         <VersionSheet
           document={document}
-          shareOriginal={shareOriginal}
+          writeOriginal={writeOriginal}
           onClose={() => setIsVersionSheetOpen(false)}
         />
       )}

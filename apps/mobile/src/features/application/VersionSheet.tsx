@@ -1,5 +1,4 @@
 import { hasOutdatedRedactions, type VaultDocument } from '@vault/domain';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
@@ -9,34 +8,28 @@ import { BottomSheet } from '../../ui/screen/BottomSheet';
 import { Text } from '../../ui/Text';
 import { OnlineActionButton } from '../links/OnlineActionButton';
 import { downloadRedactedCopy } from '../redaction/pdf-downloads';
-import { shareFile } from './share-file';
+import { useShareFile, type FileWriter } from './use-share-file';
 
 interface VersionSheetProps {
   document: VaultDocument;
-  shareOriginal: () => Promise<void>;
+  writeOriginal: FileWriter;
   onClose: () => void;
 }
 
 /** Closes only after sharing, because iOS presents no share sheet while a Modal is closing. */
-export function VersionSheet({ document, shareOriginal, onClose }: VersionSheetProps) {
+export function VersionSheet({ document, writeOriginal, onClose }: VersionSheetProps) {
   const { t } = useTranslation();
   const account = useAccount();
-  const isOpenRef = useRef(false);
-  useEffect(() => {
-    isOpenRef.current = true;
-    return () => {
-      isOpenRef.current = false;
-    };
-  }, []);
+  const sharePdf = useShareFile(document.title, 'pdf');
 
-  const originalAction = useAction(() => shareOriginal().then(onClose));
-  const redactedAction = useAction(async () => {
-    await shareFile(account.platform, document.title, 'pdf', async (path) => {
-      await downloadRedactedCopy(account, document, path);
-      if (!isOpenRef.current) throw new Error(`Sharing of document ${document.id} was cancelled`);
-    });
-    onClose();
-  });
+  async function shareVersion(writePdf: FileWriter): Promise<void> {
+    if (await sharePdf(writePdf)) onClose();
+  }
+
+  const originalAction = useAction(() => shareVersion(writeOriginal));
+  const redactedAction = useAction(() =>
+    shareVersion((path) => downloadRedactedCopy(account, document, path)),
+  );
 
   return (
     <BottomSheet isVisible title={t('application.send.versionTitle')} onClose={onClose}>

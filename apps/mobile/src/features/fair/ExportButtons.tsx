@@ -4,15 +4,14 @@ import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../../ui/controls/Button';
-import { shareFile } from '../application/share-file';
+import { useShareFile } from '../application/use-share-file';
 
 export function ExportButtons({ fairName, contacts }: { fairName: string; contacts: Contact[] }) {
   const { t } = useTranslation();
-  const platform = usePlatform();
+  const { fileSystem } = usePlatform();
+  const shareCsv = useShareFile(t('fair.fileTitle', { fairName }), 'csv');
   const { failure, start } = useAction((delimiter: CsvDelimiter) =>
-    shareFile(platform, t('fair.fileTitle', { fairName }), 'csv', (path) =>
-      platform.fileSystem.appendText(path, formatContactsCsv(contacts, delimiter)),
-    ),
+    shareCsv((path) => fileSystem.appendText(path, formatContactsCsv(contacts, delimiter))),
   );
   return (
     <>

@@ -5,12 +5,14 @@ import {
   createLink,
   createOwner,
   getSnapshot,
+  updateDocument,
   type Owner,
 } from '../../../test/api-owner';
 import { createPdf } from '../../../test/fixtures/files';
 import { downloadAsRecipient } from '../../../test/links/recipient';
 import { dragOnPage, layOutCanvas } from '../../../test/redaction/canvas-actions';
 import { EMPTY_PAGE, LOWER_BOX, PERSONAL_PAGE, TEXT_BOX } from '../../../test/redaction/fixtures';
+import { matchNumbers } from '../../../test/redaction/match-numbers';
 import {
   createRedactedDocument,
   setConnected,
@@ -48,7 +50,7 @@ describe('with queued boxes', () => {
     await dragOnPage([0.2, 0.3], [0.7, 0.35]);
     setConnected(phone, false);
     await pressButton('Save');
-    return phone;
+    return { id, phone };
   }
 
   it.each([
@@ -61,8 +63,21 @@ describe('with queued boxes', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  it('keeps a box that another phone has added meanwhile', async () => {
+    const { id, phone } = await addBoxOffline([], false);
+    await updateDocument(owner, id, { redactions: [LOWER_BOX] });
+
+    setConnected(phone, true);
+
+    await waitFor(async () =>
+      expect((await getSnapshot(owner)).documents).toMatchObject([
+        { redactions: [LOWER_BOX, matchNumbers({ top: 0.3 })] },
+      ]),
+    );
+  });
+
   it('drops the warning once the server has them', async () => {
-    const phone = await addBoxOffline([], true);
+    const { phone } = await addBoxOffline([], true);
     await screen.findByText(/links still show/);
 
     setConnected(phone, true);

@@ -1,4 +1,4 @@
-import { MAX_REDACTION_COUNT, type Redaction } from '@vault/domain';
+import { MAX_REDACTION_COUNT, type Redaction, type VaultDocument } from '@vault/domain';
 import { shallowEqual } from 'react-redux';
 import type { AccountServices } from '../../store/local-store';
 import { saveMutation } from '../../store/record-edits';
@@ -24,12 +24,17 @@ export function removeRedaction(redactions: Redaction[], box: Redaction): Redact
   return redactions.filter((other) => !shallowEqual(other, box));
 }
 
-/** `fileSha256` is the file on which the boxes were drawn. Empty `redactions` mark it as checked. */
+/** Binds `redactions` to the current file of `document`. Empty `redactions` mark it as checked. */
 export function saveRedactions(
   services: AccountServices,
-  { id, fileSha256 }: { id: string; fileSha256: string | null },
+  document: VaultDocument,
   redactions: Redaction[],
 ): Promise<void> {
-  const body = { redactions, redactedFileSha256: fileSha256 };
-  return saveMutation(services, { type: 'updateDocument', recordId: id, body });
+  const body = {
+    redactions,
+    redactedFileSha256: document.fileSha256,
+    // A save that removes no box must not erase those that another phone has added meanwhile.
+    keepExistingRedactions: document.redactions.every((box) => hasRedaction(redactions, box)),
+  };
+  return saveMutation(services, { type: 'updateDocument', recordId: document.id, body });
 }

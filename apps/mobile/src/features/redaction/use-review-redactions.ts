@@ -17,7 +17,7 @@ export interface ReviewRedactions {
   setKindAccepted: (kind: SensitiveKind, isAccepted: boolean) => void;
   isUnchecked: boolean;
   /** Belongs in the mutation that adds the file to the links, so that it never precedes its boxes. */
-  patch: Pick<DocumentPatch, 'redactions' | 'redactedFileSha256'>;
+  patch: Pick<DocumentPatch, 'redactions' | 'redactedFileSha256' | 'keepExistingRedactions'>;
 }
 
 /** For a file that is about to appear in `links`. `pages` is `null` until all are recognised. */
@@ -33,7 +33,11 @@ export function useReviewRedactions(
   const detection = useDetection(pages);
   const { uncoveredRegions, isUnchecked } = checkFile(file, detection, { hideAge, hideGender });
   const acceptedRegions = uncoveredRegions.filter(({ kind }) => isAcceptedByKind[kind]);
-  const redactions = coverRegions(file.redactions, acceptedRegions);
+  const patch = {
+    redactions: coverRegions(file.redactions, acceptedRegions),
+    redactedFileSha256: file.fileSha256,
+    keepExistingRedactions: true,
+  };
 
   return {
     offeredKinds: listKinds(uncoveredRegions),
@@ -41,6 +45,6 @@ export function useReviewRedactions(
     setKindAccepted: (kind, isAccepted) =>
       setIsAcceptedByKind({ ...isAcceptedByKind, [kind]: isAccepted }),
     isUnchecked: isUnchecked && (hideAge || hideGender),
-    patch: acceptedRegions.length > 0 ? { redactions, redactedFileSha256: file.fileSha256 } : {},
+    patch: acceptedRegions.length > 0 ? patch : {},
   };
 }

@@ -95,7 +95,7 @@ export const links = defineTranslations({
     log: {
       emptyTitle: 'Not opened yet',
       emptyMessage: 'You will see here who opened what and when. Your own preview is not logged.',
-      visitor: 'Visitor {{visitorNumber}}',
+      visitor: 'Visitor\u00A0{{visitorNumber}}',
       open: 'Opened the link',
       pinFail: 'Entered a wrong PIN',
       view: 'Viewed “{{title}}”',
@@ -206,7 +206,7 @@ export const links = defineTranslations({
       emptyTitle: 'Noch nicht geöffnet',
       emptyMessage:
         'Hier sehen Sie, wer was wann geöffnet hat. Ihre eigene Vorschau wird nicht protokolliert.',
-      visitor: 'Besucher {{visitorNumber}}',
+      visitor: 'Besucher\u00A0{{visitorNumber}}',
       open: 'Link geöffnet',
       pinFail: 'Falsche PIN eingegeben',
       view: '„{{title}}“ angesehen',

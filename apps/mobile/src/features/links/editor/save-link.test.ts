@@ -8,6 +8,7 @@ import {
   submitLink,
 } from '../../../../test/links/link-actions';
 import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
+import { lockApp, toggleAppLock } from '../../../../test/lock/lock-actions';
 import { renderSignedInApp, restartApp } from '../../../../test/render-app';
 import { enterText, openTab, pressButton, pressControl } from '../../../../test/user-actions';
 
@@ -61,6 +62,23 @@ it('shows the new link when the following sync fails', async () => {
   request.release();
 
   expect(await screen.findByText(/\/s\//)).toHaveTextContent((await getNewestLink(owner)).url);
+});
+
+it('opens no share sheet when the app locks during the save', async () => {
+  const phone = await renderSignedInApp(await createNamedOwner('free'));
+  await toggleAppLock();
+  await openTab('Links');
+  await pressButton('New link');
+  await enterText('Label', 'Nordwerk');
+  const request = phone.network.holdRequest(CREATE_REQUEST);
+  await pressButton('Create link');
+  await request.arrival;
+
+  await lockApp(phone);
+  request.release();
+
+  await screen.findByText('Duplicate', { includeHiddenElements: true });
+  expect(phone.sharing.sharedUrls).toEqual([]);
 });
 
 it('sends a field that was reverted after an edit whose response was lost', async () => {

@@ -7,6 +7,7 @@ import { hasErrorCode } from '../../../errors/app-error';
 import { useAction } from '../../../errors/use-action';
 import { useAppNavigation, type RootStackParamList } from '../../../navigation/routes';
 import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
+import { useScreenVisibility } from '../../../navigation/use-screen-visibility';
 import { selectProfile } from '../../../store/selectors';
 import { useAppSelector } from '../../../store/store';
 import { useTier } from '../../../store/use-tier';
@@ -55,6 +56,7 @@ export function useLinkEditor(params: LinkEditorParams) {
   const { sharing } = useAccount().platform;
   const requestConfirmation = useConfirmation();
   const navigation = useAppNavigation();
+  const isScreenVisible = useScreenVisibility();
   const editedLink = useAppSelector((state) => selectLink(state, params.linkId));
   const initialValues = useInitialValues(params);
   const saveLink = useSaveLink(editedLink, initialValues);
@@ -79,8 +81,9 @@ export function useLinkEditor(params: LinkEditorParams) {
     } else if (isFair && newPin === null) {
       navigation.replace('FairQrCode', { linkId: id });
     } else {
+      const canOpenShareSheet = isScreenVisible();
       navigation.replace('LinkDetail', { linkId: id, newPin });
-      await sharing.shareUrl(url);
+      if (canOpenShareSheet) await sharing.shareUrl(url);
     }
   }
 
