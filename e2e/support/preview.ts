@@ -1,7 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import { join } from 'node:path';
-
-const SAMPLES_DIRECTORY = join(import.meta.dirname, '../../samples');
 
 export async function openPreview(page: Page): Promise<void> {
   const url = process.env.TEST_PREVIEW_URL;
@@ -9,11 +6,23 @@ export async function openPreview(page: Page): Promise<void> {
   await page.goto(url);
 }
 
-/** Clicks `button`, and answers the scanner or picker that it opens with a sample file. */
-export async function selectSample(button: Locator, sampleName: string): Promise<void> {
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name });
+}
+
+export async function enterText(page: Page, label: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: label }).fill(text);
+}
+
+export async function closeScreen(page: Page): Promise<void> {
+  await page.getByLabel(/back$/).filter({ visible: true }).click();
+}
+
+/** Clicks `button`, and answers the file picker that it opens with `pdf`. */
+export async function selectPdf(button: Locator, pdf: Buffer): Promise<void> {
   const [fileChooser] = await Promise.all([
     button.page().waitForEvent('filechooser'),
     button.click(),
   ]);
-  await fileChooser.setFiles(join(SAMPLES_DIRECTORY, sampleName));
+  await fileChooser.setFiles({ name: 'document.pdf', mimeType: 'application/pdf', buffer: pdf });
 }
