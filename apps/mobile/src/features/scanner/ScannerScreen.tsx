@@ -29,7 +29,6 @@ function ScannerIntroduction({ isDenied }: { isDenied: boolean }) {
 }
 
 export function ScannerScreen(screenProps: ScreenProps<'Scanner'>) {
-  const { t } = useTranslation();
   const { params } = screenProps.route;
   const scanner = useScanner(screenProps);
   const { captureAction, pages, permission, progress } = scanner;
