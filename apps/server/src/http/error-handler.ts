@@ -1,14 +1,18 @@
 import { ERROR_STATUS_BY_CODE, type ErrorBody } from '@vault/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isForeignKeyViolation } from '../database/constraint-errors';
 import { PdfError } from '../pdf/pdf-error';
 import { isTransientError } from '../transient-errors';
 import { ApiError } from './api-error';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
 
-function toApiError(error: FastifyError | Error): ApiError {
+export function toApiError(error: FastifyError | Error): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof PdfError) return new ApiError(error.code, error.message, error.details);
+  if (isForeignKeyViolation(error)) {
+    return new ApiError('not_found', 'A referenced record was deleted during the request');
+  }
   if (isTransientError(error)) {
     return new ApiError('service_unavailable', 'The database or the file store is unavailable');
   }

@@ -2,22 +2,18 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { FileStore, OpenedFile, StoredFile } from './file-store';
+import { StaleFileError } from './stale-file';
 
 const READ_CHUNK_LENGTH = 256 * 1024;
 
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
   async function writeFile(key: string, chunks: readonly Uint8Array[]): Promise<void> {
-    const filePath = path.resolve(rootDirectory, key);
-    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-    await createDirectoryDurably(path.dirname(filePath));
     try {
-      await fs.writeFile(temporaryPath, chunks, { mode: 0o600, flush: true });
-      await fs.rename(temporaryPath, filePath);
+      await writeFileDurably(path.resolve(rootDirectory, key), chunks);
     } catch (error) {
-      await fs.rm(temporaryPath, { force: true });
-      throw error;
+      if (!isMissingPath(error)) throw error;
+      throw new StaleFileError(`The directory of key ${key} was deleted during the write`);
     }
-    await flushDirectory(path.dirname(filePath));
   }
 
   async function openFile(key: string): Promise<OpenedFile | null> {
@@ -45,9 +41,23 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     openFile,
     listFiles,
     deleteFile: (key) => fs.rm(path.resolve(rootDirectory, key), { force: true }),
+    // maxRetries covers the ENOTEMPTY that a concurrent write causes.
     deletePrefix: (prefix) =>
-      fs.rm(path.resolve(rootDirectory, prefix), { force: true, recursive: true }),
+      fs.rm(path.resolve(rootDirectory, prefix), { force: true, recursive: true, maxRetries: 3 }),
   };
+}
+
+async function writeFileDurably(filePath: string, chunks: readonly Uint8Array[]): Promise<void> {
+  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+  await createDirectoryDurably(path.dirname(filePath));
+  try {
+    await fs.writeFile(temporaryPath, chunks, { mode: 0o600, flush: true });
+    await fs.rename(temporaryPath, filePath);
+  } catch (error) {
+    await fs.rm(temporaryPath, { force: true });
+    throw error;
+  }
+  await flushDirectory(path.dirname(filePath));
 }
 
 /** A new directory survives a power loss only after its parent is flushed. */
@@ -68,7 +78,11 @@ async function flushDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+function isMissingPath(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ENOENT';
+}
+
 function ignoreMissingPath(error: unknown): null {
-  if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
+  if (isMissingPath(error)) return null;
   throw error;
 }

@@ -1,6 +1,7 @@
 import { decryptChunks, encryptToChunks, ENCRYPTION_OVERHEAD_BYTES } from '../crypto/encryption';
 import type { DataKeyOwner, Keyring } from '../crypto/keyring';
-import { StorageError, type FileStore } from './file-store';
+import type { FileStore } from './file-store';
+import { StaleFileError } from './stale-file';
 
 export interface PlaintextStream {
   /** Throws before the last chunk when the stored file was modified. */
@@ -13,6 +14,7 @@ export interface PlaintextStream {
 /** Reads and writes the files of a `FileStore` under their owner's data key. */
 export interface EncryptedFiles {
   writeFile: (owner: DataKeyOwner, key: string, plaintext: Uint8Array) => Promise<void>;
+  /** Rejects with a `StaleFileError` when `key` does not exist. */
   openFile: (owner: DataKeyOwner, key: string) => Promise<PlaintextStream>;
   /** Resolves only after the whole file is verified. */
   readFile: (owner: DataKeyOwner, key: string) => Promise<Buffer>;
@@ -29,8 +31,7 @@ export function createEncryptedFiles(fileStore: FileStore, keyring: Keyring): En
   async function openFile(owner: DataKeyOwner, key: string): Promise<PlaintextStream> {
     const dataKey = keyring.unwrapDataKey(owner);
     const file = await fileStore.openFile(key);
-    // A replacement can delete the file after the request has read its row.
-    if (!file) throw new StorageError(`FileStore has no file with key ${key}`);
+    if (!file) throw new StaleFileError(`FileStore has no file with key ${key}`);
     return {
       chunks: decryptChunks(dataKey, key, { chunks: file.stream, length: file.sizeBytes }),
       sizeBytes: file.sizeBytes - ENCRYPTION_OVERHEAD_BYTES,

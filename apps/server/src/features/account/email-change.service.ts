@@ -1,5 +1,5 @@
 import type { CodeCredentials } from '@vault/domain';
-import pg from 'pg';
+import { isUniqueViolation } from '../../database/constraint-errors';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { enqueueJob } from '../../jobs/job';
@@ -7,8 +7,6 @@ import { consumeCode } from '../auth/one-time-codes';
 import { runMutation } from '../sync/mutation';
 import { updateUser } from '../users/users.repository';
 import { SEND_EMAIL_CHANGE_MAIL_JOB } from './account-job-types';
-
-const UNIQUE_VIOLATION = '23505';
 
 /** The code is checked first, so only the holder of `email` learns that it has an account. */
 export async function changeEmail(
@@ -23,7 +21,7 @@ export async function changeEmail(
     try {
       await updateUser(transaction, userId, { email });
     } catch (error) {
-      if (!(error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION)) throw error;
+      if (!isUniqueViolation(error)) throw error;
       throw new ApiError('email_in_use', 'email belongs to another account');
     }
     await enqueueJob(transaction, SEND_EMAIL_CHANGE_MAIL_JOB, {

@@ -1,11 +1,10 @@
-import { hasOutdatedRedactions } from '@vault/domain';
 import type { Dependencies } from '../../dependencies';
 import { createJobHandler, type JobHandler } from '../../jobs/job';
 import { findDocument } from '../documents/documents.repository';
-import { getUser } from '../users/users.repository';
+import { findUser } from '../users/users.repository';
 import { BUILD_TEMPLATE_JOB, DELETE_DOCUMENT_FILES_JOB, DELETE_FILE_JOB } from './file-job-types';
 import { getDocumentPrefix, getOriginalKey } from './file-keys';
-import { ensureTemplate } from './templates.service';
+import { buildMissingTemplate } from './templates.service';
 
 // Clients choose document ids, so a deleted id can exist again before a deletion job runs. Both
 // deletion jobs therefore check the current row first.
@@ -13,9 +12,8 @@ export function createFileJobHandlers(dependencies: Dependencies): JobHandler[] 
   const { database, fileStore } = dependencies;
   return [
     createJobHandler(BUILD_TEMPLATE_JOB, async ({ userId, documentId }) => {
-      const document = await findDocument(database, userId, documentId);
-      if (!document?.fileSha256 || hasOutdatedRedactions(document)) return;
-      await ensureTemplate(dependencies, await getUser(database, userId), document);
+      const owner = await findUser(database, userId);
+      if (owner) await buildMissingTemplate(dependencies, owner, documentId);
     }),
 
     createJobHandler(DELETE_DOCUMENT_FILES_JOB, async ({ userId, documentId }) => {

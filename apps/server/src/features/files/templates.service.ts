@@ -7,17 +7,14 @@ import { ApiError } from '../../http/api-error';
 import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
 import type { RateLimit } from '../../http/rate-limiter';
 import type { PdfTemplate } from '../../pdf/pdf-processor';
-import { getDocument } from '../documents/documents.repository';
+import { retryOnStaleFile } from '../../storage/stale-file';
+import { findDocument, getDocument } from '../documents/documents.repository';
 import { enqueueTemplateDeletion } from './file-deletion';
 import { getOriginalKey, getTemplateKey } from './file-keys';
 import { setMissingTemplate } from './files.repository';
 
 const BUILDS_PER_DOCUMENT: ConcurrencyLimit = { name: 'buildsPerDocument', maxCount: 1 };
 const BUILDS_PER_USER: RateLimit = { name: 'buildsPerUser', maxCount: 300, windowSeconds: 600 };
-
-export interface TemplateFile extends StoredTemplate {
-  key: string;
-}
 
 function assertFileStored(document: DocumentRow): void {
   if (document.fileSha256 !== null) return;
@@ -36,14 +33,14 @@ export async function writeTemplate(
 }
 
 /**
- * Returns the sanitised and redacted copy of `document`, building it from the original if it is
+ * Returns the file key of the sanitised and redacted copy of `document`, which is built if it is
  * missing. Everything that leaves the server for a third party is derived from this copy.
  */
 export async function ensureTemplate(
   dependencies: Dependencies,
   owner: DataKeyOwner,
   document: DocumentRow,
-): Promise<TemplateFile> {
+): Promise<string> {
   assertFileStored(document);
   if (hasOutdatedRedactions(document)) {
     throw new ApiError(
@@ -51,28 +48,37 @@ export async function ensureTemplate(
       `redactedFileSha256 of document ${document.id} is not its fileSha256`,
     );
   }
-  if (document.template)
-    return { ...document.template, key: getTemplateKey(document, document.template.id) };
+  const { id, template } = document;
+  if (template) return getTemplateKey(document, template.id);
 
-  await dependencies.concurrencyLimiter.runWithLimit(BUILDS_PER_DOCUMENT, document.id, () =>
-    buildMissingTemplate(dependencies, owner, document.id),
-  );
-  return ensureTemplate(
-    dependencies,
-    owner,
-    await getDocument(dependencies.database, owner.id, document.id),
-  );
+  await buildMissingTemplate(dependencies, owner, id);
+  const currentDocument = await getDocument(dependencies.database, owner.id, id);
+  return ensureTemplate(dependencies, owner, currentDocument);
 }
 
-/** Reads the row again, so that requests which queued behind a build do not repeat it. */
-async function buildMissingTemplate(
+/** Does nothing for a document that is deleted, or that has a template or cannot have one. */
+export function buildMissingTemplate(
   dependencies: Dependencies,
   owner: DataKeyOwner,
   documentId: string,
 ): Promise<void> {
+  const { concurrencyLimiter, database } = dependencies;
+  // Reads the row after the wait, so that requests which queued behind a build do not repeat it.
+  return concurrencyLimiter.runWithLimit(BUILDS_PER_DOCUMENT, documentId, () =>
+    retryOnStaleFile(async () => {
+      const document = await findDocument(database, owner.id, documentId);
+      if (!document?.fileSha256 || document.template || hasOutdatedRedactions(document)) return;
+      await buildTemplate(dependencies, owner, document);
+    }),
+  );
+}
+
+async function buildTemplate(
+  dependencies: Dependencies,
+  owner: DataKeyOwner,
+  document: DocumentRow,
+): Promise<void> {
   const { database, encryptedFiles, memoryBudget, pdfProcessor, rateLimiter } = dependencies;
-  const document = await getDocument(database, owner.id, documentId);
-  if (document.template || hasOutdatedRedactions(document)) return;
   await rateLimiter.consumeLimit(BUILDS_PER_USER, owner.id);
 
   const template = await memoryBudget.runWithReservation(document.sizeBytes ?? 0, async () => {
@@ -80,6 +86,7 @@ async function buildMissingTemplate(
     const prepared = await pdfProcessor.preparePdf(original, document.redactions);
     return writeTemplate(dependencies, owner, document, prepared.template);
   });
+
   const isCurrent = await setMissingTemplate(database, document, template);
   if (!isCurrent) await enqueueTemplateDeletion(database, { ...document, template });
 }

@@ -5,6 +5,7 @@ import type { HttpServer } from '../../http/http-server';
 import { deferBodyParsing, runWithPdfBody } from '../../http/pdf-body';
 import { registerScope } from '../../http/scope';
 import { idParamsSchema } from '../../http/validation';
+import { retryOnStaleFile } from '../../storage/stale-file';
 import { getSession } from '../auth/require-session';
 import { createUploadUrl, redeemUploadTicket } from './upload-tickets.service';
 import { storeUpload } from './uploads.service';
@@ -47,7 +48,7 @@ export function registerUploadRoutes(server: HttpServer, dependencies: Dependenc
         const { user } = getSession(request);
         const ticket = await redeemUploadTicket(dependencies, user.id, request.params.ticket);
         return runWithPdfBody(dependencies, request, user.id, (pdf) =>
-          storeUpload(dependencies, user, ticket, pdf),
+          retryOnStaleFile(() => storeUpload(dependencies, user, ticket, pdf)),
         );
       },
     );

@@ -4,7 +4,6 @@ import type { HttpServer } from '../../http/http-server';
 import type { RateLimit } from '../../http/rate-limiter';
 import { pdfResponse, sendPdfBytes } from '../../http/send-pdf';
 import { getSession } from '../auth/require-session';
-import { getDocuments } from '../documents/documents.repository';
 import { findDocumentCountError, mergeDocuments } from './merge.service';
 
 const MERGES_PER_USER: RateLimit = { name: 'mergesPerUser', maxCount: 30, windowSeconds: 600 };
@@ -25,9 +24,8 @@ export function registerMergeRoute(server: HttpServer, dependencies: Dependencie
       const countError = findDocumentCountError(documentIds.length);
       if (countError) throw countError;
 
-      const documents = await getDocuments(dependencies.database, user.id, documentIds);
       await dependencies.rateLimiter.consumeLimit(MERGES_PER_USER, user.id);
-      const merged = await mergeDocuments(dependencies, user, documents, maxSizeBytes ?? null);
+      const merged = await mergeDocuments(dependencies, user, documentIds, maxSizeBytes ?? null);
       return sendPdfBytes(reply, user.displayName ?? '', merged.bytes);
     },
   );

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
 import type { MergePart, PdfTemplate } from '../../pdf/pdf-processor';
+import { retryOnStaleFile, StaleFileError } from '../../storage/stale-file';
 import { getDocuments } from '../documents/documents.repository';
 import { ensureTemplate } from '../files/templates.service';
 
@@ -14,11 +15,31 @@ const MAX_MERGE_INPUT_BYTES = 128 * 1024 * 1024;
 const MERGES_PER_OWNER: ConcurrencyLimit = { name: 'mergesPerOwner', maxCount: 1 };
 const REPORTED_DOCUMENT_COUNT = 3;
 
+interface StoredPart {
+  title: string;
+  templateKey: string;
+}
+
 /**
- * Joins the sanitised and redacted copies of `documents`, which must not be empty. With
+ * Joins the sanitised and redacted copies of `documentIds`, which must not be empty. With
  * `maxSizeBytes` `null`, no image is recompressed.
  */
-export async function mergeDocuments(
+export function mergeDocuments(
+  dependencies: Dependencies,
+  owner: DataKeyOwner,
+  documentIds: string[],
+  maxSizeBytes: number | null,
+): Promise<PdfTemplate> {
+  const { concurrencyLimiter, database } = dependencies;
+  return concurrencyLimiter.runWithLimit(MERGES_PER_OWNER, owner.id, () =>
+    retryOnStaleFile(async () => {
+      const documents = await getDocuments(database, owner.id, documentIds);
+      return mergeTemplates(dependencies, owner, documents, maxSizeBytes);
+    }),
+  );
+}
+
+async function mergeTemplates(
   dependencies: Dependencies,
   owner: DataKeyOwner,
   documents: DocumentRow[],
@@ -27,11 +48,16 @@ export async function mergeDocuments(
   const limitError = findLimitError(documents);
   if (limitError) throw limitError;
 
-  const { concurrencyLimiter, memoryBudget, pdfProcessor } = dependencies;
-  const result = await concurrencyLimiter.runWithLimit(MERGES_PER_OWNER, owner.id, () =>
-    memoryBudget.runWithReservation(sumFileSizes(documents), async () =>
-      pdfProcessor.mergePdfs(await readParts(dependencies, owner, documents), maxSizeBytes),
-    ),
+  // A build reserves memory too, so it must not run inside the reservation below.
+  const storedParts: StoredPart[] = [];
+  for (const document of documents) {
+    const templateKey = await ensureTemplate(dependencies, owner, document);
+    storedParts.push({ title: document.title, templateKey });
+  }
+
+  const { memoryBudget, pdfProcessor } = dependencies;
+  const result = await memoryBudget.runWithReservation(sumFileSizes(documents), async () =>
+    pdfProcessor.mergePdfs(await readParts(dependencies, owner, storedParts), maxSizeBytes),
   );
   if (result.status === 'tooLarge') throw createTooLargeError(documents, result.partSizesBytes);
   await assertSameRedactions(dependencies, owner, documents);
@@ -76,16 +102,15 @@ function findInputSizeError(sizeBytes: number): ApiError | undefined {
 }
 
 async function readParts(
-  dependencies: Dependencies,
+  { encryptedFiles }: Dependencies,
   owner: DataKeyOwner,
-  documents: DocumentRow[],
+  storedParts: StoredPart[],
 ): Promise<MergePart[]> {
   const parts: MergePart[] = [];
   let inputSizeBytes = 0;
-  for (const document of documents) {
-    const { key } = await ensureTemplate(dependencies, owner, document);
-    const templateBytes = await dependencies.encryptedFiles.readFile(owner, key);
-    parts.push({ title: document.title, templateBytes });
+  for (const { title, templateKey } of storedParts) {
+    const templateBytes = await encryptedFiles.readFile(owner, templateKey);
+    parts.push({ title, templateBytes });
 
     // A rasterised template can be much larger than the original, whose size was checked.
     inputSizeBytes += templateBytes.length;
@@ -106,11 +131,7 @@ async function assertSameRedactions(
     ({ redactions }, index) => !isDeepStrictEqual(redactions, documents[index]?.redactions),
   );
   if (!changedDocument) return;
-  throw new ApiError(
-    'service_unavailable',
-    `redactions of document ${changedDocument.id} changed during the merge`,
-    { retryAfterSeconds: 1 },
-  );
+  throw new StaleFileError(`redactions of document ${changedDocument.id} changed during the merge`);
 }
 
 function createTooLargeError(documents: DocumentRow[], partSizesBytes: number[]): ApiError {

@@ -1,7 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import type { Config } from '../../config';
-import { ApiError } from '../../http/api-error';
-import { sendJsonError } from '../../http/error-handler';
+import { sendJsonError, toApiError } from '../../http/error-handler';
 import { MessagePage } from '../../pages/MessagePage';
 import { getPageContext } from '../../pages/page-context';
 import { sendErrorPage } from '../../pages/page-scope';
@@ -20,7 +19,7 @@ export function sendUnavailablePage(reply: FastifyReply, config: Config): Fastif
 
 export function sendRecipientError(reply: FastifyReply, config: Config, error: Error): void {
   const context = getPageContext(reply.request, config);
-  const code = error instanceof ApiError ? error.code : undefined;
+  const { code } = toApiError(error);
 
   if (error instanceof PinRequiredError) {
     const { link, linkPath, now } = error.attempt;

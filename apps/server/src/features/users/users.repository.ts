@@ -3,6 +3,10 @@ import type { Database, Tables, Transaction } from '../../database/database';
 import type { UserRow } from '../../database/tables/accounts';
 import { ApiError } from '../../http/api-error';
 
+export function findUser(database: Database, userId: string): Promise<UserRow | undefined> {
+  return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+}
+
 export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
   return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
@@ -11,12 +15,10 @@ function createDeletedUserError(): ApiError {
   return new ApiError('unauthorized', 'The account is deleted');
 }
 
-export function getUser(database: Database, userId: string): Promise<UserRow> {
-  return database
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(createDeletedUserError);
+export async function getUser(database: Database, userId: string): Promise<UserRow> {
+  const user = await findUser(database, userId);
+  if (!user) throw createDeletedUserError();
+  return user;
 }
 
 /** Serialises the transactions of one user. */

@@ -14,7 +14,7 @@ import { RECIPIENT_TEXTS } from '../views/texts';
 import { toDocumentView } from '../views/view-model';
 import { getMergedPdf } from './merged-pdf';
 import { getPageImage } from './page-image';
-import { authorizeFileVisit, openTemplate } from './shared-file';
+import { authorizeFileVisit, openSharedFile } from './shared-file';
 import { resolveWatermark, stampPdf } from './stamping';
 
 export function registerViewRoutes(server: HttpServer, dependencies: RecipientDependencies): void {
@@ -49,12 +49,16 @@ export function registerSharedDownloadRoutes(
   const { database } = dependencies;
 
   server.get<LinkRoute>('/s/:token/documents/:documentId/download', async (request, reply) => {
-    const visit = await authorizeFileVisit(dependencies, request);
-    const visitorNumber = await recordAccess(dependencies, reply, visit, 'download');
-    const watermark = await resolveWatermark(database, visit, visitorNumber);
-    const file = await openTemplate(dependencies, visit);
-    const pdf = stampPdf(dependencies, file, visit.template.placeholder, watermark);
-    return sendPdfStream(reply, visit.document.title, pdf);
+    const { visit, file } = await openSharedFile(dependencies, request);
+    try {
+      const visitorNumber = await recordAccess(dependencies, reply, visit, 'download');
+      const watermark = await resolveWatermark(database, visit, visitorNumber);
+      const pdf = stampPdf(dependencies, file, visit.template.placeholder, watermark);
+      return await sendPdfStream(reply, visit.document.title, pdf);
+    } catch (error) {
+      file.close();
+      throw error;
+    }
   });
 
   server.get<LinkRoute>('/s/:token/download', async (request, reply) => {

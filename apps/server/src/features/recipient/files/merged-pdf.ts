@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RateLimit } from '../../../http/rate-limiter';
 import type { PdfTemplate } from '../../../pdf/pdf-processor';
-import { getDocuments } from '../../documents/documents.repository';
 import { findLimitError, mergeDocuments } from '../../merge/merge.service';
 import {
   authorizeVisit,
@@ -12,7 +11,7 @@ import {
 import { groupDocuments } from '../document-groups';
 import type { RecipientDependencies } from '../recipient-dependencies';
 import { runVisitorPdfWork } from './pdf-work';
-import { buildMissingTemplate, getLinkOwner } from './shared-file';
+import { buildSharedTemplate, getLinkOwner } from './shared-file';
 
 const MERGES_PER_LINK: RateLimit = { name: 'mergesPerLink', maxCount: 20, windowSeconds: 600 };
 
@@ -29,18 +28,20 @@ export async function getMergedPdf(
 
   const pendingDocument = documents.find(({ templateId }) => templateId === null);
   if (pendingDocument) {
-    await buildMissingTemplate(dependencies, link, pendingDocument.id);
+    await buildSharedTemplate(dependencies, link, pendingDocument.id);
     return getMergedPdf(dependencies, request);
   }
 
   const parts = listParts(visit);
-  const template = await dependencies.mergedPdfCache.getOrCompute(parts, () =>
+  const merge = dependencies.mergedPdfCache.getOrCompute(parts, () =>
     mergeParts(dependencies, visit),
   );
+  await Promise.allSettled([merge]);
 
-  // The owner can withdraw the link, or hide or redact a document, during the merge.
+  // The PDF or its error counts only if the owner has not changed the link or a part meanwhile.
   const currentVisit = await authorizeVisit(dependencies, request);
-  if (isDeepStrictEqual(listParts(currentVisit), parts)) return { visit: currentVisit, template };
+  const isCurrent = isDeepStrictEqual(listParts(currentVisit), parts);
+  if (isCurrent) return { visit: currentVisit, template: await merge };
   return getMergedPdf(dependencies, request);
 }
 
@@ -55,9 +56,8 @@ async function mergeParts(dependencies: RecipientDependencies, visit: Visit): Pr
   const { link } = visit;
   await dependencies.rateLimiter.consumeLimit(MERGES_PER_LINK, link.id);
 
-  return runVisitorPdfWork(dependencies, link.id, async () => {
-    const documentIds = listParts(visit).map(({ id }) => id);
-    const documents = await getDocuments(dependencies.database, link.userId, documentIds);
-    return mergeDocuments(dependencies, getLinkOwner(link), documents, null);
-  });
+  const documentIds = listParts(visit).map(({ id }) => id);
+  return runVisitorPdfWork(dependencies, link.id, () =>
+    mergeDocuments(dependencies, getLinkOwner(link), documentIds, null),
+  );
 }

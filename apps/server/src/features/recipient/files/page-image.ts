@@ -27,16 +27,18 @@ export async function getPageImage(
   if (!template.pageSizes[pageIndex]) throw createUnavailableError();
 
   const watermark = await resolveWatermark(database, visit, visit.visitor.number);
-  const image = await pageImageCache.getOrCompute([template.id, pageIndex, watermark], async () => {
+  const rendering = pageImageCache.getOrCompute([template.id, pageIndex, watermark], async () => {
     await rateLimiter.consumeLimit(RENDERS_PER_CLIENT, `${link.id} ${getClientNetwork(request)}`);
     return runVisitorPdfWork(dependencies, link.id, () =>
       renderPage(dependencies, visit, pageIndex, watermark),
     );
   });
 
-  // The owner can withdraw the link or redact the document while the page waits to be rendered.
+  await Promise.allSettled([rendering]);
+
+  // The image or its error counts only if the owner has not changed the link or the file meanwhile.
   const currentVisit = await authorizeFileVisit(dependencies, request);
-  if (currentVisit.template.id === template.id) return image;
+  if (currentVisit.template.id === template.id) return rendering;
   return getPageImage(dependencies, request, pageIndex);
 }
 

@@ -96,18 +96,11 @@ it.each(['downloadPath', 'mergePath'] as const)('removes the covered text at %s'
 });
 
 describe('during a PDF task', () => {
-  it('renders the page again when boxes arrive', async () => {
+  it.each(['imagePath', 'mergePath'] as const)('applies new boxes at %s', async (route) => {
     const share = await shareBirthDate();
     const visitor = await createInterruptedVisitor(share, () => redactTopHalf(share));
 
-    expect(await showsBirthDate(visitor, share.imagePath)).toBe(false);
-  });
-
-  it('answers the merge with 503 when boxes arrive', async () => {
-    const share = await shareBirthDate();
-    const visitor = await createInterruptedVisitor(share, () => redactTopHalf(share));
-
-    expect((await visitor.sendRequest(share.mergePath)).statusCode).toBe(503);
+    expect(await showsBirthDate(visitor, share[route])).toBe(false);
   });
 
   it.each(['imagePath', 'mergePath'] as const)('answers 404 at %s on withdrawal', async (route) => {

@@ -1,9 +1,9 @@
 import type { DataKeyOwner } from '../../../crypto/keyring';
 import type { StoredTemplate } from '../../../database/tables/records';
 import type { PlaintextStream } from '../../../storage/encrypted-files';
-import { getDocument } from '../../documents/documents.repository';
+import { retryOnStaleFile } from '../../../storage/stale-file';
 import { getTemplateKey } from '../../files/file-keys';
-import { ensureTemplate } from '../../files/templates.service';
+import { buildMissingTemplate } from '../../files/templates.service';
 import {
   authorizeDocumentVisit,
   type DocumentVisit,
@@ -21,15 +21,14 @@ export function getLinkOwner({ userId, wrappedDataKey }: SharedLink): DataKeyOwn
   return { id: userId, wrappedDataKey };
 }
 
-export function buildMissingTemplate(
+export function buildSharedTemplate(
   dependencies: RecipientDependencies,
   link: SharedLink,
   documentId: string,
 ): Promise<void> {
-  return runVisitorPdfWork(dependencies, link.id, async () => {
-    const document = await getDocument(dependencies.database, link.userId, documentId);
-    await ensureTemplate(dependencies, getLinkOwner(link), document);
-  });
+  return runVisitorPdfWork(dependencies, link.id, () =>
+    buildMissingTemplate(dependencies, getLinkOwner(link), documentId),
+  );
 }
 
 /** Applies pending redactions first. Access can end meanwhile, so it is then checked again. */
@@ -41,7 +40,7 @@ export async function authorizeFileVisit(
   const { id, template } = visit.document;
   if (template) return { ...visit, template };
 
-  await buildMissingTemplate(dependencies, visit.link, id);
+  await buildSharedTemplate(dependencies, visit.link, id);
   return authorizeFileVisit(dependencies, request);
 }
 
@@ -51,4 +50,14 @@ export function openTemplate(
 ): Promise<PlaintextStream> {
   const key = getTemplateKey({ ...document, userId: link.userId }, template.id);
   return encryptedFiles.openFile(getLinkOwner(link), key);
+}
+
+export function openSharedFile(
+  dependencies: RecipientDependencies,
+  request: LinkRequest,
+): Promise<{ visit: FileVisit; file: PlaintextStream }> {
+  return retryOnStaleFile(async () => {
+    const visit = await authorizeFileVisit(dependencies, request);
+    return { visit, file: await openTemplate(dependencies, visit) };
+  });
 }
