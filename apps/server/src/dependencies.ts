@@ -7,8 +7,11 @@ import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { createQueryPool } from './database/pool';
 import { assertDatabaseReachable } from './database/reachability';
-import { createConcurrencyLimiter, type ConcurrencyLimiter } from './http/concurrency-limiter';
-import { createMemoryBudget, type MemoryBudget } from './http/memory-budget';
+import {
+  createConcurrencyLimiter,
+  type ConcurrencyLimiter,
+} from './concurrency/concurrency-limiter';
+import { createMemoryBudget, type MemoryBudget } from './concurrency/memory-budget';
 import { createRateLimiter, type RateLimiter } from './http/rate-limiter';
 import { migrateJobQueue } from './jobs/job-runner';
 import { createSmtpMailer, type Mailer } from './mail/mailer';

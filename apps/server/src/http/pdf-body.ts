@@ -1,9 +1,9 @@
 import { MAX_FILE_SIZE_BYTES, PDF_MIME_TYPE } from '@vault/domain';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
-import type { ConcurrencyLimit, ConcurrencyLimiter } from './concurrency-limiter';
+import type { ConcurrencyLimit, ConcurrencyLimiter } from '../concurrency/concurrency-limiter';
 import type { HttpServer } from './http-server';
-import type { MemoryBudget } from './memory-budget';
+import type { MemoryBudget } from '../concurrency/memory-budget';
 
 /** The body of a queued request stays unread, so it takes no memory. */
 const PDF_BODIES_PER_USER: ConcurrencyLimit = { name: 'pdfBodiesPerUser', maxCount: 8 };

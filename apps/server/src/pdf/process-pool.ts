@@ -1,6 +1,6 @@
 import { createUnavailableError } from './pdf-error';
 import type { MergePart, MergeResult, PdfProcessor } from './pdf-processor';
-import { createSemaphore } from './semaphore';
+import { createSemaphore } from '../concurrency/semaphore';
 import { WorkerProcess, type WorkerProcessOptions } from './worker-process';
 import type { PdfTask, WorkerRequest } from './worker-protocol';
 

@@ -4,7 +4,7 @@ import type { DataKeyOwner } from '../../crypto/keyring';
 import type { DocumentRow, StoredTemplate } from '../../database/tables/records';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
+import type { ConcurrencyLimit } from '../../concurrency/concurrency-limiter';
 import type { RateLimit } from '../../http/rate-limiter';
 import type { PdfTemplate } from '../../pdf/pdf-processor';
 import { retryOnStaleFile } from '../../storage/stale-file';

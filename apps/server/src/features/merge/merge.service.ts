@@ -4,7 +4,7 @@ import type { DataKeyOwner } from '../../crypto/keyring';
 import type { DocumentRow } from '../../database/tables/records';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
+import type { ConcurrencyLimit } from '../../concurrency/concurrency-limiter';
 import type { MergePart, PdfTemplate } from '../../pdf/pdf-processor';
 import { retryOnStaleFile, StaleFileError } from '../../storage/stale-file';
 import { getDocuments } from '../documents/documents.repository';

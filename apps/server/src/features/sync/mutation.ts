@@ -2,7 +2,7 @@ import type { Tier } from '@vault/domain';
 import type { Transaction } from '../../database/database';
 import type { UserRow } from '../../database/tables/accounts';
 import type { Dependencies } from '../../dependencies';
-import type { ConcurrencyLimit } from '../../http/concurrency-limiter';
+import type { ConcurrencyLimit } from '../../concurrency/concurrency-limiter';
 import { getEntitlement } from '../users/entitlement';
 import { lockUser, updateUser } from '../users/users.repository';
 

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../../dependencies';
-import type { ConcurrencyLimit } from '../../../http/concurrency-limiter';
+import type { ConcurrencyLimit } from '../../../concurrency/concurrency-limiter';
 
 const PDF_WORK_PER_LINK: ConcurrencyLimit = { name: 'pdfWorkPerLink', maxCount: 2 };
 

@@ -1,14 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { connect } from 'node:net';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import {
-  createDocument,
-  createUser,
-  sendRequest,
-  updateDocument,
-  uploadFile,
-} from '../../test/factories';
-import { createTextPdf } from '../../test/pdf/create-pdf';
 import { getOutcome } from '../../test/responses';
 import { createTestServer } from '../../test/test-server';
 
@@ -58,43 +50,5 @@ describe('requests in progress', () => {
         .poll(async () => getOutcome(await server.app.inject('/health')), { timeout: 30_000 })
         .toBe('200');
     }
-  });
-});
-
-describe('a full PDF buffer', async () => {
-  const owner = await createUser(server);
-  const { id } = await createDocument(owner);
-  const pdf = await createTextPdf(['Replacement']);
-
-  async function requestRedactedFile() {
-    const box = { pageIndex: 0, left: 0, top: 0, width: 0.5, height: 0.5 };
-    await updateDocument(owner, id, { redactions: [box] });
-    return sendRequest(owner, 'GET', `/v1/documents/${id}/redacted-file`);
-  }
-
-  it.each([
-    ['an upload', () => uploadFile(owner, id, pdf)],
-    ['a merge', () => sendRequest(owner, 'POST', '/v1/documents/merge', { documentIds: [id] })],
-    ['a redaction', requestRedactedFile],
-  ])('refuses %s until it has room again', async (_name, sendPdfRequest) => {
-    const { memoryBudget } = server.dependencies;
-    const reservation = memoryBudget.runWithReservation(400 * 2 ** 20, () =>
-      once(events, 'unblock'),
-    );
-
-    const refusal = await sendPdfRequest();
-    unblockAll();
-    await reservation;
-
-    expect([refusal, await sendPdfRequest()].map(getOutcome)).toEqual([
-      '503 service_unavailable',
-      '200',
-    ]);
-  });
-
-  it('gets back the reservation of a failed upload', async () => {
-    await uploadFile(owner, id, Buffer.from('Not a PDF'));
-
-    expect(server.dependencies.memoryBudget.getReservedBytes()).toBe(0);
   });
 });

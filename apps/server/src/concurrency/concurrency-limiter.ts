@@ -1,4 +1,4 @@
-import { createSemaphore } from '../pdf/semaphore';
+import { createSemaphore } from './semaphore';
 
 const MAX_QUEUE_LENGTH = 2000;
 const QUEUE_TIMEOUT_MS = 120_000;
