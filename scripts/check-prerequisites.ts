@@ -1,6 +1,6 @@
 import { createDatabaseIfMissing, dropDatabase } from '../apps/server/dev/database';
 import { StartupError } from '../apps/server/src/startup-error';
-import { createTemporaryDatabaseUrl } from '../apps/server/test/server-process';
+import { createTemporaryDatabaseUrl } from '../apps/server/test/temporary-storage';
 import { findChromiumPath } from './chromium';
 
 function reportProblem(message: string): void {

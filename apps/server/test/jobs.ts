@@ -10,12 +10,16 @@ export async function runJob(server: TestServer, name: string, payload?: unknown
   await handler.runJob(payload);
 }
 
-/** Runs the enqueued jobs that are due by the real or the fake clock. Rejects if one fails. */
+/**
+ * Runs the jobs that are due by the fake clock, and those without a `runAt`, whose `run_at` is the
+ * real time of their enqueueing. Rejects if one fails.
+ */
 export async function runDueJobs(server: TestServer): Promise<void> {
   const { rows } = await sql<{ name: string; payload: unknown }>`
     delete from graphile_worker._private_jobs as job
     using graphile_worker._private_tasks as task
-    where task.id = job.task_id and job.run_at <= greatest(now(), ${server.clock.getNow()})
+    where task.id = job.task_id
+      and (job.run_at <= ${server.clock.getNow()} or job.run_at = job.updated_at)
     returning task.identifier as name, job.payload
   `.execute(server.dependencies.database);
   for (const { name, payload } of rows) await runJob(server, name, payload);

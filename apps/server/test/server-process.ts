@@ -1,18 +1,18 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { createServer, type AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
-import { dirname, join, resolve } from 'node:path';
+import { createServer } from 'node:net';
+import { dirname, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DEFAULT_DATABASE_URL, dropDatabase, withDatabaseName } from '../dev/database';
+import { createTemporaryStorage } from './temporary-storage';
 
 const DEV_ENTRY_ARGUMENTS = ['--import', 'tsx', 'dev/main.ts'];
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 50;
+const MIN_PORT = 20_000;
+const MIN_EPHEMERAL_PORT = 32_768;
 
 interface ServerProcessOptions {
   /** Relative to apps/server. The default runs the dev entry point. */
@@ -30,20 +30,13 @@ export interface ServerProcess {
   stop: () => Promise<void>;
 }
 
-/** Names a database that does not exist yet, on the configured PostgreSQL server. */
-export function createTemporaryDatabaseUrl(): string {
-  const databaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
-  return withDatabaseName(databaseUrl, `career_vault_test_${randomUUID()}`);
-}
-
 /** Starts the API on a free loopback port, with a temporary database and storage directory. */
 export async function startServerProcess(
   options: ServerProcessOptions = {},
 ): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const databaseUrl = createTemporaryDatabaseUrl();
-  const storageDirectory = await mkdtemp(join(tmpdir(), 'career-vault-test-'));
+  const { databaseUrl, storageDirectory, deleteStorage } = await createTemporaryStorage();
   const childProcess = spawn(process.execPath, options.nodeArguments ?? DEV_ENTRY_ARGUMENTS, {
     cwd: getServerDirectory(),
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -63,20 +56,19 @@ export async function startServerProcess(
   const exit = once(childProcess, 'exit');
   createInterface(childProcess.stdout).on('line', printLogEntry);
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     childProcess.kill();
     await exit;
-    await rm(storageDirectory, { recursive: true, force: true });
-    await dropDatabase(databaseUrl);
+    await deleteStorage();
   }
 
   try {
     await waitUntilHealthy(url, childProcess);
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
-  return { url, databaseUrl, storageDirectory, childProcess, stop };
+  return { url, databaseUrl, storageDirectory, childProcess, stop: stopServer };
 }
 
 /** Jest loads this file as CommonJS and Playwright as ESM: neither path global suits both. */
@@ -89,10 +81,16 @@ function printLogEntry(line: string): void {
   if (line.startsWith('{')) console.log(line);
 }
 
+/** Stays below the ephemeral range, in which any socket can take a port before the API listens. */
 export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const port = randomInt(MIN_PORT, MIN_EPHEMERAL_PORT);
+  const server = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return findFreePort();
+  }
   await once(server.close(), 'close');
   return port;
 }

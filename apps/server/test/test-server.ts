@@ -1,20 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { afterAll, beforeEach } from 'vitest';
-import {
-  createDatabaseIfMissing,
-  DEFAULT_DATABASE_URL,
-  dropDatabase,
-  withDatabaseName,
-} from '../dev/database';
 import { createDevOptions } from '../dev/dev-options';
 import { startFakeSmtpServer } from '../dev/fake-smtp-server';
 import { createApp } from '../src/app';
 import type { Environment } from '../src/config';
 import { closeDependencies, createDependencies, type Dependencies } from '../src/dependencies';
 import { createFakeClock } from './fake-clock';
+import { createTemporaryStorage } from './temporary-storage';
 
 export const TEST_START_TIME = '2027-01-07T11:00:00.000Z';
 
@@ -32,11 +23,7 @@ export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
  * test starts at `TEST_START_TIME` with unused rate limits. Jobs run only through `runDueJobs`.
  */
 export async function createTestServer(options: TestServerOptions = {}) {
-  const databaseUrl = withDatabaseName(
-    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-    `career_vault_test_${randomUUID()}`,
-  );
-  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'career-vault-test-'));
+  const { databaseUrl, storageDirectory, deleteStorage } = await createTemporaryStorage();
   const smtpServer = await startFakeSmtpServer();
   const clock = createFakeClock(TEST_START_TIME);
   const logLines: string[] = [];
@@ -49,7 +36,6 @@ export async function createTestServer(options: TestServerOptions = {}) {
     ...options.environment,
   };
 
-  await createDatabaseIfMissing(databaseUrl);
   await options.prepareData?.(environment);
   const realDependencies = await createDependencies(
     createDevOptions(environment, clock, { write: (line) => logLines.push(line) }),
@@ -66,8 +52,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     await app.close();
     await closeDependencies(realDependencies);
     await smtpServer.close();
-    await dropDatabase(databaseUrl);
-    await rm(storageDirectory, { recursive: true });
+    await deleteStorage();
   });
 
   return { app, clock, dependencies, environment, logLines, smtpServer, storageDirectory };

@@ -12,7 +12,8 @@ import { findCode, startFakeSmtpServer } from '../dev/fake-smtp-server';
 import { createTextPdf } from './pdf/create-pdf';
 import { extractPageTexts } from './pdf/read-pdf';
 import { callApi } from './recipient/http-owner';
-import { createTemporaryDatabaseUrl, findFreePort, waitUntilHealthy } from './server-process';
+import { findFreePort, waitUntilHealthy } from './server-process';
+import { createTemporaryDatabaseUrl } from './temporary-storage';
 
 const releaseDirectory = process.argv[2];
 assert.ok(releaseDirectory, 'RELEASE_DIRECTORY is required');

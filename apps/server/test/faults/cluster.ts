@@ -1,22 +1,16 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import pg from 'pg';
-import { createDatabaseIfMissing, dropDatabase } from '../../dev/database';
 import { startFakeSmtpServer } from '../../dev/fake-smtp-server';
 import type { Environment } from '../../src/config';
-import { createTemporaryDatabaseUrl } from '../server-process';
+import { createTemporaryStorage } from '../temporary-storage';
 import { startInstance } from './instance';
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 
 /** Instances that share a temporary database and a file store: S3 if `S3_ENDPOINT` is set. */
 export async function startCluster(instanceCount: number, settings: Environment = {}) {
-  const databaseUrl = createTemporaryDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
+  const { databaseUrl, storageDirectory, deleteStorage } = await createTemporaryStorage();
   const databaseClient = new pg.Client(databaseUrl);
   await databaseClient.connect();
-  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'career-vault-test-'));
   const smtpServer = await startFakeSmtpServer();
 
   const environment = {
@@ -40,12 +34,11 @@ export async function startCluster(instanceCount: number, settings: Environment 
     return instance;
   }
 
-  async function stop(): Promise<void> {
+  async function stopCluster(): Promise<void> {
     await Promise.all(instances.map((instance) => instance.stopProcess('SIGKILL')));
     await Promise.all([databaseClient.end(), smtpServer.close()]);
-    await dropDatabase(databaseUrl);
-    await rm(storageDirectory, { recursive: true });
+    await deleteStorage();
   }
 
-  return { databaseClient, instances, smtpServer, getInstance, stop };
+  return { databaseClient, instances, smtpServer, getInstance, stop: stopCluster };
 }

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import { createVisitedFairLink } from '../../../test/billing/fair-link';
+import { createVisitedFairLink } from '../../../test/recipient/fair-link';
 import {
   createDocument,
   createPosition,

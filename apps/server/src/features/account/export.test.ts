@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { unzipSync, type Unzipped } from 'fflate';
 import { expect, it } from 'vitest';
-import { createVisitedFairLink } from '../../../test/billing/fair-link';
+import { createVisitedFairLink } from '../../../test/recipient/fair-link';
 import {
   assertSuccess,
   createDocument,

@@ -1,6 +1,6 @@
 import { utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { createDocument, createUser, type Owner } from '../../../test/factories';
 import { runJob } from '../../../test/jobs';
 import { listStoredFileNames } from '../../../test/stored-data';
@@ -10,6 +10,10 @@ import { parseCommand } from '../admin/commands';
 
 const server = await createTestServer();
 const { database, fileStore } = server.dependencies;
+
+beforeEach(async () => {
+  await database.updateTable('serverState').set({ restoredAt: null }).execute();
+});
 
 function setModifiedAtToNow(key: string): Promise<void> {
   const now = server.clock.getNow();

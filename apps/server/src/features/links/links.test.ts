@@ -162,12 +162,22 @@ describe('the free tier', () => {
     expect(getOutcome(await postLink())).toBe('201');
   });
 
-  it.each([{ pin: '1234' }, { watermark: true }, { isFair: true }, { notifyOnFirstAccess: true }])(
-    'refuses %j',
-    async (fields) => {
+  describe.each([
+    { pin: '1234' },
+    { watermark: true },
+    { isFair: true },
+    { notifyOnFirstAccess: true },
+  ])('the option %j', (fields) => {
+    it('is refused for a new link', async () => {
       expect(getOutcome(await postLink(fields))).toBe('402 paid_feature_required');
-    },
-  );
+    });
+
+    it('is refused for an existing link', async () => {
+      const link = await createLink(owner);
+
+      expect(getOutcome(await patchLink(link, fields))).toBe('402 paid_feature_required');
+    });
+  });
 });
 
 it.each([

@@ -3,7 +3,7 @@ import {
   countMailsAround,
   getReminderMails,
   runReminderJobAt,
-} from '../../../test/billing/reminder-emails';
+} from '../../../test/reminder-emails';
 import {
   createDocumentWithoutFile,
   createProUser,

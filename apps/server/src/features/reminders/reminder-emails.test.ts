@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getReminderMails, runReminderJobAt } from '../../../test/billing/reminder-emails';
+import { getReminderMails, runReminderJobAt } from '../../../test/reminder-emails';
 import {
   createDocumentWithoutFile,
   createProUser,

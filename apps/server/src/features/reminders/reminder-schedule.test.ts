@@ -3,7 +3,7 @@ import {
   countMailsAround,
   getReminderMails,
   runReminderJobAt,
-} from '../../../test/billing/reminder-emails';
+} from '../../../test/reminder-emails';
 import {
   createDocumentWithoutFile,
   createProUser,
@@ -91,6 +91,15 @@ it('does not postpone a due e-mail for an unrelated edit', async () => {
 
   await runReminderJobAt(server, '2027-03-11T09:01+01:00');
   expect(getReminderMails(owner)).toHaveLength(1);
+});
+
+it('lists no reminder after a downgrade', async () => {
+  const owner = await createProUser(server);
+  await createDocumentWithoutFile(owner, { validUntil: '2027-04-10' });
+
+  await sendFakeReceipt(owner, 'revoked');
+
+  expect((await getSnapshot(owner)).reminders).toEqual([]);
 });
 
 it('schedules existing documents after an upgrade', async () => {

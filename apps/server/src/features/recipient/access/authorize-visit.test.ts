@@ -2,6 +2,8 @@ import { describe, expect, it } from 'vitest';
 import {
   createDocument,
   createDocumentWithoutFile,
+  createLink,
+  createPosition,
   sendRequest,
   signIn,
   updateDocument,
@@ -136,6 +138,14 @@ describe('a document', () => {
     expect(await getDocumentStatusCodes(visitor, unselected.id)).toEqual([404, 404, 404]);
   });
 
+  it('is not found when only another link of its owner selects it', async () => {
+    const { owner, visitor } = await shareDocument(server);
+    const { id } = await createDocument(owner);
+    await createLink(owner, { documentIds: [id] });
+
+    expect(await getDocumentStatusCodes(visitor, id)).toEqual([404, 404, 404]);
+  });
+
   it("is not found through another account's link", async () => {
     const { document } = await shareDocument(server);
     const { visitor } = await shareDocument(server);
@@ -156,4 +166,12 @@ describe('a document', () => {
 
     expect(await getDocumentStatusCodes(visitor, 'not-a-uuid')).toEqual([404, 404, 404]);
   });
+});
+
+it('does not show a position that only another link of its owner selects', async () => {
+  const { owner, visitor } = await shareDocument(server);
+  const { id } = await createPosition(owner, { title: 'Rehabilitation' });
+  await createLink(owner, { positionIds: [id] });
+
+  expect(await visitor.readPageText()).not.toContain('Rehabilitation');
 });

@@ -152,6 +152,26 @@ describe('the PIN lock', () => {
     },
   );
 
+  it('counts failures that are spread over almost 15 minutes', async () => {
+    const { visitor } = await shareDocument(server, { pin: PIN });
+    await submitWrongPins(visitor, 4);
+    server.clock.advanceBy({ seconds: 899 });
+
+    await submitWrongPins(visitor, 1);
+
+    expect((await submitPin(visitor, PIN)).statusCode).toBe(429);
+  });
+
+  it('does not count opens as failures', async () => {
+    const { link, visitor } = await shareDocument(server, { pin: PIN });
+    await submitPin(visitor, PIN);
+    await visitor.openLink();
+
+    await submitWrongPins(createVisitor(server, link), 4);
+
+    expect((await submitPin(createVisitor(server, link), PIN)).statusCode).toBe(303);
+  });
+
   it('ignores failures that are 15 minutes old', async () => {
     const { visitor } = await shareDocument(server, { pin: PIN });
     await submitWrongPins(visitor, 4);

@@ -1,8 +1,8 @@
-import { findCode } from '../../dev/fake-smtp-server';
-import type { MailContent } from '../../src/mail/mailer';
-import type { Owner } from '../factories';
-import { runJob } from '../jobs';
-import type { TestServer } from '../test-server';
+import { findCode } from '../dev/fake-smtp-server';
+import type { MailContent } from '../src/mail/mailer';
+import type { Owner } from './factories';
+import { runJob } from './jobs';
+import type { TestServer } from './test-server';
 
 export async function runReminderJobAt(server: TestServer, time: string): Promise<void> {
   server.clock.setNow(time);

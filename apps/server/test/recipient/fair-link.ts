@@ -1,5 +1,5 @@
 import { createLink, type Owner } from '../factories';
-import { CONTACT_FORM, createVisitor } from '../recipient/visitor';
+import { CONTACT_FORM, createVisitor } from './visitor';
 
 /** Creates a fair link with one `open` event and the contact Jane Doe. */
 export async function createVisitedFairLink(owner: Owner, documentIds: string[]): Promise<void> {
