@@ -2,6 +2,7 @@ export * from './api/auth';
 export * from './api/billing';
 export * from './api/errors';
 export * from './api/files';
+export * from './api/mutation-request';
 export * from './api/pagination';
 export * from './api/snapshot';
 export * from './calendar/calendar';

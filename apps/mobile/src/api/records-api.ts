@@ -1,32 +1,20 @@
-import { snapshotSchema, type Mutation, type Snapshot } from '@vault/domain';
+import { getMutationRequest, snapshotSchema, type Mutation, type Snapshot } from '@vault/domain';
 import type { AxiosInstance } from 'axios';
 import { assertStatus, parseResponse } from './http-client';
 
 // The timeout covers the whole response, which is about 1 MB for 2,000 documents.
 const SNAPSHOT_TIMEOUT_MS = 60_000;
 
-const MUTATION_ROUTES: Record<Mutation['type'], [method: string, path: string]> = {
-  updateProfile: ['PATCH', '/v1/profile'],
-  createPosition: ['PUT', '/v1/positions/:id'],
-  updatePosition: ['PATCH', '/v1/positions/:id'],
-  deletePosition: ['DELETE', '/v1/positions/:id'],
-  createDocument: ['PUT', '/v1/documents/:id'],
-  updateDocument: ['PATCH', '/v1/documents/:id'],
-  deleteDocument: ['DELETE', '/v1/documents/:id'],
-  saveCertType: ['PUT', '/v1/cert-types/:id'],
-  deleteCertType: ['DELETE', '/v1/cert-types/:id'],
-};
-
 export async function sendMutation(
   api: AxiosInstance,
   idempotencyKey: string,
   mutation: Mutation,
 ): Promise<void> {
-  const [method, path] = MUTATION_ROUTES[mutation.type];
+  const { method, url, body } = getMutationRequest(mutation);
   const response = await api.request({
     method,
-    url: path.replace(':id', mutation.recordId),
-    data: 'body' in mutation ? mutation.body : undefined,
+    url,
+    data: body,
     headers: { 'Idempotency-Key': idempotencyKey },
   });
   assertStatus(response, 204);

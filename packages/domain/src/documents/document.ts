@@ -128,6 +128,16 @@ export const DEFAULT_DOCUMENT_FIELDS: Omit<DocumentFields, 'title' | 'category'>
   redactedFileSha256: null,
 };
 
+/** The file fields of a document that has no stored file. */
+export const EMPTY_FILE_FIELDS = {
+  fileVersion: 0,
+  fileSha256: null,
+  mimeType: null,
+  pageCount: null,
+  sizeBytes: null,
+  isSigned: false,
+} satisfies Partial<VaultDocument>;
+
 export function isPrivateCategory(category: DocumentCategory): boolean {
   return category === 'payslip' || category === 'id';
 }

@@ -2,6 +2,7 @@ import type { Snapshot } from '../api/snapshot';
 import { computeValidUntil } from '../documents/cert-type';
 import {
   DEFAULT_DOCUMENT_FIELDS,
+  EMPTY_FILE_FIELDS,
   isPrivateDocument,
   type DocumentInput,
   type DocumentPatch,
@@ -24,12 +25,7 @@ export function createDocument(
     ...DEFAULT_DOCUMENT_FIELDS,
     validUntil: computeValidUntil(fields, snapshot.certTypes),
     ...fields,
-    fileVersion: 0,
-    fileSha256: null,
-    mimeType: null,
-    pageCount: null,
-    sizeBytes: null,
-    isSigned: false,
+    ...EMPTY_FILE_FIELDS,
     createdAt,
     updatedAt: createdAt,
   });

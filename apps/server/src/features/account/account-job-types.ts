@@ -1,14 +1,9 @@
 import { idSchema, LOCALES } from '@vault/domain';
 import { z } from 'zod';
 
-const userPayloadSchema = z.object({ userId: idSchema });
-
-/** The operator enqueues this job to apply a deletion again after a restore from backup. */
-export const DELETE_ACCOUNT_JOB = { name: 'deleteAccount', payloadSchema: userPayloadSchema };
-
 export const DELETE_ACCOUNT_FILES_JOB = {
   name: 'deleteAccountFiles',
-  payloadSchema: userPayloadSchema,
+  payloadSchema: z.object({ userId: idSchema }),
 };
 
 export const SEND_EMAIL_CHANGE_MAIL_JOB = {

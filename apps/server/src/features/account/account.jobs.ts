@@ -1,19 +1,12 @@
 import type { Dependencies } from '../../dependencies';
 import { createJobHandler, type JobHandler } from '../../jobs/job';
-import {
-  DELETE_ACCOUNT_FILES_JOB,
-  DELETE_ACCOUNT_JOB,
-  SEND_EMAIL_CHANGE_MAIL_JOB,
-} from './account-job-types';
-import { deleteAccount } from './deletion.service';
+import { DELETE_ACCOUNT_FILES_JOB, SEND_EMAIL_CHANGE_MAIL_JOB } from './account-job-types';
 import { createEmailChangeMail } from './email-change-mail';
 import { deleteAccountFiles, resumeAccountDeletions } from './file-deletion.service';
 
 export function createAccountJobHandlers(dependencies: Dependencies): JobHandler[] {
   const { config, database, mailer } = dependencies;
   return [
-    createJobHandler(DELETE_ACCOUNT_JOB, ({ userId }) => deleteAccount(dependencies, userId)),
-
     createJobHandler(DELETE_ACCOUNT_FILES_JOB, ({ userId }) =>
       deleteAccountFiles(dependencies, userId),
     ),

@@ -139,15 +139,3 @@ it('logs the user id and the time', async () => {
     `"userId":"${owner.userId}","deletedAt":"${TEST_START_TIME}","msg":"Account deleted"`,
   );
 });
-
-it('deletes a restored account through the job deleteAccount, which can run twice', async () => {
-  const owner = await createUser(server);
-  await createDocument(owner);
-
-  await runJob(server, 'deleteAccount', { userId: owner.userId });
-  await runJob(server, 'deleteAccount', { userId: owner.userId });
-  await runDueJobs(server);
-
-  expect(getOutcome(await refreshSession(owner))).toBe('401 unauthorized');
-  expect(await listStoredFileNames(owner)).toEqual([]);
-});

@@ -1,3 +1,4 @@
+import { EMPTY_FILE_FIELDS } from '@vault/domain';
 import type { DataDependencies } from '../../dependencies';
 import { StartupError } from '../../startup-error';
 import { listKeys } from '../../storage/file-store';
@@ -5,15 +6,7 @@ import { getOriginalKey, listReferencedKeys } from '../files/file-keys';
 import { listStoredVersions } from '../files/files.repository';
 import { runForAllUsers } from './all-users';
 
-const COLUMNS_WITHOUT_FILE = {
-  fileVersion: 0,
-  fileSha256: null,
-  mimeType: null,
-  pageCount: null,
-  sizeBytes: null,
-  isSigned: false,
-  template: null,
-};
+const COLUMNS_WITHOUT_FILE = { ...EMPTY_FILE_FIELDS, template: null };
 
 /**
  * Removes references to files that the store lacks, and returns the count of missing originals.

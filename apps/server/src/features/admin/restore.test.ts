@@ -75,6 +75,19 @@ it.each([
   expect(getOutcome(await server.app.inject().post('/v1/auth/sessions').body(body))).toBe(expected);
 });
 
+it('deletes an account that was deleted after the backup, also when it runs twice', async () => {
+  const owner = await createUser(server);
+  await createDocument(owner);
+  const options = { deletedUserIds: [owner.userId], confirmedCount: 0 };
+
+  await finishRestore(server.dependencies, options);
+  await finishRestore(server.dependencies, options);
+  await runDueJobs(server);
+
+  expect((await signIn(server, owner.email)).userId).not.toBe(owner.userId);
+  expect(await listStoredFileNames(owner)).toEqual([]);
+});
+
 it('deletes restored files of an account whose deletion was complete', async () => {
   const owner = await createUser(server);
   assertSuccess(await sendRequest(owner, 'DELETE', '/v1/account'));

@@ -2,6 +2,12 @@ import type { Locale } from '@vault/domain';
 import type { CodePurpose } from '../../database/tables/accounts';
 import type { MailContent } from '../../mail/mailer';
 
+interface MailedCode {
+  purpose: CodePurpose;
+  code: string;
+  lifetimeMinutes: number;
+}
+
 interface CodeMailTexts {
   subject: string;
   introductions: Record<CodePurpose, string>;
@@ -37,11 +43,7 @@ const TEXTS: Record<Locale, CodeMailTexts> = {
 
 export function createCodeMail(
   locale: Locale,
-  {
-    purpose,
-    code,
-    lifetimeMinutes,
-  }: { purpose: CodePurpose; code: string; lifetimeMinutes: number },
+  { purpose, code, lifetimeMinutes }: MailedCode,
 ): MailContent {
   const { subject, introductions, formatAdvice } = TEXTS[locale];
   return {

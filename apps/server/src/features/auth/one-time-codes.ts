@@ -18,14 +18,16 @@ const ATTEMPTS_PER_EMAIL: RateLimit = {
   windowSeconds: 6 * 3600,
 };
 
+interface CodeRequest {
+  email: string;
+  purpose: CodePurpose;
+  locale: Locale;
+  ip: string;
+}
+
 export async function sendCode(
   { database, clock, keyring, logger, mailer, rateLimiter }: Dependencies,
-  {
-    email,
-    purpose,
-    locale,
-    ip,
-  }: { email: string; purpose: CodePurpose; locale: Locale; ip: string },
+  { email, purpose, locale, ip }: CodeRequest,
 ): Promise<void> {
   await rateLimiter.consumeLimit(CODES_PER_IP, getClientNetwork({ ip }));
   await rateLimiter.consumeLimit(CODES_PER_EMAIL, email);

@@ -9,21 +9,16 @@ export interface LinkWithContents extends LinkRow {
 }
 
 function selectLinks(database: Database, userId: string) {
+  const documentIds = sql<string[]>`array(
+    select "documentId" from "linkItems" where "linkId" = "links"."id" order by 1
+  )`;
+  const positionIds = sql<string[]>`array(
+    select "positionId" from "linkPositions" where "linkId" = "links"."id" order by 1
+  )`;
   return database
     .selectFrom('links')
     .selectAll()
-    .select([
-      sql<
-        string[]
-      >`array(select "documentId" from "linkItems" where "linkId" = "links"."id" order by 1)`.as(
-        'documentIds',
-      ),
-      sql<
-        string[]
-      >`array(select "positionId" from "linkPositions" where "linkId" = "links"."id" order by 1)`.as(
-        'positionIds',
-      ),
-    ])
+    .select([documentIds.as('documentIds'), positionIds.as('positionIds')])
     .where('userId', '=', userId);
 }
 

@@ -86,7 +86,7 @@ export function patchLink(
       changes.pinHash = pin === null ? null : hashPin(dependencies.keyring, id, pin);
     await updateLink(transaction, link, changes);
 
-    if (documentIds ?? positionIds) {
+    if (documentIds !== undefined || positionIds !== undefined) {
       await setLinkContents(context, id, {
         documentIds: documentIds ?? link.documentIds,
         positionIds: positionIds ?? link.positionIds,

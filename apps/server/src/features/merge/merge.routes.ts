@@ -4,7 +4,8 @@ import type { HttpServer } from '../../http/http-server';
 import type { RateLimit } from '../../http/rate-limiter';
 import { pdfResponse, sendPdfBytes } from '../../http/send-pdf';
 import { getSession } from '../auth/require-session';
-import { findDocumentCountError, mergeDocuments } from './merge.service';
+import { findDocumentCountError } from './merge-limits';
+import { mergeDocuments } from './merge.service';
 
 const MERGES_PER_USER: RateLimit = { name: 'mergesPerUser', maxCount: 30, windowSeconds: 600 };
 

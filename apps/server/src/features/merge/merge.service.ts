@@ -1,19 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import { MAX_MERGE_DOCUMENT_COUNT, MAX_MERGE_PAGE_COUNT } from '@vault/domain';
 import type { DataKeyOwner } from '../../crypto/keyring';
 import type { DocumentRow } from '../../database/tables/records';
 import type { Dependencies } from '../../dependencies';
-import { ApiError } from '../../http/api-error';
 import type { ConcurrencyLimit } from '../../concurrency/concurrency-limiter';
 import type { MergePart, PdfTemplate } from '../../pdf/pdf-processor';
 import { retryOnStaleFile, StaleFileError } from '../../storage/stale-file';
 import { getDocuments } from '../documents/documents.repository';
 import { ensureTemplate } from '../files/templates.service';
+import {
+  createTooLargeError,
+  findInputSizeError,
+  findLimitError,
+  sumFileSizes,
+} from './merge-limits';
 
-/** The PDF process holds several copies of its input. */
-const MAX_MERGE_INPUT_BYTES = 128 * 1024 * 1024;
 const MERGES_PER_OWNER: ConcurrencyLimit = { name: 'mergesPerOwner', maxCount: 1 };
-const REPORTED_DOCUMENT_COUNT = 3;
 
 interface StoredPart {
   title: string;
@@ -64,43 +65,6 @@ async function mergeTemplates(
   return result.template;
 }
 
-/** Returns the `merge_limit_exceeded` that `mergeDocuments` would throw, without reading a file. */
-export function findLimitError(
-  documents: Pick<DocumentRow, 'pageCount' | 'sizeBytes'>[],
-): ApiError | undefined {
-  return (
-    findDocumentCountError(documents.length) ??
-    findPageCountError(sumNumbers(documents.map(({ pageCount }) => pageCount ?? 0))) ??
-    findInputSizeError(sumFileSizes(documents))
-  );
-}
-
-export function findDocumentCountError(documentCount: number): ApiError | undefined {
-  if (documentCount <= MAX_MERGE_DOCUMENT_COUNT) return undefined;
-  return new ApiError(
-    'merge_limit_exceeded',
-    `documentCount ${documentCount} exceeds MAX_MERGE_DOCUMENT_COUNT ${MAX_MERGE_DOCUMENT_COUNT}`,
-  );
-}
-
-function findPageCountError(pageCount: number): ApiError | undefined {
-  if (pageCount <= MAX_MERGE_PAGE_COUNT) return undefined;
-  return new ApiError(
-    'merge_limit_exceeded',
-    `pageCount ${pageCount} exceeds MAX_MERGE_PAGE_COUNT ${MAX_MERGE_PAGE_COUNT}`,
-    { pageCount },
-  );
-}
-
-function findInputSizeError(sizeBytes: number): ApiError | undefined {
-  if (sizeBytes <= MAX_MERGE_INPUT_BYTES) return undefined;
-  return new ApiError(
-    'merge_limit_exceeded',
-    `sizeBytes ${sizeBytes} exceeds MAX_MERGE_INPUT_BYTES ${MAX_MERGE_INPUT_BYTES}`,
-    { sizeBytes },
-  );
-}
-
 async function readParts(
   { encryptedFiles }: Dependencies,
   owner: DataKeyOwner,
@@ -132,26 +96,4 @@ async function assertSameRedactions(
   );
   if (!changedDocument) return;
   throw new StaleFileError(`redactions of document ${changedDocument.id} changed during the merge`);
-}
-
-function createTooLargeError(documents: DocumentRow[], partSizesBytes: number[]): ApiError {
-  const sizeBytes = sumNumbers(partSizesBytes);
-  const documentIds = documents
-    .map(({ id }, index) => ({ id, sizeBytes: partSizesBytes[index] ?? 0 }))
-    .sort((left, right) => right.sizeBytes - left.sizeBytes)
-    .slice(0, REPORTED_DOCUMENT_COUNT)
-    .map(({ id }) => id);
-  return new ApiError(
-    'merge_too_large',
-    `The smallest legible result has about ${sizeBytes} bytes, which exceeds maxSizeBytes`,
-    { sizeBytes, documentIds },
-  );
-}
-
-function sumFileSizes(documents: Pick<DocumentRow, 'sizeBytes'>[]): number {
-  return sumNumbers(documents.map(({ sizeBytes }) => sizeBytes ?? 0));
-}
-
-function sumNumbers(numbers: number[]): number {
-  return numbers.reduce((sum, value) => sum + value, 0);
 }

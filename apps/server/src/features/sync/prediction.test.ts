@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { applyMutations, type Mutation, type Snapshot } from '@vault/domain';
+import { applyMutations, getMutationRequest, type Mutation, type Snapshot } from '@vault/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
@@ -16,18 +16,6 @@ import { getOutcome } from '../../../test/responses';
 import { createTestServer, TEST_START_TIME } from '../../../test/test-server';
 
 const server = await createTestServer();
-
-const ROUTES = {
-  updateProfile: ['PATCH', '/v1/profile'],
-  createPosition: ['PUT', '/v1/positions/:id'],
-  updatePosition: ['PATCH', '/v1/positions/:id'],
-  deletePosition: ['DELETE', '/v1/positions/:id'],
-  createDocument: ['PUT', '/v1/documents/:id'],
-  updateDocument: ['PATCH', '/v1/documents/:id'],
-  deleteDocument: ['DELETE', '/v1/documents/:id'],
-  saveCertType: ['PUT', '/v1/cert-types/:id'],
-  deleteCertType: ['DELETE', '/v1/cert-types/:id'],
-} as const;
 
 /** Has two live links, one that is not live and one that is withdrawn. */
 async function createOwnerWithLinks(): Promise<Owner> {
@@ -104,9 +92,8 @@ function createMutationArbitrary(snapshot: Snapshot): fc.Arbitrary<Mutation> {
 }
 
 function sendMutation(owner: Owner, mutation: Mutation) {
-  const [method, path] = ROUTES[mutation.type];
-  const body = 'body' in mutation ? mutation.body : undefined;
-  return sendRequest(owner, method, path.replace(':id', mutation.recordId), body);
+  const { method, url, body } = getMutationRequest(mutation);
+  return sendRequest(owner, method, url, body);
 }
 
 /** Leaves out `updatedAt`, `reminders` and the order of records. */

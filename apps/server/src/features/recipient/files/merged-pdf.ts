@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RateLimit } from '../../../http/rate-limiter';
 import type { PdfTemplate } from '../../../pdf/pdf-processor';
-import { findLimitError, mergeDocuments } from '../../merge/merge.service';
+import { findLimitError } from '../../merge/merge-limits';
+import { mergeDocuments } from '../../merge/merge.service';
 import {
   authorizeVisit,
   createUnavailableError,

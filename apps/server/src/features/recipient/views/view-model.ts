@@ -5,7 +5,7 @@ import {
   type Position,
   type PositionType,
 } from '@vault/domain';
-import { findLimitError } from '../../merge/merge.service';
+import { findLimitError } from '../../merge/merge-limits';
 import type { Visit, VisitAttempt } from '../access/authorize-visit';
 import type {
   SelectedDocument,
