@@ -42,6 +42,8 @@ export function prepareErrorReply(error: Error, reply: FastifyReply): ApiError {
     reply.removeHeader(name);
     reply.raw.removeHeader(name);
   }
+  // Fastify closes the connection, so a client that is still sending would get EPIPE, not the 413.
+  if (status === 413) reply.removeHeader('connection');
   if (status === 429 || status === 503) {
     reply.header('retry-after', apiError.details?.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS);
   }

@@ -80,12 +80,12 @@ it.each([
 });
 
 it("merges a link's other documents after a concurrent deletion", async () => {
-  const share = await shareDocument(server, { watermark: false });
-  const cv = await createDocument(share.owner, { pdf: await createTextPdf(['CV']) });
-  await updateLink(share.owner, share.link, { documentIds: [share.document.id, cv.id] });
+  const share = await shareDocument(server, { watermark: false }, { category: 'cv' });
+  const { id } = await createDocument(share.owner, { pdf: await createTextPdf(['Diploma']) });
+  await updateLink(share.owner, share.link, { documentIds: [share.document.id, id] });
   interruptNextRead(() => deleteDocument(share));
 
-  expect(await share.visitor.readPdfTexts(share.mergePath)).toEqual(['CV']);
+  expect(await share.visitor.readPdfTexts(share.mergePath)).toEqual(['Diploma']);
 });
 
 it.each([

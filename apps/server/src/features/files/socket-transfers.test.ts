@@ -100,6 +100,15 @@ it('delivers the 413 to a client that keeps sending', async () => {
   );
 });
 
+it('delivers the 413 for oversized JSON to a client that keeps sending', async () => {
+  const headers = { 'content-type': 'application/json' };
+  const jsonRequest = request(`${origin}/v1/auth/codes`, { method: 'POST', headers });
+
+  expect(await finishUpload(jsonRequest, Buffer.alloc(30_000_000, ' '))).toBe(
+    '413 request_too_large',
+  );
+});
+
 it.each(['application/pdf', 'application/x-www-form-urlencoded', 'application/json'])(
   'accepts a PDF that is sent as %s',
   async (contentType) => {

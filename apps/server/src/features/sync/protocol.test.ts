@@ -16,7 +16,7 @@ import { createTextPdf } from '../../../test/pdf/create-pdf';
 import { countOutcomes, getOutcome } from '../../../test/responses';
 import { setRateLimitCount } from '../../../test/stored-data';
 import { createTestServer } from '../../../test/test-server';
-import { lockUser } from '../users/users.repository';
+import { getUser, lockUser } from '../users/users.repository';
 
 const server = await createTestServer();
 const { database } = server.dependencies;
@@ -86,6 +86,14 @@ describe('an Idempotency-Key', () => {
 });
 
 describe('mutations', () => {
+  it('each increment snapshotRevision when they are concurrent', async () => {
+    const { snapshotRevision } = await getUser(database, owner.userId);
+
+    await countOutcomes(20, (index) => patchHeadline(owner, 'Own', `key-${index}`));
+
+    expect((await getUser(database, owner.userId)).snapshotRevision - snapshotRevision).toBe(20);
+  });
+
   it('are rate-limited', async () => {
     await patchHeadline(owner, 'First', 'key-1');
     await setRateLimitCount(server, 'mutationsPerUser', 50_000);
