@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../calendar/calendar';
+import { MONTH_NAMES } from '../keywords/calendar-words';
 import { RANGE_END_WORDS } from '../keywords/date-labels';
 import { findLineBelow } from '../layout/neighbours';
 import type { LineRange, TextLine } from '../layout/text-lines';
@@ -21,6 +22,10 @@ export interface DateMention extends LineRange {
 }
 
 const MAX_CONTINUATION_LENGTH = 60;
+/** Matches a line that can end in the first part of a date. */
+const DATE_START_PATTERN = new RegExp(
+  `(?:\\d\\S{0,3}| (?:${MONTH_NAMES.flat().join('|')})[.,]?| of)$| day\\b`,
+);
 const MONTH_FIRST_PATTERN = /\b(?:0?[1-9]|1[0-2])([/-])(?:1[3-9]|2\d|3[01])\1(?:19|20)?\d\d\b/;
 const DAY_FIRST_PATTERN = /\b(?:1[3-9]|2\d|3[01])([/-])(?:0?[1-9]|1[0-2])\1(?:19|20)?\d\d\b/;
 const US_ORIGIN_PATTERN = /[A-Za-z], [A-Z]{2},? \d{5}\b|\b(?:OSHA|FICA|USCIS|Medicare)\b/;
@@ -53,7 +58,7 @@ function isMonthFirst(lines: readonly TextLine[]): boolean {
 
 /** Finds a date with a month name that starts on `line` and ends on the line below. */
 function findWrappedDates(line: TextLine, context: DateContext): DateMatch[] {
-  if (!/\d\S{0,3}(?: [a-z]{3,9}[.,]?)?$| day\b/.test(line.foldedText)) return [];
+  if (!DATE_START_PATTERN.test(line.foldedText)) return [];
   const continuation = findLineBelow(line)?.foldedText.slice(0, MAX_CONTINUATION_LENGTH) ?? '';
   const text = `${line.foldedText} ${continuation}`;
   return findDates(text, context).filter(

@@ -101,7 +101,7 @@ export function getDateRole(range: LineRange): DateRole {
     NUMBERED_FIELD_ROLES[trimFiller(textBefore).slice(-2)] ?? findPrecedingRole(textBefore);
   if (inlineRole === 'issue' && (isContinued || textAfter.startsWith('.')))
     return 'issueInSentence';
-  if (inlineRole === 'dateField' && /[a-z] dated $/.test(printedTextBefore)) return 'prose';
+  if (inlineRole === 'dateField' && / \w+ dated $/.test(printedTextBefore)) return 'prose';
   if (inlineRole) return inlineRole;
 
   if (getWords(trimFiller(textBefore)).length > 0)

@@ -1,8 +1,6 @@
 import {
-  CLOSING_PHRASES,
   EMPLOYER_LABELS,
   ISSUER_LABELS,
-  ROLE_WORDS,
   THIRD_PARTY_LABELS,
   TRAINING_CENTRE_LABELS,
 } from '../keywords/organisations';
@@ -24,14 +22,7 @@ export interface IssuerCandidate extends OrganisationName {
 const EDGE_LINE_COUNT = 40;
 const MAX_LABEL_WORD_COUNT = 5;
 const LABEL_END_PATTERN = /(?:[:,)]| [a-zü]{2,5})$/;
-const LABEL_KEYWORDS = [
-  TRAINING_CENTRE_LABELS,
-  ISSUER_LABELS,
-  EMPLOYER_LABELS,
-  THIRD_PARTY_LABELS,
-  CLOSING_PHRASES,
-  ROLE_WORDS,
-];
+const LABEL_KEYWORDS = [TRAINING_CENTRE_LABELS, ISSUER_LABELS, EMPLOYER_LABELS, THIRD_PARTY_LABELS];
 
 function getLastWords(foldedText: string): string {
   return foldedText.trim().split(' ').slice(-MAX_LABEL_WORD_COUNT).join(' ');

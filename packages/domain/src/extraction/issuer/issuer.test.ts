@@ -14,6 +14,10 @@ describe('issuer', () => {
     [['Die Zertis Personal GmbH bescheinigt hiermit, dass'], 'Zertis Personal GmbH'],
     [['Universitit Elbmark'], 'Universität Elbmark'],
     [['Issued by: Cloudmere'], 'Cloudmere'],
+    [['Universität Mannheim', 'Anna Roth'], 'Universität Mannheim'],
+    [['apex', 'Signal Masts Ltd', 'Apex Safety Ltd'], 'Apex Safety Ltd'],
+    [['Hessen', 'Zeugnis', 'Sie hat das Gymnasium Bensheim besucht.'], 'Gymnasium Bensheim'],
+    [['# Apotheke am Markt', 'Inhaberin Birgit Sauer e.K.', 'Zeugnis'], 'Apotheke am Markt'],
     [['The Surf Association awards this to'], 'Surf Association'],
     [['Ausstellungsbehörde', 'Landratsamt Ostalb'], 'Landratsamt Ostalb'],
     [['Office of the Registrar General'], 'Office of the Registrar General'],
@@ -47,6 +51,7 @@ describe('issuer', () => {
     'Arbeitgeber\tStahlbau Lenz AG',
     'Accredited by Standards Council Ltd',
     'zertifiziert durch Nordcert AG',
+    'Studentin der Universität Elbmark',
     'tätig für die Polytec Folien GmbH',
     '(Cambrian Telecom Ltd)',
     'Teilnehmer: Timo Harms, Enerwind GmbH',
@@ -57,18 +62,12 @@ describe('issuer', () => {
   });
 
   it.each([
-    [['# Laura Finch', 'Acorn Primary School']],
+    [['# Laura Finch', 'Acorn Primary School', 'Level 2']],
     [['Laura Finch', 'Acorn Primary School', 'has completed the course.']],
   ])('of a certificate is not the affiliation in %j', (rows) => {
-    const fields = extractFromRows([
-      '# Certificate',
-      ...rows,
-      ...BLANK_ROWS,
-      'Instructor',
-      'Meridian Training',
-    ]);
+    const fields = extractFromRows(['# Certificate', ...rows, ...BLANK_ROWS, 'Meridian Academy']);
 
-    expect(fields.issuer).toBe('Meridian Training');
+    expect(fields.issuer).toBe('Meridian Academy');
   });
 
   it('of a pay slip is the employer', () => {

@@ -1,10 +1,13 @@
 import { CATEGORY_KEYWORDS } from '../keywords/categories';
+import { BIRTH_LABELS } from '../keywords/date-labels';
 import {
   BUSINESS_WORDS,
   EMPLOYER_LABELS,
+  INSTITUTION_WORDS,
   ISSUER_LABELS,
   LEGAL_FORMS,
   REGISTRY_LABELS,
+  ROLE_WORDS,
 } from '../keywords/organisations';
 import { getVerticalGap } from '../layout/frames';
 import { findLineBelow, findLineRight } from '../layout/neighbours';
@@ -26,7 +29,8 @@ function isNameFragment({ foldedText }: TextLine): boolean {
     wordCount > 0 &&
     wordCount <= MAX_FRAGMENT_WORD_COUNT &&
     !/[\d:]/.test(foldedText) &&
-    ![ISSUER_LABELS, EMPLOYER_LABELS].some((labels) => isKeyword(foldedText, labels))
+    !ROLE_WORDS.hasMatchAtStart(foldedText) &&
+    ![ISSUER_LABELS, EMPLOYER_LABELS, BIRTH_LABELS].some((labels) => isKeyword(foldedText, labels))
   );
 }
 
@@ -52,8 +56,9 @@ function isStackedLogo(line: TextLine, nextLine: TextLine): boolean {
     isInLetterhead(line) &&
     line.relativeSize >= LARGE_TEXT_SIZE &&
     otherWords.length === 0 &&
+    !hasInstitutionWord(brand) &&
     !nextLine.foldedText.includes(brand) &&
-    BUSINESS_WORDS.hasMatchAtEnd(nextLine.foldedText)
+    [BUSINESS_WORDS, INSTITUTION_WORDS].some((words) => words.hasMatchAtEnd(nextLine.foldedText))
   );
 }
 

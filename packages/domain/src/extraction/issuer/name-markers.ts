@@ -8,7 +8,7 @@ import {
 } from '../keywords/organisations';
 import { foldText } from '../text/fold-text';
 import type { Keywords } from '../text/keywords';
-import { getWords, isCapitalised } from '../text/words';
+import { getWords } from '../text/words';
 
 /** The characters between the parts of one legal form, as in `GmbH & Co. Betriebs KG`. */
 const MAX_LEGAL_FORM_GAP = 25;

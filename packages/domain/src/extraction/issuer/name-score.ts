@@ -43,21 +43,22 @@ function isLabel(foldedName: string): boolean {
 export function scoreName(name: string): number {
   const foldedName = joinSpacedLetters(foldText(name));
   const isGeneric = hasOnlyGenericWords(foldedName) && !NAMED_INSTITUTIONS.hasMatch(foldedName);
-  if (findLegalFormEnd(name) !== -1) return 5;
+  if (findLegalFormEnd(name) !== -1) return ROLE_WORDS.hasMatchAtStart(foldedName) ? 3 : 5;
   const isInstitution = hasInstitutionWord(foldedName);
+  const isBusiness = !isInstitution && BUSINESS_WORDS.hasMatch(foldedName);
   const isCourse = () =>
     Object.values(CERT_TYPE_KEYWORDS).some(
       ({ schemes, subjects }) => schemes.hasMatch(foldedName) || subjects.hasMatch(foldedName),
     );
   return sumWeights([
     [isInstitution, 4.5],
-    [!isInstitution && BUSINESS_WORDS.hasMatch(foldedName), 1.75],
+    [isBusiness, 1.75],
     [!isInstitution && isCourse(), -2],
     [isGeneric, getWords(foldedName).length === 1 ? -6 : -1],
     [/\d\d| \d/.test(name) || STREET_WORDS.hasMatchAtEnd(foldedName), -4],
     [isRole(foldedName), -4],
     [SECONDARY_BODY_WORDS.hasMatchAtStart(foldedName), -2],
-    [!isInstitution && STATE_NAMES.hasMatch(foldedName), -4],
+    [!isInstitution && !isBusiness && STATE_NAMES.hasMatch(foldedName), -4],
     [isLabel(foldedName), -8],
     [isHeading(foldedName), -7],
   ]);

@@ -11,13 +11,7 @@ import {
 import { PAYSLIP } from '../keywords/private-categories';
 import { foldText } from '../text/fold-text';
 import { cleanFieldText, isCapitalised, isProse } from '../text/words';
-import {
-  cutAfterLegalForm,
-  findLegalFormEnd,
-  hasInstitutionWord,
-  isKeyword,
-  isLegalForm,
-} from './name-markers';
+import { cutAfterLegalForm, hasInstitutionWord, isKeyword, isLegalForm } from './name-markers';
 
 export interface OrganisationName {
   name: string;
@@ -70,7 +64,6 @@ function trimName(words: string[]): string {
 
 /** German capitalises every noun, so a connector extends a name only after a word like `Institut`. */
 function extendsName(nameWords: string[], word: string): boolean {
-  if (findLegalFormEnd(nameWords.join(' ')) !== -1) return word === '&' || isCapitalised(word);
   if (isCapitalised(word)) return !isKeyword(word, EMPLOYER_LABELS);
   if (!isKeyword(word, NAME_CONNECTORS)) return /^(?:&|e\.)$/.test(word) || isLegalForm(word);
   return nameWords.some((other) => other.endsWith('-') || hasInstitutionWord(foldText(other)));
@@ -100,10 +93,8 @@ function isLowerCaseName(words: string[]): boolean {
 
 function isNameOnly(words: string[]): boolean {
   const [firstWord = ''] = words;
-  const startsPhrase = isKeyword(
-    firstWord,
-    isCapitalised(firstWord) ? PHRASE_START_WORDS : NAME_CONNECTORS,
-  );
+  const startWords = isCapitalised(firstWord) ? PHRASE_START_WORDS : NAME_CONNECTORS;
+  const startsPhrase = startWords.hasMatchAtStart(foldText(firstWord));
   if (words.length > MAX_NAME_WORD_COUNT || startsPhrase) return false;
   return words.every(isNameWord) || isLowerCaseName(words);
 }

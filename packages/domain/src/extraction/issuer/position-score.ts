@@ -1,9 +1,4 @@
-import {
-  CLOSING_PHRASES,
-  HOLDER_LABELS,
-  HOLDER_VERBS,
-  ROLE_WORDS,
-} from '../keywords/organisations';
+import { CLOSING_PHRASES, HOLDER_LABELS, HOLDER_VERBS } from '../keywords/organisations';
 import { findLineAbove, findLineBelow } from '../layout/neighbours';
 import { isInLetterhead, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
 import { sumWeights } from '../scoring';
@@ -49,7 +44,7 @@ function followsClosingPhrase({ pageLines, index, relativeTop }: TextLine): bool
 
 /** Issuers name themselves in the letterhead, in the footer and at the signature. */
 export function scorePosition(
-  { line, label, textBefore, isInSentence }: IssuerCandidate,
+  { line, textBefore, isInSentence }: IssuerCandidate,
   { category, isLetter, headingLine }: IssuerContext,
 ): number {
   if (isInSentence) return -1;
@@ -72,6 +67,5 @@ export function scorePosition(
     [isRecipientLine(line), -5],
     [category === 'certificate' && isHolderAffiliation(line), -3],
     [followsClosingPhrase(line), 1.5],
-    [ROLE_WORDS.hasMatch(label) && line.index > line.pageLines.length / 2, 1],
   ]);
 }

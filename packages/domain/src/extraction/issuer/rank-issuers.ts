@@ -7,6 +7,7 @@ import { getWords } from '../text/words';
 import { findIssuerCandidates } from './issuer-candidates';
 import { createIssuerContext } from './issuer-context';
 import { scoreLabel } from './label-score';
+import { findLegalFormEnd } from './name-markers';
 import { scoreName } from './name-score';
 import { scorePosition } from './position-score';
 
@@ -19,16 +20,18 @@ interface RankedIssuer {
 const MIN_CANDIDATE_SCORE = 2.5;
 const MIN_CONFIDENT_SCORE = 3;
 
+const MIN_LOGO_LENGTH = 3;
 const HOST_NAME_PATTERN = /(?<=www ?\. ?|@)[a-z-]{4,}|(?<![a-z-])[a-z-]{4,}(?=\.[a-z]{2,}\/)/;
 
-/** An issuer's name recurs in its logo, its footer and its web or e-mail address. */
-function createRepetitionScorer(foldedText: string): (name: string) => number {
-  const documentLetters = getWords(foldedText).join('');
-  const hostName = HOST_NAME_PATTERN.exec(foldedText)?.[0].replaceAll('-', '');
+/** An issuer's name recurs in its logo and in its web or e-mail address. */
+function createRepetitionScorer(lines: readonly TextLine[]): (name: string) => number {
+  const logoLetters = getWords(lines[0]?.foldedText ?? '').join('');
+  const hostName = HOST_NAME_PATTERN.exec(joinFoldedText(lines))?.[0].replaceAll('-', '');
   return (name) => {
     const letters = getWords(LEGAL_FORMS.removeMatches(foldText(name))).join('');
+    const startsWithLogo = logoLetters.length >= MIN_LOGO_LENGTH && letters.startsWith(logoLetters);
     return sumWeights([
-      [documentLetters.indexOf(letters) !== documentLetters.lastIndexOf(letters), 0.75],
+      [startsWithLogo && findLegalFormEnd(name) !== -1, 1.5],
       [hostName !== undefined && letters.startsWith(hostName), 1.5],
     ]);
   };
@@ -42,7 +45,7 @@ export function rankIssuers(
   // A CV is written by its owner, and the organisations in it did not issue it.
   if (category === 'cv') return [];
   const context = createIssuerContext(lines, category);
-  const scoreRepetition = createRepetitionScorer(joinFoldedText(lines));
+  const scoreRepetition = createRepetitionScorer(lines);
   const scoredNames = findIssuerCandidates(lines).map((candidate) => ({
     name: candidate.name,
     score:

@@ -34,7 +34,8 @@ const REFERENCE: CategoryKeywords = {
     confirmation of employment, proof of employment, employment confirmation,
     employment verification, verification of employment, experience letter, statement of service,
     internship certificate, service certificate, work certificate, experience certificate,
-    letter of employment, employment letter`),
+    letter of employment, employment letter, statement of employment,
+    bescheinigung des arbeitgebers`),
   strongTerms: defineKeywords(`
     zufriedenheit, vorgesetzte*, eigenen wunsch, in unserem unternehmen, in unserem haus*,
     in unserem betrieb, in unser, bei uns, bei mir, aufgabengebiet, aufgabenbereich, arbeitsweise,
@@ -62,7 +63,7 @@ const REFERENCE: CategoryKeywords = {
     responsibilities, responsible for, joined, position, role, wish, sincerely, faithfully,
     gearbeitet, unterstützt*, zur vorlage, permanent, staff, sir or madam, leitete, führte,
     übernahm, betreute, verfügt*, umsichtig, ehrlich, vollzeit, teilzeit, *tätigkeit, always,
-    dependable`),
+    dependable, employed, job title, leaving`),
 };
 
 const OTHER: CategoryKeywords = {
@@ -122,7 +123,7 @@ const CERTIFICATE: CategoryKeywords = {
     valid until, expiry, expires, expiration, licence, license, certified, certification, earned,
     requirements, halbjahr, klasse, mathematik, ausreichend, mathematics, pupil, merit,
     distinction, abgelegt, completing, modul, module, *workshop, kolloquium, *akademie, *kammer,
-    tutor, theory, unterweisende*, academy, credential, granted, trained`),
+    tutor, theory, unterweisende*, academy, credential, granted, trained, semester, principal`),
 };
 
 /** A heading belongs to the first entry that matches it, and the first entry wins a tie. */

@@ -101,7 +101,7 @@ export const VALIDITY_WORDS = defineKeywords(`
   *gültig*, gilt, geltungsdauer, befristet, läuft, verfällt, erlischt, auffrisch*, aufzufrischen,
   erneuer*, nächste, wiederholen, valid, validity, expires, expire, renew*, refresher, revalidat*,
   recertif*, requalif*, in effect, in force, current, laufzeit, aktualisier*, good for, lapse*,
-  retrain*`);
+  retrain*, fällig`);
 
 export const PREPOSITIONS = defineKeywords(`
   vom, bis, zum, seit, dem, ab, from, to, until, since, of, and`);

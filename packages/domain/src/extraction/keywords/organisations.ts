@@ -30,18 +30,19 @@ export const NAMED_INSTITUTIONS = defineKeywords(`
 /** Words that suggest a business when its name has no legal form. */
 export const BUSINESS_WORDS = defineKeywords(`
   *werk, *werke, *dienst, *dienste, *technik, *bau, *logistik, *gruppe, *praxis, *kanzlei, *büro,
-  *haus, *heim, *erei, *betriebe, *werkstatt, spedition, apotheke, hotel, restaurant, gasthof,
-  cafe, caritas*, diakonie*, sparkasse, *bank, training, services, service, solutions, systems,
-  group, company, consulting, consultancy, consultants, care, partners, engineering, logistics,
-  industries, technologies, construction, manufacturing, healthcare, surgery, garage, salon,
-  bakery, farm, kita, kindergarten, learning, safety, studio, stores, *seminare, *service, *salon,
-  *markt, *handel, *handlung, *hof, *park, *labor, *beratung, *station, *transporte, *reinigung,
-  *pflege, *stift, *tagesstätte, gasthaus, gaststätte, elektro, ingenieure, architekten, *anwälte,
-  ristorante, pizzeria, network, supply, supplies, compliance, foods, motors, transport, haulage,
-  energy, media, labs, laboratories, software, recruitment, staffing, practice, pharmacy, nursery,
-  inn, lodge, kitchen, catering, contractors, builders, joinery, roofing, plumbing, electrical,
+  *haus, *erei, *betriebe, *werkstatt, spedition, apotheke, hotel, restaurant, cafe, caritas*,
+  diakonie*, sparkasse, *bank, training, services, service, solutions, systems, group, company,
+  consulting, consultancy, consultants, care, partners, engineering, logistics, industries,
+  technologies, construction, manufacturing, healthcare, surgery, garage, salon, bakery, farm,
+  kita, kindergarten, learning, safety, studio, stores, *seminare, *service, *salon, *handel,
+  *handlung, *park, *labor, *beratung, *station, *transporte, *reinigung, *pflege, *stift,
+  *tagesstätte, gasthaus, gaststätte, elektro, ingenieure, architekten, *anwälte, ristorante,
+  pizzeria, network, supply, supplies, compliance, foods, motors, transport, haulage, energy,
+  media, labs, laboratories, software, recruitment, staffing, practice, pharmacy, nursery, inn,
+  lodge, kitchen, catering, contractors, builders, joinery, roofing, plumbing, electrical,
   solicitors, accountants, architects, associates, holdings, enterprises, international, works,
-  shop, store, partnership, rentals, hire`);
+  shop, store, partnership, rentals, hire, pflegeheim, altenheim, seniorenheim, kinderheim,
+  wohnheim, tierheim, *gasthof, supermarkt, baumarkt`);
 
 /** Everyday words that end like an entry of `INSTITUTION_WORDS`. */
 export const FALSE_INSTITUTION_WORDS = defineKeywords(`
@@ -59,7 +60,7 @@ export const ISSUER_LABELS = defineKeywords(`
   *zertifizierungsstelle, property of, trained by, assessed by, ausgebildet durch,
   ausgebildet von, ausfertigende stelle, *einrichtung, träger, awarding organi*, training organi*,
   certifying body, institution, organiser, organizer, run by, hosted by, granted by, conferred by,
-  verliehen von, verliehen durch, veranstaltet von, ausstellungsbehörde`);
+  verliehen von, verliehen durch, veranstaltet von, ausstellungsbehörde, prüfungsinstitut`);
 
 /** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
 export const EMPLOYER_LABELS = defineKeywords(`
@@ -79,7 +80,8 @@ export const THIRD_PARTY_LABELS = defineKeywords(`
   regulated, recognised, recognized, endorsed, authorised by, authorized by, licensed by, funded,
   sponsored, member of, client, venue, location, held at, place of birth, tax office, pension,
   zertifiziert, *konto, vorlage, requested by, im auftrag der, auftrag von, kooperation,
-  zusammenarbeit, association with, im hause, kunden, krankenversicherung, partnership with`);
+  zusammenarbeit, association with, im hause, kunden, krankenversicherung, partnership with,
+  student*, schüler*`);
 
 /** A phrase with one of these words names a person's function or a part of an organisation. */
 export const ROLE_WORDS = defineKeywords(`
@@ -94,7 +96,9 @@ export const ROLE_WORDS = defineKeywords(`
 
 export const STATE_NAMES = defineKeywords(`
   bundesrepublik, republik, eidgenossenschaft, land, freistaat, europäische union, republic,
-  united kingdom, united states of america, european union, state of`);
+  united kingdom, united states of america, european union, state of, württemberg, bayern,
+  brandenburg, hessen, vorpommern, *sachsen, westfalen, rheinland pfalz, saarland, holstein,
+  thüringen`);
 
 export const CLOSING_PHRASES = defineKeywords(`
   grüße*, gruß, hochachtungsvoll, sincerely, faithfully, regards`);
