@@ -10,8 +10,12 @@ export function includeLaterRestrictions(entry: OutboxEntry, outbox: OutboxEntry
 
   const body = { ...entry.mutation.body };
   for (const { mutation } of outbox.slice(outbox.indexOf(entry) + 1)) {
-    if (mutation.type === 'updateDocument' && mutation.recordId === entry.mutation.recordId)
+    if (mutation.type === 'updateDocument' && mutation.recordId === entry.mutation.recordId) {
+      // An edit that replaces the stored boxes must still remove them.
+      const replacesRedactions = body.redactions !== undefined && !body.keepExistingRedactions;
       Object.assign(body, pickRestrictions(mutation.body));
+      if (replacesRedactions) body.keepExistingRedactions = false;
+    }
   }
   return { ...entry.mutation, body };
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../test/api-owner';
 import { createPdf } from '../../../test/fixtures/files';
 import { downloadAsRecipient } from '../../../test/links/recipient';
-import { dragOnPage, layOutCanvas } from '../../../test/redaction/canvas-actions';
+import { dragOnPage, layOutCanvas, tapOnPage } from '../../../test/redaction/canvas-actions';
 import { EMPTY_PAGE, LOWER_BOX, PERSONAL_PAGE, TEXT_BOX } from '../../../test/redaction/fixtures';
 import { matchNumbers } from '../../../test/redaction/match-numbers';
 import {
@@ -72,6 +72,29 @@ describe('with queued boxes', () => {
     await waitFor(async () =>
       expect((await getSnapshot(owner)).documents).toMatchObject([
         { redactions: [LOWER_BOX, matchNumbers({ top: 0.3 })] },
+      ]),
+    );
+  });
+
+  it('removes a box although a later save only adds one', async () => {
+    await createRedactedDocument(owner, { title: 'Diploma', redactions: [LOWER_BOX] });
+    const phone = await renderSignedInApp(owner);
+    await openDocument('Diploma');
+    await pressButton('Black out');
+    await tapOnPage([0.4, 0.65]);
+    await pressButton('Remove box');
+    setConnected(phone, false);
+    await pressButton('Save');
+    await pressButton('Black out');
+    await dragOnPage([0.2, 0.3], [0.7, 0.35]);
+    await pressButton('Save');
+    await screen.findByText('The boxes are not backed up yet.');
+
+    setConnected(phone, true);
+
+    await waitFor(async () =>
+      expect((await getSnapshot(owner)).documents).toMatchObject([
+        { redactions: [matchNumbers({ top: 0.3 })] },
       ]),
     );
   });
