@@ -51,7 +51,7 @@ const EMPLOYER_REFERENCE: DemoDocument = {
   category: 'reference',
   issuer: 'Elektro Tiedemann GmbH',
   issueDate: '2022-06-30',
-  redactions: [{ pageIndex: 0, left: 0.387, top: 0.23, width: 0.096, height: 0.018 }],
+  redactions: [{ pageIndex: 0, left: 0.383, top: 0.228, width: 0.108, height: 0.022 }],
   pdf: await readSampleAsPdf('employer-reference.pdf'),
 };
 
@@ -61,7 +61,7 @@ const FORKLIFT_LICENCE: DemoDocument = {
   issuer: 'Hubwerk Akademie GmbH',
   issueDate: '2022-03-18',
   certType: 'forklift',
-  redactions: [{ pageIndex: 0, left: 0.375, top: 0.327, width: 0.115, height: 0.022 }],
+  redactions: [{ pageIndex: 0, left: 0.368, top: 0.322, width: 0.132, height: 0.031 }],
   pdf: await readSampleAsPdf('forklift-licence.jpg'),
 };
 

@@ -37,26 +37,26 @@ export async function runWithPdfBody<Result>(
   assertFileSize(maxSizeBytes);
   return limiters.concurrencyLimiter.runWithLimit(PDF_BODIES_PER_USER, userId, () =>
     limiters.memoryBudget.runWithReservation(maxSizeBytes, async () =>
-      operation(await readPdfBody(request)),
+      operation(await readPdfBody(request, maxSizeBytes)),
     ),
   );
 }
 
-async function readPdfBody(request: FastifyRequest): Promise<Buffer> {
+/** Copies each chunk on arrival, because one copy of 25 MB would block the event loop. */
+async function readPdfBody(request: FastifyRequest, maxSizeBytes: number): Promise<Buffer> {
   // Destroying the request would close the socket before the client gets the 413.
   const body: AsyncIterable<Buffer> = request.raw.iterator({ destroyOnReturn: false });
-  const chunks: Buffer[] = [];
+  const pdf = Buffer.alloc(maxSizeBytes);
   let sizeBytes = 0;
   try {
     for await (const chunk of body) {
-      sizeBytes += chunk.length;
-      assertFileSize(sizeBytes);
-      chunks.push(chunk);
+      assertFileSize(sizeBytes + chunk.length);
+      sizeBytes += chunk.copy(pdf, sizeBytes);
     }
   } catch (error) {
     request.raw.resume();
     if (error instanceof ApiError) throw error;
     throw new ApiError('invalid_request', `The request body ended after ${sizeBytes} bytes`);
   }
-  return Buffer.concat(chunks);
+  return pdf.subarray(0, sizeBytes);
 }
