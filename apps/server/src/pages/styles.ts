@@ -24,7 +24,7 @@ const BASE_STYLES = `
   h1 { font-size: clamp(1.375rem, 6.9vw, 1.75rem); line-height: 1.2; }
   h2 { font-size: 1.25rem; line-height: 1.3; }
   h2, h3, label, .tab, .button, .rows a { font-weight: 600; }
-  h3 { font-size: 1rem; }
+  h3 { font-size: 1rem; hyphens: auto; }
   a { color: var(--accent); }
   :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
   small, footer { display: block; font-size: 0.875rem; color: var(--muted); }
@@ -50,7 +50,7 @@ const SHEET_STYLES = `
   .stack { display: grid; gap: 16px; }
   .sheet .rows { padding: 0; }
   li { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 12px 16px; }
-  li div { position: relative; flex: 1 24rem; padding-left: 40px; }
+  li div { position: relative; flex: 1 24rem; min-height: 32px; padding-left: 40px; align-content: center; }
   li div::before {
     content: ''; position: absolute; top: min(4px, 50% - 16px); left: 0; width: 25px; height: 32px;
     border-radius: 2px; clip-path: polygon(0 0, 16px 0, 100% 9px, 100% 100%, 0 100%);
@@ -74,7 +74,7 @@ const CONTROL_STYLES = `
   .danger { --accent: var(--danger); }
   a:active, .button:active { opacity: 0.7; }
   input, textarea { display: block; width: 100%; margin: 4px 0; color: inherit; }
-  [aria-invalid] { border-color: var(--danger); outline-color: var(--danger); outline-offset: 0; }
+  [aria-invalid] { border-color: var(--danger); outline-color: var(--danger); outline-offset: 0; scroll-margin: 96px; }
   .error { color: var(--danger); }
   @media (max-width: 30rem) {
     .button, .rows a { flex: auto; padding-inline: 6px; text-align: center; }
