@@ -16,3 +16,11 @@ it.each([
 ])('resolves the boxes of $patch', ({ patch, expected }) => {
   expect(resolveRedactions(PREVIOUS, patch)?.redactions).toEqual(expected);
 });
+
+it('covers the whole page when added boxes exceed the limit of 300', () => {
+  const redactions = Array.from({ length: 300 }, (_, index) => ({ ...BOTTOM, left: index / 300 }));
+
+  const resolved = resolveRedactions(PREVIOUS, { redactions, keepExistingRedactions: true });
+
+  expect(resolved?.redactions).toEqual([{ pageIndex: 0, left: 0, top: 0, width: 1, height: 1 }]);
+});

@@ -12,6 +12,13 @@ function isSameBox(first: Redaction, second: Redaction): boolean {
   return names.every((name) => first[name] === second[name]);
 }
 
+/** Dropping a box would uncover its text, so beyond the limit whole pages are covered instead. */
+function limitBoxCount(boxes: Redaction[]): Redaction[] {
+  if (boxes.length <= MAX_REDACTION_COUNT) return boxes;
+  const pageIndexes = new Set(boxes.map(({ pageIndex }) => pageIndex));
+  return [...pageIndexes].map((pageIndex) => ({ pageIndex, left: 0, top: 0, width: 1, height: 1 }));
+}
+
 /** Returns the redaction fields of `previous` after `patch`, or `null` if it has no `redactions`. */
 export function resolveRedactions(
   previous: RedactionFields & Pick<VaultDocument, 'fileSha256'>,
@@ -27,7 +34,7 @@ export function resolveRedactions(
     (box) => !previous.redactions.some((other) => isSameBox(box, other)),
   );
   return {
-    redactions: [...previous.redactions, ...addedBoxes].slice(0, MAX_REDACTION_COUNT),
+    redactions: limitBoxCount([...previous.redactions, ...addedBoxes]),
     redactedFileSha256,
   };
 }
