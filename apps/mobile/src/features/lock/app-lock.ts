@@ -10,7 +10,7 @@ const GRACE_PERIOD_MS = 120_000;
 /** Absent until the lock has been offered or switched. */
 const APP_LOCK_SETTING = { name: 'isAppLockEnabled', schema: z.boolean() };
 
-export interface AppLockState {
+interface AppLockState {
   isEnabled: boolean;
   /** `background` conceals the content, so that it does not flash on a return that locks. */
   status: 'loading' | 'locked' | 'unlocked' | 'background';

@@ -110,7 +110,7 @@ function applyExtractedFields(
   };
 }
 
-export interface FormSources {
+interface FormSources {
   initialValues: FormValues;
   /** `null` while recognition runs, after it failed, and for a stored document. */
   extractedFields: ExtractedFields | null;
