@@ -17,6 +17,9 @@ const PATH_OPERATORS = {
   closePath: 'h',
 };
 
+/** fontkit keeps one `Glyph` per id, so the font's glyph count bounds this cache. */
+const pathsByGlyph = new WeakMap<Glyph, string>();
+
 /** Returns operators that draw `runs` as centred paths: black with a white edge, for dark pages. */
 export function drawOutlines(font: Font, runs: TextRun[]): string {
   const operators: string[] = [];
@@ -28,7 +31,8 @@ export function drawOutlines(font: Font, runs: TextRun[]): string {
     for (const [index, glyph] of glyphs.entries()) {
       const { xOffset = 0, yOffset = 0, xAdvance = 0 } = positions[index] ?? {};
       const origin = formatIntegers([width + xOffset, yOffset]);
-      const path = formatGlyphPath(glyph);
+      const path = pathsByGlyph.get(glyph) ?? formatGlyphPath(glyph);
+      pathsByGlyph.set(glyph, path);
       if (path !== '') operators.push(`q 1 0 0 1 ${origin} cm ${path} B Q`);
       width += xAdvance;
     }
