@@ -1,5 +1,6 @@
 import type { AccessAction, AccessEvent, AccessEventPage } from '@vault/domain';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
+import type pg from 'pg';
 import type { Database } from '../../database/database';
 import { PAGE_QUERY_LIMIT, toKeysetPage } from './keyset-page';
 
@@ -27,29 +28,53 @@ export function buildVisitorCountIncrement(database: Database, linkId: string, i
     .returningAll();
 }
 
-/** Returns the visitor number of each event, in the order of `events`. */
+const INSERT_EVENTS_SQL = `
+  with "activity" as (
+    insert into "linkActivity" ("linkId", "visitorCount") values ($1, $2)
+    on conflict ("linkId") do update set "visitorCount" = "linkActivity"."visitorCount" + $2
+    returning "visitorCount"
+  ), "inserted" as (
+    insert into "accessEvents" ("linkId", "documentId", "action", "at", "viewerLabel", "visitorNumber")
+    select $1, "documentId", "action", "at", "viewerLabel", coalesce(
+      "visitorNumber",
+      "visitorCount" - $2 + count(*) filter (where "visitorNumber" is null) over (order by "ordinality")
+    )
+    from "activity", json_populate_recordset(null::"accessEvents", $3) with ordinality
+    order by "ordinality"
+    returning "id", "visitorNumber"
+  )
+  select "visitorNumber" from "inserted" order by "id"
+`;
+
+function getInsertValues(linkId: string, events: NewAccessEvent[]): unknown[] {
+  const newVisitorCount = events.filter(({ visitorNumber }) => visitorNumber === null).length;
+  return [linkId, newVisitorCount, JSON.stringify(events)];
+}
+
 export async function insertAccessEvents(
   database: Database,
   linkId: string,
   events: NewAccessEvent[],
+): Promise<void> {
+  await database.executeQuery(
+    CompiledQuery.raw(INSERT_EVENTS_SQL, getInsertValues(linkId, events)),
+  );
+}
+
+/**
+ * Like `insertAccessEvents`, but in its own transaction and as a prepared statement, which Kysely
+ * cannot name. Returns the visitor number of each event, in the order of `events`.
+ */
+export async function commitAccessEvents(
+  pool: pg.Pool,
+  linkId: string,
+  events: NewAccessEvent[],
 ): Promise<number[]> {
-  const newVisitorCount = events.filter(({ visitorNumber }) => visitorNumber === null).length;
-  const { rows } = await sql<{ visitorNumber: number }>`
-    with "activity" as (${buildVisitorCountIncrement(database, linkId, newVisitorCount)}),
-    "inserted" as (
-      insert into "accessEvents" ("linkId", "documentId", "action", "at", "viewerLabel", "visitorNumber")
-      select "activity"."linkId", "documentId", "action", "at", "viewerLabel", coalesce(
-        "visitorNumber",
-        "visitorCount" - ${newVisitorCount}
-          + count(*) filter (where "visitorNumber" is null) over (order by "ordinality")
-      )
-      from "activity",
-        json_populate_recordset(null::"accessEvents", ${JSON.stringify(events)}) with ordinality
-      order by "ordinality"
-      returning "id", "visitorNumber"
-    )
-    select "visitorNumber" from "inserted" order by "id"
-  `.execute(database);
+  const { rows } = await pool.query<{ visitorNumber: number }>({
+    name: 'insertAccessEvents',
+    text: INSERT_EVENTS_SQL,
+    values: getInsertValues(linkId, events),
+  });
   return rows.map(({ visitorNumber }) => visitorNumber);
 }
 

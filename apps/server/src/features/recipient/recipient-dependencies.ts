@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies';
 import type { PdfTemplate } from '../../pdf/pdf-processor';
-import { insertAccessEvents, type NewAccessEvent } from '../access-log/access-log.repository';
+import { commitAccessEvents, type NewAccessEvent } from '../access-log/access-log.repository';
 import { findSharedLink, type SharedLinkKey } from './access/shared-link.repository';
 import { createBatcher } from './batcher';
 import { createResultCache } from './files/result-cache';
@@ -11,7 +11,7 @@ export type RecipientDependencies = ReturnType<typeof createRecipientDependencie
 
 /** Adds the per-process state of the recipient routes. */
 export function createRecipientDependencies(dependencies: Dependencies) {
-  const { database, pool } = dependencies;
+  const { pool } = dependencies;
 
   const readLinkInBatch = createBatcher(async (key: SharedLinkKey, calls: null[]) => {
     const row = await findSharedLink(pool, key);
@@ -27,7 +27,7 @@ export function createRecipientDependencies(dependencies: Dependencies) {
      * inserts would each wait for the previous one's disk flush.
      */
     writeAccessEvent: createBatcher((linkId: string, events: NewAccessEvent[]) =>
-      insertAccessEvents(database, linkId, events),
+      commitAccessEvents(pool, linkId, events),
     ),
     mergedPdfCache: createResultCache<PdfTemplate>(128 * MEBIBYTE, ({ bytes }) => bytes.length),
     overlayCache: createResultCache<Buffer>(4 * MEBIBYTE, (overlay) => overlay.length),
