@@ -1,10 +1,20 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
+import { type Duplex, Readable } from 'node:stream';
+import { fileURLToPath } from 'node:url';
+import { readMessages, writeMessage } from './message-channel';
 import { createUnavailableError, PdfError } from './pdf-error';
-import { MEMORY_LIMIT_SIGNAL, type WorkerMessage, type WorkerRequest } from './worker-protocol';
+import {
+  CHANNEL_FILE_DESCRIPTOR,
+  MEMORY_LIMIT_SIGNAL,
+  type WorkerMessage,
+  type WorkerRequest,
+} from './worker-protocol';
 
 const START_TIMEOUT_MS = 60_000;
 /** WASM memory never shrinks, so a process that stays this close to its limit is replaced. */
 const MAX_IDLE_MEMORY_RATIO = 0.8;
+/** The pool provides the parallelism. Collector threads would add half to a task's CPU time. */
+const GC_OPTION = '--single-threaded-gc';
 
 export interface WorkerProcessOptions {
   workerUrl: URL;
@@ -21,25 +31,29 @@ type FinalMessage<Result> = Exclude<WorkerMessage<Result>, { type: 'progress' }>
 export class WorkerProcess {
   readonly #options: WorkerProcessOptions;
   readonly #child: ChildProcess;
+  readonly #channel: Duplex;
+  readonly #messages: Readable;
   readonly #closed: Promise<unknown>;
   #completedTaskCount = 0;
 
   constructor(options: WorkerProcessOptions) {
     this.#options = options;
-    this.#child = fork(options.workerUrl, {
-      execArgv: options.execArgv,
+    const nodeArguments = [GC_OPTION, ...options.execArgv, fileURLToPath(options.workerUrl)];
+    this.#child = spawn(process.execPath, nodeArguments, {
       env: {},
-      serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      stdio: ['ignore', 'ignore', 'inherit', 'pipe'],
     });
-    // A failed spawn or send ends in 'close', which rejects the running task.
-    this.#child.on('error', () => this.#child.kill('SIGKILL'));
+    // A failed spawn, write or read ends in 'close', which rejects the running task.
+    const killChild = () => this.#child.kill('SIGKILL');
+    this.#child.on('error', killChild);
     this.#closed = new Promise((resolve) => this.#child.once('close', resolve));
+    this.#channel = (this.#child.stdio[CHANNEL_FILE_DESCRIPTOR] as Duplex).on('error', killChild);
+    this.#messages = Readable.from(readMessages(this.#channel)).on('error', killChild).resume();
   }
 
   get isRunning(): boolean {
-    const { killed, connected, exitCode, signalCode } = this.#child;
-    return connected && !killed && exitCode === null && signalCode === null;
+    const { killed, exitCode, signalCode } = this.#child;
+    return this.#channel.writable && !killed && exitCode === null && signalCode === null;
   }
 
   /** True if it exceeded the memory limit while it could still hold memory of earlier tasks. */
@@ -68,6 +82,7 @@ export class WorkerProcess {
 
   #sendRequest<Result>(request: WorkerRequest): Promise<FinalMessage<Result>> {
     const child = this.#child;
+    const messages = this.#messages;
     const { timeoutMs } = this.#options;
     return new Promise((resolve, reject) => {
       let timer = setTimeout(() => child.kill('SIGKILL'), START_TIMEOUT_MS);
@@ -82,7 +97,8 @@ export class WorkerProcess {
           timer = setTimeout(handleTimeout, timeoutMs);
           return;
         }
-        child.off('message', handleMessage).off('close', handleClose);
+        messages.off('data', handleMessage);
+        child.off('close', handleClose);
         resolve(message);
       }
       function handleClose(exitCode: number | null, signal: NodeJS.Signals | null): void {
@@ -90,7 +106,9 @@ export class WorkerProcess {
         reject(createExitError(request, exitCode, signal));
       }
 
-      child.on('message', handleMessage).on('close', handleClose).send(request);
+      messages.on('data', handleMessage);
+      child.on('close', handleClose);
+      writeMessage(this.#channel, request);
     });
   }
 }

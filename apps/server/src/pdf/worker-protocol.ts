@@ -4,6 +4,8 @@ import type { MergePart } from './pdf-processor';
 
 /** The signal with which a worker ends itself above its memory limit. */
 export const MEMORY_LIMIT_SIGNAL = 'SIGUSR2';
+/** The worker's socket for requests and messages, after stdin, stdout and stderr. */
+export const CHANNEL_FILE_DESCRIPTOR = 3;
 
 export type PdfTask =
   | { type: 'prepare'; original: Uint8Array; redactions: Redaction[] }

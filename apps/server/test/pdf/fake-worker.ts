@@ -1,12 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
-import type { WorkerMessage, WorkerRequest } from '../../src/pdf/worker-protocol';
+import type { WorkerRequest } from '../../src/pdf/worker-protocol';
+import { openParentChannel } from '../../src/pdf/worker/parent-channel';
 import { startWatchdog } from '../../src/pdf/worker/watchdog';
 
 // A child process for the pool's tests. The password of an `unlock` task selects its behaviour.
 
 const retainedBuffers: Buffer[] = [];
 const watchdog = startWatchdog();
-process.on('message', (request: WorkerRequest) => void handleRequest(request));
+const { requests, sendMessage } = openParentChannel();
+for await (const request of requests) await handleRequest(request);
 
 async function handleRequest({ task, maxMemoryBytes }: WorkerRequest): Promise<void> {
   watchdog.setMemoryLimit(maxMemoryBytes);
@@ -31,8 +33,4 @@ async function reportProgress(durationMs: number): Promise<void> {
     await setTimeout(intervalMs);
     sendMessage({ type: 'progress' });
   }
-}
-
-function sendMessage(message: WorkerMessage<Uint8Array>): void {
-  process.send?.(message);
 }

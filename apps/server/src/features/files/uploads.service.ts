@@ -1,4 +1,5 @@
-import { subtle } from 'node:crypto';
+import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { getRedactedFileSha256, PDF_MIME_TYPE } from '@vault/domain';
 import type { UserRow } from '../../database/tables/accounts';
 import type { DocumentRow, StoredTemplate, UploadTicketRow } from '../../database/tables/records';
@@ -12,6 +13,8 @@ import { BUILD_TEMPLATE_JOB } from './file-job-types';
 import { getOriginalKey } from './file-keys';
 import { allocateFileVersion } from './files.repository';
 import { writeTemplate } from './templates.service';
+
+const HASH_CHUNK_LENGTH = 1024 * 1024;
 
 type Ticket = Pick<UploadTicketRow, 'documentId' | 'sizeBytes' | 'baseFileVersion'>;
 
@@ -33,7 +36,7 @@ export async function storeUpload(
 ): Promise<DocumentRow> {
   assertAnnouncedSize(ticket, pdf.length);
   const document = await getDocument(dependencies.database, user.id, ticket.documentId);
-  const fileSha256 = Buffer.from(await subtle.digest('SHA-256', pdf)).toString('hex');
+  const fileSha256 = await computeSha256(pdf);
   if (document.fileSha256 === fileSha256) return document;
   assertBaseFileVersion(ticket, document);
 
@@ -107,6 +110,16 @@ async function commitVersion(
     redactedFileSha256: getRedactedFileSha256(previous, version.fileSha256),
     updatedAt: now,
   });
+}
+
+/** Yields to the event loop between chunks. `subtle.digest` would block it to copy all of `pdf`. */
+async function computeSha256(pdf: Buffer): Promise<string> {
+  const hash = createHash('sha256');
+  for (let offset = 0; offset < pdf.length; offset += HASH_CHUNK_LENGTH) {
+    hash.update(pdf.subarray(offset, offset + HASH_CHUNK_LENGTH));
+    await setImmediate();
+  }
+  return hash.digest('hex');
 }
 
 function assertAnnouncedSize(ticket: Ticket, sizeBytes: number): void {

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { PdfError } from '../pdf-error';
 import type { PdfTask, WorkerMessage, WorkerRequest } from '../worker-protocol';
 import { mergePdfs } from './merge/merge-pdfs';
+import { openParentChannel } from './parent-channel';
 import { loadPdfium } from './pdfium/load-pdfium';
 import { preparePdf } from './prepare-pdf';
 import { renderPage } from './render-page';
@@ -12,6 +13,7 @@ import { startWatchdog } from './watchdog';
 
 const NICE_INCREMENT = 5;
 
+const { requests, sendMessage } = openParentChannel();
 const watchdog = startWatchdog();
 const context: TaskContext = {
   pdfium: await loadPdfium(),
@@ -21,7 +23,7 @@ const context: TaskContext = {
 sharp.concurrency(1);
 sharp.cache(false);
 setPriority(Math.min(getPriority() + NICE_INCREMENT, constants.priority.PRIORITY_LOW));
-process.on('message', (request: WorkerRequest) => void handleRequest(request));
+for await (const request of requests) await handleRequest(request);
 
 async function handleRequest({ task, maxMemoryBytes }: WorkerRequest): Promise<void> {
   watchdog.setMemoryLimit(maxMemoryBytes);
@@ -57,8 +59,4 @@ function serializeError(error: unknown): WorkerMessage<never> {
   // A parser's message can quote document content, so only the error's name is reported.
   const errorName = error instanceof Error ? error.name : typeof error;
   return { type: 'exception', message: `parser threw ${errorName}` };
-}
-
-function sendMessage(message: WorkerMessage<unknown>): void {
-  process.send?.(message);
 }
