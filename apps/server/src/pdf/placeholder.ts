@@ -10,8 +10,8 @@ export const PLACEHOLDER_GRAPHICS_STATE_NAME = 'Translucent';
 /** ASCIIHexDecode ignores white space, so a padded stream is still a conforming one. */
 export const PLACEHOLDER_FILTERS = ['ASCIIHexDecode', 'FlateDecode'];
 
-/** Takes half the time of the default level, for 7% more bytes. */
-const COMPRESSION_LEVEL = 3;
+/** Takes a third of the time of the default level, for a tenth more bytes. */
+const COMPRESSION_LEVEL = 1;
 
 /** Encodes a content stream in exactly `length` bytes. Returns null if it does not fit. */
 export function encodePlaceholderContent(content: string, length: number): Buffer | null {
