@@ -16,7 +16,14 @@ const INTL_APIS_MISSING_IN_HERMES = [
 export default defineConfig(
   globalIgnores(['**/dist', '**/coverage', 'apps/mobile/android', 'apps/mobile/ios']),
   js.configs.recommended,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error', 'max-depth': ['error', 3] } },
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'max-depth': ['error', 3],
+    },
+  },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx,mts}'],

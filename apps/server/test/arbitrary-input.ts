@@ -61,8 +61,9 @@ function createTypedArbitrary(schema: JsonSchema, validValues: ValidValues): fc.
     case 'null':
       return fc.constant(null);
     default:
-      if (schema.format === 'date')
+      if (schema.format === 'date') {
         return fc.constantFrom('1900-01-01', '2027-02-28', '2199-12-31');
+      }
       return fc.constantFrom('Text', 'a\ud800', 'ß'.repeat(schema.maxLength ?? 10));
   }
 }

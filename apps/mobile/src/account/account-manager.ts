@@ -73,8 +73,9 @@ export function createAccountManager(
   async function restoreSession(): Promise<AccountState> {
     const storedSession = await readStoredSession(secretStore);
     // Keychain items outlive an iOS uninstall, which must end the session all the same.
-    if (!storedSession || !(await hasUserDatabase(platform, storedSession.userId)))
+    if (!storedSession || !(await hasUserDatabase(platform, storedSession.userId))) {
       return { status: 'signedOut' };
+    }
     return openSession(storedSession);
   }
 

@@ -51,8 +51,9 @@ export function buildLocalDataWrite(previous: LocalData, next: LocalData): SqlSt
     ...buildQueueWrite('uploads', previous.uploads, next.uploads),
     ...buildFileListWrite(previous.fileSha256s, next.fileSha256s),
   ];
-  if (next.server !== previous.server)
+  if (next.server !== previous.server) {
     statements.push(buildSettingWrite(SERVER_SETTING, next.server));
+  }
   if (next.unreachableSince !== previous.unreachableSince) {
     statements.push(buildSettingWrite(UNREACHABLE_SINCE_SETTING, next.unreachableSince));
   }

@@ -1,4 +1,4 @@
-export type ScanResult =
+type ScanResult =
   | { status: 'scanned'; imagePaths: string[] }
   | { status: 'cancelled' }
   /** The device has no document scanner, as on Android without Play services. */

@@ -1,4 +1,4 @@
-export interface TransferProgress {
+interface TransferProgress {
   transferredBytes: number;
   /** `null` when the length is not known in advance. */
   totalBytes: number | null;

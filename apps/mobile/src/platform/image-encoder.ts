@@ -4,9 +4,9 @@ export interface ImageFile {
   height: number;
 }
 
-export type RotationDegrees = 0 | 90 | 180 | 270;
+type RotationDegrees = 0 | 90 | 180 | 270;
 
-export interface JpegOptions {
+interface JpegOptions {
   /** Limit of the longer side, in pixels. A smaller image is not enlarged. */
   maxDimension: number;
   /** From 1 to 100. */

@@ -18,7 +18,7 @@ export type PurchaseResult =
   | { status: 'cancelled' };
 
 /** The store's view of this device. The API's tier is the source of truth. */
-export interface StoreEntitlement {
+interface StoreEntitlement {
   unfinishedTransactions: StoreTransaction[];
   /** The store's page for changing or cancelling a subscription. */
   managementUrl: string;

@@ -30,8 +30,9 @@ export function createSession(
   let isClosed = false;
 
   function assertOpen(): void {
-    if (isClosed)
+    if (isClosed) {
       throw new AppError('unauthorized', `The session of userId ${stored.userId} is closed`);
+    }
   }
 
   async function storeSession(next: StoredSession): Promise<void> {

@@ -60,8 +60,9 @@ export async function replaceDocumentFile(
 
   await commitChanges(
     (data) => {
-      if (!selectDocument(store.getState(), documentId))
+      if (!selectDocument(store.getState(), documentId)) {
         throw new AppError('not_found', `No document with id ${documentId}`);
+      }
       return removeUnreferencedFiles({ ...data, ...enqueueUpload(data, documentId, file) });
     },
     [...blobWrite, ...statements],

@@ -25,11 +25,12 @@ export async function saveMutation(
 export function enqueueMutation(data: LocalData, mutation: Mutation, now: Date): LocalData {
   const { outbox, uploads } = data;
   const entry = createOutboxEntry(mutation, now);
-  if ('body' in mutation)
+  if ('body' in mutation) {
     return {
       ...data,
       outbox: [...outbox.map((other) => amendRefusedEntry(other, mutation)), entry],
     };
+  }
 
   // A deletion supersedes the record's queued items, so that a refused one cannot block it.
   return removeUnreferencedFiles({

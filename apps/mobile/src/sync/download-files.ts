@@ -71,8 +71,9 @@ async function downloadFile(
   }
   await services.commitChanges(
     (data) => {
-      if (!selectDocument(services.store.getState(), documentId))
+      if (!selectDocument(services.store.getState(), documentId)) {
         throw new AppError('not_found', `Document ${documentId} was deleted during its download`);
+      }
       return { fileSha256s: addFileSha256(data, fileSha256) };
     },
     buildBlobWrite(fileSha256, await fileSystem.readBase64Chunks(path)),

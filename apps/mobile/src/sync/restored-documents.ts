@@ -29,8 +29,9 @@ export function createDocumentMutation(
       keepExistingRedactions: true,
     }),
   };
-  if (!restored)
+  if (!restored) {
     return { type: 'createDocument', recordId, body: { ...fields, ...restrictions, linkIds: [] } };
+  }
 
   const changes = restored.updatedAt > document.updatedAt ? {} : getChangedFields(restored, fields);
   const body = { ...changes, ...restrictions, ...(changes.positionId && { linkIds: [] }) };
@@ -62,8 +63,9 @@ export function createDocumentUpload(
   if (!file) return null;
 
   const replacedSha256s = [...(queued?.replacedSha256s ?? [])];
-  if (restored?.fileSha256 && restored.updatedAt <= document.updatedAt)
+  if (restored?.fileSha256 && restored.updatedAt <= document.updatedAt) {
     replacedSha256s.push(restored.fileSha256);
+  }
   return createUpload({ documentId: document.id, file, replacedSha256s });
 }
 

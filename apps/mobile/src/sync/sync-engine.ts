@@ -89,9 +89,10 @@ function assertRecordsSent({ store }: AccountServices, recordIds: string[]): voi
     .data.outbox.find(
       ({ mutation, isAcknowledged }) => !isAcknowledged && recordIds.includes(mutation.recordId),
     );
-  if (unsent)
+  if (unsent) {
     throw new AppError(
       'changes_not_synced',
       `recordId ${unsent.mutation.recordId} has an unsent edit`,
     );
+  }
 }

@@ -40,8 +40,9 @@ async function sendUpload(services: AccountServices, upload: Upload): Promise<Pa
   } catch (error) {
     if (!isUploadReady(services, upload)) return {};
     // The next attempt gets a new ticket, and `reconcileUploads` resolves the conflicts before it.
-    if (hasErrorCode(error, 'invalid_upload_ticket', 'not_found', 'file_version_conflict'))
+    if (hasErrorCode(error, 'invalid_upload_ticket', 'not_found', 'file_version_conflict')) {
       throw error;
+    }
     const failure = toFailure(error);
     if (!isRefusal(failure)) throw error;
     return { refusal: failure };
@@ -71,8 +72,9 @@ async function transferFile(services: AccountServices, upload: Upload): Promise<
       onUploadProgress: ({ transferredBytes }) =>
         reportProgress(services, upload, transferredBytes / sizeBytes),
     });
-    if (!(await fileSystem.readText(responsePath)).includes(fileSha256))
+    if (!(await fileSystem.readText(responsePath)).includes(fileSha256)) {
       throw new AppError('network', `The response does not confirm fileSha256 ${fileSha256}`);
+    }
   });
 }
 
@@ -80,8 +82,9 @@ async function requestUploadPath(services: AccountServices, upload: Upload): Pro
   const { server } = services.store.getState().data;
   const document = server?.snapshot.documents.find(({ id }) => id === upload.documentId);
   // Only while the upload is queued has `reconcileUploads` allowed it to replace this version.
-  if (!document || !isUploadReady(services, upload))
+  if (!document || !isUploadReady(services, upload)) {
     throw new Error(`Upload ${upload.id} is not ready`);
+  }
 
   const response = await services.api.post(`/v1/documents/${document.id}/upload-tickets`, {
     sizeBytes: upload.file.sizeBytes,

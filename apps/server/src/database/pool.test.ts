@@ -16,8 +16,9 @@ async function createProxiedPool() {
   const sockets: Socket[] = [];
   const proxy = createServer((client) => {
     const upstream = connect(port, host);
-    for (const socket of [client, upstream])
+    for (const socket of [client, upstream]) {
       sockets.push(socket.on('error', () => socket.destroy()));
+    }
     client.pipe(upstream).pipe(client);
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');

@@ -27,8 +27,9 @@ export function resolveRedactions(
   const { redactions, keepExistingRedactions } = patch;
   if (!redactions) return null;
   const redactedFileSha256 = patch.redactedFileSha256 ?? previous.fileSha256;
-  if (!keepExistingRedactions || redactedFileSha256 !== previous.redactedFileSha256)
+  if (!keepExistingRedactions || redactedFileSha256 !== previous.redactedFileSha256) {
     return { redactions, redactedFileSha256 };
+  }
 
   const addedBoxes = redactions.filter(
     (box) => !previous.redactions.some((other) => isSameBox(box, other)),

@@ -6,8 +6,9 @@ import { enterText, openTab, pressButton } from '../../../test/user-actions';
 
 async function renderCertTypes(savedCertType?: CertType) {
   const owner = await createOwner();
-  if (savedCertType)
+  if (savedCertType) {
     await callApi(owner, 'PUT', `/v1/cert-types/${savedCertType.code}`, savedCertType);
+  }
   const phone = await renderSignedInApp(owner);
   await openTab('Reminders');
   await pressButton('Certificate types');

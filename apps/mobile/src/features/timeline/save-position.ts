@@ -11,12 +11,13 @@ export function savePosition(
   input: PositionInput,
 ): Promise<void> {
   // When another phone deleted the position while the form was open, saving creates it again.
-  if (!original || !selectPosition(services.store.getState(), original.id))
+  if (!original || !selectPosition(services.store.getState(), original.id)) {
     return saveMutation(services, {
       type: 'createPosition',
       recordId: original?.id ?? generateUuid(),
       body: input,
     });
+  }
   return saveMutation(services, {
     type: 'updatePosition',
     recordId: original.id,

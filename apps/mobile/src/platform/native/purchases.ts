@@ -69,9 +69,9 @@ async function runPurchase(sku: string, request: RequestPurchaseProps): Promise<
         ),
         purchaseErrorListener(({ code, message }) => {
           if (code === ErrorCode.UserCancelled) resolve('cancelled');
-          else if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending)
+          else if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) {
             resolve('pending');
-          else reject(new Error(`Purchase of sku "${sku}" failed with ${code}: ${message}`));
+          } else reject(new Error(`Purchase of sku "${sku}" failed with ${code}: ${message}`));
         }),
       );
       requestPurchase(request).catch(reject);

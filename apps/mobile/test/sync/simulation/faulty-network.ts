@@ -49,17 +49,20 @@ export function createFaultyNetwork(link: Link, model: Model): FaultyNetwork {
     async handleRequest(phoneRequest, terminateSender) {
       const fault = remainingFaults.shift();
       const { request } = phoneRequest;
-      if (fault === 'truncatedRequest' && request.body.length > 0)
+      if (fault === 'truncatedRequest' && request.body.length > 0) {
         await forwardTruncatedRequest(getTestApiUrl(), request);
+      }
       if (fault === 'truncatedRequest' || fault === 'lostRequest') return null;
 
       const response = await deliverRequest(phoneRequest);
-      if (response.status >= 500)
+      if (response.status >= 500) {
         model.violations.push(`${request.path} had status ${response.status}`);
+      }
       if (fault === 'duplicate') return deliverRequest(phoneRequest);
       // The API keeps no idempotency key of a refused request, so its repetition is a new request.
-      if (fault === 'delayedDuplicate' && response.status < 400)
+      if (fault === 'delayedDuplicate' && response.status < 400) {
         delayedDuplicates.push(phoneRequest);
+      }
       if (fault === 'terminationBeforeResponse') terminateSender();
       return fault === 'lostResponse' ? null : response;
     },

@@ -53,8 +53,9 @@ export function getHistory({ documents }: Model, documentId: string): DocumentHi
 }
 
 export function recordQueuedFiles(model: Model, uploads: Upload[]): void {
-  for (const { documentId, file } of uploads)
+  for (const { documentId, file } of uploads) {
     getHistory(model, documentId).queuedSha256s.add(file.fileSha256);
+  }
 }
 
 /** `documentIds` are on the link's page after a request of `phoneIndex`. */
@@ -68,8 +69,9 @@ export function recordVisibleDocuments(
     const wasShared =
       history.sharingPhoneIndexes.size > 0 ||
       [...history.queuedSha256s].some((sha256) => model.sharedSha256s.has(sha256));
-    if (!wasShared || history.withholdingPhoneIndexes.has(phoneIndex))
+    if (!wasShared || history.withholdingPhoneIndexes.has(phoneIndex)) {
       model.violations.push(`phoneIndex ${phoneIndex} made document ${documentId} visible`);
+    }
   }
   model.visibleDocumentIds = documentIds;
 }

@@ -70,8 +70,9 @@ async function runStep(simulation: Simulation, step: Step): Promise<void> {
     await ACTIONS[step.action]({ ...simulation, ...step, app });
   } catch (error) {
     // `not_found`: a snapshot removed the document while its replacement was being read.
-    if (!app.isTerminated() && !hasErrorCode(error, 'not_found', 'document_limit_reached'))
+    if (!app.isTerminated() && !hasErrorCode(error, 'not_found', 'document_limit_reached')) {
       throw error;
+    }
   }
   for (let syncIndex = 0; syncIndex < step.syncCount; syncIndex += 1) await attemptSync(app);
 }

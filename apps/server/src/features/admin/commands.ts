@@ -56,10 +56,10 @@ function createCommand(commandLineArguments: string[]): Command {
 
 function readUserIds(filePath: string | undefined): string[] {
   if (filePath === undefined) throw new Error('--deleted-accounts is required');
-  const words = readFileSync(filePath, 'utf8').match(/\S+/g) ?? [];
-  return words.map((word) => {
-    const { data: userId } = idSchema.safeParse(word.toLowerCase());
-    if (!userId) throw new Error(`"${word}" in ${filePath} is not a user id`);
+  const tokens = readFileSync(filePath, 'utf8').match(/\S+/g) ?? [];
+  return tokens.map((token) => {
+    const { data: userId } = idSchema.safeParse(token);
+    if (!userId) throw new Error(`"${token}" in ${filePath} is not a user id`);
     return userId;
   });
 }

@@ -41,8 +41,9 @@ export async function redeemUploadTicket(
   ticket: string,
 ): Promise<UploadTicketRow> {
   const row = await deleteUnexpiredTicket(database, userId, hashToken(ticket), clock.getNow());
-  if (!row)
+  if (!row) {
     throw new ApiError('invalid_upload_ticket', 'The upload ticket is unknown, used or expired');
+  }
   return row;
 }
 

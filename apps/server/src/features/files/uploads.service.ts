@@ -47,8 +47,9 @@ export async function storeUpload(
     );
   } catch (error) {
     // After any other error the transaction may have committed, so the files must stay.
-    if (error instanceof ApiError)
+    if (error instanceof ApiError) {
       await enqueueVersionDeletion(dependencies.database, { ...document, ...version });
+    }
     throw error;
   }
 }

@@ -16,8 +16,9 @@ export async function setLinkContents(
 ): Promise<void> {
   const documents = await getDocuments(transaction, user.id, documentIds);
   const privateDocument = documents.find(isPrivateDocument);
-  if (privateDocument)
+  if (privateDocument) {
     throw new ApiError('document_private', `Document ${privateDocument.id} is private`);
+  }
 
   const ownPositionIds = new Set((await listPositions(transaction, user.id)).map(({ id }) => id));
   const unknownPositionId = positionIds.find((id) => !ownPositionIds.has(id));

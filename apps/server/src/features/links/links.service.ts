@@ -82,8 +82,9 @@ export function patchLink(
 
     const expiry = expiresAt === undefined ? {} : resolveLinkExpiry(expiresAt, user.timeZone, now);
     const changes: Updateable<Tables['links']> = { ...fields, ...expiry };
-    if (pin !== undefined)
+    if (pin !== undefined) {
       changes.pinHash = pin === null ? null : hashPin(dependencies.keyring, id, pin);
+    }
     await updateLink(transaction, link, changes);
 
     if (documentIds !== undefined || positionIds !== undefined) {

@@ -58,8 +58,9 @@ export function createGoogleVerifier(
     // The app acknowledges too when it finishes the transaction, so the state is read again.
     async acknowledgePurchase(reference) {
       const purchase = await fetchPurchase(reference);
-      if (purchase?.isActive && purchase.needsAcknowledgement)
+      if (purchase?.isActive && purchase.needsAcknowledgement) {
         await api.acknowledgePurchase(purchase);
+      }
     },
   };
 }

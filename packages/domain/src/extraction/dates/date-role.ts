@@ -48,8 +48,9 @@ function getSentenceRole(textBefore: string, textAfter: string): DateRole {
   if (isPointInTime && /^(?: (?:in|zu|um) [^,]{2,40})? geboren/.test(textAfter)) return 'birth';
   const isDeadline = DEADLINE_WORDS.hasMatchAtEnd(trimFiller(sentence));
   const context = `${sentence} ${getWords(textAfter).slice(0, 3).join(' ')}`;
-  if ((isDeadline && VALIDITY_WORDS.hasMatch(context)) || EXPIRY_VERBS.hasMatch(sentence))
+  if ((isDeadline && VALIDITY_WORDS.hasMatch(context)) || EXPIRY_VERBS.hasMatch(sentence)) {
     return 'expiry';
+  }
   if (!isPointInTime) return 'prose';
   return ATTESTATION_WORDS.hasMatch(context) ? 'issueInSentence' : 'completion';
 }
@@ -99,13 +100,15 @@ export function getDateRole(range: LineRange): DateRole {
   if (IMPRINT_WORDS.hasMatch(textBefore.replace(/^.*[\d|·•-]/, ''))) return 'unrelated';
   const inlineRole =
     NUMBERED_FIELD_ROLES[trimFiller(textBefore).slice(-2)] ?? findPrecedingRole(textBefore);
-  if (inlineRole === 'issue' && (isContinued || textAfter.startsWith('.')))
+  if (inlineRole === 'issue' && (isContinued || textAfter.startsWith('.'))) {
     return 'issueInSentence';
+  }
   if (inlineRole === 'dateField' && / \w+ dated $/.test(printedTextBefore)) return 'prose';
   if (inlineRole) return inlineRole;
 
-  if (getWords(trimFiller(textBefore)).length > 0)
+  if (getWords(trimFiller(textBefore)).length > 0) {
     return isContinued ? getWrappedRole(range, false) : getRoleAfterWords(range);
+  }
   const columnRole = isContinued ? undefined : findColumnRole(range);
   const lineLeft = findLineLeft(line);
   // An unknown label such as `Staplerschein vom` is about something other than this document.

@@ -19,8 +19,9 @@ export function inferExpiryRoles(
   if (mentions.some(({ role }) => role === 'expiry')) return [...mentions];
   return mentions.map((mention, index) => {
     if (!UNLABELLED_ROLES.includes(mention.role)) return mention;
-    if (isValiditySpan(mention, mentions[index + 1]) && mention.role === 'prose')
+    if (isValiditySpan(mention, mentions[index + 1]) && mention.role === 'prose') {
       return { ...mention, role: 'validFrom' };
+    }
     const isExpiry = mention.date > referenceDate || isValiditySpan(mentions[index - 1], mention);
     return isExpiry ? { ...mention, role: 'expiry' } : mention;
   });

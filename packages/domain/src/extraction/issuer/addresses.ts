@@ -39,8 +39,9 @@ export function isRecipientLine(line: TextLine): boolean {
   const isInWindow =
     line.relativeTop > ADDRESS_WINDOW.top && line.relativeTop < ADDRESS_WINDOW.bottom;
   // A name with its address in the same line is the sender's return address.
-  if (!isInWindow || hasAddress(line) || !collectBlockLines(line, findLineBelow).some(hasAddress))
+  if (!isInWindow || hasAddress(line) || !collectBlockLines(line, findLineBelow).some(hasAddress)) {
     return false;
+  }
   if (ADDRESSEE_WORDS.hasMatchAtStart(findLineAbove(line)?.foldedText ?? '')) return true;
   const blockStart = collectBlockLines(line, findLineAbove).at(-1) ?? line;
   // A date above the block is not a letterhead.

@@ -65,8 +65,9 @@ function isStackedLogo(line: TextLine, nextLine: TextLine): boolean {
 /** Returns the line that holds the rest of the name that starts on `line`. */
 export function findNameContinuation(line: TextLine): TextLine | undefined {
   // Registry forms print `Standesamt` as a label and the town as its value.
-  if (isKeyword(line.text.replace(':', ''), REGISTRY_LABELS))
+  if (isKeyword(line.text.replace(':', ''), REGISTRY_LABELS)) {
     return findLineRight(line) ?? findLineBelow(line);
+  }
   if (!isNameFragment(line) || findLegalFormEnd(line.text) !== -1) return undefined;
   const nextLine = findLineBelow(line);
   if (!nextLine || !isNameFragment(nextLine)) return undefined;

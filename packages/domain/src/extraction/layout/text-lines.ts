@@ -62,7 +62,7 @@ function joinFragments(row: Line[]): Line[] {
       Math.abs(getHorizontalGap(previous.frame, line.frame)) <
         Math.min(previous.frame.height, line.frame.height);
     if (!isFragment) lines.push(line);
-    else
+    else {
       lines[lines.length - 1] = {
         ...joinLines(previous, line),
         source: {
@@ -70,6 +70,7 @@ function joinFragments(row: Line[]): Line[] {
           words: [previous, line].flatMap(({ source }) => source.words ?? []),
         },
       };
+    }
   }
   return lines;
 }
