@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies';
 import { createJobHandler, type JobHandler } from '../../jobs/job';
 import { findDocument } from '../documents/documents.repository';
-import { findUser } from '../users/users.repository';
+import { findUser, lockUser } from '../users/users.repository';
 import { BUILD_TEMPLATE_JOB, DELETE_DOCUMENT_FILES_JOB, DELETE_FILE_JOB } from './file-job-types';
 import { getDocumentPrefix, getOriginalKey } from './file-keys';
 import { buildMissingTemplate } from './templates.service';
@@ -17,8 +17,14 @@ export function createFileJobHandlers(dependencies: Dependencies): JobHandler[] 
     }),
 
     createJobHandler(DELETE_DOCUMENT_FILES_JOB, async ({ userId, documentId }) => {
-      if (await findDocument(database, userId, documentId)) return;
-      await fileStore.deletePrefix(getDocumentPrefix(userId, documentId));
+      // The job of a deleted account removes all its files.
+      if (!(await findUser(database, userId))) return;
+      await database.transaction().execute(async (transaction) => {
+        // The lock keeps the id from being created again between the check and the deletion.
+        await lockUser(transaction, userId);
+        if (await findDocument(transaction, userId, documentId)) return;
+        await fileStore.deletePrefix(getDocumentPrefix(userId, documentId));
+      });
     }),
 
     createJobHandler(DELETE_FILE_JOB, async ({ userId, documentId, key }) => {
