@@ -35,6 +35,8 @@ export interface SharedLinkKey {
 
 type SharedLinkRow = SharedLink & { documents: SelectedDocument[]; positions: SharedPosition[] };
 
+// Each `limit 1` forces a lookup by primary key. For a plain join, the planner assumes an average,
+// small account, and compares every item of the link with every record of its owner.
 function buildQueryText(scope: 'allDocuments' | 'oneDocument'): string {
   const templateColumn = scope === 'oneDocument' ? '"template",' : '';
   const documentFilter = scope === 'oneDocument' ? 'and "documentId" = $2' : '';
@@ -52,7 +54,7 @@ function buildQueryText(scope: 'allDocuments' | 'oneDocument'): string {
             "redactedFileSha256", "fileSha256", "fileVersion", "pageCount", "sizeBytes", "positionId",
             ${templateColumn} "template"->>'id' as "templateId",
             (select "type" from "positions" where "id" = "positionId") as "positionType"
-          from "linkItems" join "documents" on "id" = "documentId"
+          from "linkItems", lateral (select * from "documents" where "id" = "documentId" limit 1) as "row"
           where "linkId" = "links"."id" and "userId" = "links"."userId" ${documentFilter}
           order by "issueDate" desc nulls last, "createdAt", "id"
         ) as "document"
@@ -60,7 +62,7 @@ function buildQueryText(scope: 'allDocuments' | 'oneDocument'): string {
       (
         select coalesce(json_agg("position"), '[]') from (
           select "id", "type", "title", "organisation", "startMonth", "endMonth"
-          from "linkPositions" join "positions" on "id" = "positionId"
+          from "linkPositions", lateral (select * from "positions" where "id" = "positionId" limit 1) as "row"
           where "linkId" = "links"."id" and "userId" = "links"."userId"
         ) as "position"
       ) as "positions"
