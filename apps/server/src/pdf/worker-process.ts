@@ -68,10 +68,12 @@ export class WorkerProcess {
       await this.terminate();
       throw new PdfError('invalid_pdf', message.message);
     }
-    if (message.rssBytes > MAX_IDLE_MEMORY_RATIO * this.#options.maxMemoryBytes)
+    if (message.rssBytes > MAX_IDLE_MEMORY_RATIO * this.#options.maxMemoryBytes) {
       await this.terminate();
-    if (message.type === 'error')
+    }
+    if (message.type === 'error') {
       throw new PdfError(message.code, message.message, message.details);
+    }
     return message.result;
   }
 

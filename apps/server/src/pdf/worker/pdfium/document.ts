@@ -60,8 +60,9 @@ export function withPage<Result>(
   operation: (page: number) => Result,
 ): Result {
   const page = pdfium.FPDF_LoadPage(handle, pageIndex);
-  if (page === 0)
+  if (page === 0) {
     throw new PdfError('invalid_pdf', `FPDF_LoadPage failed for pageIndex ${pageIndex}`);
+  }
   try {
     return operation(page);
   } finally {

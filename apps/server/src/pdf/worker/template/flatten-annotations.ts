@@ -72,6 +72,7 @@ function convertToFormXObject(pdf: PDF, appearance: PdfStream, annotation: PdfDi
   const optionalContent = annotation.get('OC');
   if (optionalContent) appearance.set('OC', optionalContent);
   const defaultResources = pdf.getCatalog().getDict('AcroForm', createResolver(pdf))?.get('DR');
-  if (defaultResources && !appearance.has('Resources'))
+  if (defaultResources && !appearance.has('Resources')) {
     appearance.set('Resources', defaultResources);
+  }
 }

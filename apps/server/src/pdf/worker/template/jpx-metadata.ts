@@ -12,8 +12,9 @@ export function stripJpxMetadata(jpx: Buffer): Buffer {
     // The lengths 0 ("to the end") and 1 ("64-bit") are used for the final code stream.
     if (length < BOX_HEADER_LENGTH) break;
     const type = jpx.toString('latin1', offset + BOX_TYPE_OFFSET, offset + BOX_HEADER_LENGTH);
-    if (!METADATA_BOX_TYPES.includes(type))
+    if (!METADATA_BOX_TYPES.includes(type)) {
       retainedBoxes.push(jpx.subarray(offset, offset + length));
+    }
     offset += length;
   }
   return Buffer.concat([...retainedBoxes, jpx.subarray(offset)]);
