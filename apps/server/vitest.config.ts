@@ -6,5 +6,7 @@ export default defineProject({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     restoreMocks: true,
+    // No module holds state, so test files can share their imports, which are slow to load.
+    isolate: false,
   },
 });
