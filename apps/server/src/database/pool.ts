@@ -2,6 +2,7 @@ import { Socket } from 'node:net';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { toIsoTimestamp } from './timestamp';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 /** Lets PostgreSQL report its own timeout before the client closes the connection. */
@@ -18,7 +19,7 @@ export function createQueryPool(settings: PoolSettings, logger: Logger): pg.Pool
   const types = new pg.TypeOverrides();
   // pg's default parser turns a DATE into a local Date, which shifts the day.
   types.setTypeParser(pg.types.builtins.DATE, (text) => text);
-  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIsoTimestamp);
 
   return createPool(settings, logger, {
     max: settings.DATABASE_POOL_SIZE,
