@@ -13,11 +13,13 @@ export function toApiError(error: FastifyError | Error): ApiError {
   if (isForeignKeyViolation(error)) {
     return new ApiError('not_found', 'A referenced record was deleted during the request');
   }
-  if (isTransientError(error)) {
+  // A client's abort is also ECONNRESET, but Fastify gives that error a `statusCode`.
+  const statusCode = 'statusCode' in error ? error.statusCode : undefined;
+  if (statusCode === undefined && isTransientError(error)) {
     return new ApiError('service_unavailable', 'The database or the file store is unavailable');
   }
 
-  switch ('statusCode' in error ? error.statusCode : undefined) {
+  switch (statusCode) {
     case 400:
       return new ApiError('invalid_request', 'The request is malformed');
     case 413:
