@@ -5,6 +5,6 @@ import { startDevServer } from './dev-server';
 const dependencies = await startDevServer().catch(exitWithError);
 const link = await ensureDemoLink(dependencies, await ensureDemoAccount(dependencies));
 
-console.log('App preview: http://localhost:5173');
+console.log(`App preview: http://localhost:${process.env.PREVIEW_PORT ?? 5173}`);
 console.log(`Demo sign-in: ${DEMO_CREDENTIALS.email} with password ${DEMO_CREDENTIALS.password}`);
 console.log(`Demo link: ${link.url}`);

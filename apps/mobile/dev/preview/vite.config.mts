@@ -5,6 +5,8 @@ import { defineConfig, type Plugin } from 'vite';
 
 const require = createRequire(import.meta.url);
 
+const API_URL = process.env.PUBLIC_URL ?? `http://localhost:${process.env.PORT ?? 3000}`;
+
 /** Libraries ship their own `.web.js` files. This project has none. */
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
@@ -36,7 +38,7 @@ export default defineConfig({
   define: {
     __DEV__: 'true',
     global: 'globalThis',
-    PREVIEW_API_URL: JSON.stringify(process.env.PUBLIC_URL ?? 'http://localhost:3000'),
+    PREVIEW_API_URL: JSON.stringify(API_URL),
   },
   // React Native's tsconfig leaves JSX for Babel to transform.
   oxc: { jsx: { runtime: 'automatic' } },
