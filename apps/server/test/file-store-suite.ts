@@ -1,7 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import { beforeEach, describe, expect, it } from 'vitest';
-import type { FileStore, StoredFile } from '../src/storage/file-store';
+import type { FileStore, OpenedFile, StoredFile } from '../src/storage/file-store';
+
+export async function readOpenedFile(file: OpenedFile): Promise<Buffer> {
+  const copies: Buffer[] = [];
+  for await (const chunk of file.chunks) copies.push(Buffer.from(chunk));
+  return Buffer.concat(copies);
+}
 
 /** The contract of every `FileStore`. Each test has its own key prefix, so one store serves all. */
 export function describeFileStoreContract(fileStore: FileStore): void {
@@ -13,7 +18,7 @@ export function describeFileStoreContract(fileStore: FileStore): void {
 
   async function readBytes(relativeKey: string): Promise<Buffer | null> {
     const file = await fileStore.openFile(prefix + relativeKey);
-    return file && buffer(file.stream);
+    return file && readOpenedFile(file);
   }
 
   async function listFiles(keyPrefix: string): Promise<StoredFile[]> {
@@ -42,7 +47,7 @@ export function describeFileStoreContract(fileStore: FileStore): void {
       await writeText('a/1.pdf', 'content');
 
       const file = await fileStore.openFile(`${prefix}a/1.pdf`);
-      file?.stream.destroy();
+      file?.close();
 
       expect(file?.sizeBytes).toBe(7);
     });

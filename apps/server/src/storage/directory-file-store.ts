@@ -4,7 +4,8 @@ import path from 'node:path';
 import type { FileStore, OpenedFile, StoredFile } from './file-store';
 import { StaleFileError } from './stale-file';
 
-const READ_CHUNK_LENGTH = 256 * 1024;
+// Smaller chunks slow downloads; larger ones raise the peak RSS of concurrent downloads.
+const READ_CHUNK_LENGTH = 192 * 1024;
 
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
   async function writeFile(key: string, chunks: readonly Uint8Array[]): Promise<void> {
@@ -21,8 +22,10 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     if (!handle) return null;
     const { size } = await handle.stat();
     return {
-      stream: handle.createReadStream({ highWaterMark: READ_CHUNK_LENGTH }),
+      chunks: readChunks(handle),
       sizeBytes: size,
+      // Nothing was written, so a failure to close loses no data.
+      close: () => void handle.close().catch(() => undefined),
     };
   }
 
@@ -45,6 +48,20 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     deletePrefix: (prefix) =>
       fs.rm(path.resolve(rootDirectory, prefix), { force: true, recursive: true, maxRetries: 3 }),
   };
+}
+
+/** Reuses one buffer, because a read stream's buffer per chunk doubles a download's garbage. */
+async function* readChunks(handle: fs.FileHandle): AsyncGenerator<Buffer> {
+  const buffer = Buffer.allocUnsafe(READ_CHUNK_LENGTH);
+  try {
+    for (;;) {
+      const { bytesRead } = await handle.read({ buffer });
+      if (bytesRead === 0) return;
+      yield buffer.subarray(0, bytesRead);
+    }
+  } finally {
+    await handle.close();
+  }
 }
 
 async function writeFileDurably(filePath: string, chunks: readonly Uint8Array[]): Promise<void> {

@@ -33,9 +33,9 @@ export function createEncryptedFiles(fileStore: FileStore, keyring: Keyring): En
     const file = await fileStore.openFile(key);
     if (!file) throw new StaleFileError(`FileStore has no file with key ${key}`);
     return {
-      chunks: decryptChunks(dataKey, key, { chunks: file.stream, length: file.sizeBytes }),
+      chunks: decryptChunks(dataKey, key, { chunks: file.chunks, length: file.sizeBytes }),
       sizeBytes: file.sizeBytes - ENCRYPTION_OVERHEAD_BYTES,
-      close: () => file.stream.destroy(),
+      close: file.close,
     };
   }
 

@@ -1,13 +1,14 @@
-import type { Readable } from 'node:stream';
-
 export interface StoredFile {
   key: string;
   modifiedAt: Date;
 }
 
 export interface OpenedFile {
-  stream: Readable;
+  /** Requesting a chunk can overwrite the previous one, so copy what must be kept. */
+  chunks: AsyncIterable<Buffer>;
   sizeBytes: number;
+  /** Releases the file. Not needed once an iteration of `chunks` has ended. */
+  close: () => void;
 }
 
 /** Keys have the form `{userId}/{documentId}/{fileName}`. */

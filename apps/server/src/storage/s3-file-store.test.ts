@@ -2,10 +2,9 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { describeFileStoreContract } from '../../test/file-store-suite';
+import { describeFileStoreContract, readOpenedFile } from '../../test/file-store-suite';
 import { assertFileStoreReachable, createConfiguredFileStore } from './configured-file-store';
 import { listKeys, StorageError, type FileStore } from './file-store';
 import { createS3FileStore } from './s3-file-store';
@@ -14,7 +13,7 @@ const TIMEOUT_MS = 1000;
 
 async function readBytes(fileStore: FileStore, key: string): Promise<Buffer | null> {
   const file = await fileStore.openFile(key);
-  return file && buffer(file.stream);
+  return file && readOpenedFile(file);
 }
 
 if (process.env.S3_ENDPOINT) {
@@ -116,11 +115,14 @@ describe('on a faulty server', () => {
     const fileStore = await createStore((_request, response) => response.end(Buffer.alloc(5e6)));
     const file = await fileStore.openFile('a/1.pdf');
     if (!file) throw new Error('openFile resolved to null');
-    await once(file.stream, 'readable');
 
-    await sleep(1.5 * TIMEOUT_MS);
+    let sizeBytes = 0;
+    for await (const chunk of file.chunks) {
+      if (sizeBytes === 0) await sleep(1.5 * TIMEOUT_MS);
+      sizeBytes += chunk.length;
+    }
 
-    expect((await buffer(file.stream)).length).toBe(5e6);
+    expect(sizeBytes).toBe(5e6);
   });
 });
 

@@ -36,7 +36,11 @@ export function createS3FileStore(options: S3Options): FileStore {
       return null;
     }
     await assertSuccess(response);
-    return { stream: response.body, sizeBytes: Number(response.headers.get('content-length')) };
+    return {
+      chunks: response.body,
+      sizeBytes: Number(response.headers.get('content-length')),
+      close: () => response.body.destroy(),
+    };
   }
 
   async function deleteFile(key: string): Promise<void> {

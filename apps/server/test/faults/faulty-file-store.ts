@@ -1,8 +1,7 @@
 import { EventEmitter, once } from 'node:events';
-import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { FileStore } from '../../src/storage/file-store';
+import type { FileStore, OpenedFile } from '../../src/storage/file-store';
+import { readOpenedFile } from '../file-store-suite';
 
 const FAULT_DURATION_MS = 100;
 
@@ -18,8 +17,8 @@ export function createFaultyFileStore(store: FileStore) {
     throw Object.assign(new Error(`Injected ${code}`), { code });
   }
 
-  async function* readFirstHalf(stream: Readable): AsyncGenerator<Buffer> {
-    const bytes = await buffer(stream);
+  async function* readFirstHalf(file: OpenedFile): AsyncGenerator<Buffer> {
+    const bytes = await readOpenedFile(file);
     // Two chunks, because decryption withholds the last one.
     yield bytes.subarray(0, bytes.length / 4);
     await sleep(1);
@@ -40,7 +39,7 @@ export function createFaultyFileStore(store: FileStore) {
       if (activeFault === 'storageFailure') throwSystemError('EIO');
       const file = await store.openFile(key);
       if (!file || activeFault !== 'interruptedRead') return file;
-      return { ...file, stream: Readable.from(readFirstHalf(file.stream)) };
+      return { ...file, chunks: readFirstHalf(file) };
     },
     async deleteFile(key) {
       if (activeFault === 'storageFailure') throwSystemError('EIO');
