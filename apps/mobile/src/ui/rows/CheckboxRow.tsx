@@ -24,15 +24,15 @@ export function CheckboxRow({ isChecked, onChange, isDisabled, ...textProps }: C
       isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
     >
-      <View style={[styles.checkbox, isChecked && styles.checked]}>
+      <View style={[styles.checkbox, isChecked && styles.checked, isDisabled && styles.disabled]}>
         {isChecked && <Icon name="check" color="onAccent" />}
       </View>
-      <RowText {...textProps} />
+      <RowText titleColor={isDisabled ? 'textMuted' : 'text'} {...textProps} />
     </Row>
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors, opacities, radii }) => ({
   checkbox: {
     width: 24,
     height: 24,
@@ -43,4 +43,5 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderColor: colors.borderStrong,
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  disabled: { opacity: opacities.disabled },
 }));

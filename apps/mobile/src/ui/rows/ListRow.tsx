@@ -32,13 +32,15 @@ export function ListRow({
   isDisabled,
   ...textProps
 }: ListRowProps) {
+  const iconColor = isDestructive ? 'danger' : 'accent';
+  const titleColor = isDestructive ? 'danger' : 'text';
   return (
     <Row onPress={onPress} isDisabled={isDisabled}>
-      {icon && <Icon name={icon} size={24} color={isDestructive ? 'danger' : 'accent'} />}
+      {icon && <Icon name={icon} size={24} color={isDisabled ? 'textMuted' : iconColor} />}
       {leading}
-      <RowText titleColor={isDestructive ? 'danger' : 'text'} {...textProps} />
+      <RowText titleColor={isDisabled ? 'textMuted' : titleColor} {...textProps} />
       {trailing ? <View>{trailing}</View> : null}
-      {hasChevron && <Icon name="chevron-right" />}
+      {hasChevron && !isDisabled && <Icon name="chevron-right" />}
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import { useRowStyles } from './use-row-styles';
 
 interface RowProps extends AccessibilityProps {
   onPress?: () => void;
+  /** Does not reduce the row's opacity, because its subtitle states the reason. */
   isDisabled?: boolean;
   children: ReactNode;
 }
@@ -11,7 +12,7 @@ interface RowProps extends AccessibilityProps {
 /** The container of a row in a sheet: padding, separator and pressed state. */
 export function Row({ onPress, isDisabled, children, ...accessibilityProps }: RowProps) {
   const styles = useRowStyles();
-  const style = [styles.separator, styles.row, isDisabled && styles.disabled];
+  const style = [styles.separator, styles.row];
   if (!onPress) {
     return (
       <View style={style} {...accessibilityProps}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { Icon } from '../Icon';
 import type { IconName } from '../icons';
+import { opacities } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Row } from './Row';
 import { RowText } from './RowText';
@@ -34,9 +35,9 @@ export function SwitchRow({ icon, value, onChange, isDisabled, ...textProps }: S
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}
     >
-      {icon && <Icon name={icon} size={24} color="accent" />}
-      <RowText {...textProps} />
-      <View aria-hidden style={styles.indicator}>
+      {icon && <Icon name={icon} size={24} color={isDisabled ? 'textMuted' : 'accent'} />}
+      <RowText titleColor={isDisabled ? 'textMuted' : 'text'} {...textProps} />
+      <View aria-hidden style={[styles.indicator, isDisabled && styles.disabled]}>
         <Switch value={value} {...colorProps} />
       </View>
     </Row>
@@ -46,4 +47,5 @@ export function SwitchRow({ icon, value, onChange, isDisabled, ...textProps }: S
 const styles = StyleSheet.create({
   // The whole row is the control, so the switch only displays the value.
   indicator: { pointerEvents: 'none' },
+  disabled: { opacity: opacities.disabled },
 });

@@ -1,6 +1,6 @@
 import { createStyles } from '../theme/create-styles';
 
-export const useRowStyles = createStyles(({ colors, opacities, sizes, spacing }) => ({
+export const useRowStyles = createStyles(({ colors, sizes, spacing }) => ({
   // The negative margin moves the first row's separator outside the sheet, which clips it.
   separator: { marginTop: -sizes.border, borderTopWidth: sizes.border, borderColor: colors.border },
   row: {
@@ -12,5 +12,4 @@ export const useRowStyles = createStyles(({ colors, opacities, sizes, spacing })
     paddingVertical: spacing.md,
   },
   pressed: { backgroundColor: colors.surfaceMuted },
-  disabled: { opacity: opacities.disabled },
 }));
