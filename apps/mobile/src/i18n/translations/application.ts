@@ -19,7 +19,7 @@ export const application = defineTranslations({
     introduction:
       'Select the documents for one PDF: up to {{maxDocumentCount}}, with {{maxPageCount}} pages in all.',
     selectAll: 'Select all except private',
-    clearSelection: 'Clear selection',
+    clearSelection: 'Deselect all',
     emptyTitle: 'No documents yet',
     emptyMessage: 'Add your CV and certificates, then join them into one PDF for job portals.',
     addDocument: 'Add document',

@@ -44,7 +44,7 @@ export const links = defineTranslations({
       deselectAll: 'Deselect all',
       hideList: 'Hide list',
       showList: 'Show list',
-      unlinked: 'Without a position',
+      unlinked: 'Unlinked',
       noSelectionTitle: 'Create a link without documents?',
       noSelectionMessage: 'The recipient will see only your profile and the selected positions.',
       visibility: 'Visibility',

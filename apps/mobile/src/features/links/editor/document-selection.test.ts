@@ -23,9 +23,7 @@ it('groups documents by position from the newest, with unlinked ones last', asyn
 
   await renderNewLinkEditor(owner);
 
-  expect(screen.root).toHaveTextContent(
-    /Select all.*Foreman.*Apprentice.*Diploma.*Without a position.*CV/,
-  );
+  expect(screen.root).toHaveTextContent(/Select all.*Foreman.*Apprentice.*Diploma.*Unlinked.*CV/);
 });
 
 it('shares a checked document and its position, but no other document', async () => {
