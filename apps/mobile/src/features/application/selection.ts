@@ -1,4 +1,5 @@
 import {
+  compareIsoStrings,
   hasOutdatedRedactions,
   isPrivateDocument,
   MAX_MERGE_DOCUMENT_COUNT,
@@ -18,7 +19,7 @@ const isCv = ({ category }: VaultDocument) => category === 'cv';
 
 function sortByIssueDate(documents: VaultDocument[]): VaultDocument[] {
   return [...documents].sort((first, second) =>
-    (second.issueDate ?? '').localeCompare(first.issueDate ?? ''),
+    compareIsoStrings(second.issueDate ?? '', first.issueDate ?? ''),
   );
 }
 
