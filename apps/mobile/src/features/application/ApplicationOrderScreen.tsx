@@ -7,13 +7,14 @@ import { useAppSelector } from '../../store/store';
 import { selectIsConnected } from '../../store/sync-selectors';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/controls/Button';
+import { moveItem } from '../../ui/move-item';
 import { Screen } from '../../ui/screen/Screen';
 import { SheetList } from '../../ui/sheet/SheetList';
 import { SensitiveDataNotice } from '../redaction/SensitiveDataNotice';
 import { SensitiveDataSummary } from '../redaction/SensitiveDataSummary';
 import { ContentSummary } from './ContentSummary';
 import { OrderRow } from './OrderRow';
-import { isIncludable, moveId } from './selection';
+import { isIncludable } from './selection';
 import { SizeLimitSheet } from './SizeLimitSheet';
 
 const DEFAULT_SIZE_LIMIT_BYTES = 5_000_000;
@@ -57,7 +58,9 @@ export function ApplicationOrderScreen({ navigation, route }: ScreenProps<'Appli
             document={document}
             index={index}
             rowCount={documents.length}
-            onMove={(targetIndex) => setOrderedIds(moveId(documentIds, document.id, targetIndex))}
+            onMove={(targetIndex) =>
+              setOrderedIds(moveItem(documents, document.id, targetIndex).map(({ id }) => id))
+            }
             onRemove={() => setOrderedIds(documentIds.filter((id) => id !== document.id))}
           />
         )}

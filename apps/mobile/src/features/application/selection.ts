@@ -57,8 +57,3 @@ export function exceedsMergeLimits(documents: Pick<VaultDocument, 'pageCount'>[]
     documents.length > MAX_MERGE_DOCUMENT_COUNT || countPages(documents) > MAX_MERGE_PAGE_COUNT
   );
 }
-
-export function moveId(ids: string[], id: string, targetIndex: number): string[] {
-  const otherIds = ids.filter((otherId) => otherId !== id);
-  return [...otherIds.slice(0, targetIndex), id, ...otherIds.slice(targetIndex)];
-}

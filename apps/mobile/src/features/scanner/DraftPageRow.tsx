@@ -5,11 +5,12 @@ import { useAccount } from '../../account/AccountContext';
 import { useLoader } from '../../errors/use-loader';
 import { createJpegUri } from '../../indexing/page-images';
 import { IconButton } from '../../ui/controls/IconButton';
+import { moveItem } from '../../ui/move-item';
 import { Row } from '../../ui/rows/Row';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme/create-styles';
 import { useConfirmation } from '../../ui/use-confirmation';
-import { deletePage, movePage, rotatePage } from './draft-page-edits';
+import { deletePage, rotatePage } from './draft-page-edits';
 import { readPageThumbnail, type DraftPage, type DraftPagesUpdate } from './scan-draft';
 
 function DraftPageThumbnail({ page }: { page: DraftPage }) {
@@ -68,13 +69,13 @@ export function DraftPageRow({ page, pageIndex, isLast, isDisabled, onEdit }: Dr
             icon="arrow-up"
             label={t('scanner.movePageUp', { pageNumber })}
             isDisabled={isDisabled || pageIndex === 0}
-            onPress={() => onEdit((pages) => movePage(pages, page.id, pageIndex - 1))}
+            onPress={() => onEdit((pages) => moveItem(pages, page.id, pageIndex - 1))}
           />
           <IconButton
             icon="arrow-down"
             label={t('scanner.movePageDown', { pageNumber })}
             isDisabled={isDisabled || isLast}
-            onPress={() => onEdit((pages) => movePage(pages, page.id, pageIndex + 1))}
+            onPress={() => onEdit((pages) => moveItem(pages, page.id, pageIndex + 1))}
           />
           <IconButton
             icon="rotate-cw"

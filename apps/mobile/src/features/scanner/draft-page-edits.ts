@@ -9,12 +9,3 @@ export function rotatePage(pages: DraftPage[], pageId: string): DraftPage[] {
 export function deletePage(pages: DraftPage[], pageId: string): DraftPage[] {
   return pages.filter(({ id }) => id !== pageId);
 }
-
-export function movePage(pages: DraftPage[], pageId: string, targetIndex: number): DraftPage[] {
-  const otherPages = deletePage(pages, pageId);
-  return [
-    ...otherPages.slice(0, targetIndex),
-    ...pages.filter(({ id }) => id === pageId),
-    ...otherPages.slice(targetIndex),
-  ];
-}
