@@ -12,7 +12,7 @@ import { LinkEditorScreen } from '../features/links/editor/LinkEditorScreen';
 import { LinkExpiryScreen } from '../features/links/editor/LinkExpiryScreen';
 import { PlansScreen } from '../features/plans/PlansScreen';
 import { RedactionScreen } from '../features/redaction/editor/RedactionScreen';
-import { RedactedCopyScreen } from '../features/redaction/RedactedCopyScreen';
+import { RedactedCopyScreen } from '../features/redaction/server-copy/RedactedCopyScreen';
 import { CertTypeFormScreen } from '../features/reminders/CertTypeFormScreen';
 import { CertTypesScreen } from '../features/reminders/CertTypesScreen';
 import { DocumentEditScreen } from '../features/review/DocumentEditScreen';

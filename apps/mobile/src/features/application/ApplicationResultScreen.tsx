@@ -13,7 +13,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/screen/Screen';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/use-announcement';
-import type { TemporaryPdf } from '../redaction/use-temporary-pdf';
+import type { TemporaryPdf } from '../redaction/server-copy/use-temporary-pdf';
 import { ContentSummary } from './ContentSummary';
 import { MergeFailure } from './MergeFailure';
 import { MERGE_STAGES, useMergedPdf, type MergeProgress } from './use-merged-pdf';

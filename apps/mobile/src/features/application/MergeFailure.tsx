@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/rows/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
-import { isRetryable } from '../redaction/pdf-downloads';
+import { isRetryable } from '../redaction/server-copy/pdf-downloads';
 import { DocumentMetadata } from './DocumentMetadata';
 
 interface MergeFailureProps {

@@ -7,7 +7,7 @@ import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/screen/BottomSheet';
 import { Text } from '../../ui/Text';
 import { OnlineActionButton } from '../links/OnlineActionButton';
-import { downloadRedactedCopy } from '../redaction/pdf-downloads';
+import { downloadRedactedCopy } from '../redaction/server-copy/pdf-downloads';
 import { useShareFile, type FileWriter } from './use-share-file';
 
 interface VersionSheetProps {

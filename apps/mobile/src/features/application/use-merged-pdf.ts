@@ -1,9 +1,9 @@
 import type { MergeRequest, VaultDocument } from '@vault/domain';
 import { useCallback, useState } from 'react';
 import { useAccount } from '../../account/AccountContext';
-import { downloadPdf } from '../redaction/pdf-downloads';
-import { useTemporaryPdf } from '../redaction/use-temporary-pdf';
-import { waitForBackup } from '../redaction/wait-for-backup';
+import { downloadPdf } from '../redaction/server-copy/pdf-downloads';
+import { useTemporaryPdf } from '../redaction/server-copy/use-temporary-pdf';
+import { waitForBackup } from '../redaction/server-copy/wait-for-backup';
 
 export const MERGE_STAGES = ['backup', 'merge', 'download'] as const;
 

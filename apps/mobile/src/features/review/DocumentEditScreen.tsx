@@ -14,8 +14,11 @@ import { selectCertTypes, selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Screen } from '../../ui/screen/Screen';
 import { useAppLock } from '../lock/AppLockContext';
-import { ReviewRedactionNotice, ReviewRedactionSummary } from '../redaction/ReviewRedactionNotice';
-import { useReviewRedactions } from '../redaction/use-review-redactions';
+import {
+  ReviewRedactionNotice,
+  ReviewRedactionSummary,
+} from '../redaction/detection/ReviewRedactionNotice';
+import { useReviewRedactions } from '../redaction/detection/use-review-redactions';
 import { DetailsSheet } from './form/DetailsSheet';
 import { buildDocumentPatch } from './form/document-patch';
 import { getDocumentValues } from './form/form-values';

@@ -5,8 +5,11 @@ import { useAction } from '../../errors/use-action';
 import { Button } from '../../ui/controls/Button';
 import { Screen } from '../../ui/screen/Screen';
 import { useBottomInset } from '../../ui/screen/use-bottom-inset';
-import { ReviewRedactionNotice, ReviewRedactionSummary } from '../redaction/ReviewRedactionNotice';
-import { useReviewRedactions } from '../redaction/use-review-redactions';
+import {
+  ReviewRedactionNotice,
+  ReviewRedactionSummary,
+} from '../redaction/detection/ReviewRedactionNotice';
+import { useReviewRedactions } from '../redaction/detection/use-review-redactions';
 import { useSharedLinks } from '../vault/use-shared-links';
 import type { ReviewRoute } from './close-review';
 import { DuplicateBanner } from './DuplicateBanner';

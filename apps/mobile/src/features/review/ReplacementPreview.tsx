@@ -19,8 +19,11 @@ import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/tokens';
-import { ReviewRedactionNotice, ReviewRedactionSummary } from '../redaction/ReviewRedactionNotice';
-import { useReviewRedactions } from '../redaction/use-review-redactions';
+import {
+  ReviewRedactionNotice,
+  ReviewRedactionSummary,
+} from '../redaction/detection/ReviewRedactionNotice';
+import { useReviewRedactions } from '../redaction/detection/use-review-redactions';
 import { buildSavedPagesRemoval } from '../scanner/scan-draft';
 import { useSharedLinks } from '../vault/use-shared-links';
 import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';

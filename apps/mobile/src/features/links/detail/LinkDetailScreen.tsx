@@ -9,7 +9,7 @@ import { Screen } from '../../../ui/screen/Screen';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { SheetSectionList } from '../../../ui/sheet/SheetSectionList';
 import { spacing } from '../../../ui/theme/tokens';
-import { SensitiveDataNotice } from '../../redaction/SensitiveDataNotice';
+import { SensitiveDataNotice } from '../../redaction/detection/SensitiveDataNotice';
 import { AvailabilityBadge } from '../AvailabilityBadge';
 import { selectLink } from '../link-selectors';
 import { LinkBadges } from '../LinkBadges';

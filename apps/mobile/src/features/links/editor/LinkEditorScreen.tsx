@@ -5,7 +5,7 @@ import { TextField } from '../../../ui/form/TextField';
 import { Screen } from '../../../ui/screen/Screen';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { SheetContent } from '../../../ui/sheet/SheetContent';
-import { SensitiveDataSummary } from '../../redaction/SensitiveDataSummary';
+import { SensitiveDataSummary } from '../../redaction/detection/SensitiveDataSummary';
 import { OnlineActionButton } from '../OnlineActionButton';
 import { LastDayField } from './LastDayField';
 import { ProtectionFields } from './ProtectionFields';

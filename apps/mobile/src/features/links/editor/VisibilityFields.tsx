@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../../ui/form/SwitchField';
 import { Sheet } from '../../../ui/sheet/Sheet';
-import { SensitiveDataNotice } from '../../redaction/SensitiveDataNotice';
+import { SensitiveDataNotice } from '../../redaction/detection/SensitiveDataNotice';
 import type { LinkForm } from './link-form';
 import { useSensitiveDataProps } from './use-sensitive-data-props';
 

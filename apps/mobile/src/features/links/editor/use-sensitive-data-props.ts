@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import type { SensitiveDataProps } from '../../redaction/use-sensitive-data-check';
+import type { SensitiveDataProps } from '../../redaction/detection/use-sensitive-data-check';
 import { useSelectedDocuments } from '../use-selected-documents';
 import type { LinkForm } from './link-form';
 

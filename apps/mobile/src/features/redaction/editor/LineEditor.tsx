@@ -6,7 +6,7 @@ import { ListRow } from '../../../ui/rows/ListRow';
 import { SheetSectionList } from '../../../ui/sheet/SheetSectionList';
 import { hasOverlap } from '../geometry';
 import { hasRedaction, isCovered } from '../redactions';
-import type { SensitiveKind } from '../sensitive-data';
+import type { SensitiveKind } from '../detection/sensitive-data';
 import { EditorToolbar } from './EditorToolbar';
 import type { Editor } from './use-editor';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../ui/controls/Chip';
 import { spacing } from '../../../ui/theme/tokens';
-import { listKinds } from '../sensitive-data';
+import { listKinds } from '../detection/sensitive-data';
 import type { Editor } from './use-editor';
 
 export function SuggestionChips({ editor }: { editor: Editor }) {

@@ -2,8 +2,12 @@ import { getLineRedaction, type Redaction, type VaultDocument } from '@vault/dom
 import { useState } from 'react';
 import { useRecognizedPages } from '../../../indexing/use-file-index';
 import { addRedactions, hasRedaction, removeRedaction } from '../redactions';
-import { coverRegions, findUncoveredRegions, type SensitiveKind } from '../sensitive-data';
-import { useDetection } from '../use-detections';
+import {
+  coverRegions,
+  findUncoveredRegions,
+  type SensitiveKind,
+} from '../detection/sensitive-data';
+import { useDetection } from '../detection/use-detections';
 import { useRedactionDraft } from './use-redaction-draft';
 
 export const EDITOR_MODES = ['draw', 'pan', 'lines'] as const;

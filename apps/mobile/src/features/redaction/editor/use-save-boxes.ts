@@ -1,7 +1,7 @@
 import { hasOutdatedRedactions, type Redaction, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../../ui/use-confirmation';
-import { listKinds } from '../sensitive-data';
+import { listKinds } from '../detection/sensitive-data';
 import type { Editor } from './use-editor';
 
 /** Returns a function that resolves to the saved boxes, or to `null` if the user keeps editing. */

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../account/AccountContext';
-import { FailureBanner } from '../../errors/FailureBanner';
-import type { ScreenProps } from '../../navigation/routes';
-import { LoadingState } from '../../ui/LoadingState';
-import { Screen } from '../../ui/screen/Screen';
+import { useAccount } from '../../../account/AccountContext';
+import { FailureBanner } from '../../../errors/FailureBanner';
+import type { ScreenProps } from '../../../navigation/routes';
+import { LoadingState } from '../../../ui/LoadingState';
+import { Screen } from '../../../ui/screen/Screen';
 import { downloadRedactedCopy, isRetryable } from './pdf-downloads';
 import { useTemporaryPdf } from './use-temporary-pdf';
 

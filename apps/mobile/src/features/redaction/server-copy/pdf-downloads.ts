@@ -1,7 +1,7 @@
 import type { VaultDocument } from '@vault/domain';
-import type { Account } from '../../account/account';
-import { sendFileRequest } from '../../api/file-requests';
-import { AppError, isRefusal, type Failure } from '../../errors/app-error';
+import type { Account } from '../../../account/account';
+import { sendFileRequest } from '../../../api/file-requests';
+import { AppError, isRefusal, type Failure } from '../../../errors/app-error';
 import { waitForBackup } from './wait-for-backup';
 
 export function isRetryable(failure: Failure): boolean {

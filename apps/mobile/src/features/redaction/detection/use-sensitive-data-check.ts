@@ -1,7 +1,7 @@
 import type { SensitiveRegion, VaultDocument } from '@vault/domain';
-import { useAccount } from '../../account/AccountContext';
-import { useAction, type Action } from '../../errors/use-action';
-import { saveRedactions } from './redactions';
+import { useAccount } from '../../../account/AccountContext';
+import { useAction, type Action } from '../../../errors/use-action';
+import { saveRedactions } from '../redactions';
 import { checkFile, coverRegions, type HidingOptions } from './sensitive-data';
 import { useDetections } from './use-detections';
 

@@ -6,19 +6,19 @@ import {
   createOwner,
   createPosition,
   type Owner,
-} from '../../../test/api-owner';
-import { createPdf } from '../../../test/fixtures/files';
+} from '../../../../test/api-owner';
+import { createPdf } from '../../../../test/fixtures/files';
 import {
   BIRTH_DATE_BOX,
   EMPTY_PAGE,
   PERSONAL_PAGE,
   SALUTATION_BOX,
-} from '../../../test/redaction/fixtures';
-import { waitForCheckedDocument } from '../../../test/redaction/redaction-actions';
-import { renderSignedInApp, renderWithRecognizedPage } from '../../../test/render-app';
-import { importPdf, sharePdf, waitForRecognition } from '../../../test/scanner/scanner-actions';
-import { openTab, pressButton, pressControl, selectOption } from '../../../test/user-actions';
-import { openDocument, waitForDocumentRequest } from '../../../test/vault/vault-actions';
+} from '../../../../test/redaction/fixtures';
+import { waitForCheckedDocument } from '../../../../test/redaction/redaction-actions';
+import { renderSignedInApp, renderWithRecognizedPage } from '../../../../test/render-app';
+import { importPdf, sharePdf, waitForRecognition } from '../../../../test/scanner/scanner-actions';
+import { openTab, pressButton, pressControl, selectOption } from '../../../../test/user-actions';
+import { openDocument, waitForDocumentRequest } from '../../../../test/vault/vault-actions';
 
 let owner: Owner;
 

@@ -1,11 +1,11 @@
 import type { RecognizedPage, VaultDocument } from '@vault/domain';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useAccount } from '../../account/AccountContext';
-import { readRecognizedPages } from '../../indexing/file-indexes';
-import { useFileIndexer } from '../../indexing/FileIndexerProvider';
-import { selectProfile } from '../../store/selectors';
-import { useAppSelector } from '../../store/store';
-import { useToday } from '../../ui/form/use-today';
+import { useAccount } from '../../../account/AccountContext';
+import { readRecognizedPages } from '../../../indexing/file-indexes';
+import { useFileIndexer } from '../../../indexing/FileIndexerProvider';
+import { selectProfile } from '../../../store/selectors';
+import { useAppSelector } from '../../../store/store';
+import { useToday } from '../../../ui/form/use-today';
 import { detectSensitiveData, type Detection, type DetectionOptions } from './sensitive-data';
 
 function useDetectionOptions(): DetectionOptions {

@@ -6,24 +6,28 @@ import {
   getSnapshot,
   uploadFile,
   type Owner,
-} from '../../../test/api-owner';
-import type { FakePlatform } from '../../../test/fakes/fake-platform';
-import { createTesseractTextRecognizer } from '../../../test/fakes/tesseract-text-recognizer';
-import { createPdf, readSample } from '../../../test/fixtures/files';
-import { submitLink } from '../../../test/links/link-actions';
-import { getNewestLink } from '../../../test/links/link-owner';
-import { readPageTexts } from '../../../test/links/read-page-texts';
-import { downloadAsRecipient } from '../../../test/links/recipient';
+} from '../../../../test/api-owner';
+import type { FakePlatform } from '../../../../test/fakes/fake-platform';
+import { createTesseractTextRecognizer } from '../../../../test/fakes/tesseract-text-recognizer';
+import { createPdf, readSample } from '../../../../test/fixtures/files';
+import { submitLink } from '../../../../test/links/link-actions';
+import { getNewestLink } from '../../../../test/links/link-owner';
+import { readPageTexts } from '../../../../test/links/read-page-texts';
+import { downloadAsRecipient } from '../../../../test/links/recipient';
 import {
   EMPTY_PAGE,
   LOWER_BOX,
   PERSONAL_PAGE,
   SALUTATION_BOX,
-} from '../../../test/redaction/fixtures';
-import { createRedactedDocument } from '../../../test/redaction/redaction-actions';
-import { createSignedInPhone, renderApp, renderWithRecognizedPage } from '../../../test/render-app';
-import { enterText, openTab, pressButton, pressControl } from '../../../test/user-actions';
-import { recognizePage } from '../../indexing/page-images';
+} from '../../../../test/redaction/fixtures';
+import { createRedactedDocument } from '../../../../test/redaction/redaction-actions';
+import {
+  createSignedInPhone,
+  renderApp,
+  renderWithRecognizedPage,
+} from '../../../../test/render-app';
+import { enterText, openTab, pressButton, pressControl } from '../../../../test/user-actions';
+import { recognizePage } from '../../../indexing/page-images';
 
 let owner: Owner;
 

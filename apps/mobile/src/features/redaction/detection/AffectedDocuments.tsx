@@ -1,8 +1,8 @@
 import type { VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/routes';
-import { ListRow } from '../../ui/rows/ListRow';
+import { useAppNavigation } from '../../../navigation/routes';
+import { ListRow } from '../../../ui/rows/ListRow';
 
 const PAGE_SIZE = 10;
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FailureBanner } from '../../errors/FailureBanner';
-import { Chip } from '../../ui/controls/Chip';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme/tokens';
+import { FailureBanner } from '../../../errors/FailureBanner';
+import { Chip } from '../../../ui/controls/Chip';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme/tokens';
 import { useSensitiveDataCheck, type SensitiveDataProps } from './use-sensitive-data-check';
 
 /** Belongs in a screen's footer, because `SensitiveDataNotice` can be scrolled out of view. */

@@ -8,7 +8,7 @@ import {
   type SensitiveRegion,
   type VaultDocument,
 } from '@vault/domain';
-import { addRedactions, isCovered } from './redactions';
+import { addRedactions, isCovered } from '../redactions';
 
 const SENSITIVE_KINDS = ['birthDate', 'gender'] as const;
 

@@ -1,9 +1,9 @@
 import { hasOutdatedRedactions, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../errors/ActionButton';
-import { Banner } from '../../ui/Banner';
-import { Sheet } from '../../ui/sheet/Sheet';
-import { SheetContent } from '../../ui/sheet/SheetContent';
+import { ActionButton } from '../../../errors/ActionButton';
+import { Banner } from '../../../ui/Banner';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { AffectedDocuments } from './AffectedDocuments';
 import { listKinds } from './sensitive-data';
 import {

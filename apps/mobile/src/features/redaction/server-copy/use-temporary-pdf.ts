@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useLoader, type Loader } from '../../errors/use-loader';
-import { usePlatform } from '../../platform/PlatformContext';
-import { writeTemporaryPdf } from '../vault/plaintext-files';
+import { useLoader, type Loader } from '../../../errors/use-loader';
+import { usePlatform } from '../../../platform/PlatformContext';
+import { writeTemporaryPdf } from '../../vault/plaintext-files';
 
 export interface TemporaryPdf {
   path: string;

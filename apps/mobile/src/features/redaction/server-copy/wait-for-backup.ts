@@ -1,10 +1,10 @@
 import { isPrivateDocument, type VaultDocument } from '@vault/domain';
-import type { Account } from '../../account/account';
-import { AppError, isRefusal, type Failure } from '../../errors/app-error';
-import { selectDocument } from '../../store/selectors';
-import type { AppStore, RootState } from '../../store/store';
-import { selectIsConnected, selectSyncStatus } from '../../store/sync-selectors';
-import { hasRedaction } from './redactions';
+import type { Account } from '../../../account/account';
+import { AppError, isRefusal, type Failure } from '../../../errors/app-error';
+import { selectDocument } from '../../../store/selectors';
+import type { AppStore, RootState } from '../../../store/store';
+import { selectIsConnected, selectSyncStatus } from '../../../store/sync-selectors';
+import { hasRedaction } from '../redactions';
 
 /**
  * Resolves when the server has every queued edit and upload of `documents`, so that a copy made

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../ui/Banner';
-import { SwitchRow } from '../../ui/rows/SwitchRow';
-import { Sheet } from '../../ui/sheet/Sheet';
-import { Text } from '../../ui/Text';
+import { Banner } from '../../../ui/Banner';
+import { SwitchRow } from '../../../ui/rows/SwitchRow';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { Text } from '../../../ui/Text';
 import type { ReviewRedactions } from './use-review-redactions';
 
 export function ReviewRedactionNotice({ review }: { review: ReviewRedactions }) {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { callApi, createDocument, createOwner, type Owner } from '../../../test/api-owner';
-import { BIRTH_DATE_BOX, EMPTY_PAGE, PERSONAL_PAGE } from '../../../test/redaction/fixtures';
-import { waitForCheckedDocument } from '../../../test/redaction/redaction-actions';
-import { renderWithRecognizedPage } from '../../../test/render-app';
-import { openTab, pressButton } from '../../../test/user-actions';
+import { callApi, createDocument, createOwner, type Owner } from '../../../../test/api-owner';
+import { BIRTH_DATE_BOX, EMPTY_PAGE, PERSONAL_PAGE } from '../../../../test/redaction/fixtures';
+import { waitForCheckedDocument } from '../../../../test/redaction/redaction-actions';
+import { renderWithRecognizedPage } from '../../../../test/render-app';
+import { openTab, pressButton } from '../../../../test/user-actions';
 
 let owner: Owner;
 
