@@ -4,6 +4,7 @@ import type {
   Link,
   LinkPatch,
   PositionPatch,
+  ProfilePatch,
   SessionTokens,
   Snapshot,
   VaultDocument,
@@ -73,6 +74,10 @@ export async function sendFakeReceipt(
 
 export async function getSnapshot(owner: Owner): Promise<Snapshot> {
   return assertSuccess(await sendRequest(owner, 'GET', '/v1/snapshot')).json<Snapshot>();
+}
+
+export async function updateProfile(owner: Owner, patch: ProfilePatch): Promise<void> {
+  assertSuccess(await sendRequest(owner, 'PATCH', '/v1/profile', patch));
 }
 
 export async function createPosition(

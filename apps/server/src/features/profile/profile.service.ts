@@ -1,4 +1,5 @@
 import type { ProfilePatch } from '@vault/domain';
+import { updateLinkExpiries } from '../links/link-expiry';
 import { scheduleAllReminders } from '../reminders/reminders.service';
 import type { MutationContext } from '../sync/mutation';
 import { updateUser } from '../users/users.repository';
@@ -7,6 +8,9 @@ export async function updateProfile(context: MutationContext, patch: ProfilePatc
   if (Object.keys(patch).length === 0) return;
 
   const user = await updateUser(context.transaction, context.user.id, patch);
+  if (user.timeZone !== context.user.timeZone) {
+    await updateLinkExpiries({ ...context, user }, context.user.timeZone);
+  }
   if (patch.timeZone !== undefined || patch.sendReminderEmails !== undefined) {
     await scheduleAllReminders({ ...context, user });
   }
