@@ -7,6 +7,7 @@ import * as billing from './migrations/004-billing';
 import * as reminders from './migrations/005-reminders';
 import * as accountDeletions from './migrations/006-account-deletions';
 import * as operations from './migrations/007-operations';
+import * as fileRetention from './migrations/008-file-retention';
 
 // A static list, so that the production bundle contains the migrations.
 const MIGRATIONS = {
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '005-reminders': reminders,
   '006-account-deletions': accountDeletions,
   '007-operations': operations,
+  '008-file-retention': fileRetention,
 };
 
 /** Safe to run from several processes at once. */

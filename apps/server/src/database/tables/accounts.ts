@@ -24,6 +24,8 @@ interface UsersTable {
   plan: Plan | null;
   planExpiresAt: Timestamp | null;
   snapshotRevision: Generated<number>;
+  /** Until then, an export can still read the files of replaced and deleted documents. */
+  filesRetainedUntil: Timestamp | null;
   createdAt: Timestamp;
 }
 

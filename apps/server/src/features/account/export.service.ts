@@ -8,13 +8,17 @@ import { listReminders } from '../reminders/reminders.repository';
 import { readSnapshot } from '../snapshot/snapshot.service';
 import { createAccessLogEntry } from './export-access-log';
 import { createExportPaths } from './export-paths';
+import { createFileRetainer } from './file-retention';
 import { createZipStream, type ZipEntry, type ZipStream } from './zip-stream';
 
 const recordsSchema = snapshotSchema.omit({ databaseEpoch: true });
 
 type ExportedDocument = Snapshot['documents'][number] & { filePath: string | null };
 
+/** The ZIP holds the account as of this call, whatever the owner changes during the download. */
 export async function createExport(dependencies: Dependencies, user: UserRow): Promise<ZipStream> {
+  const retainFiles = createFileRetainer(dependencies, user.id);
+  await retainFiles();
   const exportedAt = dependencies.clock.getNow();
   const records = await readRecords(dependencies, user.id);
   const recordsJson = Buffer.from(JSON.stringify({ exportedAt, ...records }, null, 2));
@@ -27,7 +31,9 @@ export async function createExport(dependencies: Dependencies, user: UserRow): P
       modifiedAt: exportedAt,
       readChunks: () => [recordsJson],
     },
-    ...records.documents.flatMap((document) => createFileEntry(dependencies, user, document) ?? []),
+    ...records.documents.flatMap(
+      (document) => createFileEntry(dependencies, user, document, retainFiles) ?? [],
+    ),
   ]);
 }
 
@@ -56,10 +62,12 @@ function createFileEntry(
   { encryptedFiles }: Dependencies,
   user: UserRow,
   { id, filePath, fileVersion, sizeBytes, updatedAt }: ExportedDocument,
+  retainFiles: () => Promise<void>,
 ): ZipEntry | null {
   if (filePath === null || sizeBytes === null) return null;
 
   async function* readChunks(): AsyncGenerator<Buffer> {
+    await retainFiles();
     const key = getOriginalKey({ userId: user.id, id, fileVersion });
     const original = await encryptedFiles.openFile(user, key);
     try {
