@@ -8,6 +8,7 @@ import * as reminders from './migrations/005-reminders';
 import * as accountDeletions from './migrations/006-account-deletions';
 import * as operations from './migrations/007-operations';
 import * as fileRetention from './migrations/008-file-retention';
+import * as contactsByName from './migrations/009-contacts-by-name';
 
 // A static list, so that the production bundle contains the migrations.
 const MIGRATIONS = {
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '006-account-deletions': accountDeletions,
   '007-operations': operations,
   '008-file-retention': fileRetention,
+  '009-contacts-by-name': contactsByName,
 };
 
 /** Safe to run from several processes at once. */

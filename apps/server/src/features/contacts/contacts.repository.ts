@@ -36,7 +36,7 @@ export function listUserContacts(database: Database, userId: string): Promise<Co
   return selectContacts(database).where('linkId', 'in', linkIds).execute();
 }
 
-/** A link has one contact per e-mail address. Sending it again updates that contact. */
+/** Updates the contact with the same `email` and `name`. Colleagues can share an address. */
 export function saveContact(
   database: Database,
   visitor: VisitorKey,
@@ -49,8 +49,8 @@ export function saveContact(
       .values({ ...contact, linkId: visitor.linkId })
       .onConflict((conflict) =>
         conflict
-          .columns(['linkId', 'email'])
-          .doUpdateSet({ company, name, note: note ?? undefined }),
+          .columns(['linkId', 'email', 'name'])
+          .doUpdateSet({ company, note: note ?? undefined }),
       )
       .returning('id')
       .executeTakeFirstOrThrow();

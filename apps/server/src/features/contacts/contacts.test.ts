@@ -69,10 +69,21 @@ describe('the contact form', () => {
   it('keeps the note when it is sent again without one', async () => {
     const { owner, link, visitor } = await shareWithContact();
 
-    await visitor.postForm('/contacts', { ...CONTACT_FORM, name: 'Dr Jane Doe', note: '' });
+    await visitor.postForm('/contacts', { ...CONTACT_FORM, company: 'Nordwerk AG', note: '' });
 
     expect((await getContacts(owner, link)).items).toMatchObject([
-      { name: 'Dr Jane Doe', note: 'Hall 4' },
+      { company: 'Nordwerk AG', note: 'Hall 4' },
+    ]);
+  });
+
+  it('keeps both of two colleagues who give the same address', async () => {
+    const { owner, link } = await shareWithContact();
+
+    await createVisitor(server, link).postForm('/contacts', { ...CONTACT_FORM, name: 'John Roe' });
+
+    expect((await getContacts(owner, link)).items).toMatchObject([
+      { name: 'John Roe' },
+      { name: 'Jane Doe' },
     ]);
   });
 
