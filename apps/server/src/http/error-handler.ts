@@ -21,13 +21,13 @@ export function toApiError(error: FastifyError | Error): ApiError {
 
   switch (statusCode) {
     case 400:
-      return new ApiError('invalid_request', 'The request is malformed');
+      return new ApiError('invalid_request', 'The URL or the JSON body is malformed');
     case 413:
       return new ApiError('request_too_large', 'The request body exceeds bodyLimit');
     case 414:
       return new ApiError('not_found', 'A path parameter exceeds maxParamLength');
     case 415:
-      return new ApiError('unsupported_media_type', 'Content-Type is not supported');
+      return new ApiError('unsupported_media_type', 'Content-Type must be application/json');
     default:
       return new ApiError('internal_error', 'The server failed to handle the request');
   }

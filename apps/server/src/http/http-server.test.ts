@@ -36,6 +36,7 @@ describe('requests', () => {
     ['malformed JSON', '{"headline":', 'application/json', '400 invalid_request'],
     ['a __proto__ key', '{"__proto__":{}}', 'application/json', '400 invalid_request'],
     ['300 KB of JSON', `"${'x'.repeat(300_000)}"`, 'application/json', '413 request_too_large'],
+    ['JSON as plain text', '{}', 'text/plain', '415 unsupported_media_type'],
     ['XML', '<profile/>', 'application/xml', '415 unsupported_media_type'],
   ])('with %s are refused', async (_name, body, contentType, expected) => {
     const response = await sendRequest(owner, 'PATCH', '/v1/profile', body, {
@@ -43,6 +44,22 @@ describe('requests', () => {
     });
 
     expect(getOutcome(response)).toBe(expected);
+  });
+
+  it('may have a trailing slash', async () => {
+    expect(getOutcome(await sendRequest(owner, 'GET', '/v1/snapshot/'))).toBe('200');
+  });
+
+  it.each([
+    ['is_private', 'isPrivate', `/v1/documents/${document.id}`],
+    ['PIN', 'pin', `/v1/links/${link.id}`],
+  ])('with the field %s in place of %s are refused', async (name, expectedName, url) => {
+    const response = await sendRequest(owner, 'PATCH', url, { [name]: true });
+
+    expect(response.json()).toEqual({
+      code: 'invalid_request',
+      message: `${name}: expected the field name ${expectedName}`,
+    });
   });
 });
 

@@ -4,7 +4,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import type { z } from 'zod';
 import { ApiError } from './api-error';
 import { sendJsonError } from './error-handler';
-import { parseInput } from './validation';
+import { assertFieldSpelling, parseInput } from './validation';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const SOCKET_IDLE_TIMEOUT_MS = 180_000;
@@ -35,6 +35,7 @@ export function createHttpServer(
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies,
+    routerOptions: { ignoreTrailingSlash: true },
     // Admission control sends this 503, with Retry-After and an error code.
     return503OnClosing: false,
     // A malformed URL fails before any hook runs.
@@ -42,9 +43,11 @@ export function createHttpServer(
       sendUrlError(error, reply.headers(SECURITY_HEADERS)),
   }).withTypeProvider<ZodTypeProvider>();
 
-  server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => ({
-    value: parseInput(schema, input),
-  }));
+  server.removeContentTypeParser('text/plain');
+  server.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: unknown) => {
+    if (httpPart === 'body') assertFieldSpelling(schema, input);
+    return { value: parseInput(schema, input) };
+  });
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendJsonError);
   server.setNotFoundHandler(() => {

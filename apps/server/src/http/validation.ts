@@ -1,8 +1,22 @@
-import { getViolatedRule, idSchema } from '@vault/domain';
+import { getViolatedRule, idSchema, type ValidationRule } from '@vault/domain';
 import { z } from 'zod';
 import { ApiError } from './api-error';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
+
+const RULE_DESCRIPTIONS: Record<ValidationRule, string> = {
+  dateInFuture: 'must not be in the future',
+  endBeforeStart: 'must not precede startMonth',
+  expiryOutOfRange: 'must be within MAX_LINK_DURATION_DAYS from today',
+  invalidCode: 'expected 6 digits',
+  invalidDate: 'expected an existing date from 1900 to 2199 as yyyy-mm-dd',
+  invalidEmail: 'expected an e-mail address',
+  invalidMonth: 'expected a month from 1900 to 2199 as yyyy-mm',
+  invalidPin: 'expected 4 to 6 digits',
+  invalidTimeZone: 'expected an IANA time zone such as Europe/Berlin',
+  nullCharacter: 'must not contain U+0000',
+  validUntilBeforeIssueDate: 'must not precede issueDate',
+};
 
 export const idParamsSchema = z.object({ id: idSchema });
 export const noContentResponse = { 204: z.undefined().describe('Done') };
@@ -14,7 +28,8 @@ function describeIssue(issue: z.core.$ZodIssue): string {
       .map((inner) => ({ ...inner, path: [...issue.path, ...inner.path] }));
     return alternatives.map(describeIssue).join(' or ');
   }
-  return `${issue.path.join('.') || 'body'}: ${getViolatedRule(issue) ?? issue.message}`;
+  const rule = getViolatedRule(issue);
+  return `${issue.path.join('.') || 'body'}: ${rule ? RULE_DESCRIPTIONS[rule] : issue.message}`;
 }
 
 /** Returns the parsed `input`, or throws `invalid_request` naming the invalid fields. */
@@ -23,4 +38,22 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
   if (result.success) return result.data;
   const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
   throw new ApiError('invalid_request', issues.map(describeIssue).join('; '));
+}
+
+/** Unknown fields are ignored, but ignoring `is_private` or `PIN` would expose documents. */
+export function assertFieldSpelling(schema: z.ZodType, body: unknown): void {
+  if (!(schema instanceof z.ZodObject) || typeof body !== 'object' || body === null) return;
+
+  const fieldNames = Object.keys(schema.shape);
+  const namesByFoldedName = new Map(fieldNames.map((name) => [foldFieldName(name), name]));
+  for (const name of Object.keys(body)) {
+    const expectedName = namesByFoldedName.get(foldFieldName(name)) ?? name;
+    if (name !== expectedName) {
+      throw new ApiError('invalid_request', `${name}: expected the field name ${expectedName}`);
+    }
+  }
+}
+
+function foldFieldName(name: string): string {
+  return name.toLowerCase().replace(/[\s_-]/g, '');
 }

@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { emailSchema } from '../validation/fields';
+import { digitsSchema, emailSchema } from '../validation/fields';
 import { tagRule } from '../validation/rules';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 
-export const oneTimeCodeSchema = z
-  .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .refine((code) => /^\d{6}$/.test(code), tagRule('invalidCode'));
+export const oneTimeCodeSchema = digitsSchema.refine(
+  (code) => /^\d{6}$/.test(code),
+  tagRule('invalidCode'),
+);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeCredentialsSchema = z.object({ email: emailSchema, code: oneTimeCodeSchema });

@@ -4,6 +4,7 @@ import {
   calendarDateSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
+  digitsSchema,
   idSchema,
 } from '../validation/fields';
 import { tagRule } from '../validation/rules';
@@ -40,10 +41,7 @@ export const linkSchema = z.object({
   createdAt: z.string(),
 });
 
-export const pinSchema = z
-  .string()
-  .overwrite((pin) => pin.replace(/\s/g, ''))
-  .refine((pin) => /^\d{4,6}$/.test(pin), tagRule('invalidPin'));
+export const pinSchema = digitsSchema.refine((pin) => /^\d{4,6}$/.test(pin), tagRule('invalidPin'));
 
 export const linkFieldsSchema = z.object({
   label: createRequiredTextSchema(MAX_RECIPIENT_NAME_LENGTH),

@@ -35,7 +35,11 @@ it.each([
   ['month', ' 2019-03 ', '2019-03'],
   ['email', " Mara.O'Neill+Jobs@Example.ORG ", "mara.o'neill+jobs@example.org"],
   ['id', '9B1DEB4D-3B7D-4BAD-9BDD-2B0D7B3DCB6D', '9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d'],
+  ['email', 'Jana@Mu\u0308ller.de', 'jana@müller.de'],
   ['pin', '00 42', '0042'],
+  ['pin', '００４２', '0042'],
+  ['pin', '\u202a048–291\u202c', '048291'],
+  ['timeZone', ' Asia/Tokyo ', 'Asia/Tokyo'],
   ['code', '012-345\n', '012345'],
 ] as const)('normalises the %s %j to %j', (schemaName, input, expected) => {
   expect(SCHEMAS[schemaName].parse(input)).toBe(expected);
@@ -50,6 +54,7 @@ it.each([
   ['month', '0019-03', 'invalidMonth'],
   ['email', 'mara@example', 'invalidEmail'],
   ['email', 'mara@example.org\r\n', 'invalidEmail'],
+  ['email', 'jürgen@example.org', 'invalidEmail'],
   ['pin', '123', 'invalidPin'],
   ['pin', '1234567', 'invalidPin'],
   ['code', '12345a', 'invalidCode'],

@@ -36,13 +36,25 @@ export function createOptionalTextSchema(maxLength: number) {
 /** Lower-cased because ids are compared as strings and appear in storage keys. */
 export const idSchema = z.uuid().toLowerCase();
 
+/** Reads full-width digits, and drops the spaces, dashes and invisible marks of pasted text. */
+export const digitsSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((text) => text.replace(/[\s\p{Pd}\p{Cf}]/gu, ''));
+
+/** zod's pattern allows only ASCII letters, which would refuse a domain such as müller.de. */
+function isEmailAddress(email: string): boolean {
+  return z.regexes.email.test(email.replace(/@.*/, (domain) => domain.replace(/\p{L}/gu, 'a')));
+}
+
 export const emailSchema = z
   .string()
   .refine((email) => !/[\r\n]/.test(email), { ...tagRule('invalidEmail'), abort: true })
   .trim()
   .toLowerCase()
+  .normalize('NFC')
   .max(MAX_EMAIL_LENGTH, { abort: true })
-  .refine((email) => z.regexes.email.test(email), tagRule('invalidEmail'))
+  .refine(isEmailAddress, tagRule('invalidEmail'))
   .meta({ format: 'email' });
 
 export const calendarDateSchema = z
@@ -66,7 +78,11 @@ export const calendarMonthSchema = z
 
 export const timeZoneSchema = z
   .string()
+  .trim()
   .max(64, { abort: true })
   .refine((name) => IANAZone.isValidZone(name), tagRule('invalidTimeZone'));
 
-export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+export const sha256Schema = z
+  .string()
+  .toLowerCase()
+  .regex(/^[0-9a-f]{64}$/);

@@ -9,11 +9,17 @@ export function generateLinkToken(
   owner: DataKeyOwner,
   linkId: string,
 ): Pick<LinkRow, 'tokenHash' | 'encryptedToken'> {
-  const token = generateToken();
+  const token = generateAlphanumericToken();
   return {
     tokenHash: hashToken(token),
     encryptedToken: encryptValue(keyring.unwrapDataKey(owner), linkId, Buffer.from(token)),
   };
+}
+
+/** Mail and chat apps drop a final `-` or `_` from a URL, or read `_` as formatting. */
+function generateAlphanumericToken(): string {
+  const token = generateToken();
+  return /[-_]/.test(token) ? generateAlphanumericToken() : token;
 }
 
 export function decryptLinkToken(keyring: Keyring, owner: DataKeyOwner, link: LinkRow): string {

@@ -46,8 +46,12 @@ async function signInAt(time: string): Promise<void> {
 }
 
 describe('a new link', () => {
-  it('has a token of 32 characters', async () => {
-    expect((await createLink(owner)).url).toMatch(/^http:\/\/localhost:3000\/s\/[\w-]{32}$/);
+  it('has a token of 32 letters and digits', async () => {
+    const links = await Promise.all(Array.from({ length: 20 }, () => createLink(owner)));
+
+    expect(links.map(({ url }) => url)).toEqual(
+      Array(20).fill(expect.stringMatching(/^http:\/\/localhost:3000\/s\/[A-Za-z\d]{32}$/)),
+    );
   });
 
   it('lasts 30 days, is live and watermarked, and hides age and gender', async () => {

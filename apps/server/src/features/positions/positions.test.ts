@@ -66,7 +66,7 @@ describe('positions', () => {
 
     expect(response.json()).toEqual({
       code: 'invalid_request',
-      message: 'endMonth: endBeforeStart',
+      message: 'endMonth: must not precede startMonth',
     });
   });
 

@@ -32,9 +32,12 @@ describe('the profile', () => {
   });
 
   it.each([
-    [{ timeZone: 'Europe/Bremen' }, 'timeZone: invalidTimeZone'],
-    [{ birthDate: '1994-02-30' }, 'birthDate: invalidDate'],
-    [{ headline: 'a\0b' }, 'headline: nullCharacter'],
+    [{ timeZone: 'Europe/Bremen' }, 'timeZone: expected an IANA time zone such as Europe/Berlin'],
+    [
+      { birthDate: '23.08.1994' },
+      'birthDate: expected an existing date from 1900 to 2199 as yyyy-mm-dd',
+    ],
+    [{ headline: 'a\0b' }, 'headline: must not contain U+0000'],
   ])('refuses %j', async (patch, message) => {
     const response = await sendRequest(owner, 'PATCH', '/v1/profile', patch);
 

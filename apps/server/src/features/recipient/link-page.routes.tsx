@@ -27,6 +27,9 @@ const CONTACTS_PER_CLIENT: RateLimit = {
   windowSeconds: 3600,
 };
 
+/** A link that was pasted with what followed it in a sentence, such as "." or ")". */
+const TOKEN_WITH_SUFFIX = /^([A-Za-z\d]{32})[^A-Za-z\d]/;
+
 export function registerLinkPageRoutes(
   server: HttpServer,
   dependencies: RecipientDependencies,
@@ -34,6 +37,9 @@ export function registerLinkPageRoutes(
   const { config, database } = dependencies;
 
   server.get<LinkRoute>('/s/:token', async (request, reply) => {
+    const token = TOKEN_WITH_SUFFIX.exec(request.params.token)?.[1];
+    if (token) return reply.redirect(`/s/${token}`, 303);
+
     const visit = await authorizeVisit(dependencies, request);
     await recordAccess(dependencies, reply, visit, 'open');
     const form = (await hasSentContact(database, visit)) ? 'sent' : EMPTY_FORM;
@@ -45,7 +51,7 @@ export function registerLinkPageRoutes(
   });
 
   // After a form error, the address bar holds the form's action, which a restored tab requests.
-  for (const url of ['/s/:token/', '/s/:token/pin', '/s/:token/contacts']) {
+  for (const url of ['/s/:token/pin', '/s/:token/contacts']) {
     server.get<LinkRoute>(url, async (request, reply) => {
       const { linkPath } = await getVisitAttempt(dependencies, request);
       return reply.redirect(linkPath, 303);

@@ -72,6 +72,17 @@ describe('the recipient page', () => {
     expect(body).toContain('Verfügbar bis 6. Februar 2027.');
   });
 
+  it.each(['.', ').', '%3E', '%20Best%20regards', '%E2%80%8B'])(
+    'redirects a link that ends in "%s" to the link',
+    async (suffix) => {
+      const { link, visitor } = await shareDocument(server);
+
+      const { headers } = await visitor.sendRequest(suffix);
+
+      expect(headers.location).toBe(new URL(link.url).pathname);
+    },
+  );
+
   it('has no name in its title or other head elements', async () => {
     const { visitor } = await shareDiploma();
 

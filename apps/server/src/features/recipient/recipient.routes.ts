@@ -26,6 +26,8 @@ export function registerRecipientRoutes(server: HttpServer, dependencies: Depend
     registerSharedDownloadRoutes(scope, recipientDependencies);
     registerPinRoute(scope, recipientDependencies);
     registerPreviewRoute(scope, recipientDependencies);
-    scope.all('/s/*', (_request, reply) => sendUnavailablePage(reply, config));
+    for (const url of ['/s', '/s/*']) {
+      scope.all(url, (_request, reply) => sendUnavailablePage(reply, config));
+    }
   });
 }
