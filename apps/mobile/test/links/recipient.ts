@@ -13,7 +13,8 @@ export function createRecipient({ url }: Link): Recipient {
   let cookie = '';
 
   async function sendRequest(path: string, init: RequestInit = {}): Promise<Response> {
-    const response = await fetch(url + path, { ...init, headers: { cookie }, redirect: 'manual' });
+    const headers = { cookie, 'content-type': 'application/x-www-form-urlencoded' };
+    const response = await fetch(url + path, { ...init, headers, redirect: 'manual' });
     cookie = response.headers.get('set-cookie')?.split(';')[0] ?? cookie;
     return response;
   }
@@ -21,8 +22,10 @@ export function createRecipient({ url }: Link): Recipient {
   return {
     requestPath: sendRequest,
     readPage: async (path = '') => (await sendRequest(path)).text(),
-    submitForm: async (path, fields) =>
-      (await sendRequest(path, { method: 'POST', body: new URLSearchParams(fields) })).status,
+    async submitForm(path, fields) {
+      const body = new URLSearchParams(fields).toString();
+      return (await sendRequest(path, { method: 'POST', body })).status;
+    },
   };
 }
 

@@ -18,8 +18,8 @@ export function setConnected(phone: FakePlatform, isConnected: boolean): void {
 }
 
 /** Resolves to the newest document on the server, once its boxes belong to its stored file. */
-export function waitForCheckedDocument(owner: Owner): Promise<VaultDocument> {
-  return waitFor(async () => {
+export async function waitForCheckedDocument(owner: Owner): Promise<VaultDocument> {
+  return await waitFor(async () => {
     const [document] = (await getSnapshot(owner)).documents;
     if (document?.fileSha256 && document.redactedFileSha256 === document.fileSha256) {
       return document;
