@@ -19,6 +19,10 @@ import {
   listServerDocuments,
 } from '../../test/sync/inspection';
 import { replaceFile, saveDocument, updateDocument } from '../../test/sync/local-edits';
+import { saveRedactions } from '../features/redaction/redactions';
+
+const TOP_BOX = { pageIndex: 0, left: 0, top: 0, width: 1, height: 0.25 };
+const BOTTOM_BOX = { ...TOP_BOX, top: 0.75 };
 
 async function createOfflineFixture() {
   const owner = await createOwner();
@@ -44,6 +48,20 @@ it('merges the offline edits of two phones per field, and the last to arrive win
     { title: 'Second', issuer: 'IHK', issueDate: '2024-04-12' },
   ]);
   expect(listLocalDocuments(otherApp)).toEqual(listLocalDocuments(app));
+});
+
+it('keeps the box of another phone when an offline edit removes a different one', async () => {
+  const owner = await createOwner();
+  const document = await createDocument(owner, { redactions: [TOP_BOX] });
+  const app = await startSyncedApp(owner);
+  app.phone.device.setConnected(false);
+  await saveRedactions(app.account, document, []);
+  const redactions = [TOP_BOX, BOTTOM_BOX];
+  await callApi(owner, 'PATCH', `/v1/documents/${document.id}`, { redactions });
+
+  await reconnectApp(app);
+
+  expect(await listServerDocuments(owner)).toMatchObject([{ redactions: [BOTTOM_BOX] }]);
 });
 
 it('drops an edit of a document that another phone deleted', async () => {

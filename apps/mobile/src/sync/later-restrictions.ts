@@ -8,29 +8,22 @@ import type { OutboxEntry } from '../database/queue-items';
 export function includeLaterRestrictions(entry: OutboxEntry, outbox: OutboxEntry[]): Mutation {
   if (entry.mutation.type !== 'updateDocument') return entry.mutation;
 
-  const body = { ...entry.mutation.body };
+  let { body } = entry.mutation;
   for (const { mutation } of outbox.slice(outbox.indexOf(entry) + 1)) {
     if (mutation.type === 'updateDocument' && mutation.recordId === entry.mutation.recordId) {
-      // An edit that replaces the stored boxes must still remove them.
-      const replacesRedactions = body.redactions !== undefined && !body.keepExistingRedactions;
-      Object.assign(body, pickRestrictions(mutation.body));
-      if (replacesRedactions) body.keepExistingRedactions = false;
+      body = addRestrictions(body, mutation.body);
     }
   }
   return { ...entry.mutation, body };
 }
 
-function pickRestrictions(patch: DocumentPatch): DocumentPatch {
-  const {
-    category,
-    isPrivate,
-    redactions = [],
-    redactedFileSha256,
-    keepExistingRedactions,
-  } = patch;
+function addRestrictions(patch: DocumentPatch, laterPatch: DocumentPatch): DocumentPatch {
+  const { removedRedactions = [] } = patch;
+  const { category, isPrivate, redactions = [], redactedFileSha256 } = laterPatch;
   return {
+    ...patch,
     ...(isPrivate && { isPrivate }),
     ...(category && isPrivateCategory(category) && { category }),
-    ...(redactions.length > 0 && { redactions, redactedFileSha256, keepExistingRedactions }),
+    ...(redactions.length > 0 && { redactions, redactedFileSha256, removedRedactions }),
   };
 }

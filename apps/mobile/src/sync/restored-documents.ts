@@ -26,7 +26,7 @@ export function createDocumentMutation(
     ...(hasRedactionsToSend(document, restored) && {
       redactions,
       redactedFileSha256,
-      keepExistingRedactions: true,
+      removedRedactions: [],
     }),
   };
   if (!restored) {

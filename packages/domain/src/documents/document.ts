@@ -83,8 +83,8 @@ export const documentPatchSchema = documentFieldsSchema
   .extend({
     /** Limits which live links take a new or moved document. Absent: all that match. */
     linkIds: z.array(idSchema).max(1000),
-    /** Adds `redactions` to the stored boxes of the same file instead of replacing them. */
-    keepExistingRedactions: z.boolean(),
+    /** If present, the file's other stored boxes stay. Absent: `redactions` replace them all. */
+    removedRedactions: documentFieldsSchema.shape.redactions,
   })
   .partial();
 

@@ -7,9 +7,11 @@ import {
 
 type RedactionFields = Pick<VaultDocument, 'redactions' | 'redactedFileSha256'>;
 
-function isSameBox(first: Redaction, second: Redaction): boolean {
+function subtractBoxes(boxes: Redaction[], excludedBoxes: Redaction[]): Redaction[] {
   const names = ['pageIndex', 'left', 'top', 'width', 'height'] as const;
-  return names.every((name) => first[name] === second[name]);
+  return boxes.filter(
+    (box) => !excludedBoxes.some((other) => names.every((name) => box[name] === other[name])),
+  );
 }
 
 /** Dropping a box would uncover its text, so beyond the limit whole pages are covered instead. */
@@ -24,20 +26,16 @@ export function resolveRedactions(
   previous: RedactionFields & Pick<VaultDocument, 'fileSha256'>,
   patch: DocumentPatch,
 ): RedactionFields | null {
-  const { redactions, keepExistingRedactions } = patch;
+  const { redactions, removedRedactions } = patch;
   if (!redactions) return null;
   const redactedFileSha256 = patch.redactedFileSha256 ?? previous.fileSha256;
-  if (!keepExistingRedactions || redactedFileSha256 !== previous.redactedFileSha256) {
+  if (!removedRedactions || redactedFileSha256 !== previous.redactedFileSha256) {
     return { redactions, redactedFileSha256 };
   }
 
-  const addedBoxes = redactions.filter(
-    (box) => !previous.redactions.some((other) => isSameBox(box, other)),
-  );
-  return {
-    redactions: limitBoxCount([...previous.redactions, ...addedBoxes]),
-    redactedFileSha256,
-  };
+  const keptBoxes = subtractBoxes(previous.redactions, removedRedactions);
+  const addedBoxes = subtractBoxes(redactions, keptBoxes);
+  return { redactions: limitBoxCount([...keptBoxes, ...addedBoxes]), redactedFileSha256 };
 }
 
 /** Returns `redactedFileSha256` after the upload of `newFileSha256`. */

@@ -15,7 +15,7 @@ import { isLiveForPosition } from '../links/visibility';
 export function createDocument(
   snapshot: Snapshot,
   documentId: string,
-  { linkIds, keepExistingRedactions, ...fields }: DocumentInput,
+  { linkIds, removedRedactions, ...fields }: DocumentInput,
   createdAt: string,
 ): Partial<Snapshot> {
   if (snapshot.documents.some(({ id }) => id === documentId)) return {};
@@ -43,7 +43,7 @@ export function updateDocument(
   const previous = snapshot.documents.find(({ id }) => id === documentId);
   if (!previous) return {};
 
-  const { linkIds, keepExistingRedactions, ...fields } = patch;
+  const { linkIds, removedRedactions, ...fields } = patch;
   const updated = unlinkMissingPosition(snapshot, {
     ...previous,
     ...fields,

@@ -33,8 +33,8 @@ export function saveRedactions(
   const body = {
     redactions,
     redactedFileSha256: document.fileSha256,
-    // A save that removes no box must not erase those that another phone has added meanwhile.
-    keepExistingRedactions: document.redactions.every((box) => hasRedaction(redactions, box)),
+    // The server keeps every other box, including those that another phone has added meanwhile.
+    removedRedactions: document.redactions.filter((box) => !hasRedaction(redactions, box)),
   };
   return saveMutation(services, { type: 'updateDocument', recordId: document.id, body });
 }

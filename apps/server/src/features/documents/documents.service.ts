@@ -35,7 +35,7 @@ export async function saveDocument(
 async function createDocument(
   context: MutationContext,
   id: string,
-  { linkIds, keepExistingRedactions, ...fields }: DocumentInput,
+  { linkIds, removedRedactions, ...fields }: DocumentInput,
 ): Promise<void> {
   const { transaction, user, tier, now } = context;
   const documentCount = await repository.countDocuments(transaction, user.id);
@@ -75,7 +75,7 @@ export async function patchDocument(
   const { transaction, user, now } = context;
   const previous = await repository.getDocument(transaction, user.id, id);
 
-  const { linkIds, positionId, redactions, keepExistingRedactions, ...fields } = patch;
+  const { linkIds, positionId, redactions, removedRedactions, ...fields } = patch;
   const resolved = resolveRedactions(previous, patch);
   const hasNewBoxes = resolved && !isDeepStrictEqual(resolved.redactions, previous.redactions);
   const redactionChanges = resolved && {

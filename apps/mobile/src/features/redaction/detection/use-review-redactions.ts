@@ -17,7 +17,7 @@ export interface ReviewRedactions {
   setKindAccepted: (kind: SensitiveKind, isAccepted: boolean) => void;
   isUnchecked: boolean;
   /** Belongs in the mutation that adds the file to the links, so that it never precedes its boxes. */
-  patch: Pick<DocumentPatch, 'redactions' | 'redactedFileSha256' | 'keepExistingRedactions'>;
+  patch: Pick<DocumentPatch, 'redactions' | 'redactedFileSha256' | 'removedRedactions'>;
 }
 
 /** For a file that is about to appear in `links`. `pages` is `null` until all are recognised. */
@@ -36,7 +36,7 @@ export function useReviewRedactions(
   const patch = {
     redactions: coverRegions(file.redactions, acceptedRegions),
     redactedFileSha256: file.fileSha256,
-    keepExistingRedactions: true,
+    removedRedactions: [],
   };
 
   return {
