@@ -9,6 +9,7 @@ import * as accountDeletions from './migrations/006-account-deletions';
 import * as operations from './migrations/007-operations';
 import * as fileRetention from './migrations/008-file-retention';
 import * as contactsByName from './migrations/009-contacts-by-name';
+import * as uniqueFileVersions from './migrations/010-unique-file-versions';
 
 // A static list, so that the production bundle contains the migrations.
 const MIGRATIONS = {
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '007-operations': operations,
   '008-file-retention': fileRetention,
   '009-contacts-by-name': contactsByName,
+  '010-unique-file-versions': uniqueFileVersions,
 };
 
 /** Safe to run from several processes at once. */

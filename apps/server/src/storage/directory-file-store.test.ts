@@ -32,3 +32,11 @@ it('removes its temporary file when the write fails', async () => {
 
   expect(await readdir(path.join(rootDirectory, 'blocked'))).toEqual(['1.pdf']);
 });
+
+it('removes a directory with its last file', async () => {
+  await fileStore.writeFile('emptied/document/1.pdf', [Buffer.from('content')]);
+
+  await fileStore.deleteFile('emptied/document/1.pdf');
+
+  expect(await readdir(path.join(rootDirectory, 'emptied'))).toEqual([]);
+});

@@ -12,7 +12,7 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     try {
       await writeFileDurably(path.resolve(rootDirectory, key), chunks);
     } catch (error) {
-      if (!isMissingPath(error)) throw error;
+      if (!hasErrorCode(error, 'ENOENT')) throw error;
       throw new StaleFileError(`The directory of key ${key} was deleted during the write`);
     }
   }
@@ -29,6 +29,12 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     };
   }
 
+  async function deleteFile(key: string): Promise<void> {
+    const filePath = path.resolve(rootDirectory, key);
+    await fs.rm(filePath, { force: true });
+    await deleteDirectoryIfEmpty(path.dirname(filePath));
+  }
+
   async function* listFiles(prefix: string): AsyncGenerator<StoredFile> {
     const names = await fs.readdir(path.resolve(rootDirectory, prefix)).catch(ignoreMissingPath);
     for (const name of names ?? []) {
@@ -43,7 +49,7 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
     writeFile,
     openFile,
     listFiles,
-    deleteFile: (key) => fs.rm(path.resolve(rootDirectory, key), { force: true }),
+    deleteFile,
     // maxRetries covers the ENOTEMPTY that a concurrent write causes.
     deletePrefix: (prefix) =>
       fs.rm(path.resolve(rootDirectory, prefix), { force: true, recursive: true, maxRetries: 3 }),
@@ -95,11 +101,19 @@ async function flushDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-function isMissingPath(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ENOENT';
+async function deleteDirectoryIfEmpty(directory: string): Promise<void> {
+  try {
+    await fs.rmdir(directory);
+  } catch (error) {
+    if (!hasErrorCode(error, 'ENOTEMPTY', 'ENOENT')) throw error;
+  }
+}
+
+function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
 }
 
 function ignoreMissingPath(error: unknown): null {
-  if (isMissingPath(error)) return null;
+  if (hasErrorCode(error, 'ENOENT')) return null;
   throw error;
 }

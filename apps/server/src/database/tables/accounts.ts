@@ -26,6 +26,8 @@ interface UsersTable {
   snapshotRevision: Generated<number>;
   /** Until then, an export can still read the files of replaced and deleted documents. */
   filesRetainedUntil: Timestamp | null;
+  /** Exceeds every file version of the user's deleted documents. */
+  minFileVersion: Generated<number>;
   createdAt: Timestamp;
 }
 

@@ -34,7 +34,7 @@ export async function deleteOrphanedFiles(
 
   let deletedCount = 0;
   for (const key of orphanKeys) {
-    // The scan can take hours, during which an upload can have reused the key.
+    // The scan can take hours, and an outdated database allocates the versions of orphans again.
     const directory = key.slice(0, key.lastIndexOf('/') + 1);
     const current = await findOrphans(dependencies, directory, cutoff);
     if (!current.orphanKeys.includes(key)) continue;

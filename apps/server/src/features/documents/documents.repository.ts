@@ -87,14 +87,14 @@ export function updateDocument(
 }
 
 /** Foreign keys remove the document's link items and its reminder. */
-export async function deleteDocument(
+export function deleteDocument(
   database: Database,
   userId: string,
   id: string,
-): Promise<void> {
-  await database
+): Promise<DocumentRow> {
+  return database
     .deleteFrom('documents')
     .where((expression) => expression.and({ id, userId }))
-    .returning('id')
+    .returningAll()
     .executeTakeFirstOrThrow(() => createNotFoundError('document', id));
 }

@@ -11,8 +11,8 @@ import {
 import { ApiError } from '../../http/api-error';
 import { enqueueJob } from '../../jobs/job';
 import { listCertTypes } from '../cert-types/cert-types.repository';
-import { BUILD_TEMPLATE_JOB, DELETE_DOCUMENT_FILES_JOB } from '../files/file-job-types';
-import { enqueueTemplateDeletion } from '../files/file-deletion';
+import { BUILD_TEMPLATE_JOB } from '../files/file-job-types';
+import { deleteDocumentFiles, enqueueTemplateDeletion } from '../files/file-deletion';
 import { addToLiveLinks, removeFromLinks } from '../links/link-contents';
 import { findPosition } from '../positions/positions.repository';
 import { scheduleReminder } from '../reminders/reminders.service';
@@ -105,8 +105,8 @@ export async function deleteDocument(
   { transaction, user }: MutationContext,
   id: string,
 ): Promise<void> {
-  await repository.deleteDocument(transaction, user.id, id);
-  await enqueueJob(transaction, DELETE_DOCUMENT_FILES_JOB, { userId: user.id, documentId: id });
+  const document = await repository.deleteDocument(transaction, user.id, id);
+  await deleteDocumentFiles(transaction, document);
 }
 
 /** A position that was deleted on another phone must not cost the document, so it becomes `null`. */

@@ -1,28 +1,35 @@
-import type { Database } from '../../database/database';
+import type { Database, Transaction } from '../../database/database';
+import type { DocumentRow } from '../../database/tables/records';
 import { enqueueJob } from '../../jobs/job';
 import { DELETE_FILE_JOB } from './file-job-types';
-import { getOriginalKey, getTemplateKey, type StoredVersion } from './file-keys';
+import { getTemplateKey, listReferencedKeys, type StoredVersion } from './file-keys';
+import { raiseMinFileVersion } from './files.repository';
 
-function enqueueFileDeletion(
-  database: Database,
-  { userId, id }: StoredVersion,
-  key: string,
-): Promise<void> {
-  return enqueueJob(database, DELETE_FILE_JOB, { userId, documentId: id, key });
-}
+// No key is written twice, so a deletion job cannot remove a newer file, however late it runs.
 
 export async function enqueueTemplateDeletion(
   database: Database,
   version: StoredVersion,
 ): Promise<void> {
   if (!version.template) return;
-  await enqueueFileDeletion(database, version, getTemplateKey(version, version.template.id));
+  const key = getTemplateKey(version, version.template.id);
+  await enqueueJob(database, DELETE_FILE_JOB, { userId: version.userId, key });
 }
 
 export async function enqueueVersionDeletion(
   database: Database,
   version: StoredVersion,
 ): Promise<void> {
-  await enqueueFileDeletion(database, version, getOriginalKey(version));
-  await enqueueTemplateDeletion(database, version);
+  for (const key of listReferencedKeys(version)) {
+    await enqueueJob(database, DELETE_FILE_JOB, { userId: version.userId, key });
+  }
+}
+
+/** Clients choose document ids, so a deleted id can return. Its file versions must not. */
+export async function deleteDocumentFiles(
+  transaction: Transaction,
+  deletedDocument: DocumentRow,
+): Promise<void> {
+  await raiseMinFileVersion(transaction, deletedDocument);
+  await enqueueVersionDeletion(transaction, deletedDocument);
 }

@@ -3,19 +3,15 @@ import type { DocumentRow } from '../../database/tables/records';
 type FileVersion = Pick<DocumentRow, 'userId' | 'id' | 'fileVersion'>;
 export type StoredVersion = FileVersion & Pick<DocumentRow, 'template'>;
 
-export function getDocumentPrefix(userId: string, documentId: string): `${string}/` {
-  return `${userId}/${documentId}/`;
-}
-
 export function getOriginalKey({ userId, id, fileVersion }: FileVersion): string {
-  return `${getDocumentPrefix(userId, id)}${fileVersion}.pdf`;
+  return `${userId}/${id}/${fileVersion}.pdf`;
 }
 
 export function getTemplateKey(
   { userId, id, fileVersion }: FileVersion,
   templateId: string,
 ): string {
-  return `${getDocumentPrefix(userId, id)}${fileVersion}.${templateId}.template`;
+  return `${userId}/${id}/${fileVersion}.${templateId}.template`;
 }
 
 /** Every stored file of a document. Any other key under its prefix is an orphan. */

@@ -48,6 +48,7 @@ export function listStoredVersions(database: Database, userId: string): Promise<
     .execute();
 }
 
+/** Never returns a version twice for one id, even after a deletion or a restore from backup. */
 export async function allocateFileVersion(
   database: Database,
   { id, userId }: DocumentRow,
@@ -56,7 +57,9 @@ export async function allocateFileVersion(
     .updateTable('documents')
     .set({
       lastAllocatedFileVersion: sql`greatest(
-        "lastAllocatedFileVersion" + 1, (select "minFileVersion" from "serverState")
+        "lastAllocatedFileVersion" + 1,
+        (select "minFileVersion" from "users" where "id" = ${userId}),
+        (select "minFileVersion" from "serverState")
       )`,
     })
     .where((expression) => expression.and({ id, userId }))
@@ -65,17 +68,28 @@ export async function allocateFileVersion(
   return lastAllocatedFileVersion;
 }
 
+export async function raiseMinFileVersion(
+  database: Database,
+  { userId, lastAllocatedFileVersion }: DocumentRow,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set({ minFileVersion: sql`greatest("minFileVersion", ${lastAllocatedFileVersion + 1})` })
+    .where('id', '=', userId)
+    .execute();
+}
+
 /** Resolves to `false` if the row has a template, or another file or redactions than `source`. */
 export async function setMissingTemplate(
   database: Database,
   source: DocumentRow,
   template: StoredTemplate,
 ): Promise<boolean> {
-  const { id, fileVersion, fileSha256, redactions } = source;
+  const { id, userId, fileVersion, fileSha256, redactions } = source;
   const { numUpdatedRows } = await database
     .updateTable('documents')
     .set({ template: JSON.stringify(template) })
-    .where((expression) => expression.and({ id, fileVersion, fileSha256, template: null }))
+    .where((expression) => expression.and({ id, userId, fileVersion, fileSha256, template: null }))
     .where(sql<boolean>`"redactions" = ${JSON.stringify(redactions)}::jsonb`)
     .executeTakeFirst();
   return numUpdatedRows === 1n;

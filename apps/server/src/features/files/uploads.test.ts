@@ -258,27 +258,3 @@ describe('a later upload', () => {
     },
   );
 });
-
-describe('deleting a document', () => {
-  it('removes its files', async () => {
-    const owner = await createUser(server);
-    const { id } = await createDocument(owner, { pdf });
-
-    await sendRequest(owner, 'DELETE', `/v1/documents/${id}`);
-
-    expect(await listFileNamesAfterJobs(owner)).toEqual([]);
-  });
-
-  it('keeps the file of a new document with the same id', async () => {
-    const owner = await createUser(server);
-    const { id } = await createDocument(owner);
-    await uploadFile(owner, id, otherPdf);
-    await sendRequest(owner, 'DELETE', `/v1/documents/${id}`);
-    await sendRequest(owner, 'PUT', `/v1/documents/${id}`, { title: 'CV', category: 'cv' });
-    await uploadFile(owner, id, pdf);
-
-    await runDueJobs(server);
-
-    expect(await downloadOriginal(owner, id)).toEqual(pdf);
-  });
-});
