@@ -27,3 +27,12 @@ it('runs an item that has failed after the others', async () => {
 
   expect(attemptedIds).toEqual(['failing', 'second', 'third', 'failing']);
 });
+
+it('alternates between two failing items, however often one has failed before', async () => {
+  const [first, second] = [{ id: 'first' }, { id: 'second' }];
+  const runBatch = createBatchRunner(({ id }) => Promise.reject(new Error(id)));
+  for (let index = 0; index < 3; index += 1) await expect(runBatch([first])).rejects.toThrow();
+
+  await expect(runBatch([first, second])).rejects.toThrow('second');
+  await expect(runBatch([first, second])).rejects.toThrow('first');
+});

@@ -3,6 +3,11 @@ import { useSelector } from 'react-redux';
 import type { LocalData } from '../database/local-data';
 import type { Failure } from '../errors/app-error';
 
+interface EditFailure {
+  entryId: string;
+  failure: Failure;
+}
+
 /** What the sync engine is doing. Not persisted. */
 interface SyncActivity {
   isConnected: boolean;
@@ -11,6 +16,8 @@ interface SyncActivity {
   /** Why the last attempt failed, while the engine retries with backoff. */
   recordFailure: Failure | null;
   uploadFailure: Failure | null;
+  /** The last transient failure of each outbox entry that had one, the most recent last. */
+  editFailures: EditFailure[];
   /** `progress` is from 0 to 1. */
   activeUpload: { documentId: string; progress: number } | null;
 }
@@ -27,6 +34,7 @@ const INITIAL_ACTIVITY: SyncActivity = {
   hasCheckedEpoch: false,
   recordFailure: null,
   uploadFailure: null,
+  editFailures: [],
   activeUpload: null,
 };
 
@@ -43,11 +51,15 @@ const activitySlice = createSlice({
     activityChanged(state, { payload }: PayloadAction<Partial<SyncActivity>>) {
       Object.assign(state, payload);
     },
+    editFailed(state, { payload }: PayloadAction<EditFailure>) {
+      const otherFailures = state.editFailures.filter(({ entryId }) => entryId !== payload.entryId);
+      state.editFailures = [...otherFailures, payload];
+    },
   },
 });
 
 export const { dataCommitted } = dataSlice.actions;
-export const { activityChanged } = activitySlice.actions;
+export const { activityChanged, editFailed } = activitySlice.actions;
 
 export function createStore(data: LocalData) {
   const store = configureStore({

@@ -1,4 +1,4 @@
-import { isDiscardable, type OutboxEntry } from '../database/queue-items';
+import { isDiscardable, isPending, type OutboxEntry } from '../database/queue-items';
 import type { Failure } from '../errors/app-error';
 import type { RootState } from './store';
 
@@ -15,12 +15,22 @@ export function isDeviceFailure({ code }: Failure): boolean {
   return code === 'disk_full' || code === 'secret_store_failed';
 }
 
-/** Why sync as a whole is interrupted. The failure of a single upload belongs to its document. */
-export function selectSyncFailure({ activity }: RootState): Failure | null {
-  const { isConnected, recordFailure, uploadFailure } = activity;
+function findEditFailure({ activity }: RootState, entries: OutboxEntry[]): Failure | null {
+  const pendingIds = new Set(entries.filter(isPending).map(({ id }) => id));
+  return activity.editFailures.find(({ entryId }) => pendingIds.has(entryId))?.failure ?? null;
+}
+
+/** The failure of an edit that awaits its automatic retry. */
+export function selectEditFailure(state: RootState): Failure | null {
+  return findEditFailure(state, state.data.outbox);
+}
+
+/** Why edits do not reach the server. The failure of a single upload belongs to its document. */
+export function selectSyncFailure(state: RootState): Failure | null {
+  const { isConnected, recordFailure, uploadFailure } = state.activity;
   if (!isConnected) return NETWORK_FAILURE;
   if (uploadFailure && isDeviceFailure(uploadFailure)) return uploadFailure;
-  return recordFailure;
+  return recordFailure ?? selectEditFailure(state);
 }
 
 /** The oldest refused edit that the user can retry or discard. */
@@ -33,7 +43,8 @@ export function selectIsConnected(state: RootState): boolean {
 }
 
 /** Returns a new object, so select it with `shallowEqual`. */
-export function selectSyncStatus({ data, activity }: RootState, recordId: string): SyncStatus {
+export function selectSyncStatus(state: RootState, recordId: string): SyncStatus {
+  const { data, activity } = state;
   const entries = data.outbox.filter(({ mutation }) => mutation.recordId === recordId);
   const uploads = data.uploads.filter(({ documentId }) => documentId === recordId);
   const unsentItems = [...entries, ...uploads].filter(({ isAcknowledged }) => !isAcknowledged);
@@ -45,6 +56,7 @@ export function selectSyncStatus({ data, activity }: RootState, recordId: string
   if (activity.activeUpload?.documentId === recordId) {
     return { syncState: 'uploading', progress: activity.activeUpload.progress };
   }
-  const failure = activity.recordFailure ?? (uploads.length > 0 ? activity.uploadFailure : null);
+  const uploadFailure = uploads.length > 0 ? activity.uploadFailure : null;
+  const failure = activity.recordFailure ?? findEditFailure(state, entries) ?? uploadFailure;
   return failure ? { syncState: 'failed', failure } : { syncState: 'local' };
 }

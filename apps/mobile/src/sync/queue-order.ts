@@ -1,14 +1,28 @@
+import type { Mutation } from '@vault/domain';
 import type { LocalData } from '../database/local-data';
 import { isPending, type OutboxEntry, type QueueItem, type Upload } from '../database/queue-items';
 
-/** Returns the oldest pending entry that no refused entry of the same record precedes. */
-export function findNextEntry(outbox: OutboxEntry[]): OutboxEntry | undefined {
-  const blockedRecordIds = new Set<string>();
+/**
+ * Returns the entries that may be sent in any order: the first unacknowledged one of each record,
+ * unless it is refused or puts a document in a position that has an earlier entry to send.
+ */
+export function findReadyEntries(outbox: OutboxEntry[]): OutboxEntry[] {
+  const seenRecordIds = new Set<string>();
+  const readyEntriesByRecordId = new Map<string, OutboxEntry>();
   for (const entry of outbox) {
-    if (entry.refusal) blockedRecordIds.add(entry.mutation.recordId);
-    if (isPending(entry) && !blockedRecordIds.has(entry.mutation.recordId)) return entry;
+    const { mutation, isAcknowledged, refusal } = entry;
+    if (isAcknowledged || seenRecordIds.has(mutation.recordId)) continue;
+    seenRecordIds.add(mutation.recordId);
+    const positionId = getAssignedPositionId(mutation);
+    const awaitsPosition = positionId !== null && readyEntriesByRecordId.has(positionId);
+    if (!refusal && !awaitsPosition) readyEntriesByRecordId.set(mutation.recordId, entry);
   }
-  return undefined;
+  return [...readyEntriesByRecordId.values()];
+}
+
+function getAssignedPositionId(mutation: Mutation): string | null {
+  if (mutation.type !== 'createDocument' && mutation.type !== 'updateDocument') return null;
+  return mutation.body.positionId ?? null;
 }
 
 /** An upload waits until its document has no outbox entry, so it never overtakes `isPrivate`. */

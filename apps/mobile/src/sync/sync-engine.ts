@@ -4,7 +4,7 @@ import { clearRefusals } from '../store/record-edits';
 import { activityChanged } from '../store/store';
 import { watchState } from '../store/watch-state';
 import { saveDeviceSettings } from './device-settings';
-import { findNextEntry, findReadyUploads } from './queue-order';
+import { findReadyEntries, findReadyUploads } from './queue-order';
 import {
   createDownloadLoop,
   createRecordLoop,
@@ -14,7 +14,7 @@ import {
 import { syncRecords } from './sync-records';
 
 export interface SyncEngine {
-  /** Sends the outbox and stores a snapshot that was requested after this call. */
+  /** Sends what the API accepts of the outbox, and stores a snapshot that was requested after this call. */
   syncRecords: () => Promise<void>;
   /** Like `syncRecords`, but also rejects when an edit of one of `recordIds` remains unsent. */
   flushRecords: (recordIds: string[]) => Promise<void>;
@@ -45,9 +45,9 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
   const subscriptions = [
     watchState(
       store,
-      ({ data }) => findNextEntry(data.outbox),
-      (entry) => {
-        if (entry) recordLoop.requestRun();
+      ({ data }) => findReadyEntries(data.outbox),
+      (entries) => {
+        if (entries.length > 0) recordLoop.requestRun();
       },
     ),
     watchState(store, ({ data }) => findReadyUploads(data), uploadLoop.requestRun),

@@ -2,9 +2,10 @@ import type { VaultDocument } from '@vault/domain';
 import { createBatchRunner } from '../async/batch-runner';
 import { createRetryLoop, type RetryLoop } from '../async/retry-loop';
 import type { Upload } from '../database/queue-items';
-import { toFailure } from '../errors/app-error';
+import { AppError, hasErrorCode, toFailure } from '../errors/app-error';
 import type { AccountServices } from '../store/local-store';
 import { activityChanged, type RootState } from '../store/store';
+import { selectEditFailure } from '../store/sync-selectors';
 import { downloadMissingFile, findDocumentsWithoutFile } from './download-files';
 import { findReadyUploads } from './queue-order';
 import { uploadFile } from './upload-files';
@@ -14,8 +15,19 @@ export function selectCanTransferFiles({ activity }: RootState): boolean {
   return activity.hasCheckedEpoch && activity.recordFailure === null;
 }
 
+/** A failed edit makes the loop retry with backoff, but `runTask` resolves: the others are synced. */
 export function createRecordLoop(services: AccountServices, task: () => Promise<void>): RetryLoop {
-  return createRetryLoop(() => trackFailure(services, 'recordFailure', task));
+  const loop = createRetryLoop(async () => {
+    await trackFailure(services, 'recordFailure', task);
+    const failure = selectEditFailure(services.store.getState());
+    if (failure)
+      throw new AppError('changes_not_synced', `An edit failed with code ${failure.code}`);
+  });
+  const runTask = () =>
+    loop.runTask().catch((error: unknown) => {
+      if (!hasErrorCode(error, 'changes_not_synced')) throw error;
+    });
+  return { ...loop, runTask };
 }
 
 /** `requestSnapshot` follows each batch, because only a snapshot settles an upload's outcome. */

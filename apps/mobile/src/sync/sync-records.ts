@@ -2,14 +2,17 @@ import { fetchSnapshot, sendMutation } from '../api/records-api';
 import type { OutboxEntry, QueueItem } from '../database/queue-items';
 import { isRefusal, toFailure } from '../errors/app-error';
 import type { AccountServices } from '../store/local-store';
-import { activityChanged, type RootState } from '../store/store';
+import { activityChanged, editFailed, type RootState } from '../store/store';
 import { isDeviceFailure } from '../store/sync-selectors';
 import { DEVICE_SETTINGS_RECORD_ID } from './device-settings';
 import { includeLaterRestrictions } from './later-restrictions';
-import { findNextEntry, updateQueueItem } from './queue-order';
+import { findReadyEntries, updateQueueItem } from './queue-order';
 import { reconcileSnapshot } from './reconcile-snapshot';
 
-/** Sends the outbox in order, then stores the snapshot that contains its effects. */
+// Bounds the requests to a server that serves snapshots but fails every write.
+const MAX_FAILED_EDITS_PER_RUN = 3;
+
+/** Sends the outbox, then stores the snapshot that contains its effects. A failed edit stays queued. */
 export async function syncRecords(services: AccountServices): Promise<void> {
   try {
     if (needsSnapshotFirst(services.store.getState())) await refreshSnapshot(services);
@@ -22,7 +25,7 @@ export async function syncRecords(services: AccountServices): Promise<void> {
 }
 
 function needsSnapshotFirst({ activity, data }: RootState): boolean {
-  if (!findNextEntry(data.outbox)) return false;
+  if (findReadyEntries(data.outbox).length === 0) return false;
   // An edit would make a restored record look newer than the phone's copy of it.
   if (!activity.hasCheckedEpoch) return true;
   // An edit that waits for the connection could not include the restrictions queued meanwhile.
@@ -36,14 +39,28 @@ function markApiUnreachable({ commitChanges, platform }: AccountServices): Promi
 }
 
 async function sendOutbox(services: AccountServices): Promise<void> {
-  for (;;) {
-    const entry = findNextEntry(services.store.getState().data.outbox);
-    if (!entry) return;
-    const outcome = await sendEntry(services, entry);
-    await services.commitChanges(({ outbox }) => ({
-      outbox: updateQueueItem(outbox, entry.id, outcome),
-    }));
+  const { commitChanges, store } = services;
+  const failedIds = new Set<string>();
+  while (failedIds.size < MAX_FAILED_EDITS_PER_RUN) {
+    const entry = findNextEntry(store.getState());
+    if (!entry || failedIds.has(entry.id)) return;
+    try {
+      const outcome = await sendEntry(services, entry);
+      await commitChanges(({ outbox }) => ({ outbox: updateQueueItem(outbox, entry.id, outcome) }));
+    } catch (error) {
+      failedIds.add(entry.id);
+      store.dispatch(editFailed({ entryId: entry.id, failure: toFailure(error) }));
+      // Rejects during an outage, so the other entries follow only while the API responds.
+      await refreshSnapshot(services);
+    }
   }
+}
+
+/** Entries that have failed go last and take turns, so that none blocks another record. */
+function findNextEntry({ activity, data }: RootState): OutboxEntry | undefined {
+  const getFailureIndex = ({ id }: OutboxEntry) =>
+    activity.editFailures.findIndex(({ entryId }) => entryId === id);
+  return findReadyEntries(data.outbox).sort((a, b) => getFailureIndex(a) - getFailureIndex(b))[0];
 }
 
 async function sendEntry(

@@ -3,7 +3,7 @@ import { closeAccount, openAccount, type Account } from '../../src/account/accou
 import type { Platform } from '../../src/platform/platform';
 import { readStoredSession, writeStoredSession } from '../../src/session/stored-session';
 import { findDocumentsWithoutFile } from '../../src/sync/download-files';
-import { findNextEntry, findReadyUploads } from '../../src/sync/queue-order';
+import { findReadyEntries, findReadyUploads } from '../../src/sync/queue-order';
 import { createApiSession, type Owner } from '../api-owner';
 import { createFakePlatform, type FakePlatform } from '../fakes/fake-platform';
 import { waitUntil } from './wait-until';
@@ -63,7 +63,7 @@ export function isSettled({ store }: Account): boolean {
   return (
     server !== null &&
     ![...outbox, ...uploads].some(({ isAcknowledged }) => isAcknowledged) &&
-    !findNextEntry(outbox) &&
+    findReadyEntries(outbox).length === 0 &&
     findReadyUploads(state.data).length === 0 &&
     findDocumentsWithoutFile(state).length === 0
   );
