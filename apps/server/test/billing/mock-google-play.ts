@@ -14,6 +14,8 @@ export interface GooglePurchase {
   state: string;
   expiryTime?: string;
   accountId?: string;
+  /** Set instead of `accountId` for a resubscription in the Play Store app. */
+  expiredAccountId?: string;
   linkedPurchaseToken?: string;
   refundableQuantity: number;
   acknowledgementCount: number;
@@ -86,7 +88,8 @@ function getAcknowledgementState({ acknowledgementCount }: GooglePurchase): stri
 }
 
 function toSubscriptionResource(purchase: GooglePurchase) {
-  const { productId, state, expiryTime, accountId, linkedPurchaseToken } = purchase;
+  const { productId, state, expiryTime, accountId, expiredAccountId, linkedPurchaseToken } =
+    purchase;
   return {
     kind: 'androidpublisher#subscriptionPurchaseV2',
     regionCode: 'DE',
@@ -95,6 +98,9 @@ function toSubscriptionResource(purchase: GooglePurchase) {
     lineItems: [{ productId, expiryTime, autoRenewingPlan: {} }],
     linkedPurchaseToken,
     externalAccountIdentifiers: accountId && { obfuscatedExternalAccountId: accountId },
+    outOfAppPurchaseContext: expiredAccountId && {
+      expiredExternalAccountIdentifiers: { obfuscatedExternalAccountId: expiredAccountId },
+    },
   };
 }
 

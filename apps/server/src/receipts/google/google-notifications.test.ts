@@ -109,6 +109,15 @@ it('gives a subscription without an account id to the owner of its linked token'
   expect(await getProfile(owner)).toMatchObject({ tierSource: 'yearly' });
 });
 
+it('grants a resubscription in the Play Store app to the account of the expired one', async () => {
+  const owner = await createUser(server);
+  const purchase = googlePlay.createPurchase({ expiredAccountId: owner.userId });
+
+  await sendSubscriptionNotification(4, purchase);
+
+  expect(await getTier(owner)).toBe('pro');
+});
+
 it('asks for redelivery while the store is unavailable', async () => {
   googlePlay.setFailureStatus(500);
 

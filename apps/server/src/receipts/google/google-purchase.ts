@@ -35,12 +35,16 @@ export function toSubscriptionState(subscription: SubscriptionPurchase): Purchas
   const plan = lineItem && findPlanByProductId(lineItem.productId);
   if (!plan) return null;
 
+  // A resubscription in the Play Store app names only the expired subscription's account.
+  const account =
+    subscription.externalAccountIdentifiers ??
+    subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
   const expiresAt = lineItem.expiryTime ?? null;
   return {
     plan,
     expiresAt,
     isActive: expiresAt !== null && ACTIVE_STATES.includes(subscriptionState),
-    purchaserId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
+    purchaserId: account?.obfuscatedExternalAccountId ?? null,
     replacedPurchaseId: NEVER_PAID_STATES.includes(subscriptionState) ? null : linkedPurchaseToken,
     needsAcknowledgement: subscription.acknowledgementState === UNACKNOWLEDGED_STATE,
   };

@@ -11,14 +11,17 @@ const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 // A token becomes a path segment, so it must be printable ASCII and must not be a dot segment.
 const TOKEN_PATTERN = /^(?!\.+$)[!-~]{1,2000}$/;
 
+const accountSchema = z.object({ obfuscatedExternalAccountId: z.string().optional() });
+
 // The states are plain strings because Google adds new ones.
 const subscriptionSchema = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
   lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.coerce.date().optional() })),
   linkedPurchaseToken: z.string().optional(),
-  externalAccountIdentifiers: z
-    .object({ obfuscatedExternalAccountId: z.string().optional() })
+  externalAccountIdentifiers: accountSchema.optional(),
+  outOfAppPurchaseContext: z
+    .object({ expiredExternalAccountIdentifiers: accountSchema.optional() })
     .optional(),
 });
 
