@@ -14,8 +14,8 @@ export interface StoreTransaction {
 
 export type PurchaseResult =
   | { status: 'purchased'; transaction: StoreTransaction }
-  | { status: 'pending' }
-  | { status: 'cancelled' };
+  /** `scheduled` is a change of subscription that the store applies later. */
+  | { status: 'pending' | 'scheduled' | 'cancelled' };
 
 /** The store's view of this device. The API's tier is the source of truth. */
 interface StoreEntitlement {

@@ -5,13 +5,13 @@ import { createMutex } from '../../async/mutex';
 import type { RetryLoop } from '../../async/retry-loop';
 import { runEach } from '../../async/run-each';
 import { AppError, isRefusal, toFailure } from '../../errors/app-error';
-import type { StoreTransaction } from '../../platform/purchases';
+import type { PurchaseResult, StoreTransaction } from '../../platform/purchases';
 import type { Unsubscribe } from '../../platform/subscription';
 import { selectProfile } from '../../store/selectors';
 import { startResendLoop } from './resend-loop';
 
 /** `unconfirmed`: the store has charged the user, and the API has not confirmed the tier yet. */
-export type PurchaseOutcome = 'purchased' | 'unconfirmed' | 'pending' | 'cancelled' | 'failed';
+export type PurchaseOutcome = PurchaseResult['status'] | 'unconfirmed' | 'failed';
 export type RestoreOutcome = 'restored' | 'nothingToRestore';
 
 /**

@@ -37,6 +37,7 @@ it.each([
 it.each([
   ['cancelled', /^Purchase cancelled/],
   ['pending', /^Your purchase is waiting for approval/],
+  ['scheduled', /^Your new plan starts/],
 ] as const)('explains a %s purchase', async (outcome, expectedMessage) => {
   const phone = await renderPlans();
   phone.purchases.setNextOutcome(outcome);

@@ -42,6 +42,7 @@ export const plans = defineTranslations({
         'Your payment went through, but our server has not confirmed it yet. Pro starts as soon as it does. You will not be charged again.',
       pending:
         'Your purchase is waiting for approval or payment. Pro starts once the store confirms it.',
+      scheduled: 'Your new plan starts by the end of the current billing period.',
       cancelled: 'Purchase cancelled. You were not charged.',
       failed:
         'The store could not complete the purchase. Try again, or choose “Restore purchases” if you have already paid.',
@@ -127,6 +128,7 @@ export const plans = defineTranslations({
         'Ihre Zahlung ist erfolgt, aber unser Server hat sie noch nicht bestätigt. Danach startet Pro sofort. Sie zahlen nicht erneut.',
       pending:
         'Ihr Kauf wartet auf Freigabe oder Zahlung. Pro startet, sobald der Store ihn bestätigt.',
+      scheduled: 'Ihr neuer Tarif beginnt spätestens nach dem laufenden Abrechnungszeitraum.',
       cancelled: 'Kauf abgebrochen. Es wurde nichts berechnet.',
       failed:
         'Der Store konnte den Kauf nicht abschließen. Versuchen Sie es erneut oder wählen Sie „Käufe wiederherstellen“, falls Sie schon bezahlt haben.',

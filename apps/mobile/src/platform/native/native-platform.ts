@@ -14,7 +14,7 @@ import { createNotifications } from './notifications';
 import { pdfRenderer } from './pdf-renderer';
 import { createPdfSource } from './pdf-source';
 import { PdfView } from './PdfView';
-import { purchases } from './purchases';
+import { createPurchases } from './purchases';
 import { secretStore } from './secret-store';
 import { sharing } from './sharing';
 import { sqlDriver } from './sql';
@@ -39,7 +39,7 @@ export function createNativePlatform(): Platform {
     notifications: createNotifications(),
     pdfRenderer,
     pdfSource,
-    purchases,
+    purchases: createPurchases(),
     secretStore,
     sharing,
     sqlDriver,

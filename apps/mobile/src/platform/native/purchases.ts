@@ -1,8 +1,6 @@
 import { PRODUCT_IDS } from '@vault/domain';
 import { Platform } from 'react-native';
 import {
-  ErrorCode,
-  type EventSubscription,
   fetchProducts,
   finishTransaction,
   getAvailablePurchases,
@@ -13,10 +11,10 @@ import {
   purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
-  type RequestPurchaseProps,
   restorePurchases,
 } from 'react-native-iap';
-import type { PurchaseResult, Purchases, StoreTransaction } from '../purchases';
+import type { Purchases, StoreTransaction } from '../purchases';
+import { createPurchaseFlow } from './purchase-flow';
 import { createOffers, createPurchaseRequest, createReceipt } from './purchase-mapping';
 
 const MANAGEMENT_URL =
@@ -53,55 +51,35 @@ function createTransaction(purchase: Purchase): StoreTransaction {
   };
 }
 
-/** The outcome of `requestPurchase` arrives through the listeners, not through its promise. */
-async function runPurchase(sku: string, request: RequestPurchaseProps): Promise<PurchaseResult> {
-  const subscriptions: EventSubscription[] = [];
-  try {
-    const outcome = await new Promise<Purchase | 'pending' | 'cancelled'>((resolve, reject) => {
-      subscriptions.push(
-        purchaseUpdatedListener(
-          (purchase) => {
-            if (purchase.productId !== sku) return;
-            resolve(purchase.purchaseState === 'pending' ? 'pending' : purchase);
-          },
-          // StoreKit answers a repeated purchase with the same unfinished transaction.
-          { dedupeTransactionIOS: false },
-        ),
-        purchaseErrorListener(({ code, message }) => {
-          if (code === ErrorCode.UserCancelled) resolve('cancelled');
-          else if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) {
-            resolve('pending');
-          } else reject(new Error(`Purchase of sku "${sku}" failed with ${code}: ${message}`));
-        }),
-      );
-      requestPurchase(request).catch(reject);
-    });
-    if (typeof outcome === 'string') return { status: outcome };
-    return { status: 'purchased', transaction: createTransaction(outcome) };
-  } finally {
-    for (const subscription of subscriptions) subscription.remove();
-  }
-}
+export function createPurchases(): Purchases {
+  const runPurchaseFlow = createPurchaseFlow({
+    // StoreKit answers a repeated purchase with the same unfinished transaction.
+    onPurchase: (listener) => purchaseUpdatedListener(listener, { dedupeTransactionIOS: false }),
+    onError: purchaseErrorListener,
+  });
 
-export const purchases: Purchases = {
-  async getOffers() {
-    await connectToStore();
-    return createOffers(await getProducts());
-  },
-  async purchase(plan, userId) {
-    await connectToStore();
-    const [products, activePurchases] = await Promise.all([getProducts(), getActivePurchases()]);
-    const request = createPurchaseRequest(plan, userId, { products, activePurchases });
-    return runPurchase(PRODUCT_IDS[plan], request);
-  },
-  async restore() {
-    await connectToStore();
-    await restorePurchases();
-    return (await getActivePurchases()).map(createTransaction);
-  },
-  async getEntitlement() {
-    await connectToStore();
-    const unfinishedTransactions = (await getUnfinishedPurchases()).map(createTransaction);
-    return { unfinishedTransactions, managementUrl: MANAGEMENT_URL };
-  },
-};
+  return {
+    async getOffers() {
+      await connectToStore();
+      return createOffers(await getProducts());
+    },
+    async purchase(plan, userId) {
+      await connectToStore();
+      const [products, activePurchases] = await Promise.all([getProducts(), getActivePurchases()]);
+      const request = createPurchaseRequest(plan, userId, { products, activePurchases });
+      const outcome = await runPurchaseFlow(PRODUCT_IDS[plan], () => requestPurchase(request));
+      if (typeof outcome === 'string') return { status: outcome };
+      return { status: 'purchased', transaction: createTransaction(outcome) };
+    },
+    async restore() {
+      await connectToStore();
+      await restorePurchases();
+      return (await getActivePurchases()).map(createTransaction);
+    },
+    async getEntitlement() {
+      await connectToStore();
+      const unfinishedTransactions = (await getUnfinishedPurchases()).map(createTransaction);
+      return { unfinishedTransactions, managementUrl: MANAGEMENT_URL };
+    },
+  };
+}
