@@ -7,10 +7,9 @@ import {
   launchImageLibrary,
 } from 'react-native-image-picker';
 import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import { v7 as createSortableUuid } from 'uuid';
 import type { Camera } from '../camera';
+import { listScannedPages, movePickedPhotos, moveScannedPages } from './camera-files';
 import { convertUriToPath } from './file-uri';
-import { listDirectory, SCANNED_PAGES_DIRECTORY } from './temporary-files';
 
 const { fs } = BlobUtil;
 
@@ -31,20 +30,11 @@ async function scanImageUris(maxPageCount: number): Promise<string[] | null> {
   }
 }
 
-async function moveScannedPages(uris: string[]): Promise<string[]> {
-  if (!(await fs.exists(SCANNED_PAGES_DIRECTORY))) await fs.mkdir(SCANNED_PAGES_DIRECTORY);
-  return Promise.all(
-    uris.map(async (uri) => {
-      const path = `${SCANNED_PAGES_DIRECTORY}/${createSortableUuid()}.jpg`;
-      await fs.mv(convertUriToPath(uri), path);
-      return path;
-    }),
-  );
-}
-
-function getPhotoPaths({ assets = [], errorCode, errorMessage }: ImagePickerResponse): string[] {
-  if (errorCode) throw new Error(`Image picker failed with ${errorCode}: ${errorMessage ?? ''}`);
-  return assets.flatMap(({ uri }) => (uri ? [convertUriToPath(uri)] : []));
+function importPhotos(response: ImagePickerResponse): Promise<string[]> {
+  const { assets = [], errorCode, errorMessage = '' } = response;
+  if (errorCode) throw new Error(`Image picker failed with ${errorCode}: ${errorMessage}`);
+  const uris = assets.flatMap(({ uri }) => uri ?? []);
+  return movePickedPhotos(fs, uris.map(convertUriToPath));
 }
 
 export const camera: Camera = {
@@ -54,12 +44,13 @@ export const camera: Camera = {
     const uris = await scanImageUris(maxPageCount);
     if (uris === null) return { status: 'unavailable' };
     if (uris.length === 0) return { status: 'cancelled' };
-    return { status: 'scanned', imagePaths: await moveScannedPages(uris) };
+    const imagePaths = await moveScannedPages(fs, uris.map(convertUriToPath));
+    return { status: 'scanned', imagePaths };
   },
-  listScannedPages: async () => (await listDirectory(SCANNED_PAGES_DIRECTORY)).sort(),
+  listScannedPages: () => listScannedPages(fs),
   async takePhoto() {
     const response = await launchCamera({ mediaType: 'photo', saveToPhotos: false });
-    return getPhotoPaths(response)[0] ?? null;
+    return (await importPhotos(response))[0] ?? null;
   },
   async pickPhotos(maxPhotoCount) {
     const response = await launchImageLibrary({
@@ -68,6 +59,6 @@ export const camera: Camera = {
       // Skips a lossy, full-size conversion of HEIC, which the image encoder reads itself.
       assetRepresentationMode: 'current',
     });
-    return getPhotoPaths(response);
+    return importPhotos(response);
   },
 };

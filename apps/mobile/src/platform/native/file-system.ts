@@ -53,7 +53,7 @@ async function appendFile(path: string, sourcePath: string): Promise<void> {
 export function createFileSystem(getRetainedPaths: () => Promise<string[]>): FileSystem {
   return {
     async createTemporaryDirectory() {
-      const path = createTemporaryPath('');
+      const path = createTemporaryPath(fs, '');
       await fs.mkdir(path);
       return path;
     },
@@ -62,7 +62,7 @@ export function createFileSystem(getRetainedPaths: () => Promise<string[]>): Fil
       // scanner, the camera or a share target in front of it still uses a temporary file.
       if (Platform.OS === 'android') await waitUntilActive(AppState);
       // Listed first, so that a file shared in the meantime is either unlisted or retained.
-      const paths = await listTemporaryPaths();
+      const paths = await listTemporaryPaths(fs, Platform.OS);
       const retainedPaths = await getRetainedPaths();
       // The OS keeps entries of its own in these directories, which the app may not delete.
       await Promise.allSettled(

@@ -1,3 +1,4 @@
+import BlobUtil from 'react-native-blob-util';
 import NativeVault from '../../../modules/vault-native/src/NativeVault';
 import type { PdfRenderer } from '../pdf-renderer';
 import { createTemporaryPath } from './temporary-files';
@@ -11,7 +12,7 @@ export const pdfRenderer: PdfRenderer = {
     return pageCount > 0 ? { status: 'readable', pageCount } : { status: 'invalid' };
   },
   async renderPage(pdfPath, pageIndex, maxDimension) {
-    const path = createTemporaryPath('.jpg');
+    const path = createTemporaryPath(BlobUtil.fs, '.jpg');
     const size = await NativeVault.renderPdfPage(
       pdfPath,
       pageIndex,

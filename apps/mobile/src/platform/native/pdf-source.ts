@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { Linking } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import NativeVault from '../../../modules/vault-native/src/NativeVault';
 import type { ImportedFile, PdfSource } from '../pdf-source';
 import { type IncomingPdfs, receiveIncomingPdfs } from './incoming-pdfs';
@@ -7,7 +8,7 @@ import { createTemporaryPath } from './temporary-files';
 
 // The sender chooses the display name, so it never becomes part of a path.
 async function importFile(uri: string): Promise<ImportedFile> {
-  const path = createTemporaryPath('.pdf');
+  const path = createTemporaryPath(BlobUtil.fs, '.pdf');
   return { path, fileName: await NativeVault.importFile(uri, path) };
 }
 

@@ -1,39 +1,45 @@
-import { Platform } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
+import type { PlatformOSType } from 'react-native';
+import type { FS } from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 
-const { fs } = BlobUtil;
-const TEMPORARY_PATH_PREFIX = `${fs.dirs.CacheDir}/temporary-`;
+const TEMPORARY_NAME_PREFIX = 'temporary-';
+
+/** The part of react-native-blob-util's `fs` that lists, moves and deletes files. */
+export interface FileDriver extends Pick<FS, 'exists' | 'ls' | 'mkdir' | 'mv' | 'unlink'> {
+  dirs: Pick<FS['dirs'], 'CacheDir' | 'DocumentDir'>;
+}
 
 /** Outlasts a restart. On Android, InterruptedScanReceiver.kt also writes to it. */
-export const SCANNED_PAGES_DIRECTORY = `${fs.dirs.CacheDir}/scanned-pages`;
+export function getScannedPagesDirectory(fs: FileDriver): string {
+  return `${fs.dirs.CacheDir}/scanned-pages`;
+}
 
 /** Returns an unused path in the cache directory. `suffix` includes the dot of an extension. */
-export function createTemporaryPath(suffix: string): string {
-  return TEMPORARY_PATH_PREFIX + createUuid() + suffix;
+export function createTemporaryPath(fs: FileDriver, suffix: string): string {
+  return `${fs.dirs.CacheDir}/${TEMPORARY_NAME_PREFIX}${createUuid()}${suffix}`;
 }
 
-export async function listDirectory(directory: string): Promise<string[]> {
+export async function listDirectory(
+  fs: FileDriver,
+  directory: string,
+  namePrefix = '',
+): Promise<string[]> {
   if (!(await fs.exists(directory))) return [];
   const names = await fs.ls(directory);
-  return names.map((name) => `${directory}/${name}`);
+  return names.filter((name) => name.startsWith(namePrefix)).map((name) => `${directory}/${name}`);
 }
 
-/** Lists every path at which the app, a library or the OS can have left a plaintext document. */
-export async function listTemporaryPaths(): Promise<string[]> {
-  const cachePaths = await listDirectory(fs.dirs.CacheDir);
+/** Lists where the app, a library or the OS can have left plaintext, apart from scanned pages. */
+export async function listTemporaryPaths(fs: FileDriver, os: PlatformOSType): Promise<string[]> {
+  const { CacheDir, DocumentDir } = fs.dirs;
   // The scanner and the image picker also write to the cache directory on Android.
-  if (Platform.OS === 'android') {
-    return cachePaths.filter((path) => path !== SCANNED_PAGES_DIRECTORY);
+  if (os === 'android') {
+    const cachePaths = await listDirectory(fs, CacheDir);
+    return cachePaths.filter((path) => path !== getScannedPagesDirectory(fs));
   }
 
-  const documentPaths = await listDirectory(fs.dirs.DocumentDir);
-  const sharedPaths = await listDirectory(`${fs.dirs.DocumentDir}/Inbox`);
-  const pickedPaths = await listDirectory(fs.dirs.DocumentDir.replace(/Documents$/, 'tmp'));
-  return [
-    ...cachePaths.filter((path) => path.startsWith(TEMPORARY_PATH_PREFIX)),
-    ...documentPaths.filter((path) => path.includes('/DOCUMENT_SCAN_')),
-    ...sharedPaths,
-    ...pickedPaths,
-  ];
+  const ownPaths = await listDirectory(fs, CacheDir, TEMPORARY_NAME_PREFIX);
+  const sharedPaths = await listDirectory(fs, `${DocumentDir}/Inbox`);
+  const pickedPaths = await listDirectory(fs, DocumentDir.replace(/Documents$/, 'tmp'));
+  return [...ownPaths, ...sharedPaths, ...pickedPaths];
 }

@@ -24,7 +24,18 @@ it.each([
 
 it.each([
   ['Kotlin', RECEIVER_PATH, /DIRECTORY_NAME = "(.+)"/g],
-  ['TypeScript', 'src/platform/native/temporary-files.ts', /PAGES_DIRECTORY = .+\/(.+)`/g],
+  ['TypeScript', 'src/platform/native/temporary-files.ts', /CacheDir\}\/([\w-]+)`/g],
 ])('names the same directory for scanned pages in %s', (_language, filePath, pattern) => {
   expect(findMatches(readProjectFile(filePath), pattern)).toEqual(['scanned-pages']);
+});
+
+it.each([
+  ['DOCUMENT_SCAN_', 'react-native-document-scanner-plugin/ios/DocScanner/FileUtil.swift'],
+  [
+    'rn_image_picker_lib_temp_',
+    'react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+  ],
+])('looks for the file name prefix %s that %s writes', (prefix, libraryPath) => {
+  expect(readProjectFile(path.join(NODE_MODULES, libraryPath))).toContain(`"${prefix}`);
+  expect(readProjectFile('src/platform/native/camera-files.ts')).toContain(`'${prefix}'`);
 });
