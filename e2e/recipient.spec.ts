@@ -44,6 +44,7 @@ const PAGE_OPENERS: Record<string, (page: Page) => Promise<unknown>> = {
   },
   unavailable: (page) => page.goto(`${getTestApiUrl()}/s/unknown`),
   'privacy notice': (page) => page.goto(`${getTestApiUrl()}/privacy`),
+  'account deletion': (page) => page.goto(`${getTestApiUrl()}/account/delete`),
 };
 
 for (const [locale, colorScheme] of [
@@ -106,6 +107,16 @@ test.describe('at 360 px without JavaScript', () => {
     for (const image of await page.getByRole('img').all()) {
       await expect(image).toHaveJSProperty('naturalHeight', 1754);
     }
+  });
+
+  test("a tap on a document's title opens it", async ({ page }) => {
+    await openLink(page);
+    await page
+      .getByRole('listitem')
+      .first()
+      .click({ position: { x: 100, y: 20 } });
+
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Curriculum vitae');
   });
 
   test('the keyboard alone enters the PIN and downloads a document', async ({ page }) => {

@@ -11,11 +11,11 @@ interface LayoutProps {
   context: PageContext;
   /** Appears in link previews and the browser's history, so it must hold no personal data. */
   title: string;
-  isNarrow?: boolean;
+  variant?: 'narrow' | 'columns';
   children: ComponentChildren;
 }
 
-export function Layout({ context, title, isNarrow, children }: LayoutProps) {
+export function Layout({ context, title, variant, children }: LayoutProps) {
   const texts = PAGE_TEXTS[context.locale];
   return (
     <html lang={context.locale}>
@@ -27,8 +27,9 @@ export function Layout({ context, title, isNarrow, children }: LayoutProps) {
         <style dangerouslySetInnerHTML={{ __html: STYLESHEET }} />
       </head>
       <body>
-        <main class={isNarrow ? 'narrow' : undefined}>{children}</main>
+        <main class={variant}>{children}</main>
         <footer>
+          <a href="/">{PRODUCT_NAME}</a>
           <a href="/imprint">{texts.imprint}</a>
           <a href="/privacy">{texts.privacy}</a>
           <a href={`mailto:${context.operator.email}`}>{texts.report}</a>

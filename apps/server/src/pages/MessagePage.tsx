@@ -14,7 +14,7 @@ interface MessagePageProps {
 
 export function MessagePage({ context, heading, text, children }: MessagePageProps) {
   return (
-    <Layout context={context} title={heading} isNarrow>
+    <Layout context={context} title={heading} variant="narrow">
       <Sheet tab={PRODUCT_NAME}>
         <div class="stack">
           <h1>{heading}</h1>

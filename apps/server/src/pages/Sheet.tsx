@@ -6,13 +6,14 @@ interface SheetProps {
   /** Set it when `children` have no heading of their own. */
   isTabHeading?: boolean;
   id?: string;
+  className?: string;
   /** Each child element is one padded row. */
   children: ComponentChildren;
 }
 
-export function Sheet({ tab, isTabHeading, id, children }: SheetProps) {
+export function Sheet({ tab, isTabHeading, id, className, children }: SheetProps) {
   return (
-    <section id={id}>
+    <section id={id} class={className}>
       {isTabHeading ? <h2 class="tab">{tab}</h2> : <p class="tab">{tab}</p>}
       <div class="sheet">{children}</div>
     </section>

@@ -11,12 +11,14 @@ interface Operator {
 
 export interface PageContext {
   locale: Locale;
+  origin: string;
   operator: Operator;
 }
 
 export function getPageContext(request: FastifyRequest, config: Config): PageContext {
   return {
     locale: getRequestLocale(request),
+    origin: config.PUBLIC_URL,
     operator: {
       name: config.OPERATOR_NAME,
       address: config.OPERATOR_ADDRESS,

@@ -3,6 +3,10 @@ import type { Locale } from '@vault/domain';
 export const PRODUCT_NAME = 'Career Vault';
 
 const en = {
+  home: {
+    heading: 'Application documents in one link',
+    text: 'With the Career Vault app, applicants share their certificates and references through a link that expires. To see their documents, open the complete link that you received.',
+  },
   imprint: 'Imprint',
   privacy: 'Privacy notice',
   terms: 'Terms of use',
@@ -32,6 +36,10 @@ const en = {
 };
 
 const de: typeof en = {
+  home: {
+    heading: 'Alle Nachweise in einem Link',
+    text: 'Mit der Career-Vault-App teilen Bewerberinnen und Bewerber ihre Zeugnisse und Nachweise über einen befristeten Link. Um die Unterlagen zu sehen, öffnen Sie den vollständigen Link, den Sie erhalten haben.',
+  },
   imprint: 'Impressum',
   privacy: 'Datenschutz',
   terms: 'Nutzungsbedingungen',

@@ -1,5 +1,6 @@
 import type { Config } from '../../config';
 import type { HttpServer } from '../../http/http-server';
+import { MessagePage } from '../../pages/MessagePage';
 import { getPageContext } from '../../pages/page-context';
 import { registerPageScope } from '../../pages/page-scope';
 import { sendPage } from '../../pages/send-page';
@@ -17,6 +18,17 @@ const LEGAL_PAGES = [
 
 export function registerLegalRoutes(server: HttpServer, config: Config): void {
   registerPageScope(server, config, (scope) => {
+    scope.get('/', (request, reply) => {
+      const context = getPageContext(request, config);
+      const { home, terms } = PAGE_TEXTS[context.locale];
+      return sendPage(
+        reply,
+        <MessagePage context={context} {...home}>
+          <a href="/terms">{terms}</a>
+        </MessagePage>,
+      );
+    });
+
     for (const { name, sections } of LEGAL_PAGES) {
       scope.get(`/${name}`, (request, reply) => {
         const context = getPageContext(request, config);

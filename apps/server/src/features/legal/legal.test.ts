@@ -20,6 +20,10 @@ it.each([
   expect(getPageText(response)).toContain(`${headings} Tresor GmbH\nAm Wall 1, Bremen`);
 });
 
+it('explains the service at the root of its domain', async () => {
+  expect(getPageText(await server.app.inject('/'))).toContain('open the complete link');
+});
+
 it.each(['/imprint', '/privacy', 'mailto:legal@tresor.example'])(
   'links to %s on the unavailable page',
   async (url) => {

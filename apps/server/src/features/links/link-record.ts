@@ -5,6 +5,10 @@ import type { Dependencies } from '../../dependencies';
 import { decryptLinkToken } from './link-secrets';
 import type { LinkWithContents } from './links.repository';
 
+export function getLinkPath(token: string): string {
+  return `/s/${token}`;
+}
+
 export function getLinkRowState(
   { withdrawnAt, expiresAt }: Pick<LinkRow, 'withdrawnAt' | 'expiresAt'>,
   now: Date,
@@ -20,7 +24,7 @@ export function toLinkRecord(
   const { tokenHash, encryptedToken, pinHash, ...fields } = link;
   return {
     ...fields,
-    url: `${config.PUBLIC_URL}/s/${decryptLinkToken(keyring, owner, link)}`,
+    url: config.PUBLIC_URL + getLinkPath(decryptLinkToken(keyring, owner, link)),
     state: getLinkRowState(link, clock.getNow()),
     hasPin: pinHash !== null,
   };

@@ -7,6 +7,7 @@ import { getPageContext } from '../../pages/page-context';
 import { EMPTY_FORM, parseForm } from '../../pages/parse-form';
 import { sendPage } from '../../pages/send-page';
 import { findContactLabel, saveContact } from '../contacts/contacts.repository';
+import { getLinkPath } from '../links/link-record';
 import {
   authorizeVisit,
   createUnavailableError,
@@ -38,7 +39,7 @@ export function registerLinkPageRoutes(
 
   server.get<LinkRoute>('/s/:token', async (request, reply) => {
     const token = TOKEN_WITH_SUFFIX.exec(request.params.token)?.[1];
-    if (token) return reply.redirect(`/s/${token}`, 303);
+    if (token) return reply.redirect(getLinkPath(token), 303);
 
     const visit = await authorizeVisit(dependencies, request);
     await recordAccess(dependencies, reply, visit, 'open');

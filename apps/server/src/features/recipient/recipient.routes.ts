@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
 import { registerPageScope } from '../../pages/page-scope';
+import type { LinkRoute } from './access/authorize-visit';
 import { registerPreviewRoute } from './access/owner-preview.routes';
 import { registerPinRoute } from './access/pin.routes';
 import { sendRecipientError, sendUnavailablePage } from './error-pages';
@@ -16,7 +17,7 @@ export function registerRecipientRoutes(server: HttpServer, dependencies: Depend
 
   registerPageScope(server, config, (scope) => {
     limitRequestsPerAddress(scope, config.RATE_LIMIT_MULTIPLIER);
-    scope.setErrorHandler((error: Error, _request, reply) =>
+    scope.setErrorHandler<Error, LinkRoute>((error, _request, reply) =>
       sendRecipientError(reply, config, error),
     );
 

@@ -1,14 +1,10 @@
 import { hasFeature, idSchema, isDocumentServable } from '@vault/domain';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../../http/api-error';
-import { getLinkRowState } from '../../links/link-record';
+import { getLinkPath, getLinkRowState } from '../../links/link-record';
 import { getEntitlement } from '../../users/entitlement';
 import type { RecipientDependencies } from '../recipient-dependencies';
-import {
-  type SelectedDocument,
-  type SharedLink,
-  type SharedPosition,
-} from './shared-link.repository';
+import type { SelectedDocument, SharedLink, SharedPosition } from './shared-link.repository';
 import { readVisitorCookie, verifyVisitor, type Visitor } from './visitor-cookie';
 
 export interface LinkRoute {
@@ -42,19 +38,28 @@ export class PinRequiredError extends Error {
   }
 }
 
+/** For a visitor who may open the link. It is the same whether or not the document exists. */
+export class DocumentUnavailableError extends ApiError {
+  constructor() {
+    super('not_found', 'The link has no such visible document');
+  }
+}
+
 export function createUnavailableError(): ApiError {
-  return new ApiError('not_found', 'The link or document is not available');
+  return new ApiError('not_found', 'The link is not available');
 }
 
 /**
  * The access check of every recipient route: state, expiry, PIN, selection and privacy, read from
- * the database on each call. Rejects with `not_found` or a `PinRequiredError`.
+ * the database on each call. Rejects with `not_found` or a `PinRequiredError`. A `documentId`
+ * limits `documents` to that one.
  */
 export async function authorizeVisit(
   dependencies: RecipientDependencies,
   request: LinkRequest,
+  documentId?: string,
 ): Promise<Visit> {
-  const { attempt, documents, positions } = await readActiveLink(dependencies, request);
+  const { attempt, documents, positions } = await readActiveLink(dependencies, request, documentId);
   const needsPin = attempt.link.pinHash !== null && !attempt.visitor.hasPinGrant;
   if (needsPin) throw new PinRequiredError(attempt);
   return { ...attempt, positions, documents: documents.filter(isDocumentServable) };
@@ -65,9 +70,15 @@ export async function authorizeDocumentVisit(
   dependencies: RecipientDependencies,
   request: LinkRequest,
 ): Promise<DocumentVisit> {
-  const { documents, positions, ...attempt } = await authorizeVisit(dependencies, request);
-  const document = documents.find(({ id }) => id === request.params.documentId?.toLowerCase());
-  if (!document) throw createUnavailableError();
+  // PostgreSQL would reject a malformed UUID. It becomes `undefined`, which matches no document.
+  const documentId = idSchema.safeParse(request.params.documentId).data;
+  const { documents, positions, ...attempt } = await authorizeVisit(
+    dependencies,
+    request,
+    documentId,
+  );
+  const document = documents.find(({ id }) => id === documentId);
+  if (!document) throw new DocumentUnavailableError();
   return { ...attempt, document };
 }
 
@@ -82,18 +93,17 @@ export async function getVisitAttempt(
 async function readActiveLink(
   { clock, keyring, readSharedLink }: RecipientDependencies,
   request: LinkRequest,
+  documentId?: string,
 ) {
-  const { token, documentId } = request.params;
-  // PostgreSQL rejects a malformed UUID. Without the filter, such an id matches no document.
-  const documentFilter = documentId ? idSchema.safeParse(documentId).data : undefined;
-  const row = await readSharedLink({ token, documentId: documentFilter });
+  const { token } = request.params;
+  const row = await readSharedLink({ token, documentId });
   const now = clock.getNow();
   if (!row || getLinkRowState(row, now) !== 'active') throw createUnavailableError();
 
   const { documents, positions, ...link } = row;
   const attempt: VisitAttempt = {
     link: applyTier(link, now),
-    linkPath: `/s/${token}`,
+    linkPath: getLinkPath(token),
     visitor: verifyVisitor(keyring, link, readVisitorCookie(request), now),
     now,
   };

@@ -6,12 +6,12 @@ import { getRequestLocale } from '../../../http/request-locale';
 import { getPageContext } from '../../../pages/page-context';
 import { sendPage } from '../../../pages/send-page';
 import type { PlaintextStream } from '../../../storage/encrypted-files';
-import type { LinkRoute } from '../access/authorize-visit';
+import { authorizeVisit, type LinkRoute } from '../access/authorize-visit';
 import type { RecipientDependencies } from '../recipient-dependencies';
 import { recordAccess } from '../record-access';
 import { DocumentPage } from '../views/DocumentPage';
 import { RECIPIENT_TEXTS } from '../views/texts';
-import { toDocumentView } from '../views/view-model';
+import { toDocumentView, toLinkView } from '../views/view-model';
 import { getMergedPdf } from './merged-pdf';
 import { getPageImage } from './page-image';
 import { authorizeFileVisit, openSharedFile } from './shared-file';
@@ -20,12 +20,13 @@ import { resolveWatermark, stampPdf } from './stamping';
 export function registerViewRoutes(server: HttpServer, dependencies: RecipientDependencies): void {
   server.get<LinkRoute>('/s/:token/documents/:documentId', async (request, reply) => {
     const visit = await authorizeFileVisit(dependencies, request);
+    const link = toLinkView(await authorizeVisit(dependencies, request));
     await recordAccess(dependencies, reply, visit, 'view');
     return sendPage(
       reply,
       <DocumentPage
         context={getPageContext(request, dependencies.config)}
-        linkPath={visit.linkPath}
+        link={link}
         document={toDocumentView(visit, visit.document)}
         pageSizes={visit.template.pageSizes}
       />,

@@ -5,7 +5,7 @@ import { findLimitError } from '../../merge/merge-limits';
 import { mergeDocuments } from '../../merge/merge.service';
 import {
   authorizeVisit,
-  createUnavailableError,
+  DocumentUnavailableError,
   type LinkRequest,
   type Visit,
 } from '../access/authorize-visit';
@@ -23,7 +23,7 @@ export async function getMergedPdf(
 ): Promise<{ visit: Visit; template: PdfTemplate }> {
   const visit = await authorizeVisit(dependencies, request);
   const { link, documents } = visit;
-  if (documents.length === 0) throw createUnavailableError();
+  if (documents.length === 0) throw new DocumentUnavailableError();
   const limitError = findLimitError(documents);
   if (limitError) throw limitError;
 

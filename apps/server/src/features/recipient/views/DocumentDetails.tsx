@@ -7,7 +7,6 @@ export function DocumentDetails({ document, locale }: { document: DocumentView; 
   return (
     <small>
       {issuer}
-      {issuer && issueDate && ' · '}
       {issueDate && <span>{formatDate(issueDate, locale)}</span>}
     </small>
   );

@@ -1,33 +1,38 @@
 import { Layout } from '../../../pages/Layout';
 import type { PageContext } from '../../../pages/page-context';
+import { Sheet } from '../../../pages/Sheet';
 import type { PageSize } from '../../../pdf/pdf-processor';
 import { DocumentDetails } from './DocumentDetails';
+import { DocumentRow } from './DocumentRow';
 import { RECIPIENT_TEXTS } from './texts';
-import type { DocumentView } from './view-model';
+import type { DocumentView, LinkView } from './view-model';
 
 interface DocumentPageProps {
   context: PageContext;
-  linkPath: string;
+  link: LinkView;
   document: DocumentView;
   pageSizes: PageSize[];
 }
 
-export function DocumentPage({ context, linkPath, document, pageSizes }: DocumentPageProps) {
+export function DocumentPage({ context, link, document, pageSizes }: DocumentPageProps) {
   const texts = RECIPIENT_TEXTS[context.locale];
+  const nextDocument = findNextDocument(link, document);
   return (
     <Layout context={context} title={texts.title}>
-      <header>
-        <h1>{document.title}</h1>
-        <DocumentDetails document={document} locale={context.locale} />
-      </header>
-      <nav class="actions">
-        <a class="button" href={linkPath}>
+      <nav>
+        <a class="button" href={link.path}>
+          <span aria-hidden="true">‹ </span>
           {texts.back}
         </a>
         <a class="button primary" href={`${document.path}/download`}>
           {texts.download}
         </a>
       </nav>
+      <header>
+        {link.profile.displayName && <p class="muted">{link.profile.displayName}</p>}
+        <h1>{document.title}</h1>
+        <DocumentDetails document={document} locale={context.locale} />
+      </header>
       {pageSizes.map(({ width, height }, pageIndex) => {
         const caption = texts.formatPageNumber(pageIndex + 1, pageSizes.length);
         return (
@@ -43,6 +48,18 @@ export function DocumentPage({ context, linkPath, document, pageSizes }: Documen
           </figure>
         );
       })}
+      {nextDocument && (
+        <Sheet tab={texts.next} isTabHeading>
+          <ul>
+            <DocumentRow document={nextDocument} titleId="next" locale={context.locale} />
+          </ul>
+        </Sheet>
+      )}
     </Layout>
   );
+}
+
+function findNextDocument({ groups }: LinkView, current: DocumentView): DocumentView | undefined {
+  const documents = groups.flatMap((group) => group.documents);
+  return documents[documents.findIndex(({ path }) => path === current.path) + 1];
 }

@@ -1,9 +1,9 @@
 import type { Locale } from '@vault/domain';
+import { formatMonth } from '../../../pages/format-date';
 import { Sheet } from '../../../pages/Sheet';
-import { DocumentDetails } from './DocumentDetails';
-import { formatPositionDetails } from './format-details';
+import { DocumentRow } from './DocumentRow';
 import { RECIPIENT_TEXTS } from './texts';
-import type { DocumentView, GroupView } from './view-model';
+import type { GroupView, PeriodView } from './view-model';
 
 interface GroupSheetProps {
   group: GroupView;
@@ -13,7 +13,7 @@ interface GroupSheetProps {
 
 export function GroupSheet({ group: { subject, documents }, groupIndex, locale }: GroupSheetProps) {
   const rows = documents.length > 0 && (
-    <ul class="rows">
+    <ul>
       {documents.map((document, index) => (
         <DocumentRow document={document} titleId={`${groupIndex}-${index}`} locale={locale} />
       ))}
@@ -26,37 +26,25 @@ export function GroupSheet({ group: { subject, documents }, groupIndex, locale }
       </Sheet>
     );
   }
+
+  const { title, organisation, period } = subject;
+  const type = RECIPIENT_TEXTS[locale].positionTypes[subject.type];
   return (
-    <Sheet tab={formatPositionDetails(subject, locale)}>
+    <Sheet className="position" tab={period ? formatPeriod(period, locale) : type}>
       <div>
-        <h2>{subject.title}</h2>
-        {subject.organisation}
+        <h2>{title}</h2>
+        <small>
+          {organisation}
+          {period && subject.type !== 'job' && <span>{type}</span>}
+        </small>
       </div>
       {rows}
     </Sheet>
   );
 }
 
-interface DocumentRowProps {
-  document: DocumentView;
-  titleId: string;
-  locale: Locale;
-}
-
-function DocumentRow({ document, titleId, locale }: DocumentRowProps) {
-  const texts = RECIPIENT_TEXTS[locale];
-  return (
-    <li>
-      <div>
-        <h3 id={titleId}>{document.title}</h3>
-        <DocumentDetails document={document} locale={locale} />
-      </div>
-      <a href={document.path} aria-describedby={titleId}>
-        {texts.view}
-      </a>
-      <a href={`${document.path}/download`} aria-describedby={titleId}>
-        {texts.download}
-      </a>
-    </li>
-  );
+function formatPeriod({ startMonth, endMonth }: PeriodView, locale: Locale): string {
+  const start = formatMonth(startMonth, locale);
+  if (endMonth === null) return RECIPIENT_TEXTS[locale].formatOpenPeriod(start);
+  return endMonth === startMonth ? start : `${start} – ${formatMonth(endMonth, locale)}`;
 }

@@ -1,20 +1,25 @@
 import type { Locale } from '@vault/domain';
-import { formatProfileDetails } from './format-details';
+import { formatDate } from '../../../pages/format-date';
 import { RECIPIENT_TEXTS } from './texts';
 import type { ProfileView } from './view-model';
 
 export function ProfileHeader({ profile, locale }: { profile: ProfileView; locale: Locale }) {
-  const { displayName, headline, contactEmail, contactPhone } = profile;
-  const details = formatProfileDetails(profile, locale);
+  const { displayName, headline, birth, gender, contactEmail, contactPhone } = profile;
+  const texts = RECIPIENT_TEXTS[locale];
   return (
     <header>
-      <h1>{displayName ?? RECIPIENT_TEXTS[locale].title}</h1>
-      {headline && <p class="lead">{headline}</p>}
-      {details && <p>{details}</p>}
-      {(contactEmail ?? contactPhone) && (
-        <p class="actions">
-          {contactEmail && <a href={`mailto:${contactEmail}`}>{contactEmail}</a>}
-          {contactPhone && <a href={toPhoneUrl(contactPhone)}>{contactPhone}</a>}
+      <h1>{displayName ?? texts.profile}</h1>
+      {headline && <p class="muted">{headline}</p>}
+      {birth && <small>{texts.formatBirth(formatDate(birth.date, locale), birth.age)}</small>}
+      {gender && <small>{texts.formatGender(gender)}</small>}
+      {contactEmail && (
+        <p>
+          <a href={`mailto:${contactEmail}`}>{contactEmail}</a>
+        </p>
+      )}
+      {contactPhone && (
+        <p>
+          <a href={toPhoneUrl(contactPhone)}>{contactPhone}</a>
         </p>
       )}
     </header>

@@ -23,8 +23,10 @@ export interface DocumentView {
   issueDate: CalendarDate | null;
 }
 
+export type PeriodView = Pick<Position, 'startMonth' | 'endMonth'>;
+
 export interface PositionView extends Pick<Position, 'type' | 'title' | 'organisation'> {
-  period: Pick<Position, 'startMonth' | 'endMonth'> | null;
+  period: PeriodView | null;
 }
 
 export interface GroupView {
