@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getCalendarDate, isPrivateDocument, type Link, type LinkInput } from '@vault/domain';
 import type { UserRow } from '../src/database/tables/accounts';
 import type { Dependencies } from '../src/dependencies';
-import { findOrCreateUser } from '../src/features/auth/auth.service';
+import { findOrCreateUser } from '../src/features/auth/sign-up';
 import { hashPassword } from '../src/features/auth/passwords';
 import { redeemReceipt } from '../src/features/billing/billing.service';
 import { listDocuments } from '../src/features/documents/documents.repository';
@@ -33,11 +33,12 @@ export async function ensureDemoAccount(dependencies: Dependencies): Promise<Use
   if (existingUser) return existingUser;
 
   // The account gets its address last, so that the next start repeats an interrupted seeding.
-  const user = await dependencies.database
-    .transaction()
-    .execute((transaction) =>
-      findOrCreateUser(dependencies, transaction, `${randomUUID()}@example.org`, 'en'),
-    );
+  const user = await dependencies.database.transaction().execute((transaction) =>
+    findOrCreateUser(dependencies, transaction, {
+      email: `${randomUUID()}@example.org`,
+      locale: 'en',
+    }),
+  );
   await seedRecords(dependencies, user);
   const passwordHash = await hashPassword(password);
   return runMutation(dependencies, user.id, ({ transaction }) =>

@@ -3,6 +3,7 @@ import { createMutex } from '../async/mutex';
 import { deleteUserDatabase, hasUserDatabase } from '../database/user-database';
 import { toFailure, type Failure } from '../errors/app-error';
 import type { Platform } from '../platform/platform';
+import { deletePreviousUser, savePreviousUser } from '../session/previous-users';
 import {
   deleteStoredSession,
   readStoredSession,
@@ -63,10 +64,11 @@ export function createAccountManager(
 
   /** Keeps the database, so that its queue resumes when the same user signs in again. */
   function handleRefusedSession(): void {
-    const expiredEmail = account?.store.getState().data.server?.snapshot.profile.email;
+    const profile = account?.store.getState().data.server?.snapshot.profile;
     void changeState(async () => {
+      if (profile) await savePreviousUser(secretStore, profile);
       await deleteStoredSession(secretStore);
-      return { status: 'signedOut', expiredEmail };
+      return { status: 'signedOut', expiredEmail: profile?.email };
     });
   }
 
@@ -90,7 +92,10 @@ export function createAccountManager(
   async function eraseAccount(): Promise<AccountState> {
     const userId = (await readStoredSession(secretStore))?.userId ?? lastUserId;
     await notifications.cancelAllNotifications();
-    if (userId !== null) await deleteUserDatabase(platform, userId);
+    if (userId !== null) {
+      await deleteUserDatabase(platform, userId);
+      await deletePreviousUser(secretStore, userId);
+    }
     await deleteStoredSession(secretStore);
     return { status: 'signedOut' };
   }

@@ -6,6 +6,7 @@ import {
   type SessionTokens,
 } from '@vault/domain';
 import type { Platform } from '../platform/platform';
+import { findPreviousUserId } from '../session/previous-users';
 import { assertStatus, createPublicClient, parseResponse } from './http-client';
 
 async function requestTokens(
@@ -16,6 +17,15 @@ async function requestTokens(
   return parseResponse(sessionTokensSchema, await createPublicClient(platform).post(url, body));
 }
 
+async function sendSignIn(
+  platform: Platform,
+  url: string,
+  credentials: Credentials,
+): Promise<SessionTokens> {
+  const previousUserId = await findPreviousUserId(platform.secretStore, credentials.email);
+  return requestTokens(platform, url, { ...credentials, previousUserId });
+}
+
 export async function requestCode(platform: Platform, email: string): Promise<void> {
   assertStatus(await createPublicClient(platform).post('/v1/auth/codes', { email }), 202);
 }
@@ -24,11 +34,11 @@ export function requestSession(
   platform: Platform,
   credentials: Credentials,
 ): Promise<SessionTokens> {
-  return requestTokens(platform, '/v1/auth/sessions', credentials);
+  return sendSignIn(platform, '/v1/auth/sessions', credentials);
 }
 
 export function resetPassword(platform: Platform, reset: PasswordReset): Promise<SessionTokens> {
-  return requestTokens(platform, '/v1/auth/password-resets', reset);
+  return sendSignIn(platform, '/v1/auth/password-resets', reset);
 }
 
 export function refreshTokens(platform: Platform, request: RefreshRequest): Promise<SessionTokens> {

@@ -20,8 +20,7 @@ export function createRecordLoop(services: AccountServices, task: () => Promise<
   const loop = createRetryLoop(async () => {
     await trackFailure(services, 'recordFailure', task);
     const failure = selectEditFailure(services.store.getState());
-    if (failure)
-      throw new AppError('changes_not_synced', `An edit failed with code ${failure.code}`);
+    if (failure) throw new AppError('changes_not_synced', `An edit failed with ${failure.code}`);
   });
   const runTask = () =>
     loop.runTask().catch((error: unknown) => {

@@ -18,6 +18,11 @@ async function runSql(databaseUrl: string, sql: string): Promise<{ name: string 
   }
 }
 
+/** A running job changes rows and files, and fails if they disappear. */
+function waitForDueJobs(databaseUrl: string): Promise<void> {
+  return waitUntil(async () => (await runSql(databaseUrl, DUE_JOBS_SQL)).length === 0);
+}
+
 /** Foreign keys are checked at the end of a statement, so within one the order does not matter. */
 function joinIntoOneStatement(statements: string[]): string {
   return `with ${statements.map((sql, index) => `step${index} as (${sql})`).join(', ')} select;`;
@@ -31,6 +36,7 @@ export async function createBackup({
   databaseUrl,
   storageDirectory,
 }: ServerProcess): Promise<() => Promise<void>> {
+  await waitForDueJobs(databaseUrl);
   const rows = await runSql(
     databaseUrl,
     `select quote_ident(tablename) as name from pg_tables where schemaname = 'public'`,
@@ -45,8 +51,7 @@ export async function createBackup({
   await cp(storageDirectory, backupDirectory, { recursive: true });
 
   return async () => {
-    // A job would fail if its rows and files disappeared while it runs.
-    await waitUntil(async () => (await runSql(databaseUrl, DUE_JOBS_SQL)).length === 0);
+    await waitForDueJobs(databaseUrl);
     const deletions = tables.map((table) => `delete from ${table}`);
     const insertions = tables.map(
       (table) => `insert into ${table} overriding system value table backup.${table}`,

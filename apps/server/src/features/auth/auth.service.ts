@@ -1,21 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import type {
-  CodeCredentials,
+  CodeSignIn,
   Locale,
   PasswordCredentials,
   PasswordReset,
   SessionTokens,
 } from '@vault/domain';
-import type { Transaction } from '../../database/database';
-import type { UserRow } from '../../database/tables/accounts';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { RateLimit } from '../../http/rate-limiter';
-import { findOrInsertUser, findUserByEmail, lockUser, updateUser } from '../users/users.repository';
+import { findUserByEmail, lockUser, updateUser } from '../users/users.repository';
 import { consumeCode } from './one-time-codes';
 import { assertUncommonPassword, hashPassword, verifyPassword } from './passwords';
 import { deleteAllSessions } from './sessions.repository';
 import { createSession } from './sessions.service';
+import { findOrCreateUser } from './sign-up';
 
 const PASSWORD_ATTEMPTS_PER_EMAIL: RateLimit = {
   name: 'passwordAttemptsPerEmail',
@@ -25,13 +23,17 @@ const PASSWORD_ATTEMPTS_PER_EMAIL: RateLimit = {
 
 export async function signInWithCode(
   dependencies: Dependencies,
-  { email, code }: CodeCredentials,
+  { email, code, previousUserId }: CodeSignIn,
   locale: Locale,
 ): Promise<SessionTokens> {
   await consumeCode(dependencies, { email, code, purpose: 'signIn' });
 
   return dependencies.database.transaction().execute(async (transaction) => {
-    const user = await findOrCreateUser(dependencies, transaction, email, locale);
+    const user = await findOrCreateUser(dependencies, transaction, {
+      email,
+      locale,
+      previousUserId,
+    });
     return createSession(dependencies, transaction, user);
   });
 }
@@ -58,7 +60,7 @@ export async function signInWithPassword(
 /** Serves sign-up with a password too: an address without an account gets one. */
 export async function resetPassword(
   dependencies: Dependencies,
-  { email, code, password }: PasswordReset,
+  { email, code, password, previousUserId }: PasswordReset,
   locale: Locale,
 ): Promise<SessionTokens> {
   assertUncommonPassword(password);
@@ -67,30 +69,17 @@ export async function resetPassword(
   const passwordHash = await hashPassword(password);
 
   return dependencies.database.transaction().execute(async (transaction) => {
-    const user = await findOrCreateUser(dependencies, transaction, email, locale);
+    const user = await findOrCreateUser(dependencies, transaction, {
+      email,
+      locale,
+      previousUserId,
+    });
     await updateUser(transaction, user.id, {
       passwordHash,
       snapshotRevision: user.snapshotRevision + 1,
     });
     await deleteAllSessions(transaction, user.id);
     return createSession(dependencies, transaction, user);
-  });
-}
-
-export function findOrCreateUser(
-  { clock, keyring }: Dependencies,
-  transaction: Transaction,
-  email: string,
-  locale: Locale,
-): Promise<UserRow> {
-  const id = randomUUID();
-  const wrappedDataKey = keyring.generateWrappedDataKey(id);
-  return findOrInsertUser(transaction, {
-    id,
-    email,
-    locale,
-    wrappedDataKey,
-    createdAt: clock.getNow(),
   });
 }
 
