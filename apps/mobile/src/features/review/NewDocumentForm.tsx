@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { Button } from '../../ui/controls/Button';
 import { Screen } from '../../ui/screen/Screen';
-import { useBottomInset } from '../../ui/screen/use-bottom-inset';
+import { useIsKeyboardOpen } from '../../ui/screen/use-bottom-inset';
 import {
   ReviewRedactionNotice,
   ReviewRedactionSummary,
@@ -47,7 +46,7 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
     renewedDocument,
     hasUserInput: form.hasUserInput,
   });
-  const isKeyboardOpen = useBottomInset() > useSafeAreaInsets().bottom;
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isHighlighted = !recognition.isRunning;
 
   function buildInput(fields: SubmittedFields) {

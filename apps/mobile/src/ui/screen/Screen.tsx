@@ -1,6 +1,6 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/create-styles';
 import { ScrollArea } from './ScrollArea';
@@ -40,7 +40,17 @@ export function Screen({
       <View style={styles.content}>
         {isScrollable ? <ScrollArea>{children}</ScrollArea> : children}
       </View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="always"
+          scrollsToTop={false}
+          style={styles.footer}
+          contentContainerStyle={styles.footerContent}
+        >
+          {footer}
+        </ScrollView>
+      ) : null}
       <View style={[Boolean(footer) && styles.footerInset, { paddingBottom }]} />
     </View>
   );
@@ -48,14 +58,14 @@ export function Screen({
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flex: 1 },
+  content: { flex: 1, minHeight: sizes.row },
+  // With large text a footer can exceed the screen. It then shrinks and scrolls.
   footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    flexGrow: 0,
     borderTopWidth: sizes.border,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   footerInset: { backgroundColor: colors.surface },
 }));

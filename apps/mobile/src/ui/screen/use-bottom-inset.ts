@@ -32,3 +32,7 @@ export function useBottomInset(): number {
   // The reported height includes the home indicator on iOS, but not Android's navigation bar.
   return isIos ? Math.max(keyboardHeight, bottom) : keyboardHeight + bottom;
 }
+
+export function useIsKeyboardOpen(): boolean {
+  return useBottomInset() > useSafeAreaInsets().bottom;
+}
