@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { TextButton } from './controls/TextButton';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
@@ -32,17 +33,8 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
         </View>
         {actions.length > 0 && (
           <View style={styles.actions}>
-            {actions.map(({ label, onPress }) => (
-              <Pressable
-                key={label}
-                role="button"
-                onPress={() => onPress()}
-                style={({ pressed }) => [styles.action, pressed && styles.pressed]}
-              >
-                <Text variant="label" color={color} style={styles.actionLabel}>
-                  {label}
-                </Text>
-              </Pressable>
+            {actions.map((action) => (
+              <TextButton key={action.label} color={color} isUnderlined {...action} />
             ))}
           </View>
         )}
@@ -51,7 +43,7 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   banner: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, borderRadius: radii.sheet },
   info: { backgroundColor: colors.accentMuted },
   danger: { backgroundColor: colors.dangerMuted },
@@ -62,13 +54,4 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     marginLeft: -spacing.sm,
     marginBottom: -spacing.sm,
   },
-  action: {
-    minHeight: sizes.touchTarget,
-    maxWidth: '100%',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.control,
-  },
-  actionLabel: { textDecorationLine: 'underline' },
-  pressed: { backgroundColor: colors.surface },
 }));

@@ -1,7 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from './Icon';
-import type { IconName } from './icons';
 import { createStyles } from './theme/create-styles';
 import { useTheme } from './theme/use-theme';
 
@@ -12,18 +11,11 @@ interface DocumentThumbnailProps {
   uri?: string | null;
   /** Shows a lock and never loads `uri`. */
   isPrivate?: boolean;
-  /** Shown when there is no `uri`. */
-  icon?: IconName;
   width?: number;
 }
 
 /** A page with a folded corner. The corner is masked in the surface colour, so it needs a sheet. */
-export function DocumentThumbnail({
-  uri,
-  isPrivate = false,
-  icon = 'file-text',
-  width = 40,
-}: DocumentThumbnailProps) {
+export function DocumentThumbnail({ uri, isPrivate = false, width = 40 }: DocumentThumbnailProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const height = Math.round(width * A4_HEIGHT_RATIO);
@@ -33,7 +25,7 @@ export function DocumentThumbnail({
       {uri && !isPrivate ? (
         <Image source={{ uri }} resizeMethod="resize" style={{ width, height }} />
       ) : (
-        <Icon name={isPrivate ? 'lock' : icon} color={isPrivate ? 'textMuted' : 'accent'} />
+        <Icon name={isPrivate ? 'lock' : 'file-text'} color={isPrivate ? 'textMuted' : 'accent'} />
       )}
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path d={`M${foldLeft} 0H${width}V${FOLD_SIZE}H${foldLeft}z`} fill={colors.surface} />

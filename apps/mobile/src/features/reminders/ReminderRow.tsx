@@ -1,6 +1,6 @@
 import {
+  addDays,
   countDaysBetween,
-  getExpiringThreshold,
   hasFeature,
   isExpired,
   isReminderDismissed,
@@ -17,16 +17,43 @@ import { useAppNavigation } from '../../navigation/routes';
 import { saveMutation } from '../../store/record-edits';
 import { useTier } from '../../store/use-tier';
 import { Badge } from '../../ui/Badge';
-import { Chip } from '../../ui/controls/Chip';
+import { TextButton } from '../../ui/controls/TextButton';
 import { ListRow } from '../../ui/rows/ListRow';
+import { RowActions } from '../../ui/rows/RowActions';
 import { RowFooter } from '../../ui/rows/RowFooter';
+import { Text } from '../../ui/Text';
 import { WrapRow } from '../../ui/WrapRow';
 import type { Certificate } from './group-reminders';
-import { LeadTimeControl } from './LeadTimeControl';
+import { LeadTimeButton } from './LeadTimeButton';
+import { needsRenewal } from './needs-renewal';
 
 interface ReminderRowProps {
   certificate: Certificate;
   today: CalendarDate;
+}
+
+function DaysLeftBadge({ certificate, today }: ReminderRowProps) {
+  const { t } = useTranslation();
+  const { validUntil } = certificate;
+  const tone = needsRenewal(certificate, today) ? 'danger' : 'neutral';
+  const label = isExpired(validUntil, today)
+    ? t('vault.expired')
+    : t('reminders.daysLeft', { count: countDaysBetween(today, validUntil) });
+
+  return <Badge tone={tone} icon="calendar-clock" label={label} />;
+}
+
+function ReminderDate({ certificate, today }: ReminderRowProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const reminderDate = addDays(certificate.validUntil, -certificate.reminderLeadDays);
+  if (reminderDate < today) return null;
+
+  return (
+    <Text variant="secondary" color="textMuted" isTabular>
+      {t('reminders.scheduledFor', { date: formatDate(reminderDate) })}
+    </Text>
+  );
 }
 
 export const ReminderRow = memo(function ReminderRow({ certificate, today }: ReminderRowProps) {
@@ -36,7 +63,7 @@ export const ReminderRow = memo(function ReminderRow({ certificate, today }: Rem
   const navigation = useAppNavigation();
   const { id, title, validUntil } = certificate;
   const isDismissed = isReminderDismissed(certificate);
-  const hasLeadTime =
+  const hasReminder =
     hasFeature(useTier(), 'reminders') && !isDismissed && !isExpired(validUntil, today);
   const updateAction = useAction((body: DocumentPatch) =>
     saveMutation(account, { type: 'updateDocument', recordId: id, body }),
@@ -47,50 +74,40 @@ export const ReminderRow = memo(function ReminderRow({ certificate, today }: Rem
       <ListRow
         title={title}
         subtitle={t('vault.validUntil', { date: formatDate(validUntil) })}
-        hasChevron
         onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}
       >
-        <DaysLeftBadge certificate={certificate} today={today} />
+        <WrapRow>
+          <DaysLeftBadge certificate={certificate} today={today} />
+          {hasReminder && <ReminderDate certificate={certificate} today={today} />}
+        </WrapRow>
       </ListRow>
-      <RowFooter>
-        {hasLeadTime && (
-          <LeadTimeControl
+      <RowActions>
+        {!isDismissed && (
+          <TextButton
+            label={t('reminders.addRenewal')}
+            accessibilityHint={title}
+            onPress={() => navigation.navigate('Scanner', { renewedDocumentId: id })}
+          />
+        )}
+        <TextButton
+          label={t(isDismissed ? 'reminders.undoDismissal' : 'reminders.dismiss')}
+          accessibilityHint={title}
+          onPress={() =>
+            updateAction.start({ reminderDismissedFor: isDismissed ? null : validUntil })
+          }
+        />
+        {hasReminder && (
+          <LeadTimeButton
             certificate={certificate}
-            today={today}
             onChange={(reminderLeadDays) => updateAction.start({ reminderLeadDays })}
           />
         )}
-        <WrapRow>
-          {!isDismissed && (
-            <Chip
-              icon="scan-line"
-              label={t('reminders.addRenewal')}
-              accessibilityHint={title}
-              onPress={() => navigation.navigate('Scanner', { renewedDocumentId: id })}
-            />
-          )}
-          <Chip
-            icon={isDismissed ? 'bell' : 'bell-off'}
-            label={t(isDismissed ? 'reminders.undoDismissal' : 'reminders.dismiss')}
-            accessibilityHint={title}
-            onPress={() =>
-              updateAction.start({ reminderDismissedFor: isDismissed ? null : validUntil })
-            }
-          />
-        </WrapRow>
-        <FailureBanner failure={updateAction.failure} />
-      </RowFooter>
+      </RowActions>
+      {updateAction.failure && (
+        <RowFooter>
+          <FailureBanner failure={updateAction.failure} />
+        </RowFooter>
+      )}
     </>
   );
 });
-
-function DaysLeftBadge({ certificate, today }: ReminderRowProps) {
-  const { t } = useTranslation();
-  const { validUntil } = certificate;
-  const isUrgent = validUntil <= getExpiringThreshold(today) && !isReminderDismissed(certificate);
-  const label = isExpired(validUntil, today)
-    ? t('vault.expired')
-    : t('reminders.daysLeft', { count: countDaysBetween(today, validUntil) });
-
-  return <Badge tone={isUrgent ? 'danger' : 'neutral'} icon="calendar-clock" label={label} />;
-}

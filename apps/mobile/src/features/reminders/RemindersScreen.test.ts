@@ -4,7 +4,7 @@ import {
   expectScheduledTimes,
   renderAppWithCertificate,
 } from '../../../test/reminders/reminder-app';
-import { openTab, pressButton, pressControl } from '../../../test/user-actions';
+import { openTab, pressButton, selectOption } from '../../../test/user-actions';
 
 it('lists certificates by days left', async () => {
   const { owner, phone } = await renderAppWithCertificate({ validUntil: '2027-01-08' });
@@ -36,7 +36,7 @@ it('applies a new lead time to the notification and the server', async () => {
   const { owner, phone } = await renderAppWithCertificate({ validUntil: '2027-04-10' });
   await openTab('Reminders');
 
-  await pressControl('radio', '7 days');
+  await selectOption('30 days before', '7 days before');
 
   await expectScheduledTimes(phone, ['2027-04-03T09:00:00+02:00']);
   await waitFor(async () =>
@@ -113,7 +113,7 @@ describe('on the free tier', () => {
 
   it('shows the days left without a lead time', async () => {
     expect(await screen.findByText('40 days left')).toBeOnTheScreen();
-    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+    expect(screen.queryByText('30 days before')).not.toBeOnTheScreen();
   });
 
   it('opens the plans from the banner', async () => {

@@ -1,4 +1,5 @@
 import {
+  addMonths,
   compareIsoStrings,
   getExpiringThreshold,
   isExpired,
@@ -7,7 +8,9 @@ import {
   type VaultDocument,
 } from '@vault/domain';
 
-const GROUP_NAMES = ['expired', 'expiring', 'later', 'dismissed'] as const;
+// `longExpired` is separate, so that a scanned backlog does not precede the next expiry.
+const GROUP_NAMES = ['expired', 'expiring', 'later', 'longExpired', 'dismissed'] as const;
+const LONG_EXPIRED_MONTH_COUNT = 12;
 
 export type Certificate = VaultDocument & { validUntil: CalendarDate };
 
@@ -23,12 +26,14 @@ function hasValidUntil(document: VaultDocument): document is Certificate {
 /** Returns the non-empty groups, each sorted by days left. */
 export function groupReminders(documents: VaultDocument[], today: CalendarDate): ReminderGroup[] {
   const expiringThreshold = getExpiringThreshold(today);
+  const longExpiredThreshold = addMonths(today, -LONG_EXPIRED_MONTH_COUNT);
   const certificates = documents
     .filter(hasValidUntil)
     .sort((left, right) => compareIsoStrings(left.validUntil, right.validUntil));
 
   function getGroupName(certificate: Certificate): ReminderGroup['name'] {
     if (isReminderDismissed(certificate)) return 'dismissed';
+    if (certificate.validUntil < longExpiredThreshold) return 'longExpired';
     if (isExpired(certificate.validUntil, today)) return 'expired';
     return certificate.validUntil <= expiringThreshold ? 'expiring' : 'later';
   }

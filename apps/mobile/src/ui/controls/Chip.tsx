@@ -10,11 +10,9 @@ interface ChipProps {
   /** Set for a filter, and omitted for a one-tap suggestion. */
   isSelected?: boolean;
   icon?: IconName;
-  /** Tells screen readers which row a repeated chip belongs to. */
-  accessibilityHint?: string;
 }
 
-export function Chip({ label, onPress, isSelected, icon, accessibilityHint }: ChipProps) {
+export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
   const iconName = isSelected ? 'check' : icon;
@@ -22,7 +20,6 @@ export function Chip({ label, onPress, isSelected, icon, accessibilityHint }: Ch
     <Pressable
       role="button"
       aria-selected={isSelected}
-      accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >

@@ -13,14 +13,11 @@ interface SelectFieldProps<Values extends FieldValues, Output, Value> extends Fi
   options: readonly SelectOption<Value>[];
   /** Adds a first option with this label, which sets the value to `null`. */
   nullLabel?: string;
-  /** Called after the user's choice is stored, but not after `setValue`. */
-  onSelect?: (value: Value | null) => void;
 }
 
 export function SelectField<Values extends FieldValues, Output, Value extends string | number>({
   options,
   nullLabel,
-  onSelect,
   ...fieldProps
 }: SelectFieldProps<Values, Output, Value>) {
   const { t } = useTranslation();
@@ -30,7 +27,6 @@ export function SelectField<Values extends FieldValues, Output, Value extends st
   function selectValue(selectedValue: Value | null) {
     setValue(selectedValue);
     setIsOpen(false);
-    onSelect?.(selectedValue);
   }
 
   return (
