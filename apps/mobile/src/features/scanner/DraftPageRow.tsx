@@ -60,36 +60,40 @@ export function DraftPageRow({ page, pageIndex, isLast, isDisabled, onEdit }: Dr
   return (
     <Row>
       <DraftPageThumbnail page={page} />
-      <View>
+      <View style={styles.controls}>
         <Text variant="rowTitle" isTabular style={styles.title}>
           {t('scanner.page', { pageNumber })}
         </Text>
         <View style={styles.buttons}>
-          <IconButton
-            icon="arrow-up"
-            label={t('scanner.movePageUp', { pageNumber })}
-            isDisabled={isDisabled || pageIndex === 0}
-            onPress={() => onEdit((pages) => moveItem(pages, page.id, pageIndex - 1))}
-          />
-          <IconButton
-            icon="arrow-down"
-            label={t('scanner.movePageDown', { pageNumber })}
-            isDisabled={isDisabled || isLast}
-            onPress={() => onEdit((pages) => moveItem(pages, page.id, pageIndex + 1))}
-          />
-          <IconButton
-            icon="rotate-cw"
-            label={t('scanner.rotatePage', { pageNumber })}
-            isDisabled={isDisabled}
-            onPress={() => onEdit((pages) => rotatePage(pages, page.id))}
-          />
-          <IconButton
-            icon="trash"
-            color="danger"
-            label={t('scanner.deletePage', { pageNumber })}
-            isDisabled={isDisabled}
-            onPress={() => void confirmDeletion()}
-          />
+          <View style={styles.buttonPair}>
+            <IconButton
+              icon="arrow-up"
+              label={t('scanner.movePageUp', { pageNumber })}
+              isDisabled={isDisabled || pageIndex === 0}
+              onPress={() => onEdit((pages) => moveItem(pages, page.id, pageIndex - 1))}
+            />
+            <IconButton
+              icon="arrow-down"
+              label={t('scanner.movePageDown', { pageNumber })}
+              isDisabled={isDisabled || isLast}
+              onPress={() => onEdit((pages) => moveItem(pages, page.id, pageIndex + 1))}
+            />
+          </View>
+          <View style={styles.buttonPair}>
+            <IconButton
+              icon="rotate-cw"
+              label={t('scanner.rotatePage', { pageNumber })}
+              isDisabled={isDisabled}
+              onPress={() => onEdit((pages) => rotatePage(pages, page.id))}
+            />
+            <IconButton
+              icon="trash"
+              color="danger"
+              label={t('scanner.deletePage', { pageNumber })}
+              isDisabled={isDisabled}
+              onPress={() => void confirmDeletion()}
+            />
+          </View>
         </View>
       </View>
     </Row>
@@ -98,8 +102,7 @@ export function DraftPageRow({ page, pageIndex, isLast, isDisabled, onEdit }: Dr
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   thumbnail: {
-    flex: 1,
-    maxWidth: 160,
+    width: 120,
     aspectRatio: 1,
     padding: spacing.xs,
     borderRadius: radii.sheet,
@@ -107,5 +110,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   image: { flex: 1 },
   title: { paddingLeft: spacing.md },
-  buttons: { flexDirection: 'row' },
+  controls: { flex: 1 },
+  // On a narrow screen the pairs wrap, so that the thumbnail stays legible.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  buttonPair: { flexDirection: 'row' },
 }));

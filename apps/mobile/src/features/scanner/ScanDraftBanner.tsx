@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
-import { spacing } from '../../ui/theme/tokens';
 import { useScanDraft } from './use-scan-draft';
 
 /** Leads back to a scan that was kept for later or interrupted by the app's termination. */
@@ -14,16 +12,10 @@ export function ScanDraftBanner() {
 
   const resumeScan = () => navigation.navigate('Scanner', draft.target);
   return (
-    <View style={styles.container}>
-      <Banner
-        icon="scan-line"
-        message={t('scanner.unsavedPages', { count: draft.pages.length })}
-        actions={[{ label: t('scanner.resumeScan'), onPress: resumeScan }]}
-      />
-    </View>
+    <Banner
+      icon="scan-line"
+      message={t('scanner.unsavedPages', { count: draft.pages.length })}
+      actions={[{ label: t('scanner.resumeScan'), onPress: resumeScan }]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -29,6 +29,7 @@ function ScannerIntroduction({ isDenied }: { isDenied: boolean }) {
 }
 
 export function ScannerScreen(screenProps: ScreenProps<'Scanner'>) {
+  const { t } = useTranslation();
   const { params } = screenProps.route;
   const scanner = useScanner(screenProps);
   const { captureAction, pages, permission, progress } = scanner;
@@ -61,7 +62,7 @@ export function ScannerScreen(screenProps: ScreenProps<'Scanner'>) {
           scanner.isLoaded && progress === null ? (
             <ScannerIntroduction isDenied={permission === 'denied'} />
           ) : (
-            <LoadingState />
+            <LoadingState message={progress === null ? undefined : t('scanner.storingPages')} />
           )
         }
         ListFooterComponent={pages.length > 0 ? <ScannerButtons scanner={scanner} /> : null}

@@ -1,14 +1,15 @@
 import type { VaultDocument } from '@vault/domain';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/controls/Button';
-import { SearchField } from '../../ui/controls/SearchField';
 import { EmptyState } from '../../ui/EmptyState';
 import { useToday } from '../../ui/form/use-today';
 import { SheetList } from '../../ui/sheet/SheetList';
+import { ScanDraftBanner } from '../scanner/ScanDraftBanner';
 import { usePullToRefresh } from '../sync-status/use-pull-to-refresh';
 import { filterDocuments, type DocumentFilter } from './document-filters';
 import { DocumentRow } from './DocumentRow';
+import { DocumentSearchField } from './DocumentSearchField';
 import { FilterChips } from './FilterChips';
 import { PendingRemovalBanner } from './PendingRemovalBanner';
 import { useDocumentSearch } from './use-document-search';
@@ -21,27 +22,28 @@ export function DocumentList({ isVaultEmpty }: { isVaultEmpty: boolean }) {
   const refreshProps = usePullToRefresh();
   const pendingRemovals = usePendingRemovals();
   const [query, setQuery] = useState('');
+  const [resetCount, setResetCount] = useState(0);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [filters, setFilters] = useState<DocumentFilter[]>([]);
-  // Mounting rows takes far longer than matching, so the next keystroke may interrupt it.
-  const matches = useDocumentSearch(useDeferredValue(query), isSearchFocused);
+  const matches = useDocumentSearch(query, isSearchFocused);
   const documents = filterDocuments(matches, filters, useToday());
 
   function showAllDocuments(): void {
     setQuery('');
     setFilters([]);
+    setResetCount(resetCount + 1);
   }
 
   const header = (
     <>
+      <ScanDraftBanner />
       {pendingRemovals.map((removal) => (
         <PendingRemovalBanner key={removal.document.id} removal={removal} />
       ))}
       {!isVaultEmpty && (
-        <SearchField
-          label={t('vault.search')}
-          value={query}
-          onChange={setQuery}
+        <DocumentSearchField
+          key={resetCount}
+          onQueryChange={setQuery}
           onFocusChange={setIsSearchFocused}
         />
       )}

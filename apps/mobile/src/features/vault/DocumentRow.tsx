@@ -5,6 +5,7 @@ import { useThumbnailUri } from '../../indexing/use-file-index';
 import { useAppNavigation } from '../../navigation/routes';
 import { DocumentThumbnail } from '../../ui/DocumentThumbnail';
 import { ListRow } from '../../ui/rows/ListRow';
+import { Text } from '../../ui/Text';
 import { DocumentStatus } from './DocumentStatus';
 
 export const DocumentRow = memo(function DocumentRow({ document }: { document: VaultDocument }) {
@@ -13,16 +14,21 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: V
   const { id, title, issuer, issueDate, fileSha256 } = document;
   const isPrivate = isPrivateDocument(document);
   const thumbnailUri = useThumbnailUri(isPrivate ? null : fileSha256);
-  const nonBreakingDate = issueDate && formatDate(issueDate).replaceAll(' ', '\u00A0');
 
   return (
     <ListRow
       title={title}
-      subtitle={[issuer, nonBreakingDate].filter(Boolean).join(' · ')}
+      subtitle={issuer}
       leading={<DocumentThumbnail uri={thumbnailUri} isPrivate={isPrivate} />}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}
     >
-      <DocumentStatus document={document} />
+      <DocumentStatus document={document} isCompact>
+        {issueDate !== null && (
+          <Text variant="secondary" color="textMuted" isTabular>
+            {formatDate(issueDate)}
+          </Text>
+        )}
+      </DocumentStatus>
     </ListRow>
   );
 });

@@ -48,7 +48,7 @@ it('shows a document from another phone after a pull to refresh', async () => {
   const list = screen.getByTestId('document-list');
   await fireEventAsync(within(list).UNSAFE_getByType(RefreshControl), 'refresh');
 
-  expect(await findRow('Reference')).toHaveTextContent(/Backed up/);
+  expect(await findRow('Reference')).toBeVisible();
 });
 
 it.each([
@@ -70,11 +70,17 @@ describe('a row', () => {
     await waitFor(() => expect(rows.map((row) => row.findAllByType(Image).length)).toEqual([0, 1]));
   });
 
+  it('has a labelled icon once its document is backed up', async () => {
+    await renderOfflineVault({ documents: [REFERENCE] }, TEXTS);
+
+    expect(within(await findRow('Reference')).getByLabelText('Backed up')).toBeVisible();
+  });
+
   it.each([
-    [{ isPrivate: true }, 'CertificateBacked upPrivate'],
-    [{ validUntil: '2027-01-06' }, 'CertificateBacked upExpired'],
-    [{ validUntil: '2027-01-07' }, 'CertificateBacked upValid until 7 Jan 2027'],
-    [{ validUntil: '2027-04-08' }, 'CertificateBacked up'],
+    [{ isPrivate: true }, 'CertificatePrivate'],
+    [{ validUntil: '2027-01-06' }, 'CertificateExpired'],
+    [{ validUntil: '2027-01-07' }, 'CertificateValid until 7 Jan 2027'],
+    [{ validUntil: '2027-04-08' }, 'Certificate'],
     [{ fileSha256: null }, 'CertificateWaiting for its file'],
   ])('for %j reads "%s"', async (fields, expectedText) => {
     await renderOfflineVault({ documents: [createRecord(fields)] });
@@ -130,6 +136,7 @@ describe('search and filters', () => {
     await pressButton('Show all documents');
 
     expect(await findRow('Reference')).toBeVisible();
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
   });
 });
 

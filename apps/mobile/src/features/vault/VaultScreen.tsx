@@ -8,7 +8,7 @@ import { useTier } from '../../store/use-tier';
 import { Button } from '../../ui/controls/Button';
 import { IconButton } from '../../ui/controls/IconButton';
 import { TabScreen } from '../../ui/screen/TabScreen';
-import { ScanDraftBanner } from '../scanner/ScanDraftBanner';
+import { useIsKeyboardOpen } from '../../ui/screen/use-bottom-inset';
 import { SyncBanner } from '../sync-status/SyncBanner';
 import { DocumentList } from './DocumentList';
 
@@ -31,6 +31,7 @@ export function VaultScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const tier = useTier();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const documentCount = useAppSelector((state) => selectDocuments(state).length);
   const counter =
     tier === 'free'
@@ -44,15 +45,17 @@ export function VaultScreen() {
       isScrollable={false}
       actions={documentCount > 0 && <ApplicationPdfButton />}
       footer={
-        <Button
-          icon="scan-line"
-          label={t('timeline.scanDocument')}
-          onPress={() => navigation.navigate('Scanner', {})}
-        />
+        // Above the keyboard, the button would cover the search results of a small screen.
+        !isKeyboardOpen && (
+          <Button
+            icon="scan-line"
+            label={t('timeline.scanDocument')}
+            onPress={() => navigation.navigate('Scanner', {})}
+          />
+        )
       }
     >
       <SyncBanner />
-      <ScanDraftBanner />
       <DocumentList isVaultEmpty={documentCount === 0} />
     </TabScreen>
   );

@@ -1,7 +1,7 @@
 import type { VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FailureBanner } from '../../../errors/FailureBanner';
+import { ActionRow } from '../../../errors/ActionRow';
 import { MissingRecordScreen } from '../../../navigation/MissingRecordScreen';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { selectDocument } from '../../../store/selectors';
@@ -39,9 +39,7 @@ function ActionsSheet({ document }: { document: VaultDocument }) {
         hasChevron
         onPress={() => navigation.navigate('Scanner', { replacedDocumentId: document.id })}
       />
-      <ListRow icon="trash" title={t('common.delete')} isDestructive onPress={deleteAction.start}>
-        <FailureBanner failure={deleteAction.failure} />
-      </ListRow>
+      <ActionRow icon="trash" title={t('common.delete')} isDestructive action={deleteAction} />
     </Sheet>
   );
 }
