@@ -43,7 +43,8 @@ export type RootStackParamList = {
   /** Without `importedFile` it reviews the scan draft. A shared PDF has no `scannerKey`. */
   DocumentReview: { target: ScanTarget; importedFile?: ImportedFile; scannerKey?: string };
   UnreadableImport: undefined;
-  DocumentEdit: { documentId: string };
+  /** `positionId` preselects the position to which the document moves. */
+  DocumentEdit: { documentId: string; positionId?: string };
   DocumentDetail: { documentId: string };
   /** `path` is the temporary file of the Document Review below it. */
   DocumentViewer: { documentId: string } | { path: string };

@@ -44,16 +44,22 @@ function StoredFilePreview({ document }: { document: VaultDocument }) {
   );
 }
 
-function DocumentEditForm({ document }: { document: VaultDocument }) {
+interface DocumentEditFormProps {
+  document: VaultDocument;
+  positionId: string | null;
+}
+
+function DocumentEditForm({ document, positionId }: DocumentEditFormProps) {
   const { t } = useTranslation();
   const account = useAccount();
   const locale = useLocale();
   const navigation = useAppNavigation();
   const { offerAppLock } = useAppLock();
   const [original] = useState(document);
-  const [initialValues] = useState(() =>
-    getDocumentValues(original, selectCertTypes(account.store.getState(), locale)),
-  );
+  const [initialValues] = useState(() => ({
+    ...getDocumentValues(original, selectCertTypes(account.store.getState(), locale)),
+    positionId,
+  }));
   const form = useDocumentForm({ initialValues, extractedFields: null, defaultTitle: '' });
   const liveLinks = useLiveLinks(form.values, original);
   const pages = useRecognizedPages(document.fileSha256);
@@ -92,5 +98,8 @@ function DocumentEditForm({ document }: { document: VaultDocument }) {
 
 export function DocumentEditScreen({ route }: ScreenProps<'DocumentEdit'>) {
   const document = useAppSelector((state) => selectDocument(state, route.params.documentId));
-  return document ? <DocumentEditForm document={document} /> : <MissingRecordScreen />;
+  if (!document) return <MissingRecordScreen />;
+
+  const positionId = route.params.positionId ?? document.positionId;
+  return <DocumentEditForm document={document} positionId={positionId} />;
 }

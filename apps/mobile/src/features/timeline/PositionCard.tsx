@@ -26,7 +26,6 @@ export const PositionCard = memo(function PositionCard({ position }: { position:
         <ListRow
           title={position.title}
           subtitle={position.organisation}
-          hasChevron
           onPress={() => navigation.navigate('PositionDetail', { positionId: position.id })}
         >
           <WrapRow>

@@ -2,23 +2,34 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createDocument, createOwner, createPosition, getSnapshot } from '../../../test/api-owner';
 import { renderSignedInApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
+import { waitForDocumentRequest } from '../../../test/vault/vault-actions';
 
 async function openPosition() {
   const owner = await createOwner();
   const { id } = await createPosition(owner, { title: 'Electrician', organisation: 'Voltwerk' });
   await createDocument(owner, { title: 'Employer reference', positionId: id });
-  await createDocument(owner, { title: 'School report' });
+  await createDocument(owner, { title: 'School report', issueDate: '2010-07-01' });
+  await createDocument(owner, { title: 'Contract', issuer: 'Voltwerk GmbH' });
   const phone = await renderSignedInApp(owner);
   await pressButton(/Electrician/);
-  await screen.findByText('Job · Voltwerk');
-  return { owner, phone };
+  await screen.findByText('Delete position');
+  return { owner, phone, positionId: id };
 }
 
-it('lists only the documents of the position', async () => {
+it('lists the documents of the position and no unrelated one', async () => {
   await openPosition();
 
   expect(screen.getByText('Employer reference')).toBeOnTheScreen();
   expect(screen.queryByText('School report')).toBeNull();
+});
+
+it('adds a suggested document to the position', async () => {
+  const { phone, positionId } = await openPosition();
+
+  await pressButton('Add to this position');
+  await pressButton('Save');
+
+  expect(await waitForDocumentRequest(phone, 'PATCH')).toEqual({ positionId, linkIds: [] });
 });
 
 it('unlinks the documents of a deleted position and keeps them', async () => {
@@ -30,7 +41,7 @@ it('unlinks the documents of a deleted position and keeps them', async () => {
   await waitFor(async () =>
     expect(await getSnapshot(owner)).toMatchObject({
       positions: [],
-      documents: [{ positionId: null }, { positionId: null }],
+      documents: Array(3).fill({ positionId: null }),
     }),
   );
 });
@@ -42,5 +53,5 @@ it('keeps the position when the deletion is cancelled', async () => {
   await pressButton('Delete position');
 
   expect(phone.dialogs.confirmations).toMatchObject([{ title: 'Delete this position?' }]);
-  expect(screen.getByText('Job · Voltwerk')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Electrician' })).toBeOnTheScreen();
 });

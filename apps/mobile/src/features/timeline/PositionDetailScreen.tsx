@@ -1,61 +1,66 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { suggestPosition, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../errors/FailureBanner';
+import { ActionRow } from '../../errors/ActionRow';
 import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectPosition, selectPositionDocuments } from '../../store/selectors';
+import { selectDocuments, selectPosition, selectPositionDocuments } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/controls/Button';
-import { ListRow } from '../../ui/rows/ListRow';
+import { TextButton } from '../../ui/controls/TextButton';
+import { RowActions } from '../../ui/rows/RowActions';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { SheetContent } from '../../ui/sheet/SheetContent';
 import { SheetSectionList } from '../../ui/sheet/SheetSectionList';
-import { Text } from '../../ui/Text';
 import { DocumentRow } from '../vault/DocumentRow';
+import { PositionSummarySheet } from './PositionSummarySheet';
 import { useDeletePosition } from './use-delete-position';
-import { usePeriodFormatter } from './use-period-formatter';
+
+/** The unlinked documents whose issuer or issue date matches the position. */
+const selectSuggestedDocuments = createSelector(
+  [selectDocuments, selectPosition],
+  (documents, position) =>
+    documents.filter(
+      (document) =>
+        position && document.positionId === null && suggestPosition(document, [position]),
+    ),
+);
 
 export function PositionDetailScreen({ navigation, route }: ScreenProps<'PositionDetail'>) {
   const { t } = useTranslation();
-  const formatPeriod = usePeriodFormatter();
   const { positionId } = route.params;
   const position = useAppSelector((state) => selectPosition(state, positionId));
   const documents = useAppSelector((state) => selectPositionDocuments(state, positionId));
+  const suggestedDocuments = useAppSelector((state) => selectSuggestedDocuments(state, positionId));
   const deleteAction = useDeletePosition(positionId);
   if (!position) return <MissingRecordScreen />;
 
-  const summarySheet = (
-    <Sheet title={formatPeriod(position)}>
-      <SheetContent>
-        <Text variant="heading">{position.title}</Text>
-        <Text color="textMuted">
-          {[t(`timeline.types.${position.type}`), position.organisation]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-        {position.note ? <Text>{position.note}</Text> : null}
-      </SheetContent>
-      <ListRow
-        icon="pencil"
-        title={t('common.edit')}
-        hasChevron
-        onPress={() => navigation.navigate('PositionForm', { positionId })}
-      />
-    </Sheet>
-  );
-  const deleteSheet = (
-    <Sheet>
-      <ListRow
-        icon="trash"
-        title={t('timeline.deletePosition')}
-        isDestructive
-        onPress={deleteAction.start}
-      >
-        <FailureBanner failure={deleteAction.failure} />
-      </ListRow>
-    </Sheet>
-  );
+  const sections = [
+    { key: 'linked', title: t('timeline.documents'), data: documents },
+    { key: 'suggested', title: t('timeline.suggestedDocuments'), data: suggestedDocuments },
+  ];
+
+  function renderRow(document: VaultDocument) {
+    return (
+      <>
+        <DocumentRow document={document} />
+        {document.positionId === null && (
+          <RowActions>
+            {/* Opens the form, because it names the live links that a move affects. */}
+            <TextButton
+              label={t('timeline.linkDocument')}
+              accessibilityHint={document.title}
+              onPress={() =>
+                navigation.navigate('DocumentEdit', { documentId: document.id, positionId })
+              }
+            />
+          </RowActions>
+        )}
+      </>
+    );
+  }
+
   return (
     <Screen
       isScrollable={false}
@@ -68,16 +73,29 @@ export function PositionDetailScreen({ navigation, route }: ScreenProps<'Positio
       }
     >
       <SheetSectionList
-        sections={documents.length > 0 ? [{ title: t('timeline.documents'), data: documents }] : []}
-        renderRow={(document) => <DocumentRow document={document} />}
-        ListHeaderComponent={summarySheet}
-        ListFooterComponent={deleteSheet}
-        ListEmptyComponent={
-          <Banner
-            tone="danger"
-            title={t('timeline.missingEvidence')}
-            message={t('timeline.missingEvidenceHint')}
-          />
+        sections={sections.filter(({ data }) => data.length > 0)}
+        renderRow={renderRow}
+        ListHeaderComponent={
+          <>
+            <PositionSummarySheet position={position} />
+            {documents.length === 0 && (
+              <Banner
+                tone="danger"
+                title={t('timeline.missingEvidence')}
+                message={t('timeline.missingEvidenceHint')}
+              />
+            )}
+          </>
+        }
+        ListFooterComponent={
+          <Sheet>
+            <ActionRow
+              icon="trash"
+              title={t('timeline.deletePosition')}
+              isDestructive
+              action={deleteAction}
+            />
+          </Sheet>
         }
       />
     </Screen>

@@ -37,7 +37,9 @@ export function TimelineScreen() {
     return (
       <>
         <PositionCard position={item} />
-        {precedingGap && <GapBar monthCount={precedingGap.monthCount} />}
+        {precedingGap && (
+          <GapBar monthCount={precedingGap.monthCount} nextStartMonth={item.startMonth} />
+        )}
       </>
     );
   }
@@ -57,12 +59,12 @@ export function TimelineScreen() {
       }
     >
       <SyncBanner />
-      <ScanDraftBanner />
       <FlatList
         {...listProps}
         {...refreshProps}
         data={positions}
         renderItem={renderPosition}
+        ListHeaderComponent={<ScanDraftBanner />}
         ListEmptyComponent={
           <EmptyState
             icon="milestone"
