@@ -1,7 +1,7 @@
-import { createSemaphore } from './semaphore';
+import { createSemaphore, type Semaphore } from './semaphore';
 
-const MAX_QUEUE_LENGTH = 2000;
-const QUEUE_TIMEOUT_MS = 120_000;
+/** One link's queue holds 5 page images for each of 50 fair visitors. */
+const QUEUE_LIMITS = { maxQueueLength: 250, timeoutMs: 30_000 };
 
 export interface ConcurrencyLimit {
   name: string;
@@ -18,29 +18,19 @@ export interface ConcurrencyLimiter {
   ) => Promise<Result>;
 }
 
-function createQueue({ maxCount }: ConcurrencyLimit) {
-  const semaphore = createSemaphore({
-    permitCount: maxCount,
-    maxQueueLength: MAX_QUEUE_LENGTH,
-    timeoutMs: QUEUE_TIMEOUT_MS,
-  });
-  return { semaphore, operationCount: 0 };
-}
-
 export function createConcurrencyLimiter(): ConcurrencyLimiter {
-  const queuesByKey = new Map<string, ReturnType<typeof createQueue>>();
+  const semaphoresByKey = new Map<string, Semaphore>();
 
   return {
-    async runWithLimit(limit, subject, operation) {
-      const key = `${limit.name}:${subject}`;
-      const queue = queuesByKey.get(key) ?? createQueue(limit);
-      queuesByKey.set(key, queue);
-      queue.operationCount += 1;
+    async runWithLimit({ name, maxCount }, subject, operation) {
+      const key = `${name}:${subject}`;
+      const semaphore =
+        semaphoresByKey.get(key) ?? createSemaphore({ ...QUEUE_LIMITS, permitCount: maxCount });
+      semaphoresByKey.set(key, semaphore);
       try {
-        return await queue.semaphore.runWithPermit(operation);
+        return await semaphore.runWithPermit(operation);
       } finally {
-        queue.operationCount -= 1;
-        if (queue.operationCount === 0) queuesByKey.delete(key);
+        if (semaphoresByKey.get(key)?.isIdle()) semaphoresByKey.delete(key);
       }
     },
   };

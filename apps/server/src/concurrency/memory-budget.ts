@@ -1,10 +1,8 @@
-import { createSemaphore } from './semaphore';
-
-const QUEUE_LIMITS = { maxQueueLength: 200, timeoutMs: 60_000 };
+import { createOverloadError } from './overload-error';
 
 /** Bounds the total size of the PDFs that this process holds in memory, across all accounts. */
 export interface MemoryBudget {
-  /** Waits until `sizeBytes` fits. `operation` must make no reservation, which could deadlock. */
+  /** Rejects at once with `service_unavailable` if `sizeBytes` does not fit. */
   runWithReservation: <Result>(
     sizeBytes: number,
     operation: () => Promise<Result>,
@@ -13,9 +11,21 @@ export interface MemoryBudget {
 }
 
 export function createMemoryBudget(maxSizeBytes: number): MemoryBudget {
-  const semaphore = createSemaphore({ ...QUEUE_LIMITS, permitCount: maxSizeBytes });
+  let reservedBytes = 0;
+
   return {
-    runWithReservation: semaphore.runWithPermits,
-    getReservedBytes: semaphore.getUsedPermitCount,
+    async runWithReservation(sizeBytes, operation) {
+      const freeBytes = maxSizeBytes - reservedBytes;
+      if (sizeBytes > freeBytes) {
+        throw createOverloadError(`sizeBytes ${sizeBytes} exceeds the free part of the PDF buffer`);
+      }
+      reservedBytes += sizeBytes;
+      try {
+        return await operation();
+      } finally {
+        reservedBytes -= sizeBytes;
+      }
+    },
+    getReservedBytes: () => reservedBytes,
   };
 }

@@ -1,6 +1,4 @@
-import { ApiError } from '../http/api-error';
-
-const RETRY_AFTER_SECONDS = 5;
+import { createOverloadError } from './overload-error';
 
 interface SemaphoreOptions {
   permitCount: number;
@@ -10,72 +8,52 @@ interface SemaphoreOptions {
 }
 
 /** Serves in order of arrival. A full queue or a timeout rejects with `service_unavailable`. */
-interface Semaphore {
+export interface Semaphore {
   runWithPermit: <Result>(operation: () => Promise<Result>) => Promise<Result>;
-  runWithPermits: <Result>(
-    permitCount: number,
-    operation: () => Promise<Result>,
-  ) => Promise<Result>;
-  getUsedPermitCount: () => number;
-}
-
-interface QueueEntry {
-  permitCount: number;
-  timer: NodeJS.Timeout;
-  resolve: () => void;
+  isIdle: () => boolean;
 }
 
 export function createSemaphore(options: SemaphoreOptions): Semaphore {
-  const { maxQueueLength, timeoutMs } = options;
-  const queue = new Set<QueueEntry>();
-  let freePermitCount = options.permitCount;
+  const { permitCount, maxQueueLength, timeoutMs } = options;
+  const queue = new Set<() => void>();
+  let usedPermitCount = 0;
 
-  async function acquirePermits(permitCount: number): Promise<void> {
-    if (queue.size === 0 && permitCount <= freePermitCount) {
-      freePermitCount -= permitCount;
-      return;
-    }
-    if (queue.size >= maxQueueLength) {
-      throw createOverloadError(`queue reached maxQueueLength ${maxQueueLength}`);
-    }
-    await new Promise<void>((resolve, reject) => {
-      const entry = { permitCount, resolve, timer: setTimeout(handleTimeout, timeoutMs) };
-      function handleTimeout(): void {
-        queue.delete(entry);
+  async function acquirePermit(): Promise<void> {
+    if (usedPermitCount < permitCount) usedPermitCount += 1;
+    else if (queue.size < maxQueueLength) await waitForPermit();
+    else throw createOverloadError(`queue reached maxQueueLength ${maxQueueLength}`);
+  }
+
+  function waitForPermit(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => {
+        queue.delete(grantPermit);
         reject(createOverloadError(`wait in the queue exceeded timeoutMs ${timeoutMs}`));
-        grantFreePermits();
+      }, timeoutMs);
+      function grantPermit(): void {
+        queue.delete(grantPermit);
+        clearTimeout(timer);
+        resolve();
       }
-      queue.add(entry);
+      queue.add(grantPermit);
     });
   }
 
-  function grantFreePermits(): void {
-    for (const entry of queue) {
-      if (entry.permitCount > freePermitCount) return;
-      freePermitCount -= entry.permitCount;
-      queue.delete(entry);
-      clearTimeout(entry.timer);
-      entry.resolve();
-    }
-  }
-
-  async function runWithPermits<Result>(permitCount: number, operation: () => Promise<Result>) {
-    await acquirePermits(permitCount);
-    try {
-      return await operation();
-    } finally {
-      freePermitCount += permitCount;
-      grantFreePermits();
-    }
+  function releasePermit(): void {
+    const [grantPermit] = queue;
+    if (grantPermit) grantPermit();
+    else usedPermitCount -= 1;
   }
 
   return {
-    runWithPermit: (operation) => runWithPermits(1, operation),
-    runWithPermits,
-    getUsedPermitCount: () => options.permitCount - freePermitCount,
+    async runWithPermit(operation) {
+      await acquirePermit();
+      try {
+        return await operation();
+      } finally {
+        releasePermit();
+      }
+    },
+    isIdle: () => usedPermitCount === 0,
   };
-}
-
-function createOverloadError(message: string): ApiError {
-  return new ApiError('service_unavailable', message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
 }
