@@ -48,7 +48,7 @@ export type RootStackParamList = {
   DocumentDetail: { documentId: string };
   /** `path` is the temporary file of the Document Review below it. */
   DocumentViewer: { documentId: string } | { path: string };
-  Redaction: { documentId: string };
+  Redaction: { documentId: string; pageIndex?: number };
   RedactedCopy: { document: VaultDocument };
   ApplicationPdf: undefined;
   /** `confirmedPrivateIds` are the private documents that the user agreed to include. */

@@ -17,14 +17,14 @@ export function setConnected(phone: FakePlatform, isConnected: boolean): void {
   act(() => phone.device.setConnected(isConnected));
 }
 
-/** Resolves to the newest document on the server, once its boxes belong to its stored file. */
-export async function waitForCheckedDocument(owner: Owner): Promise<VaultDocument> {
+/** Resolves to the newest document on the server, once it has boxes on its stored file. */
+export async function waitForRedactedDocument(owner: Owner): Promise<VaultDocument> {
   return await waitFor(async () => {
     const [document] = (await getSnapshot(owner)).documents;
-    if (document?.fileSha256 && document.redactedFileSha256 === document.fileSha256) {
+    if (document?.redactions.length && document.redactedFileSha256 === document.fileSha256) {
       return document;
     }
-    throw new Error('redactedFileSha256 of the newest document is not its fileSha256');
+    throw new Error('The newest document has no redactions for its fileSha256');
   });
 }
 

@@ -13,17 +13,17 @@ export function RedactionRow({ document }: { document: VaultDocument }) {
   const navigation = useAppNavigation();
   const isConnected = useAppSelector(selectIsConnected);
   const warning = useAppSelector((state) => selectRedactionWarning(state, document));
-  const { id, fileSha256, redactedFileSha256, redactions } = document;
+  const { id, redactions } = document;
   const hasBoxes = redactions.length > 0;
-  const isChecked = fileSha256 !== null && redactedFileSha256 === fileSha256;
-  const emptySubtitle = t(isChecked ? 'redaction.row.noneNeeded' : 'redaction.row.hint');
 
   return (
     <>
       <ListRow
         icon="highlighter"
         title={t('redaction.row.title')}
-        subtitle={hasBoxes ? t('redaction.boxCount', { count: redactions.length }) : emptySubtitle}
+        subtitle={
+          hasBoxes ? t('redaction.boxCount', { count: redactions.length }) : t('redaction.row.hint')
+        }
         hasChevron
         onPress={() => navigation.navigate('Redaction', { documentId: id })}
       >

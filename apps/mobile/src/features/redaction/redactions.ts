@@ -24,7 +24,7 @@ export function removeRedaction(redactions: Redaction[], box: Redaction): Redact
   return redactions.filter((other) => !shallowEqual(other, box));
 }
 
-/** Binds `redactions` to the current file of `document`. Empty `redactions` mark it as checked. */
+/** Binds `redactions` to the current file of `document`. */
 export function saveRedactions(
   services: AccountServices,
   document: VaultDocument,

@@ -1,4 +1,5 @@
 import {
+  getRedactedFileSha256,
   hasOutdatedRedactions,
   isPrivateCategory,
   isPrivateDocument,
@@ -52,7 +53,11 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
     !isPrivateDocument(document) &&
     isPrivateCategory(recognition.result?.fields.category ?? 'other');
   const sharedLinks = useSharedLinks(document.id);
-  const replacedDocument = { ...document, fileSha256: pdf.fileSha256 };
+  const replacedDocument = {
+    ...document,
+    fileSha256: pdf.fileSha256,
+    redactedFileSha256: getRedactedFileSha256(document, pdf.fileSha256),
+  };
   const pages = recognition.result && recognition.pages;
   const reviewRedactions = useReviewRedactions(replacedDocument, pages, sharedLinks);
   // Links must not get a file before it is known not to be a pay slip or an identity document.

@@ -14,7 +14,10 @@ import {
   PERSONAL_PAGE,
   SALUTATION_BOX,
 } from '../../../../test/redaction/fixtures';
-import { waitForCheckedDocument } from '../../../../test/redaction/redaction-actions';
+import {
+  createRedactedDocument,
+  waitForRedactedDocument,
+} from '../../../../test/redaction/redaction-actions';
 import { renderSignedInApp, renderWithRecognizedPage } from '../../../../test/render-app';
 import { importPdf, sharePdf, waitForRecognition } from '../../../../test/scanner/scanner-actions';
 import { openTab, pressButton, pressControl, selectOption } from '../../../../test/user-actions';
@@ -54,7 +57,7 @@ it.each([
 
   await pressButton('Save');
 
-  const { fileSha256 } = await waitForCheckedDocument(owner);
+  const { fileSha256 } = await waitForRedactedDocument(owner);
   expect(await waitForDocumentRequest(phone, 'PUT')).toMatchObject({
     linkIds: [link.id],
     redactions: expected,
@@ -65,15 +68,13 @@ it.each([
 it('announces the boxes above Save', async () => {
   await reviewNewDocument({ hideAge: true, hideGender: true });
 
-  expect(
-    await screen.findByText('Will black out: date of birth, salutation or gender'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Will black out “23.08.1994”, “Frau”')).toBeOnTheScreen();
 });
 
 it('adds no box when the owner declines it', async () => {
   const { phone } = await reviewNewDocument({ hideAge: true });
 
-  await pressControl('switch', /Black out date of birth/);
+  await pressControl('switch', 'Black out “23.08.1994”');
   await pressButton('Save');
 
   expect(await waitForDocumentRequest(phone, 'PUT')).not.toHaveProperty('redactions');
@@ -101,7 +102,7 @@ it('moves a document into a live link together with its boxes', async () => {
   await pressButton(/^Edit/);
 
   await selectOption('Position', /Technician/);
-  await screen.findByText('Black out date of birth');
+  await screen.findByText('Black out “23.08.1994”');
   await pressButton('Save');
 
   expect(await waitForDocumentRequest(phone, 'PATCH')).toMatchObject({
@@ -110,8 +111,11 @@ it('moves a document into a live link together with its boxes', async () => {
   });
 });
 
-it('covers the birth date in the replacement of a shared file', async () => {
-  const { id } = await createDocument(owner, { title: 'Diploma' });
+it.each([
+  ['never had boxes', undefined],
+  ['had its boxes removed', []],
+])('covers the birth date in the replacement of a shared file that %s', async (_, redactions) => {
+  const { id } = await createRedactedDocument(owner, { title: 'Diploma', redactions });
   await createLink(owner, { documentIds: [id], hideAge: true, hideGender: false });
   const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
   await openDocument('Diploma');
@@ -120,7 +124,7 @@ it('covers the birth date in the replacement of a shared file', async () => {
   await importPdf(phone, await createPdf());
   await pressButton('Replace file');
 
-  expect(await waitForCheckedDocument(owner)).toMatchObject({
+  expect(await waitForRedactedDocument(owner)).toMatchObject({
     fileVersion: 2,
     redactions: [BIRTH_DATE_BOX],
   });
@@ -137,5 +141,5 @@ it('covers the birth date in the renewal of a shared certificate', async () => {
 
   await pressButton('Save');
 
-  expect((await waitForCheckedDocument(owner)).redactions).toEqual([BIRTH_DATE_BOX]);
+  expect((await waitForRedactedDocument(owner)).redactions).toEqual([BIRTH_DATE_BOX]);
 });

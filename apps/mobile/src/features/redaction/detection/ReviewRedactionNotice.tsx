@@ -3,20 +3,22 @@ import { Banner } from '../../../ui/Banner';
 import { SwitchRow } from '../../../ui/rows/SwitchRow';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { Text } from '../../../ui/Text';
+import { quoteRegions } from './quote-regions';
+import { groupByKind } from './sensitive-data';
 import type { ReviewRedactions } from './use-review-redactions';
 
 export function ReviewRedactionNotice({ review }: { review: ReviewRedactions }) {
   const { t } = useTranslation();
-  const { offeredKinds, isAcceptedByKind, setKindAccepted, isUnchecked } = review;
+  const { exposedRegions, isAcceptedByKind, setKindAccepted, isUnchecked } = review;
   return (
     <>
-      {offeredKinds.length > 0 && (
+      {exposedRegions.length > 0 && (
         <Sheet>
-          {offeredKinds.map((kind) => (
+          {groupByKind(exposedRegions).map(({ kind, regions }) => (
             <SwitchRow
               key={kind}
               icon="highlighter"
-              title={t(`redaction.cover.${kind}`)}
+              title={t('redaction.cover', { quotes: quoteRegions(regions, t) })}
               subtitle={t(`redaction.review.${kind}`)}
               value={isAcceptedByKind[kind]}
               onChange={(isAccepted) => setKindAccepted(kind, isAccepted)}
@@ -34,17 +36,21 @@ export function ReviewRedactionNotice({ review }: { review: ReviewRedactions }) 
   );
 }
 
-/** Belongs above Save, because the switches of the notice can be scrolled out of view. */
+/** Belongs above Save, because the notice can be scrolled out of view. */
 export function ReviewRedactionSummary({ review }: { review: ReviewRedactions }) {
   const { t } = useTranslation();
-  const kindNames = review.offeredKinds
-    .filter((kind) => review.isAcceptedByKind[kind])
-    .map((kind) => t(`redaction.review.kinds.${kind}`));
-  if (kindNames.length === 0) return null;
+  const { exposedRegions, isAcceptedByKind, isUnchecked } = review;
+  const acceptedRegions = exposedRegions.filter(({ kind }) => isAcceptedByKind[kind]);
+  const quotes = quoteRegions(acceptedRegions, t);
+  const messages = [
+    acceptedRegions.length > 0 && t('redaction.review.summary', { quotes }),
+    isUnchecked && t('redaction.review.uncheckedSummary'),
+  ].filter(Boolean);
+  if (messages.length === 0) return null;
 
   return (
-    <Text variant="secondary" color="textMuted" isCentered numberOfLines={2}>
-      {t('redaction.review.summary', { kinds: kindNames.join(', ') })}
+    <Text variant="secondary" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
+      {messages.join('\n')}
     </Text>
   );
 }

@@ -1,23 +1,25 @@
-import { hasOutdatedRedactions, type VaultDocument } from '@vault/domain';
+import { hasOutdatedRedactions } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../errors/ActionButton';
 import { Banner } from '../../../ui/Banner';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { AffectedDocuments } from './AffectedDocuments';
-import { listKinds } from './sensitive-data';
+import { quoteRegions } from './quote-regions';
 import {
   useSensitiveDataCheck,
+  type DocumentResult,
   type SensitiveDataCheck,
   type SensitiveDataProps,
 } from './use-sensitive-data-check';
 
-function ExposureSheet({ check: { exposures, coverAction } }: { check: SensitiveDataCheck }) {
+function ExposedSheet({ check: { exposedResults, coverAction } }: { check: SensitiveDataCheck }) {
   const { t } = useTranslation();
-  const entries = exposures.map(({ document, uncoveredRegions }) => {
-    const reasons = listKinds(uncoveredRegions).map((kind) => t(`redaction.notice.prints.${kind}`));
-    return { document, reason: reasons.join('\n') };
-  });
+  const entries = exposedResults.map(({ document, exposedRegions }) => ({
+    document,
+    reason: t('redaction.notice.shows', { quotes: quoteRegions(exposedRegions, t) }),
+    pageIndex: exposedRegions[0]?.redaction.pageIndex,
+  }));
 
   return (
     <Sheet title={t('redaction.notice.exposedTitle')}>
@@ -35,11 +37,21 @@ function ExposureSheet({ check: { exposures, coverAction } }: { check: Sensitive
   );
 }
 
-function UncheckedSheet({ documents }: { documents: VaultDocument[] }) {
+function UncheckedSheet({ results }: { results: DocumentResult[] }) {
   const { t } = useTranslation();
-  const entries = documents.map((document) => ({
-    document,
-    reason: t(`redaction.notice.${hasOutdatedRedactions(document) ? 'replaced' : 'unread'}`),
+
+  function getReason({ document, uncheckedPageIndexes }: DocumentResult): string {
+    if (hasOutdatedRedactions(document)) return t('redaction.notice.replaced');
+    const count = uncheckedPageIndexes.length;
+    if (count >= (document.pageCount ?? 0)) return t('redaction.notice.unread');
+    const pageNumbers = uncheckedPageIndexes.map((pageIndex) => pageIndex + 1).join(', ');
+    return t('redaction.notice.unreadPages', { count, pageNumbers });
+  }
+
+  const entries = results.map((result) => ({
+    document: result.document,
+    reason: getReason(result),
+    pageIndex: result.uncheckedPageIndexes[0],
   }));
   return (
     <Sheet title={t('redaction.notice.uncheckedTitle')}>
@@ -52,16 +64,17 @@ function UncheckedSheet({ documents }: { documents: VaultDocument[] }) {
 export function SensitiveDataNotice(props: SensitiveDataProps) {
   const { t } = useTranslation();
   const check = useSensitiveDataCheck(props);
-  const { status, exposures, uncheckedDocuments } = check;
+  const { isSkipped, pendingCount, exposedResults, uncheckedResults } = check;
 
-  if (status === 'complete' && exposures.length === 0 && uncheckedDocuments.length === 0) {
+  if (isSkipped) return null;
+  if (pendingCount === 0 && exposedResults.length === 0 && uncheckedResults.length === 0) {
     return <Banner icon="shield-check" message={t('redaction.notice.nothingFound')} />;
   }
   return (
     <>
-      {exposures.length > 0 && <ExposureSheet check={check} />}
-      {uncheckedDocuments.length > 0 && <UncheckedSheet documents={uncheckedDocuments} />}
-      {status === 'running' && <Banner icon="search" message={t('redaction.notice.checking')} />}
+      {exposedResults.length > 0 && <ExposedSheet check={check} />}
+      {uncheckedResults.length > 0 && <UncheckedSheet results={uncheckedResults} />}
+      {pendingCount > 0 && <Banner icon="search" message={t('redaction.notice.checking')} />}
     </>
   );
 }

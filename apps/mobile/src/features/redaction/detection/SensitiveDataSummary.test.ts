@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { callApi, createDocument, createOwner, type Owner } from '../../../../test/api-owner';
 import { BIRTH_DATE_BOX, EMPTY_PAGE, PERSONAL_PAGE } from '../../../../test/redaction/fixtures';
-import { waitForCheckedDocument } from '../../../../test/redaction/redaction-actions';
+import { waitForRedactedDocument } from '../../../../test/redaction/redaction-actions';
 import { renderWithRecognizedPage } from '../../../../test/render-app';
 import { openTab, pressButton } from '../../../../test/user-actions';
 
@@ -30,7 +30,7 @@ describe.each([
 
     await selectDocument();
 
-    expect(await screen.findByText('1 document still shows your age or gender.')).toBeOnTheScreen();
+    expect(await screen.findByText('1 document still shows your age.')).toBeOnTheScreen();
   });
 
   it('covers only what the owner hides', async () => {
@@ -39,7 +39,7 @@ describe.each([
 
     await pressButton('Black out');
 
-    expect((await waitForCheckedDocument(owner)).redactions).toEqual([BIRTH_DATE_BOX]);
+    expect((await waitForRedactedDocument(owner)).redactions).toEqual([BIRTH_DATE_BOX]);
   });
 
   it('counts the documents without recognised text', async () => {
@@ -47,6 +47,6 @@ describe.each([
 
     await selectDocument();
 
-    expect(await screen.findByText(/^1 document is not checked/)).toBeOnTheScreen();
+    expect(await screen.findByText('1 document is not fully checked.')).toBeOnTheScreen();
   });
 });

@@ -11,6 +11,8 @@ import {
 import { addRedactions, isCovered } from '../redactions';
 
 const SENSITIVE_KINDS = ['birthDate', 'gender'] as const;
+/** A page number or a stamp is recognised even on a page whose text is not. */
+const MIN_RECOGNIZED_CHARACTER_COUNT = 40;
 
 export type SensitiveKind = SensitiveRegion['kind'];
 export type HidingOptions = Pick<Link, 'hideAge' | 'hideGender'>;
@@ -23,24 +25,30 @@ export interface DetectionOptions {
 
 export interface Detection {
   regions: SensitiveRegion[];
-  /** A page without recognised text can still show a birth date, for example in handwriting. */
-  isEveryPageRecognized: boolean;
+  /** Any other page can still show a birth date, for example in handwriting. */
+  recognizedPageIndexes: number[];
 }
 
-interface FileCheck {
-  uncoveredRegions: SensitiveRegion[];
-  isUnchecked: boolean;
+function isPageRecognized({ lines }: RecognizedPage): boolean {
+  return lines.map(({ text }) => text).join('').length >= MIN_RECOGNIZED_CHARACTER_COUNT;
 }
 
-/** `pages` is `null` for a file whose text has not been recognised. */
-export function detectSensitiveData(
-  pages: RecognizedPage[] | null,
-  options: DetectionOptions,
-): Detection {
+/** `pages` is empty for a file whose text has not been recognised yet. */
+export function detectSensitiveData(pages: RecognizedPage[], options: DetectionOptions): Detection {
   return {
-    regions: findSensitiveRegions(pages ?? [], options),
-    isEveryPageRecognized: pages?.every(({ lines }) => lines.length > 0) ?? false,
+    regions: findSensitiveRegions(pages, options),
+    recognizedPageIndexes: pages.flatMap((page, index) => (isPageRecognized(page) ? [index] : [])),
   };
+}
+
+/** Returns the indexes of the pages that neither text recognition nor the owner has read. */
+export function listUncheckedPages(
+  pageCount: number,
+  { recognizedPageIndexes }: Detection,
+  checkedPageIndexes: number[],
+): number[] {
+  const readPageIndexes = new Set([...recognizedPageIndexes, ...checkedPageIndexes]);
+  return [...Array(pageCount).keys()].filter((pageIndex) => !readPageIndexes.has(pageIndex));
 }
 
 export function findUncoveredRegions(
@@ -55,22 +63,23 @@ export function coverRegions(redactions: Redaction[], regions: SensitiveRegion[]
   return addRedactions(redactions, boxes);
 }
 
-export function listKinds(regions: SensitiveRegion[]): SensitiveKind[] {
-  return SENSITIVE_KINDS.filter((kind) => regions.some((region) => region.kind === kind));
+/** Omits the kinds without a region. */
+export function groupByKind(allRegions: SensitiveRegion[]) {
+  return SENSITIVE_KINDS.map((kind) => ({
+    kind,
+    regions: allRegions.filter((region) => region.kind === kind),
+  })).filter(({ regions }) => regions.length > 0);
 }
 
 /** Returns what `file` reveals in a link with these options. */
-export function checkFile(
+export function findExposedRegions(
   file: RedactedFile,
-  { regions, isEveryPageRecognized }: Detection,
+  { regions }: Detection,
   { hideAge, hideGender }: HidingOptions,
-): FileCheck {
-  // Adding a box would also confirm the previous file's boxes, which only the editor may do.
-  if (hasOutdatedRedactions(file)) return { uncoveredRegions: [], isUnchecked: true };
+): SensitiveRegion[] {
+  // Links withhold such a file, and adding a box would also confirm the previous file's boxes.
+  if (hasOutdatedRedactions(file)) return [];
 
   const hiddenRegions = regions.filter(({ kind }) => (kind === 'birthDate' ? hideAge : hideGender));
-  return {
-    uncoveredRegions: findUncoveredRegions(hiddenRegions, file.redactions),
-    isUnchecked: !isEveryPageRecognized && file.redactedFileSha256 === null,
-  };
+  return findUncoveredRegions(hiddenRegions, file.redactions);
 }

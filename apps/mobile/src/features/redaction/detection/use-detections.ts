@@ -14,9 +14,10 @@ function useDetectionOptions(): DetectionOptions {
   return useMemo(() => ({ referenceDate, birthDate }), [birthDate, referenceDate]);
 }
 
+/** `pages` is `null` until the file's text is recognised. */
 export function useDetection(pages: RecognizedPage[] | null): Detection {
   const options = useDetectionOptions();
-  return useMemo(() => detectSensitiveData(pages, options), [options, pages]);
+  return useMemo(() => detectSensitiveData(pages ?? [], options), [options, pages]);
 }
 
 /** By `fileSha256`. Files are analysed once and one at a time, so a long list blocks no input. */
@@ -25,13 +26,13 @@ export function useDetections(documents: VaultDocument[]): ReadonlyMap<string | 
   const indexer = useFileIndexer();
   const options = useDetectionOptions();
   const [detections, setDetections] = useState(
-    () => new Map<string | null, Detection>([[null, detectSensitiveData(null, options)]]),
+    () => new Map<string | null, Detection>([[null, detectSensitiveData([], options)]]),
   );
 
   const hasDetection = useEffectEvent((fileSha256: string) => detections.has(fileSha256));
   const analyzeFile = useEffectEvent(async (fileSha256: string) => {
     const pages = await readRecognizedPages(connection, fileSha256).catch(() => null);
-    const detection = detectSensitiveData(pages, options);
+    const detection = detectSensitiveData(pages ?? [], options);
     setDetections((previous) => new Map(previous).set(fileSha256, detection));
   });
 

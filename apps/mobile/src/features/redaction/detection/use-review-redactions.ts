@@ -1,9 +1,15 @@
-import type { DocumentPatch, RecognizedPage } from '@vault/domain';
-import { useState } from 'react';
 import {
-  checkFile,
+  hasOutdatedRedactions,
+  type DocumentPatch,
+  type RecognizedPage,
+  type SensitiveRegion,
+} from '@vault/domain';
+import { useState } from 'react';
+import { useCheckedPages } from './checked-pages';
+import {
   coverRegions,
-  listKinds,
+  findExposedRegions,
+  listUncheckedPages,
   type HidingOptions,
   type RedactedFile,
   type SensitiveKind,
@@ -12,7 +18,7 @@ import { useDetection } from './use-detections';
 
 export interface ReviewRedactions {
   /** What the file prints although one of the links hides it. */
-  offeredKinds: SensitiveKind[];
+  exposedRegions: SensitiveRegion[];
   isAcceptedByKind: Record<SensitiveKind, boolean>;
   setKindAccepted: (kind: SensitiveKind, isAccepted: boolean) => void;
   isUnchecked: boolean;
@@ -31,8 +37,13 @@ export function useReviewRedactions(
   const hideAge = links.some((link) => link.hideAge);
   const hideGender = links.some((link) => link.hideGender);
   const detection = useDetection(pages);
-  const { uncoveredRegions, isUnchecked } = checkFile(file, detection, { hideAge, hideGender });
-  const acceptedRegions = uncoveredRegions.filter(({ kind }) => isAcceptedByKind[kind]);
+  const listCheckedPages = useCheckedPages();
+  const isChecked =
+    pages !== null &&
+    !hasOutdatedRedactions(file) &&
+    listUncheckedPages(pages.length, detection, listCheckedPages(file.fileSha256)).length === 0;
+  const exposedRegions = findExposedRegions(file, detection, { hideAge, hideGender });
+  const acceptedRegions = exposedRegions.filter(({ kind }) => isAcceptedByKind[kind]);
   const patch = {
     redactions: coverRegions(file.redactions, acceptedRegions),
     redactedFileSha256: file.fileSha256,
@@ -40,11 +51,11 @@ export function useReviewRedactions(
   };
 
   return {
-    offeredKinds: listKinds(uncoveredRegions),
+    exposedRegions,
     isAcceptedByKind,
     setKindAccepted: (kind, isAccepted) =>
       setIsAcceptedByKind({ ...isAcceptedByKind, [kind]: isAccepted }),
-    isUnchecked: isUnchecked && (hideAge || hideGender),
+    isUnchecked: !isChecked && (hideAge || hideGender),
     patch: acceptedRegions.length > 0 ? patch : {},
   };
 }

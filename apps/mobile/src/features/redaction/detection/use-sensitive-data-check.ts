@@ -1,49 +1,70 @@
-import type { SensitiveRegion, VaultDocument } from '@vault/domain';
+import { hasOutdatedRedactions, type SensitiveRegion, type VaultDocument } from '@vault/domain';
 import { useAccount } from '../../../account/AccountContext';
 import { useAction, type Action } from '../../../errors/use-action';
 import { saveRedactions } from '../redactions';
-import { checkFile, coverRegions, type HidingOptions } from './sensitive-data';
+import { useCheckedPages } from './checked-pages';
+import {
+  coverRegions,
+  findExposedRegions,
+  listUncheckedPages,
+  type HidingOptions,
+} from './sensitive-data';
 import { useDetections } from './use-detections';
 
 export interface SensitiveDataProps extends HidingOptions {
   documents: VaultDocument[];
 }
 
+export interface DocumentResult {
+  document: VaultDocument;
+  exposedRegions: SensitiveRegion[];
+  uncheckedPageIndexes: number[];
+}
+
 export interface SensitiveDataCheck {
-  /** `skipped` when there is no document, or nothing to hide. */
-  status: 'skipped' | 'running' | 'complete';
-  exposures: { document: VaultDocument; uncoveredRegions: SensitiveRegion[] }[];
-  uncheckedDocuments: VaultDocument[];
-  /** Adds a box for every region of `exposures`. */
+  /** There is no document, or nothing to hide. */
+  isSkipped: boolean;
+  /** How many documents have no result yet. */
+  pendingCount: number;
+  exposedResults: DocumentResult[];
+  /** Documents with an unchecked page or unconfirmed boxes. They can be exposed as well. */
+  uncheckedResults: DocumentResult[];
+  /** Adds a box for every exposed region. It marks no page as checked. */
   coverAction: Action;
 }
 
 export function useSensitiveDataCheck(props: SensitiveDataProps): SensitiveDataCheck {
-  const { hideAge, hideGender } = props;
   const account = useAccount();
-  const documents = hideAge || hideGender ? props.documents : [];
+  const documents = props.hideAge || props.hideGender ? props.documents : [];
   const detections = useDetections(documents);
-  const results = documents.flatMap((document) => {
-    const detection = detections.get(document.fileSha256);
-    return detection
-      ? [{ document, ...checkFile(document, detection, { hideAge, hideGender }) }]
-      : [];
+  const listCheckedPages = useCheckedPages();
+
+  const results = documents.flatMap((document): DocumentResult[] => {
+    const { fileSha256, pageCount } = document;
+    const detection = detections.get(fileSha256);
+    if (!detection) return [];
+    const exposedRegions = findExposedRegions(document, detection, props);
+    const checkedPageIndexes = listCheckedPages(fileSha256);
+    const uncheckedPageIndexes = listUncheckedPages(pageCount ?? 1, detection, checkedPageIndexes);
+    return [{ document, exposedRegions, uncheckedPageIndexes }];
   });
-  const exposures = results.filter(({ uncoveredRegions }) => uncoveredRegions.length > 0);
-  const uncheckedDocuments = results
-    .filter(({ isUnchecked }) => isUnchecked)
-    .map(({ document }) => document);
+  const exposedResults = results.filter(({ exposedRegions }) => exposedRegions.length > 0);
+  const uncheckedResults = results.filter(
+    ({ document, uncheckedPageIndexes }) =>
+      uncheckedPageIndexes.length > 0 || hasOutdatedRedactions(document),
+  );
 
   const coverAction = useAction(async () => {
-    for (const { document, uncoveredRegions } of exposures) {
-      await saveRedactions(account, document, coverRegions(document.redactions, uncoveredRegions));
+    for (const { document, exposedRegions } of exposedResults) {
+      await saveRedactions(account, document, coverRegions(document.redactions, exposedRegions));
     }
   });
 
-  function getStatus(): SensitiveDataCheck['status'] {
-    if (documents.length === 0) return 'skipped';
-    return results.length < documents.length ? 'running' : 'complete';
-  }
-
-  return { status: getStatus(), exposures, uncheckedDocuments, coverAction };
+  return {
+    isSkipped: documents.length === 0,
+    pendingCount: documents.length - results.length,
+    exposedResults,
+    uncheckedResults,
+    coverAction,
+  };
 }

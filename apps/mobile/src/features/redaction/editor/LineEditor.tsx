@@ -4,9 +4,10 @@ import { Banner } from '../../../ui/Banner';
 import { CheckboxRow } from '../../../ui/rows/CheckboxRow';
 import { ListRow } from '../../../ui/rows/ListRow';
 import { SheetSectionList } from '../../../ui/sheet/SheetSectionList';
+import { quoteRegions } from '../detection/quote-regions';
+import type { SensitiveKind } from '../detection/sensitive-data';
 import { hasOverlap } from '../geometry';
 import { hasRedaction, isCovered } from '../redactions';
-import type { SensitiveKind } from '../detection/sensitive-data';
 import { EditorToolbar } from './EditorToolbar';
 import type { Editor } from './use-editor';
 
@@ -35,7 +36,7 @@ function ItemRow({ item, editor }: { item: Item; editor: Editor }) {
     return (
       <ListRow
         icon="highlighter"
-        title={t('redaction.editor.coverText', { text: item.text })}
+        title={t('redaction.cover', { quotes: quoteRegions([item], t) })}
         subtitle={t(`redaction.editor.kinds.${item.kind}`)}
         onPress={() => addBox(redaction)}
       />

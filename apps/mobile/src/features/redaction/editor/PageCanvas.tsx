@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Point, Size } from '../geometry';
@@ -17,11 +18,15 @@ interface PageCanvasProps {
   onViewportChange: (viewport: Viewport) => void;
 }
 
+/** Mounted once per page, when its image is rendered. */
 export function PageCanvas({ editor, ...viewProps }: PageCanvasProps) {
   const { t } = useTranslation();
   const { boxes, pageIndex, selectedBox } = editor;
   const pageFrame = getPageFrame(viewProps.layout, viewProps.viewport);
   const suggestedBoxes = editor.pageSuggestions.map(({ redaction }) => redaction);
+
+  const markPageViewed = useEffectEvent(() => editor.markPageViewed());
+  useEffect(() => markPageViewed(), []);
 
   function applyTap(point: Point): void {
     const lineBoxes = editor.lines.map(({ redaction }) => redaction);

@@ -117,7 +117,7 @@ describe('by touch', () => {
 
   it('covers a recognised line with one tap', async () => {
     const { phone } = await openEditor({ page: PERSONAL_PAGE });
-    await screen.findByText('Black out date of birth');
+    await screen.findByText('Black out “23.08.1994”');
 
     await tapOnPage([0.15, 0.07]);
 
@@ -139,7 +139,7 @@ describe('by touch', () => {
   it('covers the birth date on all pages with one tap', async () => {
     const { phone } = await openEditor({ page: PERSONAL_PAGE });
 
-    await pressButton('Black out date of birth');
+    await pressButton('Black out “23.08.1994”');
 
     expect(await saveAndGetBoxes(phone)).toEqual([
       matchNumbers({ pageIndex: 0, top: 0.188 }),

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../ui/controls/Chip';
 import { spacing } from '../../../ui/theme/tokens';
-import { listKinds } from '../detection/sensitive-data';
+import { quoteRegions } from '../detection/quote-regions';
+import { groupByKind } from '../detection/sensitive-data';
 import type { Editor } from './use-editor';
 
 export function SuggestionChips({ editor }: { editor: Editor }) {
@@ -14,11 +15,11 @@ export function SuggestionChips({ editor }: { editor: Editor }) {
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {listKinds(editor.suggestions).map((kind) => (
+      {groupByKind(editor.suggestions).map(({ kind, regions }) => (
         <Chip
           key={kind}
           icon="highlighter"
-          label={t(`redaction.cover.${kind}`)}
+          label={t('redaction.cover', { quotes: quoteRegions(regions, t) })}
           onPress={() => editor.acceptSuggestions(kind)}
         />
       ))}

@@ -1,13 +1,15 @@
 import { getLineRedaction, type Redaction, type VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { useRecognizedPages } from '../../../indexing/use-file-index';
-import { addRedactions, hasRedaction, removeRedaction } from '../redactions';
+import { useCheckedPages } from '../detection/checked-pages';
 import {
   coverRegions,
   findUncoveredRegions,
+  listUncheckedPages,
   type SensitiveKind,
 } from '../detection/sensitive-data';
 import { useDetection } from '../detection/use-detections';
+import { addRedactions, hasRedaction, removeRedaction } from '../redactions';
 import { useRedactionDraft } from './use-redaction-draft';
 
 export const EDITOR_MODES = ['draw', 'pan', 'lines'] as const;
@@ -15,14 +17,21 @@ export const EDITOR_MODES = ['draw', 'pan', 'lines'] as const;
 export type Editor = ReturnType<typeof useEditor>;
 
 /** `boxes`, `lines` and `pageSuggestions` are those of the current page. */
-export function useEditor(document: VaultDocument) {
+export function useEditor(document: VaultDocument, initialPageIndex: number) {
   const draft = useRedactionDraft(document);
   const { redactions, setRedactions } = draft;
   const [mode, setMode] = useState<(typeof EDITOR_MODES)[number]>('draw');
-  const [pageIndex, setPageIndex] = useState(0);
+  const [pageIndex, setPageIndex] = useState(initialPageIndex);
+  const [viewedPageIndexes, setViewedPageIndexes] = useState<number[]>([]);
   const [selection, selectBox] = useState<Redaction | null>(null);
   const pages = useRecognizedPages(document.fileSha256);
-  const suggestions = findUncoveredRegions(useDetection(pages).regions, redactions);
+  const detection = useDetection(pages);
+  const listCheckedPages = useCheckedPages();
+
+  const pageCount = document.pageCount ?? 1;
+  const suggestions = findUncoveredRegions(detection.regions, redactions);
+  const checkedPageIndexes = listCheckedPages(document.fileSha256);
+  const uncheckedPageIndexes = listUncheckedPages(pageCount, detection, checkedPageIndexes);
 
   const page = pages?.[pageIndex];
   const boxes = redactions.filter((box) => box.pageIndex === pageIndex);
@@ -49,8 +58,15 @@ export function useEditor(document: VaultDocument) {
     mode,
     setMode,
     pageIndex,
-    pageCount: document.pageCount ?? 1,
+    pageCount,
     setPageIndex,
+    isPageUnchecked: uncheckedPageIndexes.includes(pageIndex),
+    nextUncheckedPageIndex: uncheckedPageIndexes.find(
+      (index) => index !== pageIndex && !viewedPageIndexes.includes(index),
+    ),
+    /** The pages whose image was on the screen. Saving marks them as checked. */
+    viewedPageIndexes,
+    markPageViewed: () => setViewedPageIndexes((indexes) => [...indexes, pageIndex]),
     boxes,
     lines: lines ?? [],
     suggestions,

@@ -1,4 +1,4 @@
-import type { Redaction, VaultDocument } from '@vault/domain';
+import { hasOutdatedRedactions, type Redaction, type VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { useAccount } from '../../../account/AccountContext';
 import { addRedactions, hasRedaction, saveRedactions } from '../redactions';
@@ -22,9 +22,7 @@ export function useRedactionDraft(document: VaultDocument): RedactionDraft {
 
   async function saveDraft(): Promise<Redaction[]> {
     // Resending unchanged boxes could overwrite newer ones that this phone has not received yet.
-    if (edits.length === 0 && document.redactedFileSha256 === document.fileSha256) {
-      return redactions;
-    }
+    if (edits.length === 0 && !hasOutdatedRedactions(document)) return redactions;
 
     // Keeps the boxes that another phone has added since the first edit.
     const initialRedactions = edits[0]?.before ?? storedRedactions;
