@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createPage, REFERENCE_DATE, turnPage } from '../../test/extraction/pages';
+import { createPage, REFERENCE_DATE, rotatePage } from '../../test/extraction/pages';
 import { extractFields, findFieldCandidates } from './extract-fields';
 
 const OPTIONS = { referenceDate: REFERENCE_DATE };
@@ -14,8 +14,8 @@ const LICENCE_PAGE = createPage([
 ]);
 
 describe('extractFields', () => {
-  it.each([0, 1, 2, 3])('reads all fields of a page after %i quarter turns', (turnCount) => {
-    expect(extractFields([turnPage(LICENCE_PAGE, turnCount)], OPTIONS)).toStrictEqual({
+  it.each([0, 8, -8, 90, 180, 265])('reads all fields of a page rotated by %i°', (degrees) => {
+    expect(extractFields([rotatePage(LICENCE_PAGE, degrees)], OPTIONS)).toStrictEqual({
       title: 'Staplerschein',
       issuer: 'Hubwerk Akademie GmbH',
       issueDate: '2022-03-18',

@@ -10,7 +10,7 @@ const frameSchema = z.object({
 const recognizedTextSchema = z.object({ text: z.string(), frame: frameSchema });
 
 const recognizedLineSchema = recognizedTextSchema.extend({
-  /** In reading order. They make redaction boxes exact. */
+  /** In reading order. They show the page's rotation and its columns, and make redaction exact. */
   words: z.array(recognizedTextSchema).optional(),
 });
 

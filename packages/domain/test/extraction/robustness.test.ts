@@ -7,8 +7,12 @@ import {
   findSensitiveRegions,
   MAX_DOCUMENT_TEXT_LENGTH,
   parseDateText,
-  type RecognizedPage,
 } from '../../src';
+import { findCategory } from '../../src/extraction/classification/category';
+import { findDateMentions } from '../../src/extraction/dates/date-mentions';
+import { rankIssuers } from '../../src/extraction/issuer/rank-issuers';
+import { getTextLines, type TextLine } from '../../src/extraction/layout/text-lines';
+import { findBirthDateRanges } from '../../src/extraction/redaction/birth-date-ranges';
 import { DEVELOPMENT_CORPUS_PATH, readCorpus } from './corpus';
 import { createPage, extractFromRows, REFERENCE_DATE } from './pages';
 
@@ -35,33 +39,38 @@ const frameArbitrary = fc.record({
   width: pixelArbitrary,
   height: fc.nat(200),
 });
+const textFrameArbitrary = fc.record({ text: textArbitrary, frame: frameArbitrary });
+const lineArbitrary = fc.oneof(
+  textFrameArbitrary,
+  fc
+    .record({ frame: frameArbitrary, words: fc.array(textFrameArbitrary, { maxLength: 4 }) })
+    .map((line) => ({ ...line, text: line.words.map(({ text }) => text).join(' ') })),
+);
 const pagesArbitrary = fc.array(
   fc.record({
     width: pixelArbitrary,
     height: pixelArbitrary,
-    lines: fc.array(fc.record({ text: textArbitrary, frame: frameArbitrary })),
+    lines: fc.array(lineArbitrary),
   }),
   { maxLength: 3 },
 );
 
 /** Measures the work on a page of `rowCount` rows as the count of reads of a frame's `top`. */
-function countFrameReads(
-  rowCount: number,
-  analyse: (pages: RecognizedPage[], options: typeof OPTIONS) => unknown,
-): number {
+function countFrameReads(rowCount: number, analyse: (lines: TextLine[]) => unknown): number {
   let readCount = 0;
-  const page = createPage(Array<string>(rowCount).fill('Geburtsdatum\t23.08.1994\tHubwerk GmbH'));
-  const lines = page.lines.map(({ text, frame }) => ({
-    text,
-    frame: {
+  const page = createPage(Array<string>(rowCount).fill('Geburtsdatum\t23.08.1994\tReisepass'));
+  const lines = getTextLines(page, 0);
+  for (const line of lines) {
+    const { frame } = line;
+    line.frame = {
       ...frame,
       get top() {
         readCount += 1;
         return frame.top;
       },
-    },
-  }));
-  analyse([{ ...page, lines }], OPTIONS);
+    };
+  }
+  analyse(lines);
   return readCount;
 }
 
@@ -119,8 +128,10 @@ describe('bounded work', { timeout: 60_000 }, () => {
   });
 
   it.each([
-    ['extractFields', extractFields],
-    ['findSensitiveRegions', findSensitiveRegions],
+    ['findCategory', findCategory],
+    ['findDateMentions', (lines: TextLine[]) => findDateMentions(lines, REFERENCE_DATE)],
+    ['rankIssuers', (lines: TextLine[]) => rankIssuers(lines, 'certificate')],
+    ['findBirthDateRanges', (lines: TextLine[]) => findBirthDateRanges(lines, [], [])],
   ])('keeps %s linear in the count of lines', (_, analyse) => {
     expect(countFrameReads(500, analyse) / countFrameReads(50, analyse)).toBeLessThan(12);
   });

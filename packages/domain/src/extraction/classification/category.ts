@@ -2,7 +2,7 @@ import { isPrivateCategory, type DocumentCategory } from '../../documents/docume
 import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import type { CategoryKeywords } from '../keywords/category-keywords';
 import { BIRTH_LABELS } from '../keywords/date-labels';
-import { joinFoldedText, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
+import { joinFoldedText, isLargeText, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../scoring';
 import { isProse } from '../text/words';
 import { findCertType } from './cert-type';
@@ -35,9 +35,7 @@ function scoreHeadings(category: DocumentCategory, headings: readonly Heading[])
 
 function scoreCertTypeMention(lines: readonly TextLine[]): number {
   if (!findCertType(lines)) return 0;
-  return findCertType(
-    lines.filter(({ text, relativeSize }) => !isProse(text) || relativeSize >= LARGE_TEXT_SIZE),
-  )
+  return findCertType(lines.filter((line) => !isProse(line.text) || isLargeText(line)))
     ? CERT_TYPE_SCORE
     : CERT_TYPE_IN_PROSE_SCORE;
 }

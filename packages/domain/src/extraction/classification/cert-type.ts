@@ -5,7 +5,7 @@ import {
   PERMANENT_QUALIFICATIONS,
   COMPOSITE_CERT_TYPES,
 } from '../keywords/cert-types';
-import { joinFoldedText, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
+import { joinFoldedText, isLargeText, type TextLine } from '../layout/text-lines';
 import { rankByScore, sumWeights } from '../scoring';
 
 const MIN_SCORE = 1;
@@ -38,9 +38,7 @@ function cutAtDisclaimer({ foldedText }: TextLine): string {
 export function findCertType(lines: readonly TextLine[]): DefaultCertTypeCode | null {
   const foldedText = lines.map(cutAtDisclaimer).join(' ');
   if (PERMANENT_QUALIFICATIONS.hasMatch(foldedText)) return null;
-  const largeText = joinFoldedText(
-    lines.filter(({ relativeSize }) => relativeSize >= LARGE_TEXT_SIZE),
-  );
+  const largeText = joinFoldedText(lines.filter(isLargeText));
   const codes = DEFAULT_CERT_TYPES.map(({ code }) => code);
   return (
     rankByScore(codes, (code) => scoreCertType(code, foldedText, largeText), MIN_SCORE)[0] ?? null

@@ -2,7 +2,7 @@ import type { DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import { ID_CHECK_LABELS, MENTION_WORDS, NUMBER_LABELS } from '../keywords/headings';
 import { findLineLeft, findLineRight } from '../layout/neighbours';
-import { LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
+import { isLargeText, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../scoring';
 import { cleanFieldText, getWords } from '../text/words';
 
@@ -38,14 +38,14 @@ function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
     const isLabel =
       NUMBER_LABELS.hasMatchAtStart(textAfter.replace(/^[ -]+/, '')) ||
       /^ ?[:#] ?\S*\d/.test(textAfter);
-    return isMention || (isLabel && line.relativeSize < LARGE_TEXT_SIZE) ? undefined : category;
+    return isMention || (isLabel && !isLargeText(line)) ? undefined : category;
   }
   return undefined;
 }
 
 /** A document's own name is large or near its start, unlike a list entry or a field label. */
 export function isProminent({ line }: Heading): boolean {
-  if (line.relativeSize >= LARGE_TEXT_SIZE || line.index < HEADER_LINE_COUNT) return true;
+  if (isLargeText(line) || line.index < HEADER_LINE_COUNT) return true;
   return line.index <= line.pageLines.length / 2 && !findLineRight(line);
 }
 

@@ -1,7 +1,7 @@
 import { DATE_LABELS, FILLER_WORDS, type LabelRole } from '../keywords/date-labels';
 import { getVerticalGap } from '../layout/frames';
 import { findLineAbove, findLineBelow, findLineRight } from '../layout/neighbours';
-import { LARGE_TEXT_SIZE, type LineRange, type TextLine } from '../layout/text-lines';
+import { isLargeText, type LineRange, type TextLine } from '../layout/text-lines';
 import { removeOverlaps } from '../text/ranges';
 import { findBest } from '../scoring';
 import { getWords } from '../text/words';
@@ -49,7 +49,7 @@ export function findCellRole(line: TextLine | undefined): LabelRole | undefined 
   if (!line || NON_LABEL_PATTERN.test(line.text)) return undefined;
   const role = findLabelRole(line.foldedText);
   // A letterhead such as `Kingsway Training Centre` does not label the date below it.
-  return role === 'completion' && line.relativeSize >= LARGE_TEXT_SIZE ? undefined : role;
+  return role === 'completion' && isLargeText(line) ? undefined : role;
 }
 
 function estimateCentreX({ line: { frame, text }, startIndex, endIndex }: LineRange): number {

@@ -11,7 +11,7 @@ import {
 } from '../keywords/organisations';
 import { getVerticalGap } from '../layout/frames';
 import { findLineBelow, findLineRight } from '../layout/neighbours';
-import { isInLetterhead, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
+import { isInLetterhead, isLargeText, type TextLine } from '../layout/text-lines';
 import { getWords } from '../text/words';
 import {
   findLegalFormEnd,
@@ -36,7 +36,7 @@ function isNameFragment({ foldedText }: TextLine): boolean {
 
 function isWrappedName(line: TextLine, nextLine: TextLine): boolean {
   const isClose =
-    (isInLetterhead(line) && line.relativeSize >= LARGE_TEXT_SIZE) ||
+    (isInLetterhead(line) && isLargeText(line)) ||
     getVerticalGap(line.frame, nextLine.frame) <=
       MAX_GAP_IN_LINES * Math.min(line.frame.height, nextLine.frame.height);
   const hasConnector =
@@ -54,7 +54,7 @@ function isStackedLogo(line: TextLine, nextLine: TextLine): boolean {
   const [brand = '', ...otherWords] = getWords(line.foldedText);
   return (
     isInLetterhead(line) &&
-    line.relativeSize >= LARGE_TEXT_SIZE &&
+    isLargeText(line) &&
     otherWords.length === 0 &&
     !hasInstitutionWord(brand) &&
     !nextLine.foldedText.includes(brand) &&

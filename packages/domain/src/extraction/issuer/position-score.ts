@@ -1,6 +1,6 @@
 import { CLOSING_PHRASES, HOLDER_LABELS, HOLDER_VERBS } from '../keywords/organisations';
 import { findLineAbove, findLineBelow } from '../layout/neighbours';
-import { isInLetterhead, LARGE_TEXT_SIZE, type TextLine } from '../layout/text-lines';
+import { isInLetterhead, isLargeText, type TextLine } from '../layout/text-lines';
 import { sumWeights } from '../scoring';
 import { getWords } from '../text/words';
 import { hasAddress, isRecipientLine } from './addresses';
@@ -17,7 +17,7 @@ function isFirstLine(line: TextLine): boolean {
 }
 
 function isHolderLine(line: TextLine): boolean {
-  if (line.relativeSize < LARGE_TEXT_SIZE) return HOLDER_LABELS.hasMatch(line.foldedText);
+  if (!isLargeText(line)) return HOLDER_LABELS.hasMatch(line.foldedText);
   const isPersonName = PERSON_NAME_PATTERN.test(line.text) && scoreName(line.text) === 0;
   return (
     (isPersonName && !isFirstLine(line)) ||
@@ -53,7 +53,7 @@ export function scorePosition(
     line.relativeTop > FOOTER_TOP || line.index >= line.pageLines.length - SIGNATURE_LINE_COUNT;
   const startsLine = getWords(textBefore).length === 0;
   const isLetterhead = isInLetterhead(line) && startsLine;
-  const isLarge = line.relativeSize >= LARGE_TEXT_SIZE;
+  const isLarge = isLargeText(line);
   const precedesHeading = headingLine?.pageIndex === 0 && line.index < headingLine.index;
   return sumWeights([
     [isLetterhead, 1.5],

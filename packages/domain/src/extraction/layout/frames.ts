@@ -1,11 +1,19 @@
 import type { Frame } from '../recognized-page';
 
+/** In mean heights of the two frames. */
+const MAX_ROW_OFFSET = 0.6;
+
+export function getCentreX(frame: Frame): number {
+  return frame.left + frame.width / 2;
+}
+
 export function getCentreY(frame: Frame): number {
   return frame.top + frame.height / 2;
 }
 
 export function isSameRow(first: Frame, second: Frame): boolean {
-  return Math.abs(getCentreY(first) - getCentreY(second)) < 0.3 * (first.height + second.height);
+  const meanHeight = (first.height + second.height) / 2;
+  return Math.abs(getCentreY(first) - getCentreY(second)) < MAX_ROW_OFFSET * meanHeight;
 }
 
 /** Negative when the frames overlap horizontally. */

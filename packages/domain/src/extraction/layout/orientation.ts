@@ -1,81 +1,49 @@
-import type { Frame, RecognizedLine, RecognizedPage } from '../recognized-page';
-import { rankByScore } from '../scoring';
-import { getMedian } from './quantiles';
+import type { Frame, RecognizedLine } from '../recognized-page';
+import { getCentreX, getCentreY } from './frames';
 
-/** Shorter lines are often noise, and their frames do not show the direction of the text. */
-const MIN_LINE_LENGTH = 6;
-const LARGEST_LINE_WEIGHTS = [3, 2, 2];
-const MAX_UPSIDE_DOWN_SCORE = -7;
-
-export function getMeasurableLines(page: RecognizedPage): RecognizedLine[] {
-  return page.lines.filter(({ text }) => text.length >= MIN_LINE_LENGTH);
+interface Vector {
+  x: number;
+  y: number;
 }
 
-/** Uses the area per character, because skew inflates a frame's height and a gap its width. */
-export function estimateTextSize({ text, frame }: RecognizedLine): number {
-  return Math.sqrt(Math.abs(frame.width * frame.height) / text.length);
+/** Points from the first word of the line to its last. Zero for a line without word frames. */
+function getReadingVector({ words = [] }: RecognizedLine): Vector {
+  const [first, last] = [words[0]?.frame, words.at(-1)?.frame];
+  if (!first || !last) return { x: 0, y: 0 };
+  return { x: getCentreX(last) - getCentreX(first), y: getCentreY(last) - getCentreY(first) };
 }
 
-function isSideways(page: RecognizedPage): boolean {
-  const lines = getMeasurableLines(page);
-  return lines.filter(({ frame }) => frame.height > frame.width).length > lines.length / 2;
+function getAngle({ x, y }: Vector): number {
+  return Math.atan2(y, x);
 }
 
-function rotateClockwise({ width, height, lines }: RecognizedPage): RecognizedPage {
-  const rotateFrame = (frame: Frame): Frame => ({
-    left: height - frame.top - frame.height,
-    top: frame.left,
-    width: frame.height,
-    height: frame.width,
-  });
-  return {
-    width: height,
-    height: width,
-    lines: lines.map(({ text, frame }) => ({ text, frame: rotateFrame(frame) })),
-  };
+function sumVectors(vectors: readonly Vector[]): Vector {
+  return vectors.reduce((sum, { x, y }) => ({ x: sum.x + x, y: sum.y + y }), { x: 0, y: 0 });
 }
 
-function countAlignedEdges(edges: number[], tolerance: number): number {
-  return edges
-    .sort((left, right) => left - right)
-    .filter((edge, index) => edge - (edges[index - 1] ?? -Infinity) <= tolerance).length;
-}
-
-function scoreLargestLines(page: RecognizedPage): number {
-  // Signatures and stamps are large too, but OCR rarely reads a long word in them.
-  const wordLines = page.lines.filter(({ text }) => /[A-Za-z]{7}/.test(text));
-  const largestLines = rankByScore(wordLines, estimateTextSize, 0);
-  return LARGEST_LINE_WEIGHTS.reduce((score, weight, index) => {
-    const top = largestLines[index]?.frame.top ?? page.height / 2;
-    return score + weight * Math.sign(page.height / 2 - top);
-  }, 0);
-}
-
-/** Positive when lines share their left edges and the largest text is in the upper half. */
-function scoreUprightness(page: RecognizedPage): number {
-  const lines = getMeasurableLines(page);
-  const tolerance = getMedian(lines.map(({ frame }) => frame.height)) / 4;
-  const leftEdges = lines.map(({ frame }) => frame.left);
-  const rightEdges = lines.map(({ frame }) => frame.left + frame.width);
-
-  return (
-    countAlignedEdges(leftEdges, tolerance) -
-    countAlignedEdges(rightEdges, tolerance) +
-    scoreLargestLines(page)
+/** Returns the clockwise rotation of a page's text in radians, including its skew. */
+export function estimateTextAngle(lines: readonly RecognizedLine[]): number {
+  const vectors = lines.map(getReadingVector);
+  const meanAngle = getAngle(sumVectors(vectors));
+  // Text at more than 45 degrees to the rest, such as a note along the margin, is left out.
+  const alignedVectors = vectors.filter(
+    (vector) => Math.cos(getAngle(vector) - meanAngle) > Math.SQRT1_2,
   );
+  return getAngle(sumVectors(alignedVectors));
 }
 
-/** `false` also when the layout leaves the direction of the text in doubt. */
-export function isUpright(page: RecognizedPage): boolean {
-  return !isSideways(page) && scoreUprightness(page) > 0;
-}
+/** Returns the frame that the text in `frame` has after a rotation by `-textAngle`. */
+export function rotateUpright(frame: Frame, textAngle: number): Frame {
+  const [sin, cos] = [Math.sin(textAngle), Math.cos(textAngle)];
+  const centreX = getCentreX(frame) * cos + getCentreY(frame) * sin;
+  const centreY = getCentreY(frame) * cos - getCentreX(frame) * sin;
 
-/** Rotates the frames of a page that was scanned sideways or upside down. */
-export function rotateUpright(page: RecognizedPage): RecognizedPage {
-  const needsQuarterTurn = isSideways(page);
-  const horizontalPage = needsQuarterTurn ? rotateClockwise(page) : page;
-  // Both directions are equally likely for a sideways page, whereas few pages are upside down.
-  const isUpsideDown =
-    scoreUprightness(horizontalPage) <= (needsQuarterTurn ? 0 : MAX_UPSIDE_DOWN_SCORE);
-  return isUpsideDown ? rotateClockwise(rotateClockwise(horizontalPage)) : horizontalPage;
+  const isSideways = Math.abs(sin) > Math.abs(cos);
+  const width = isSideways ? frame.height : frame.width;
+  const skewedHeight = isSideways ? frame.width : frame.height;
+  // Frames are axis-aligned, so skew adds to their height in proportion to their width.
+  const slope = Math.abs(isSideways ? cos / sin : sin / cos);
+  const height = Math.max(0, skewedHeight - slope * width);
+
+  return { left: centreX - width / 2, top: centreY - height / 2, width, height };
 }

@@ -1,25 +1,21 @@
-import type { Frame, RecognizedLine, RecognizedPage } from '../recognized-page';
+import type { RecognizedPage } from '../recognized-page';
 import { foldText } from '../text/fold-text';
 import type { TextRange } from '../text/ranges';
-import { getMedian } from './quantiles';
-import { getCentreY, getEnclosingFrame, getHorizontalGap, isSameRow } from './frames';
-import { estimateTextSize, rotateUpright } from './orientation';
+import { findCells, joinWords, type Cell } from './cells';
+import { estimateTextAngle, rotateUpright } from './orientation';
 
 /** Longer than any printed line. It bounds the cost of every pattern that runs on a line. */
 const MAX_LINE_LENGTH = 400;
-const LETTERHEAD_HEIGHT = 0.2;
-
+/** Shorter lines are often noise, so they do not count towards the size of the body text. */
+const MIN_BODY_LINE_LENGTH = 4;
 /** The `relativeSize` from which a line stands out from the body text. */
-export const LARGE_TEXT_SIZE = 1.2;
+const LARGE_TEXT_SIZE = 1.2;
+const LETTERHEAD_BOTTOM = 0.2;
 
-export interface TextLine {
-  /** The line as recognised, with its frame on the page as displayed. */
-  source: RecognizedLine;
-  /** NFKC-normalised, with single spaces and plain hyphens. */
+export interface TextLine extends Cell {
+  /** The texts of `words`, joined by spaces. */
   text: string;
   foldedText: string;
-  /** The frame on the upright page. */
-  frame: Frame;
   pageIndex: number;
   /** The lines of the same page in reading order; `pageLines[index]` is this line. */
   pageLines: readonly TextLine[];
@@ -34,90 +30,50 @@ export interface LineRange extends TextRange {
   line: TextLine;
 }
 
-type Line = Pick<TextLine, 'source' | 'text' | 'frame'>;
-
-export function normaliseText(text: string): string {
-  const plainText = text
-    .normalize('NFKC')
-    .replace(/[‐-―−]/g, '-')
-    .replace(/\s+/g, ' ');
-  return plainText.trim().slice(0, MAX_LINE_LENGTH);
+/** Uses the area per character, because a frame's height depends on ascenders and descenders. */
+function estimateTextSize({ words, frame }: Cell): number {
+  return Math.sqrt(Math.abs(frame.width * frame.height) / joinWords(words).length);
 }
 
-function joinLines(first: RecognizedLine, second: RecognizedLine): RecognizedLine {
-  return {
-    text: `${first.text} ${second.text}`,
-    frame: getEnclosingFrame(first.frame, second.frame),
-  };
+function getMedianTextSize(cells: readonly Cell[]): number {
+  const sizes = cells
+    .filter(({ words }) => joinWords(words).length >= MIN_BODY_LINE_LENGTH)
+    .map(estimateTextSize)
+    .sort((left, right) => left - right);
+  return sizes[Math.floor(sizes.length / 2)] ?? 0;
 }
 
-/** OCR splits a line at a wide space, even inside a date. `row` is sorted from left to right. */
-function joinFragments(row: Line[]): Line[] {
-  const lines: Line[] = [];
-  for (const line of row) {
-    const previous = lines.at(-1);
-    const isFragment =
-      previous !== undefined &&
-      previous.text.length + line.text.length < MAX_LINE_LENGTH &&
-      Math.abs(getHorizontalGap(previous.frame, line.frame)) <
-        Math.min(previous.frame.height, line.frame.height);
-    if (!isFragment) lines.push(line);
-    else {
-      lines[lines.length - 1] = {
-        ...joinLines(previous, line),
-        source: {
-          ...joinLines(previous.source, line.source),
-          words: [previous, line].flatMap(({ source }) => source.words ?? []),
-        },
-      };
-    }
-  }
-  return lines;
-}
-
-function sortInReadingOrder(lines: Line[]): Line[] {
-  const compareLeft = (first: Line, second: Line) => first.frame.left - second.frame.left;
-  const compareTop = (first: Line, second: Line) =>
-    getCentreY(first.frame) - getCentreY(second.frame);
-  const rows: Line[][] = [];
-  for (const line of [...lines].sort(
-    (first, second) => compareTop(first, second) || compareLeft(first, second),
-  )) {
-    const row = rows.at(-1);
-    if (row?.[0] && isSameRow(row[0].frame, line.frame)) row.push(line);
-    else rows.push([line]);
-  }
-  return rows.flatMap((row) => joinFragments(row.sort(compareLeft)));
-}
-
-/** Returns the lines that contain a letter or a digit, in reading order. */
+/** Returns the lines of the upright page in reading order. */
 export function getTextLines(page: RecognizedPage, pageIndex: number): TextLine[] {
-  const uprightPage = rotateUpright(page);
-  const lines = uprightPage.lines
-    .map((line, index) => ({
-      source: page.lines[index] ?? line,
-      text: normaliseText(line.text),
-      frame: line.frame,
-    }))
-    .filter(({ text }) => /[A-Za-z\d]/.test(text));
-  const medianSize = getMedian(lines.filter(({ text }) => text.length > 3).map(estimateTextSize));
+  const textAngle = estimateTextAngle(page.lines);
+  const { width, height } = page;
+  const pageFrame = rotateUpright({ left: 0, top: 0, width, height }, textAngle);
+  const cells = findCells(page.lines, textAngle);
+  const medianSize = getMedianTextSize(cells);
+
   const pageLines: TextLine[] = [];
-  for (const line of sortInReadingOrder(lines)) {
+  for (const cell of cells) {
+    const text = joinWords(cell.words).slice(0, MAX_LINE_LENGTH);
     pageLines.push({
-      ...line,
-      foldedText: foldText(line.text),
+      ...cell,
+      text,
+      foldedText: foldText(text),
       pageIndex,
       pageLines,
       index: pageLines.length,
-      relativeTop: line.frame.top / uprightPage.height,
-      relativeSize: medianSize > 0 ? estimateTextSize(line) / medianSize : 1,
+      relativeTop: (cell.frame.top - pageFrame.top) / pageFrame.height,
+      relativeSize: medianSize > 0 ? estimateTextSize(cell) / medianSize : 1,
     });
   }
   return pageLines;
 }
 
+export function isLargeText(line: TextLine): boolean {
+  return line.relativeSize >= LARGE_TEXT_SIZE;
+}
+
 export function isInLetterhead(line: TextLine): boolean {
-  return line.pageIndex === 0 && line.relativeTop < LETTERHEAD_HEIGHT;
+  return line.pageIndex === 0 && line.relativeTop < LETTERHEAD_BOTTOM;
 }
 
 export function joinFoldedText(lines: readonly TextLine[]): string {

@@ -6,7 +6,7 @@ import { getTextLines, type LineRange } from '../layout/text-lines';
 import type { RecognizedPage } from '../recognized-page';
 import { findBirthDateRanges } from './birth-date-ranges';
 import { findGenderRanges } from './gender-ranges';
-import { createPhraseRedactor } from './redaction-boxes';
+import { getRangeRedaction } from './redaction-boxes';
 
 export interface SensitiveRegion {
   kind: 'birthDate' | 'gender';
@@ -49,13 +49,12 @@ export function findSensitiveRegions(
   );
   const birthDates = [...new Set([birthDate, printedBirthDate])].filter((date) => date !== null);
 
-  return analysedPages.flatMap(({ page, lines, mentions }, pageIndex) => {
-    const getRedaction = createPhraseRedactor(page, pageIndex);
+  return analysedPages.flatMap(({ page, lines, mentions }) => {
     const createRegions = (kind: SensitiveRegion['kind'], ranges: LineRange[]) =>
       mergeRanges(ranges).map((range) => ({
         kind,
         text: range.line.text.slice(range.startIndex, range.endIndex),
-        redaction: getRedaction(range),
+        redaction: getRangeRedaction(page, range),
       }));
     return [
       ...createRegions('birthDate', findBirthDateRanges(lines, mentions, birthDates)),

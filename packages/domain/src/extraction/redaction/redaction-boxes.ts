@@ -1,9 +1,7 @@
 import type { Redaction } from '../../documents/document';
-import { isUpright } from '../layout/orientation';
+import { getEnclosingFrame } from '../layout/frames';
 import type { LineRange } from '../layout/text-lines';
 import type { Frame, RecognizedLine, RecognizedPage } from '../recognized-page';
-import { estimateSmallEmSize, getMinWidth } from './text-width';
-import { findWordsFrame } from './word-frames';
 
 /** The margin around a frame, as a fraction of its shorter side. OCR frames can clip accents. */
 const PADDING_RATIO = 0.25;
@@ -42,45 +40,17 @@ export function getLineRedaction(
   return createRedaction(page, pageIndex, line.frame);
 }
 
-/** The line's frame less the width that the text before and after the phrase takes at least. */
-function estimatePhraseFrame(
-  { line, startIndex, endIndex }: LineRange,
-  smallEmSize: number,
-): Frame {
-  const {
-    text,
-    source: { frame },
-  } = line;
-  const widthBefore = getMinWidth(
-    { part: text.slice(0, startIndex), rest: text.slice(startIndex) },
-    line,
-    smallEmSize,
-  );
-  const widthAfter = getMinWidth(
-    { part: text.slice(endIndex), rest: text.slice(0, endIndex) },
-    line,
-    smallEmSize,
-  );
-  return {
-    ...frame,
-    left: frame.left + widthBefore,
-    width: frame.width - widthBefore - widthAfter,
-  };
-}
-
-/** Returns a function that gives the box of a phrase on `page`. */
-export function createPhraseRedactor(
+/** Returns a box that covers each word that overlaps the range, which must not be empty. */
+export function getRangeRedaction(
   page: RecognizedPage,
-  pageIndex: number,
-): (range: LineRange) => Redaction {
-  const isPageUpright = isUpright(page);
-  const smallEmSize = estimateSmallEmSize(page);
-  return (range) => {
-    const lineFrame = range.line.source.frame;
-    // In rotated text the line's frame does not show at which end it starts.
-    const isRotated = !isPageUpright || lineFrame.height > lineFrame.width;
-    const frame =
-      findWordsFrame(range) ?? (isRotated ? lineFrame : estimatePhraseFrame(range, smallEmSize));
-    return createRedaction(page, pageIndex, frame);
-  };
+  { line, startIndex, endIndex }: LineRange,
+): Redaction {
+  const frames: Frame[] = [];
+  let wordStartIndex = 0;
+  for (const { text, imageFrame } of line.words) {
+    const wordEndIndex = wordStartIndex + text.length;
+    if (wordStartIndex < endIndex && startIndex < wordEndIndex) frames.push(imageFrame);
+    wordStartIndex = wordEndIndex + ' '.length;
+  }
+  return createRedaction(page, line.pageIndex, frames.reduce(getEnclosingFrame));
 }
