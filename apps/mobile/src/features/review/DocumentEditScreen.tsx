@@ -1,11 +1,11 @@
-import { isPrivateDocument, type VaultDocument } from '@vault/domain';
+import type { VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
 import { useLocale } from '../../i18n/use-locale';
-import { useRecognizedPages, useThumbnailUri } from '../../indexing/use-file-index';
+import { useRecognizedPages } from '../../indexing/use-file-index';
 import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
@@ -13,36 +13,22 @@ import { saveMutation } from '../../store/record-edits';
 import { selectCertTypes, selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { Screen } from '../../ui/screen/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { useAppLock } from '../lock/AppLockContext';
 import {
   ReviewRedactionNotice,
   ReviewRedactionSummary,
 } from '../redaction/detection/ReviewRedactionNotice';
 import { useReviewRedactions } from '../redaction/detection/use-review-redactions';
+import { StoredFileRow } from './FileRows';
 import { DetailsSheet } from './form/DetailsSheet';
 import { buildDocumentPatch } from './form/document-patch';
 import { getDocumentValues } from './form/form-values';
-import { PreviewSheet } from './form/PreviewSheet';
 import { useDocumentForm } from './form/use-document-form';
 import { useLiveLinks } from './form/use-live-links';
 import { ValiditySheet } from './form/ValiditySheet';
 import { VisibilityNote } from './form/VisibilityNote';
 import { VisibilitySheets } from './form/VisibilitySheets';
-
-function StoredFilePreview({ document }: { document: VaultDocument }) {
-  const navigation = useAppNavigation();
-  const thumbnailUri = useThumbnailUri(isPrivateDocument(document) ? null : document.fileSha256);
-  if (document.pageCount === null || document.sizeBytes === null) return null;
-
-  return (
-    <PreviewSheet
-      thumbnailUri={thumbnailUri}
-      pageCount={document.pageCount}
-      sizeBytes={document.sizeBytes}
-      onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
-    />
-  );
-}
 
 interface DocumentEditFormProps {
   document: VaultDocument;
@@ -87,7 +73,9 @@ function DocumentEditForm({ document, positionId }: DocumentEditFormProps) {
 
   return (
     <Screen footer={footer}>
-      <StoredFilePreview document={document} />
+      <Sheet>
+        <StoredFileRow document={document} />
+      </Sheet>
       <DetailsSheet form={form} />
       <ValiditySheet form={form} />
       <VisibilitySheets form={form} liveLinks={liveLinks} />

@@ -8,7 +8,7 @@ import { selectDocument } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/screen/Screen';
-import { NewDocumentForm } from './NewDocumentForm';
+import { NewDocumentForm } from './new-document/NewDocumentForm';
 import { PreparationFailure } from './preparation/PreparationFailure';
 import type { PreparedPdf } from './preparation/prepare-pdf';
 import { createReviewFiles } from './preparation/review-files';

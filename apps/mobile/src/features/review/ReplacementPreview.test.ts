@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import type { DocumentPatch, RecognizedPage } from '@vault/domain';
+import type { RecognizedPage } from '@vault/domain';
 import {
   createDocument,
   createLink,
@@ -22,14 +22,14 @@ beforeEach(async () => {
 
 async function pickReplacement(
   recognizedPage: RecognizedPage | Promise<RecognizedPage>,
-  fields: DocumentPatch = {},
+  pdf?: Uint8Array,
 ): Promise<void> {
-  const { id } = await createDocument(owner, { title: 'Original', ...fields });
+  const { id } = await createDocument(owner, { title: 'Original' });
   await createLink(owner, { documentIds: [id] });
   const phone = await renderWithRecognizedPage(owner, recognizedPage);
   await openDocument('Original');
   await pressButton(/^Replace/);
-  await importPdf(phone, await createPdf({ pageCount: 2 }));
+  await importPdf(phone, pdf ?? (await createPdf({ pageCount: 2 })));
 }
 
 function waitForReplacement() {
@@ -59,6 +59,16 @@ it('replaces the file and keeps the fields, also at the free limit', async () =>
 it('makes the document private when the new file is a pay slip', async () => {
   await pickReplacement(PAYSLIP_PAGE);
   await screen.findByText('This looks like a pay slip or an identity document.');
+
+  await pressButton('Replace file');
+
+  expect(await waitForReplacement()).toMatchObject({ isPrivate: true });
+});
+
+it('makes the document private when a private document has the new file', async () => {
+  const pdf = await createPdf();
+  await createDocument(owner, { pdf, isPrivate: true });
+  await pickReplacement(FIRST_AID_PAGE, pdf);
 
   await pressButton('Replace file');
 

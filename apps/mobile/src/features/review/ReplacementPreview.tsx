@@ -7,7 +7,6 @@ import {
 } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useAccount } from '../../account/AccountContext';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAction } from '../../errors/use-action';
@@ -19,7 +18,6 @@ import { SwitchRow } from '../../ui/rows/SwitchRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme/tokens';
 import {
   ReviewRedactionNotice,
   ReviewRedactionSummary,
@@ -29,7 +27,9 @@ import { buildSavedPagesRemoval } from '../scanner/scan-draft';
 import { useSharedLinks } from '../vault/use-shared-links';
 import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
 import { DuplicateBanner } from './DuplicateBanner';
+import { NewFileRow, StoredFileRow } from './FileRows';
 import type { PreparedPdf } from './preparation/prepare-pdf';
+import { RecognitionStatus } from './RecognitionStatus';
 import { useDuplicateDocument } from './use-duplicate-document';
 import { useRecognition } from './use-recognition';
 
@@ -39,7 +39,7 @@ interface ReplacementPreviewProps {
   document: VaultDocument;
 }
 
-/** The review of Replace. The document keeps its fields, so only the new pages are shown. */
+/** The review of Replace. The document keeps its fields, so only the two files are shown. */
 export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewProps) {
   const { t } = useTranslation();
   const account = useAccount();
@@ -47,11 +47,11 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
   const navigation = useAppNavigation();
   const recognition = useRecognition(pdf);
   const duplicate = useDuplicateDocument(pdf.fileSha256);
-  const { PdfView } = account.platform.views;
+  const hasPrivateDuplicate = duplicate !== undefined && isPrivateDocument(duplicate);
   const [isPrivacyAccepted, setIsPrivacyAccepted] = useState(true);
   const isPrivacyOffered =
     !isPrivateDocument(document) &&
-    isPrivateCategory(recognition.result?.fields.category ?? 'other');
+    (hasPrivateDuplicate || isPrivateCategory(recognition.result?.fields.category ?? 'other'));
   const sharedLinks = useSharedLinks(document.id);
   const replacedDocument = {
     ...document,
@@ -78,19 +78,9 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
 
   const footer = (
     <>
-      {isPrivacyOffered && (
-        <Sheet>
-          <SwitchRow
-            title={t('review.private')}
-            subtitle={t('review.privateReplacement')}
-            value={isPrivacyAccepted}
-            onChange={setIsPrivacyAccepted}
-          />
-        </Sheet>
-      )}
       <ReviewRedactionSummary review={reviewRedactions} />
       <Text variant="secondary" color="textMuted" isCentered>
-        {t(isAwaitingRecognition ? 'review.recognition.running' : 'review.replaceHint')}
+        {t('review.replaceHint')}
       </Text>
       <ActionButton
         label={t('review.replaceFile')}
@@ -101,18 +91,28 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
   );
 
   return (
-    <Screen isScrollable={false} footer={footer}>
-      <PdfView path={pdf.path} />
-      <ScrollView style={styles.notices} contentContainerStyle={styles.noticeContent}>
-        <ReviewRedactionNotice review={reviewRedactions} />
-        {duplicate && <DuplicateBanner document={duplicate} />}
-      </ScrollView>
+    <Screen footer={footer}>
+      <Sheet title={t('review.newFile')}>
+        <NewFileRow pdf={pdf}>
+          {recognition.isRunning && (
+            <RecognitionStatus recognition={recognition} pageCount={pdf.pageCount} />
+          )}
+        </NewFileRow>
+        {isPrivacyOffered && (
+          <SwitchRow
+            icon="lock"
+            title={t('review.private')}
+            subtitle={t(hasPrivateDuplicate ? 'review.privateHint' : 'review.privateReplacement')}
+            value={isPrivacyAccepted}
+            onChange={setIsPrivacyAccepted}
+          />
+        )}
+      </Sheet>
+      {duplicate && <DuplicateBanner document={duplicate} />}
+      <ReviewRedactionNotice review={reviewRedactions} />
+      <Sheet title={t('review.currentFile')}>
+        <StoredFileRow document={document} />
+      </Sheet>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Scrolls, so that the notices cannot push the button off a small screen.
-  notices: { flexGrow: 0, maxHeight: '60%' },
-  noticeContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});

@@ -90,7 +90,7 @@ export const plans = defineTranslations({
     reasons: {
       none: 'Mit Pro haben Sie Ihren ganzen Werdegang an einem Ort.',
       documentLimit:
-        'Der kostenlose Tarif fasst {{maxDocumentCount}} Dokumente. Pro hat Platz für alle.',
+        'Der kostenlose Tarif fasst {{maxDocumentCount}}\u00A0Dokumente. Pro hat Platz für alle.',
       linkLimit:
         'Der kostenlose Tarif enthält {{maxLinkCount}} Link. Mit Pro bekommt jeder Empfänger seinen eigenen.',
       pin: 'Den PIN-Schutz gibt es mit Pro.',

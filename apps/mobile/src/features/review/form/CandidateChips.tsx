@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../ui/controls/Chip';
 import { Text } from '../../../ui/Text';
-import { WrapRow } from '../../../ui/WrapRow';
+import { FieldChips } from './FieldChips';
 
 interface CandidateChipsProps {
   candidates: string[];
@@ -15,13 +15,13 @@ export function CandidateChips({ candidates, getLabel, onSelect }: CandidateChip
   if (candidates.length === 0) return null;
 
   return (
-    <WrapRow>
+    <FieldChips>
       <Text variant="secondary" color="textMuted">
         {t('review.candidates')}
       </Text>
       {candidates.map((candidate) => (
         <Chip key={candidate} label={getLabel(candidate)} onPress={() => onSelect(candidate)} />
       ))}
-    </WrapRow>
+    </FieldChips>
   );
 }

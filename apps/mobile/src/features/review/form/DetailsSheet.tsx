@@ -1,6 +1,8 @@
 import type { FieldCandidates } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/use-formatters';
+import { useAppNavigation } from '../../../navigation/routes';
+import { Chip } from '../../../ui/controls/Chip';
 import { DateField } from '../../../ui/form/DateField';
 import { WRAPPING_INPUT_PROPS } from '../../../ui/form/input-props';
 import { SelectField } from '../../../ui/form/SelectField';
@@ -10,6 +12,7 @@ import { Sheet } from '../../../ui/sheet/Sheet';
 import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { usePeriodFormatter } from '../../timeline/use-period-formatter';
 import { CandidateChips } from './CandidateChips';
+import { FieldChips } from './FieldChips';
 import type { DocumentForm } from './use-document-form';
 
 interface DetailsSheetProps {
@@ -23,6 +26,7 @@ export function DetailsSheet({ form, candidates, isHighlighted }: DetailsSheetPr
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const formatPeriod = usePeriodFormatter();
+  const navigation = useAppNavigation();
   const today = useToday();
   const { control, values, enterValues } = form;
   const fieldProps = { control, isHighlighted };
@@ -70,6 +74,15 @@ export function DetailsSheet({ form, candidates, isHighlighted }: DetailsSheetPr
           options={positionOptions}
           isHighlighted={isHighlighted && positionOptions.length > 0}
         />
+        {values.positionId === null && (
+          <FieldChips>
+            <Chip
+              icon="plus"
+              label={t('timeline.addPosition')}
+              onPress={() => navigation.push('PositionForm', {})}
+            />
+          </FieldChips>
+        )}
       </SheetContent>
     </Sheet>
   );

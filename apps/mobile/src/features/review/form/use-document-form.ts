@@ -20,7 +20,10 @@ interface DocumentFormOptions {
 
 export type DocumentForm = ReturnType<typeof useDocumentForm>;
 
-/** Records which fields the user changes, and keeps the others at `resolveFormValues`. */
+/**
+ * `values` is derived by `resolveFormValues`, and react-hook-form only displays and validates it.
+ * The first effect copies the user's edits out of the form, the second copies `values` into it.
+ */
 export function useDocumentForm({
   initialValues,
   extractedFields,

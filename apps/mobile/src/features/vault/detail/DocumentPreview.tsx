@@ -1,22 +1,20 @@
 import type { VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable } from 'react-native';
-import { useFormatters } from '../../../i18n/use-formatters';
 import { useAppNavigation } from '../../../navigation/routes';
 import { LoadingState } from '../../../ui/LoadingState';
-import { ListRow } from '../../../ui/rows/ListRow';
 import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { createStyles } from '../../../ui/theme/create-styles';
 import { FileFailureBanner } from '../FileFailureBanner';
 import { renderFirstPage } from '../plaintext-files';
 import { useDocumentFile } from '../use-document-file';
+import { ViewPagesRow } from '../ViewPagesRow';
 
 /** The top of the first page, as rows of a `Sheet`. */
 export function DocumentPreview({ document }: { document: VaultDocument }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatFileSize } = useFormatters();
   const { value: page, failure, retryLoad } = useDocumentFile(document, renderFirstPage);
   const { id, pageCount, sizeBytes } = document;
   const openViewer = () => navigation.navigate('DocumentViewer', { documentId: id });
@@ -44,12 +42,7 @@ export function DocumentPreview({ document }: { document: VaultDocument }) {
           <LoadingState />
         )}
       </Pressable>
-      <ListRow
-        title={t('review.viewPages')}
-        value={`${t('review.pageCount', { count: pageCount })} · ${formatFileSize(sizeBytes)}`}
-        hasChevron
-        onPress={openViewer}
-      />
+      <ViewPagesRow pageCount={pageCount} sizeBytes={sizeBytes} onPress={openViewer} />
     </>
   );
 }

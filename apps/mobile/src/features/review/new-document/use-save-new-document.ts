@@ -1,16 +1,16 @@
 import type { DocumentInput, RecognizedPage, VaultDocument } from '@vault/domain';
-import { useAccount } from '../../account/AccountContext';
-import { hasErrorCode } from '../../errors/app-error';
-import { useFileIndexer } from '../../indexing/FileIndexerProvider';
-import { useAppNavigation } from '../../navigation/routes';
-import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
-import { createDocument } from '../../store/document-files';
-import { useAppLock } from '../lock/AppLockContext';
-import { useUpgradeRequest } from '../plans/use-upgrade-request';
-import { buildSavedPagesRemoval, readScanDraft } from '../scanner/scan-draft';
-import { createCloseReviewAction, type NextRoute, type ReviewRoute } from './close-review';
-import type { SubmittedFields } from './form/form-values';
-import type { PreparedPdf } from './preparation/prepare-pdf';
+import { useAccount } from '../../../account/AccountContext';
+import { hasErrorCode } from '../../../errors/app-error';
+import { useFileIndexer } from '../../../indexing/FileIndexerProvider';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useDiscardConfirmation } from '../../../navigation/use-discard-confirmation';
+import { createDocument } from '../../../store/document-files';
+import { useAppLock } from '../../lock/AppLockContext';
+import { useUpgradeRequest } from '../../plans/use-upgrade-request';
+import { buildSavedPagesRemoval, readScanDraft } from '../../scanner/scan-draft';
+import { createCloseReviewAction, type NextRoute, type ReviewRoute } from '../close-review';
+import type { SubmittedFields } from '../form/form-values';
+import type { PreparedPdf } from '../preparation/prepare-pdf';
 import { useCompleteRenewal } from './use-complete-renewal';
 
 interface SaveOptions {

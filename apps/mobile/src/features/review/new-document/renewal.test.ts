@@ -1,25 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { RecognizedPage } from '@vault/domain';
 import {
   createDocument,
   createLink,
   createOwner,
   getSnapshot,
   type Owner,
-} from '../../../test/api-owner';
-import type { FakePlatform } from '../../../test/fakes/fake-platform';
-import { renderWithRecognizedPage } from '../../../test/render-app';
-import { FIRST_AID_PAGE } from '../../../test/scanner/recognized-pages';
-import {
-  createJpegs,
-  scanImages,
-  waitForRecognition,
-  waitForUpload,
-} from '../../../test/scanner/scanner-actions';
-import { openTab, pressButton } from '../../../test/user-actions';
+} from '../../../../test/api-owner';
+import type { FakePlatform } from '../../../../test/fakes/fake-platform';
+import { renderWithRecognizedPage } from '../../../../test/render-app';
+import { FIRST_AID_PAGE } from '../../../../test/scanner/recognized-pages';
+import { createJpegs, scanImages, waitForUpload } from '../../../../test/scanner/scanner-actions';
+import { openTab, pressButton } from '../../../../test/user-actions';
 
 let owner: Owner;
 let oldDocumentId: string;
 let phone: FakePlatform;
+let finishRecognition: () => void;
 
 beforeEach(async () => {
   owner = await createOwner({ tier: 'pro' });
@@ -31,15 +28,18 @@ beforeEach(async () => {
   });
   oldDocumentId = oldDocument.id;
   await createLink(owner, { documentIds: [oldDocumentId] });
-  phone = await renderWithRecognizedPage(owner, FIRST_AID_PAGE);
+  const page = new Promise<RecognizedPage>((resolve) => {
+    finishRecognition = () => resolve(FIRST_AID_PAGE);
+  });
+  phone = await renderWithRecognizedPage(owner, page);
   await openTab('Reminders');
   await pressButton(/Add renewal/);
   await scanImages(phone, await createJpegs(1));
   await pressButton('Continue');
-  await waitForRecognition();
 });
 
 async function saveRenewal(): Promise<void> {
+  finishRecognition();
   await pressButton('Save');
   await screen.findByText('Shared in');
 }
@@ -47,6 +47,10 @@ async function saveRenewal(): Promise<void> {
 async function getSharedDocumentIds(): Promise<string[]> {
   return (await getSnapshot(owner)).links.flatMap(({ documentIds }) => documentIds);
 }
+
+it('cannot be saved before its text is read', async () => {
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+});
 
 it("takes the old certificate's title and lead time, with the new dates", async () => {
   await saveRenewal();

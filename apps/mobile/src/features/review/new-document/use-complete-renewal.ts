@@ -1,14 +1,14 @@
 import type { Link, VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../account/AccountContext';
-import { runEach } from '../../async/run-each';
-import { toFailure } from '../../errors/app-error';
-import { useFailureMessage } from '../../errors/use-failure-message';
-import { saveMutation } from '../../store/record-edits';
-import { selectLinks } from '../../store/selectors';
-import { useConfirmation } from '../../ui/use-confirmation';
-import { updateLink } from '../links/links-api';
-import { findSharedLinks } from '../vault/use-shared-links';
+import { useAccount } from '../../../account/AccountContext';
+import { runEach } from '../../../async/run-each';
+import { toFailure } from '../../../errors/app-error';
+import { useFailureMessage } from '../../../errors/use-failure-message';
+import { saveMutation } from '../../../store/record-edits';
+import { selectLinks } from '../../../store/selectors';
+import { useConfirmation } from '../../../ui/use-confirmation';
+import { updateLink } from '../../links/links-api';
+import { findSharedLinks } from '../../vault/use-shared-links';
 
 /**
  * Returns a function that ends the old certificate's reminder and offers to swap it in its links.

@@ -1,13 +1,13 @@
 import { isPrivateDocument, MAX_DOCUMENT_TEXT_LENGTH } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../account/AccountContext';
-import { useFormatters } from '../../i18n/use-formatters';
-import { selectDocuments } from '../../store/selectors';
-import { useToday } from '../../ui/form/use-today';
-import type { ReviewRoute } from './close-review';
-import { EMPTY_FORM_VALUES, getRenewalValues } from './form/form-values';
-import { useDuplicateDocument } from './use-duplicate-document';
+import { useAccount } from '../../../account/AccountContext';
+import { useFormatters } from '../../../i18n/use-formatters';
+import { selectDocuments } from '../../../store/selectors';
+import { useToday } from '../../../ui/form/use-today';
+import type { ReviewRoute } from '../close-review';
+import { EMPTY_FORM_VALUES, getRenewalValues } from '../form/form-values';
+import { useDuplicateDocument } from '../use-duplicate-document';
 
 function convertFileNameToTitle(fileName: string): string {
   const title = fileName.replace(/\.pdf$/i, '').replace(/[_\s\p{Cc}]+/gu, ' ');

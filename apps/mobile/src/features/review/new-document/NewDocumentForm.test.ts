@@ -6,19 +6,28 @@ import {
   createPosition,
   getSnapshot,
   type Owner,
-} from '../../../test/api-owner';
-import type { FakePlatform } from '../../../test/fakes/fake-platform';
-import { renderSignedInApp, restartApp } from '../../../test/render-app';
-import { FIRST_AID_PAGE, PAYSLIP_PAGE } from '../../../test/scanner/recognized-pages';
-import { sharePdf, waitForRecognition, waitForUpload } from '../../../test/scanner/scanner-actions';
+} from '../../../../test/api-owner';
+import type { FakePlatform } from '../../../../test/fakes/fake-platform';
+import { renderSignedInApp, restartApp } from '../../../../test/render-app';
+import {
+  createRecognizedPage,
+  FIRST_AID_PAGE,
+  PAYSLIP_PAGE,
+} from '../../../../test/scanner/recognized-pages';
+import {
+  sharePdf,
+  waitForRecognition,
+  waitForUpload,
+} from '../../../../test/scanner/scanner-actions';
 import {
   enterText,
   leaveScreen,
   openTab,
   pressButton,
   pressControl,
+  selectMonth,
   selectOption,
-} from '../../../test/user-actions';
+} from '../../../../test/user-actions';
 
 let owner: Owner;
 let positionId: string;
@@ -129,6 +138,18 @@ describe('recognition', () => {
       category: 'other',
     });
   });
+});
+
+it('suggests a position that is added during the review', async () => {
+  await sharePdf(phone, createRecognizedPage('Gesellenbrief', 'Ausgestellt am 30.01.2015'));
+  await waitForRecognition();
+
+  await pressButton('Add position');
+  await enterText('Title', 'Apprentice');
+  await selectMonth('Start month', '2011', 'Aug');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Position' })).toHaveTextContent('Apprentice');
 });
 
 it('offers the app lock after saving a private document', async () => {

@@ -1,30 +1,35 @@
+import { calendarDateSchema } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../errors/ActionButton';
-import { useAction } from '../../errors/use-action';
-import { Button } from '../../ui/controls/Button';
-import { Screen } from '../../ui/screen/Screen';
-import { useIsKeyboardOpen } from '../../ui/screen/use-bottom-inset';
+import { ActionButton } from '../../../errors/ActionButton';
+import { useAction } from '../../../errors/use-action';
+import { Button } from '../../../ui/controls/Button';
+import { Screen } from '../../../ui/screen/Screen';
+import { useIsKeyboardOpen } from '../../../ui/screen/use-bottom-inset';
+import { Sheet } from '../../../ui/sheet/Sheet';
 import {
   ReviewRedactionNotice,
   ReviewRedactionSummary,
-} from '../redaction/detection/ReviewRedactionNotice';
-import { useReviewRedactions } from '../redaction/detection/use-review-redactions';
-import { useSharedLinks } from '../vault/use-shared-links';
-import type { ReviewRoute } from './close-review';
-import { DuplicateBanner } from './DuplicateBanner';
-import { DetailsSheet } from './form/DetailsSheet';
-import type { SubmittedFields } from './form/form-values';
-import { useDocumentForm } from './form/use-document-form';
-import { useLiveLinks } from './form/use-live-links';
-import { ValiditySheet } from './form/ValiditySheet';
-import { VisibilityNote } from './form/VisibilityNote';
-import { VisibilitySheets } from './form/VisibilitySheets';
-import type { PreparedPdf } from './preparation/prepare-pdf';
-import { RecognitionSheet } from './RecognitionSheet';
-import { useRecognition } from './use-recognition';
+} from '../../redaction/detection/ReviewRedactionNotice';
+import { useReviewRedactions } from '../../redaction/detection/use-review-redactions';
+import { useSharedLinks } from '../../vault/use-shared-links';
+import { ValidityBadge } from '../../vault/ValidityBadge';
+import type { ReviewRoute } from '../close-review';
+import { DuplicateBanner } from '../DuplicateBanner';
+import { NewFileRow } from '../FileRows';
+import { DetailsSheet } from '../form/DetailsSheet';
+import type { SubmittedFields } from '../form/form-values';
+import { useDocumentForm } from '../form/use-document-form';
+import { useLiveLinks } from '../form/use-live-links';
+import { ValiditySheet } from '../form/ValiditySheet';
+import { VisibilityNote } from '../form/VisibilityNote';
+import { VisibilitySheets } from '../form/VisibilitySheets';
+import type { PreparedPdf } from '../preparation/prepare-pdf';
+import { RecognitionStatus } from '../RecognitionStatus';
+import { useRecognition } from '../use-recognition';
 import { useReviewDefaults } from './use-review-defaults';
 import { useSaveNewDocument } from './use-save-new-document';
 
+/** The review of a file that becomes a new document, which can be the renewal of another. */
 export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: PreparedPdf }) {
   const { t } = useTranslation();
   const { importedFile, scannerKey } = route.params;
@@ -48,6 +53,10 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
   });
   const isKeyboardOpen = useIsKeyboardOpen();
   const isHighlighted = !recognition.isRunning;
+  // Repeated beside the preview, because its field is out of view until the user scrolls.
+  const validUntil = calendarDateSchema.safeParse(form.values.validUntil).data;
+  // A renewal ends the old reminder and enters its links, so it needs its dates and black boxes.
+  const isAwaitingRecognition = renewedDocument !== undefined && recognition.isRunning;
 
   function buildInput(fields: SubmittedFields) {
     return {
@@ -66,7 +75,11 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
     <>
       <VisibilityNote values={form.values} links={liveLinks.selectedLinks} />
       <ReviewRedactionSummary review={reviewRedactions} />
-      <ActionButton label={t('common.save')} action={saveAction} />
+      <ActionButton
+        label={t('common.save')}
+        action={saveAction}
+        isDisabled={isAwaitingRecognition}
+      />
       {scannerKey && !renewedDocument && !isKeyboardOpen ? (
         <Button
           variant="secondary"
@@ -81,11 +94,12 @@ export function NewDocumentForm({ route, pdf }: { route: ReviewRoute; pdf: Prepa
   return (
     <Screen footer={footer}>
       {duplicate && <DuplicateBanner document={duplicate} />}
-      <RecognitionSheet
-        pdf={pdf}
-        recognition={recognition}
-        validUntilText={form.values.doesNotExpire ? null : form.values.validUntil}
-      />
+      <Sheet>
+        <NewFileRow pdf={pdf}>
+          <RecognitionStatus recognition={recognition} pageCount={pdf.pageCount} />
+          {validUntil && !form.values.doesNotExpire && <ValidityBadge validUntil={validUntil} />}
+        </NewFileRow>
+      </Sheet>
       <ReviewRedactionNotice review={reviewRedactions} />
       <DetailsSheet form={form} candidates={result?.candidates} isHighlighted={isHighlighted} />
       <ValiditySheet
