@@ -49,6 +49,7 @@ function buildBundle(platform: string) {
   const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapPath, 'utf8')));
   return {
     modulePaths: sources.map((source) => path.relative(REPOSITORY_DIRECTORY, source)),
+    sourceCode: readFileSync(bundlePath, 'utf8'),
     bytecodeBytes: statSync(bytecodePath).size,
   };
 }
