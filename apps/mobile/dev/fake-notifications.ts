@@ -1,11 +1,11 @@
 import type { Clock } from '@vault/domain';
 import { Platform } from 'react-native';
+import { createBufferedEmitter } from '../src/platform/native/buffered-emitter';
 import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
 } from '../src/platform/notifications';
-import { createBufferedEmitter } from './emitter';
 import { makeAsync } from './make-async';
 
 interface TimedNotification extends LocalNotification {
@@ -70,7 +70,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       scheduledById.clear();
       displayedNotifications = [];
     }),
-    onNotificationPress: presses.subscribe,
+    onNotificationPress: presses.addListener,
     setPermission(value) {
       displayDueNotifications();
       permission = value;
@@ -80,6 +80,6 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       displayDueNotifications();
       return [...displayedNotifications];
     },
-    pressNotification: presses.emit,
+    pressNotification: presses.emitEvent,
   };
 }

@@ -1,5 +1,5 @@
+import { createBufferedEmitter } from '../src/platform/native/buffered-emitter';
 import type { ImportedFile, IncomingPdf, PdfSource } from '../src/platform/pdf-source';
-import { createBufferedEmitter } from './emitter';
 import type { MemoryDisk } from './memory-disk';
 
 export interface PdfFile {
@@ -21,15 +21,15 @@ export function createIncomingPdfs(disk: MemoryDisk): IncomingPdfs {
   const incomingPdfs = createBufferedEmitter<IncomingPdf>();
   return {
     onIncomingPdf: (listener) =>
-      incomingPdfs.subscribe((incomingPdf) => {
+      incomingPdfs.addListener((incomingPdf) => {
         if (incomingPdf.status === 'received') disk.retainedPaths.delete(incomingPdf.file.path);
         listener(incomingPdf);
       }),
     receivePdf(pdfFile) {
       const file = importPdfFile(disk, pdfFile);
       disk.retainedPaths.add(file.path);
-      incomingPdfs.emit({ status: 'received', file });
+      incomingPdfs.emitEvent({ status: 'received', file });
     },
-    receiveUnreadablePdf: () => incomingPdfs.emit({ status: 'unreadable' }),
+    receiveUnreadablePdf: () => incomingPdfs.emitEvent({ status: 'unreadable' }),
   };
 }

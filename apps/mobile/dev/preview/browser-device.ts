@@ -6,19 +6,19 @@ export function createBrowserDevice(): Device {
   const appStateChanges = createEmitter<AppState>();
   const connectivityChanges = createEmitter<boolean>();
   document.addEventListener('visibilitychange', () =>
-    appStateChanges.emit(document.hidden ? 'background' : 'active'),
+    appStateChanges.emitEvent(document.hidden ? 'background' : 'active'),
   );
-  window.addEventListener('online', () => connectivityChanges.emit(true));
-  window.addEventListener('offline', () => connectivityChanges.emit(false));
+  window.addEventListener('online', () => connectivityChanges.emitEvent(true));
+  window.addEventListener('offline', () => connectivityChanges.emitEvent(false));
 
   return {
     getLanguageTags: () => [...navigator.languages],
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     getUptimeMs: () => performance.now(),
-    onAppStateChange: appStateChanges.subscribe,
+    onAppStateChange: appStateChanges.addListener,
     onConnectivityChange(listener) {
       listener(navigator.onLine);
-      return connectivityChanges.subscribe(listener);
+      return connectivityChanges.addListener(listener);
     },
     openSettings: makeAsync(() => window.alert('On a phone, this opens the system settings.')),
     openUrl: makeAsync((url) => void window.open(url, '_blank', 'noopener')),

@@ -49,10 +49,10 @@ export function createFakeDevice(): FakeDevice {
     getLanguageTags: () => state.languageTags,
     getTimeZone: () => state.timeZone,
     getUptimeMs: () => state.uptimeMs,
-    onAppStateChange: appStateChanges.subscribe,
+    onAppStateChange: appStateChanges.addListener,
     onConnectivityChange(listener) {
       listener(state.isConnected);
-      return connectivityChanges.subscribe(listener);
+      return connectivityChanges.addListener(listener);
     },
     openSettings: makeAsync(() => updateState({ openSettingsCount: state.openSettingsCount + 1 })),
     openUrl: makeAsync((url) => void state.openedUrls.push(url)),
@@ -61,10 +61,10 @@ export function createFakeDevice(): FakeDevice {
     setPrivacyScreen: (isPrivacyScreenEnabled) => updateState({ isPrivacyScreenEnabled }),
     state,
     advanceUptime: (durationMs) => updateState({ uptimeMs: state.uptimeMs + durationMs }),
-    setAppState: appStateChanges.emit,
+    setAppState: appStateChanges.emitEvent,
     setConnected(isConnected) {
       updateState({ isConnected });
-      connectivityChanges.emit(isConnected);
+      connectivityChanges.emitEvent(isConnected);
     },
     setLanguageTags: (languageTags) => updateState({ languageTags }),
     setTimeZone(timeZone) {

@@ -75,14 +75,6 @@ it('delivers half of an aborted upload', async () => {
   expect(receivedBodies).toEqual(['ab']);
 });
 
-it('delivers a duplicated request twice', async () => {
-  platform.network.duplicateRequest({});
-
-  await putFile();
-
-  expect(receivedBodies).toEqual(['abcd', 'abcd']);
-});
-
 it('applies a fault to the first matching request only', async () => {
   platform.network.respondWithStatus({ method: 'PUT' }, 503);
 

@@ -31,8 +31,6 @@ export interface NetworkFaults {
   loseResponse: (matcher: RequestMatcher) => void;
   /** The API receives half of the body, and the app gets a network error. */
   abortUpload: (matcher: RequestMatcher) => void;
-  /** The API processes the request twice, and the app gets the second response. */
-  duplicateRequest: (matcher: RequestMatcher) => void;
   /** The API receives the request only after `release`. */
   holdRequest: (matcher: RequestMatcher) => HeldRequest;
   /** The API processes the request before `arrival`, and the app gets the response on `release`. */
@@ -81,8 +79,6 @@ export function createNetworkFaults(
     loseResponse: (matcher) => addFault(matcher, (request) => callApi(request).then(() => null)),
     abortUpload: (matcher) =>
       addFault(matcher, (request) => forwardTruncatedRequest(apiUrl, request).then(() => null)),
-    duplicateRequest: (matcher) =>
-      addFault(matcher, (request) => callApi(request).then(() => callApi(request))),
     holdRequest(matcher) {
       const arrival = createDeferred();
       const release = createDeferred();
