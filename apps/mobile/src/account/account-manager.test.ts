@@ -2,11 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createOwner } from '../../test/api-owner';
 import { signInWithCode } from '../../test/auth/sign-in';
 import type { FakePlatform } from '../../test/fakes/fake-platform';
-import { renderApp, restartApp } from '../../test/render-app';
+import { createPhone, renderApp, restartApp } from '../../test/render-app';
 import { hashServerFiles, listServerDocuments } from '../../test/sync/inspection';
 import { createPhoneWithQueuedPaySlip } from '../../test/sync/offline-phones';
-import { openTab } from '../../test/user-actions';
+import { openTab, pressButton } from '../../test/user-actions';
 import { deleteStoredSession } from '../session/stored-session';
+import { createAccountManager } from './account-manager';
 
 function refuseNextRefresh({ network }: FakePlatform): void {
   network.respondWithStatus({ path: '/v1/auth/refresh' }, 401, {
@@ -35,6 +36,20 @@ it('returns to sign-in with the address filled in after a refused refresh', asyn
 
   expect(await screen.findByText(/Your documents are still on this phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(owner.email);
+});
+
+it('leaves no secret after a refused refresh, a new sign-in and a sign-out', async () => {
+  const owner = await createOwner();
+  const { phone } = await createPhoneWithQueuedPaySlip(owner);
+  refuseNextRefresh(phone);
+  await renderApp(phone);
+  await signInWithCode(owner.email);
+
+  await openTab('Profile');
+  await pressButton('Sign out');
+  await screen.findByText('Sign in or create an account');
+
+  expect([...phone.secretStore.secrets.keys()]).toEqual([]);
 });
 
 describe('when a second user signs in after a refused refresh', () => {
@@ -87,4 +102,14 @@ it('asks for a sign-in after a reinstall that kept the Keychain items', async ()
   await renderApp(phone);
 
   expect(await screen.findByText('Sign in or create an account')).toBeOnTheScreen();
+});
+
+it('opens no account for a sign-in that completes after stopApp', async () => {
+  const onStateChange = jest.fn();
+  const manager = createAccountManager(await createPhone(), onStateChange);
+  await manager.stopApp();
+
+  await manager.signIn(await createOwner());
+
+  expect(onStateChange).toHaveBeenLastCalledWith({ status: 'loading' });
 });

@@ -39,6 +39,7 @@ export function createAccountManager(
   let account: Account | null = null;
   // Lets `signOut` erase an account whose session the API refused a moment earlier.
   let lastUserId: string | null = null;
+  let isStopped = false;
 
   /** Closes the open account, then enters the state that `getNextState` returns. */
   function changeState(getNextState: () => Promise<AccountState>): Promise<void> {
@@ -57,6 +58,8 @@ export function createAccountManager(
   }
 
   async function openSession(storedSession: StoredSession): Promise<AccountState> {
+    // A sign-in can complete after `stopApp`, and nothing would close its account.
+    if (isStopped) return { status: 'loading' };
     lastUserId = storedSession.userId;
     account = await openAccount(platform, storedSession, handleRefusedSession);
     return { status: 'open', account };
@@ -108,8 +111,14 @@ export function createAccountManager(
   }
 
   return {
-    startApp: () => changeState(restoreSession),
-    stopApp: () => changeState(() => Promise.resolve({ status: 'loading' })),
+    startApp() {
+      isStopped = false;
+      return changeState(restoreSession);
+    },
+    stopApp() {
+      isStopped = true;
+      return changeState(() => Promise.resolve({ status: 'loading' }));
+    },
     signIn: (tokens) => changeState(() => beginSession(tokens)),
     signOut: () => changeState(eraseAccount),
     resetDatabase: () => changeState(recreateDatabase),
