@@ -1,14 +1,28 @@
 import { screen } from '@testing-library/react-native';
 import { createOwner } from '../../test/api-owner';
 import { createSignedInPhone, renderApp } from '../../test/render-app';
+import { pressButton } from '../../test/user-actions';
 
-it('explains a failed first sync, and opens the Timeline once the API answers', async () => {
+async function renderFailedFirstSync() {
   const phone = await createSignedInPhone(await createOwner());
   phone.network.setApiReachable(false);
   await renderApp(phone);
   await screen.findByText('Your vault could not be loaded');
+  return phone;
+}
+
+it('opens the Timeline once the API answers', async () => {
+  const phone = await renderFailedFirstSync();
 
   phone.network.setApiReachable(true);
 
   expect(await screen.findByText('Add first position')).toBeOnTheScreen();
+});
+
+it('lets the user sign out while the first sync fails', async () => {
+  await renderFailedFirstSync();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Sign in or create an account')).toBeOnTheScreen();
 });

@@ -12,8 +12,6 @@ export function StartFailureScreen({ failure }: { failure: Failure }) {
   const requestConfirmation = useConfirmation();
   const manager = useAccountManager();
   const getFailureMessage = useFailureMessage();
-  // A full disk and a Keychain error are transient, so neither justifies deleting the database.
-  const canReset = failure.code === 'database_key_lost' || failure.code === 'unknown';
 
   async function confirmReset(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -25,22 +23,28 @@ export function StartFailureScreen({ failure }: { failure: Failure }) {
     if (isConfirmed) await manager.resetDatabase();
   }
 
+  const retryProps = { label: t('common.retry'), onPress: () => void manager.startApp() };
+  const resetProps = { label: t('start.reset'), onPress: () => void confirmReset() };
+  // A full disk and a Keychain error are transient, so neither justifies deleting the database.
+  const footer =
+    failure.code === 'database_key_lost' ? (
+      <>
+        <Button {...resetProps} />
+        <Button variant="plain" {...retryProps} />
+      </>
+    ) : (
+      <>
+        <Button {...retryProps} />
+        {failure.code === 'unknown' && <Button variant="plain" {...resetProps} />}
+      </>
+    );
   return (
-    <Screen hasTopInset>
+    <Screen hasTopInset footer={footer}>
       <EmptyState
         icon="triangle-alert"
         title={t('start.openFailed')}
         message={getFailureMessage(failure)}
-      >
-        <Button label={t('common.retry')} onPress={() => void manager.startApp()} />
-        {canReset && (
-          <Button
-            variant="secondary"
-            label={t('start.reset')}
-            onPress={() => void confirmReset()}
-          />
-        )}
-      </EmptyState>
+      />
     </Screen>
   );
 }
