@@ -1,7 +1,7 @@
 import { codeCredentialsSchema, type CodeCredentials } from '@vault/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../errors/use-action';
+import { useSubmitAction } from '../../errors/use-submit-action';
 import { CODE_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
@@ -25,7 +25,10 @@ interface CodeFormProps {
 export function CodeForm({ email, submitLabel, sendCode, onSubmit, children }: CodeFormProps) {
   const { t } = useTranslation();
   const form = useZodForm(codeCredentialsSchema, { email, code: '' });
-  const submitAction = useAction(form.handleSubmit(onSubmit));
+  const submitAction = useSubmitAction(form, onSubmit, {
+    invalid_code: 'code',
+    code_expired: 'code',
+  });
 
   return (
     <Screen footer={<AuthButton label={submitLabel} action={submitAction} />}>

@@ -1,7 +1,7 @@
 import { MIN_PASSWORD_LENGTH, passwordResetSchema, type PasswordReset } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { requestCode } from '../../api/auth-api';
-import { useAction } from '../../errors/use-action';
+import { useSubmitAction } from '../../errors/use-submit-action';
 import { usePlatform } from '../../platform/PlatformContext';
 import { CODE_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
@@ -23,7 +23,11 @@ export function NewPasswordForm({ email, onSubmit }: NewPasswordFormProps) {
   const { t } = useTranslation();
   const platform = usePlatform();
   const form = useZodForm(passwordResetSchema, { email, code: '', password: '' });
-  const saveAction = useAction(form.handleSubmit(onSubmit));
+  const saveAction = useSubmitAction(form, onSubmit, {
+    invalid_code: 'code',
+    code_expired: 'code',
+    password_too_common: 'password',
+  });
 
   return (
     <Screen footer={<AuthButton label={t('auth.savePassword')} action={saveAction} />}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountManager } from '../../account/AccountContext';
 import { requestCode, requestSession } from '../../api/auth-api';
 import { useAction } from '../../errors/use-action';
+import { useSubmitAction } from '../../errors/use-submit-action';
 import { usePlatform } from '../../platform/PlatformContext';
 import { EMAIL_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
@@ -18,10 +19,10 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
   const platform = usePlatform();
   const manager = useAccountManager();
   const form = useZodForm(passwordCredentialsSchema, { email: route.params.email, password: '' });
-  const signInAction = useAction(
-    form.handleSubmit(async (credentials) =>
-      manager.signIn(await requestSession(platform, credentials)),
-    ),
+  const signInAction = useSubmitAction(
+    form,
+    async (credentials) => manager.signIn(await requestSession(platform, credentials)),
+    { invalid_credentials: 'password' },
   );
   const resetAction = useAction(async () => {
     if (!(await form.trigger('email'))) return;
@@ -40,6 +41,7 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
             label={t('auth.email')}
             {...EMAIL_INPUT_PROPS}
             autoComplete="username"
+            autoFocus={!route.params.email}
           />
           <TextField
             control={form.control}
@@ -47,6 +49,7 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
             label={t('auth.password')}
             isPassword
             autoComplete="current-password"
+            autoFocus={Boolean(route.params.email)}
             onSubmitEditing={() => signInAction.start()}
           />
         </SheetContent>

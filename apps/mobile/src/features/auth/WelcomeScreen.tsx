@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { requestCode } from '../../api/auth-api';
 import { useAction } from '../../errors/use-action';
 import { usePlatform } from '../../platform/PlatformContext';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { EMAIL_INPUT_PROPS } from '../../ui/form/input-props';
@@ -43,9 +42,8 @@ export function WelcomeScreen({ navigation, route }: AuthScreenProps<'Welcome'>)
       <EmptyState
         icon="shield-check"
         title={t('auth.titles.Welcome')}
-        message={t('auth.introduction')}
+        message={t(expiredEmail ? 'auth.sessionEnded' : 'auth.introduction')}
       />
-      {expiredEmail ? <Banner message={t('auth.sessionEnded')} /> : null}
       <Sheet title={t('auth.signInOrUp')}>
         <SheetContent>
           <TextField

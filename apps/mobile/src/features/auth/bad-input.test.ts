@@ -72,7 +72,7 @@ describe.each([ENGLISH, GERMAN])('in $languageTag', (texts) => {
     expect(screen.getByLabelText(texts.email)).toHaveDisplayValue(email);
   });
 
-  it('names a wrong code, keeps it and stores no session', async () => {
+  it('names a wrong code at its field, keeps it and stores no session', async () => {
     const { phone, email } = await enterEmail();
     const code = await captureMailedCode(email, () => pressButton(texts.sendCode));
     const wrongCode = code === '000000' ? '000001' : '000000';
@@ -80,8 +80,7 @@ describe.each([ENGLISH, GERMAN])('in $languageTag', (texts) => {
     await enterText(texts.code, wrongCode);
     await pressButton(texts.signIn);
 
-    expect(await screen.findByText(texts.wrongCode)).toBeOnTheScreen();
-    expect(screen.getByLabelText(texts.code)).toHaveDisplayValue(wrongCode);
+    expect(await screen.findByHintText(texts.wrongCode)).toHaveDisplayValue(wrongCode);
     expect(phone.secretStore.secrets.size).toBe(0);
   });
 
@@ -96,15 +95,14 @@ describe.each([ENGLISH, GERMAN])('in $languageTag', (texts) => {
     expect(await screen.findByText(texts.expiredCode)).toBeOnTheScreen();
   });
 
-  it('names a wrong password and keeps it', async () => {
+  it('names a wrong password at its field and keeps it', async () => {
     await enterEmail();
     await pressButton(texts.usePassword);
 
     await enterText(texts.password, 'not the password');
     await pressButton(texts.signIn);
 
-    expect(await screen.findByText(texts.wrongPassword)).toBeOnTheScreen();
-    expect(screen.getByLabelText(texts.password)).toHaveDisplayValue('not the password');
+    expect(await screen.findByHintText(texts.wrongPassword)).toHaveDisplayValue('not the password');
   });
 
   it.each([

@@ -48,6 +48,21 @@ it('accepts an address in capitals and a code with spaces', async () => {
   expect(await screen.findByText('Electrician')).toBeOnTheScreen();
 });
 
+it('signs in after a wrong code is corrected', async () => {
+  const email = createEmail();
+  await renderApp(await createPhone());
+  await enterText('E-mail address', email);
+  const code = await captureMailedCode(email, () => pressButton('Send me a code'));
+  await enterText('6-digit code', code === '000000' ? '000001' : '000000');
+  await pressButton('Sign in');
+  await screen.findByText(/^This code is wrong/);
+
+  await enterText('6-digit code', code);
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Add first position')).toBeOnTheScreen();
+});
+
 it('signs in with a resent code', async () => {
   const email = createEmail();
   await renderApp(await createPhone());
