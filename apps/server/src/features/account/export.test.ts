@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { unzipSync, type Unzipped } from 'fflate';
 import { expect, it } from 'vitest';
@@ -13,11 +14,18 @@ import {
   createUser,
   sendFakeReceipt,
   sendRequest,
+  uploadFile,
   type Owner,
 } from '../../../test/factories';
+import { runDueJobs } from '../../../test/jobs';
 import { createTextPdf } from '../../../test/pdf/create-pdf';
 import { getOutcome } from '../../../test/responses';
-import { flipBitInFile, getOriginalPath, setRateLimitCount } from '../../../test/stored-data';
+import {
+  flipBitInFile,
+  getOriginalPath,
+  listStoredFileNames,
+  setRateLimitCount,
+} from '../../../test/stored-data';
 import { createTestServer } from '../../../test/test-server';
 import { insertAccessEvents } from '../access-log/access-log.repository';
 import { getUser } from '../users/users.repository';
@@ -34,13 +42,23 @@ async function exportFiles(owner: Owner): Promise<Unzipped> {
   return unzipSync(assertSuccess(await requestExport(owner)).rawPayload);
 }
 
+/** The returned ZIP has not opened a file yet: its long access log waits for a reader. */
+async function startExport(owner: Owner): Promise<Readable> {
+  await insertOpenEvents((await createLink(owner)).id, 5000);
+  const user = await getUser(server.dependencies.database, owner.userId);
+  return (await createExport(server.dependencies, user)).stream;
+}
+
 function parseJson(file: Uint8Array | undefined): unknown {
   return JSON.parse(new TextDecoder().decode(file));
 }
 
-async function insertOpenEvents(linkId: string, eventCount: number, at: string): Promise<void> {
+async function insertOpenEvents(linkId: string, eventCount: number): Promise<void> {
   const event = { action: 'open', documentId: null, visitorNumber: 1, viewerLabel: 'Zoë' } as const;
-  const events = Array.from({ length: eventCount }, () => ({ ...event, at: new Date(at) }));
+  const events = Array.from({ length: eventCount }, () => ({
+    ...event,
+    at: server.clock.getNow(),
+  }));
   await insertAccessEvents(server.dependencies.database, linkId, events);
 }
 
@@ -119,14 +137,41 @@ it('announces its exact length', async () => {
 it('holds a long access log without the events that arrive during the download', async () => {
   const owner = await createProUser(server);
   const olderLink = await createLink(owner);
-  server.clock.setNow('2027-01-07T11:01:00Z');
-  await insertOpenEvents((await createLink(owner)).id, 5000, '2027-01-07T11:01:00Z');
-  const user = await getUser(server.dependencies.database, owner.userId);
-  const { stream } = await createExport(server.dependencies, user);
+  server.clock.advanceBy({ seconds: 1 });
+  const zip = await startExport(owner);
+  server.clock.advanceBy({ seconds: 1 });
 
-  await insertOpenEvents(olderLink.id, 1, '2027-01-07T11:01:01Z');
+  await insertOpenEvents(olderLink.id, 1);
 
-  expect(parseJson(unzipSync(await buffer(stream))['access-log.json'])).toHaveLength(5000);
+  expect(parseJson(unzipSync(await buffer(zip))['access-log.json'])).toHaveLength(5000);
+});
+
+it.each<[string, (owner: Owner, documentId: string) => Promise<unknown>]>([
+  ['replaced', async (owner, id) => uploadFile(owner, id, await createTextPdf(['Renewed']))],
+  ['deleted', (owner, id) => sendRequest(owner, 'DELETE', `/v1/documents/${id}`)],
+])('holds a file that is %s during the download', async (_description, changeDocument) => {
+  const owner = await createUser(server);
+  const pdf = await createTextPdf(['First aid']);
+  const { id } = await createDocument(owner, { title: 'First aid', pdf });
+  const zip = await startExport(owner);
+
+  await changeDocument(owner, id);
+  await runDueJobs(server);
+
+  expect(unzipSync(await buffer(zip))['documents/First aid.pdf']).toEqual(new Uint8Array(pdf));
+});
+
+it('lets the files of a deleted document be removed after an hour', async () => {
+  const owner = await createUser(server);
+  const { id } = await createDocument(owner);
+  await requestExport(owner);
+  await sendRequest(owner, 'DELETE', `/v1/documents/${id}`);
+  await runDueJobs(server);
+
+  server.clock.advanceBy({ hours: 1 });
+  await runDueJobs(server);
+
+  expect(await listStoredFileNames(owner)).toEqual([]);
 });
 
 it.each<[string, (filePath: string) => Promise<void>]>([
