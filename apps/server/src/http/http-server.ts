@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyReply } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { ApiError } from './api-error';
 import { sendJsonError } from './error-handler';
 import { assertFieldSpelling, parseInput } from './validation';
@@ -48,7 +48,11 @@ export function createHttpServer(
     if (httpPart === 'body') assertFieldSpelling(schema, input);
     return { value: parseInput(schema, input) };
   });
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    // Parsing strips the fields that `schema` does not declare.
+    const compiledSchema = z.compile(schema);
+    return (body) => JSON.stringify(compiledSchema.parse(body));
+  });
   server.setErrorHandler(sendJsonError);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches the method and path');

@@ -14,6 +14,9 @@ export function registerSnapshotRoutes(server: HttpServer, dependencies: Depende
         headers: z.looseObject({ 'if-none-match': z.string().optional() }),
         response: { 200: snapshotSchema, 304: z.undefined().describe('Unchanged') },
       },
+      // Fastify and Node would each scan a string of a megabyte for its length before encoding it.
+      onSend: (_request, _reply, payload, done) =>
+        done(null, typeof payload === 'string' ? Buffer.from(payload) : payload),
     },
     async (request, reply) => {
       const { user } = getSession(request);
