@@ -1,7 +1,12 @@
-import { MAX_REDACTION_COUNT, type Redaction, type VaultDocument } from '@vault/domain';
+import {
+  MAX_REDACTION_COUNT,
+  type Mutation,
+  type Redaction,
+  type VaultDocument,
+} from '@vault/domain';
 import { shallowEqual } from 'react-redux';
 import type { AccountServices } from '../../store/local-store';
-import { saveMutation } from '../../store/record-edits';
+import { enqueueMutation } from '../../store/record-edits';
 import { isFrameCovered } from './geometry';
 
 export function isCovered(target: Redaction, redactions: Redaction[]): boolean {
@@ -24,17 +29,30 @@ export function removeRedaction(redactions: Redaction[], box: Redaction): Redact
   return redactions.filter((other) => !shallowEqual(other, box));
 }
 
-/** Binds `redactions` to the current file of `document`. */
-export function saveRedactions(
-  services: AccountServices,
-  document: VaultDocument,
-  redactions: Redaction[],
-): Promise<void> {
+interface RedactionEdit {
+  document: VaultDocument;
+  /** All boxes of the document's current file. */
+  redactions: Redaction[];
+}
+
+function createRedactionMutation({ document, redactions }: RedactionEdit): Mutation {
   const body = {
     redactions,
     redactedFileSha256: document.fileSha256,
     // The server keeps every other box, including those that another phone has added meanwhile.
     removedRedactions: document.redactions.filter((box) => !hasRedaction(redactions, box)),
   };
-  return saveMutation(services, { type: 'updateDocument', recordId: document.id, body });
+  return { type: 'updateDocument', recordId: document.id, body };
+}
+
+/** Commits all `edits` together, so that a link or PDF cannot be created with only some of them. */
+export function saveRedactions(
+  { commitChanges, platform }: AccountServices,
+  edits: RedactionEdit[],
+): Promise<void> {
+  const now = platform.clock.getNow();
+  const mutations = edits.map(createRedactionMutation);
+  return commitChanges((initialData) =>
+    mutations.reduce((data, mutation) => enqueueMutation(data, mutation, now), initialData),
+  );
 }

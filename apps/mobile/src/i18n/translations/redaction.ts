@@ -36,7 +36,7 @@ export const redaction = defineTranslations({
       more: '{{remainingCount}} more',
       checking: 'Checking the documents…',
       nothingFound:
-        'Nothing left to black out was found. Only printed German and English text is checked, and no photos or names.',
+        'Nothing left to black out was found. Photos, names, handwriting and languages other than English and German are not checked.',
     },
     summary: {
       subjects: { birthDate: 'age', gender: 'gender', both: 'age and gender' },
@@ -119,14 +119,14 @@ export const redaction = defineTranslations({
       shows: 'Nennt {{quotes}}',
       coverAll: 'In allen schwärzen',
       uncheckedTitle: 'Noch nicht geprüft',
-      unread: 'Der Text wurde nicht erkannt. Bitte selbst prüfen.',
-      unreadPages_one: 'Seite {{pageNumbers}} wurde nicht erkannt. Bitte selbst prüfen.',
-      unreadPages_other: 'Die Seiten {{pageNumbers}} wurden nicht erkannt. Bitte selbst prüfen.',
+      unread: 'Bisher kein Text erkannt. Bitte selbst prüfen.',
+      unreadPages_one: 'Kein Text auf Seite {{pageNumbers}} erkannt. Bitte selbst prüfen.',
+      unreadPages_other: 'Kein Text auf den Seiten {{pageNumbers}} erkannt. Bitte selbst prüfen.',
       replaced: 'Die Datei wurde ersetzt. Prüfen Sie die Schwärzungen.',
       more: '{{remainingCount}} weitere',
       checking: 'Die Dokumente werden geprüft …',
       nothingFound:
-        'Es wurde nichts mehr zum Schwärzen gefunden. Geprüft wird nur gedruckter deutscher und englischer Text, keine Fotos oder Namen.',
+        'Es wurde nichts mehr zum Schwärzen gefunden. Nicht geprüft werden Fotos, Namen, Handschrift und andere Sprachen als Deutsch und Englisch.',
     },
     summary: {
       subjects: { birthDate: 'Alter', gender: 'Geschlecht', both: 'Alter und Geschlecht' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/routes';
 import { ListRow } from '../../../ui/rows/ListRow';
 
-const ROW_BATCH_SIZE = 10;
+const ROW_BATCH_SIZE = 5;
 
 interface AffectedDocumentsProps {
   /** The editor opens at `pageIndex`. */

@@ -42,7 +42,7 @@ async function startLinkWithAllDocuments(switchName: RegExp): Promise<void> {
   await pressControl('switch', switchName);
 }
 
-async function coverAllAndCreateLink(): Promise<void> {
+async function redactAllAndCreateLink(): Promise<void> {
   await pressButton('Black out in all');
   await screen.findByText(/^Nothing left to black out/);
   await enterText('Label', 'Nordwerk');
@@ -63,7 +63,7 @@ it('removes the birth date of the employer reference from the download of a reci
   await renderApp({ ...phone, textRecognizer: createTesseractTextRecognizer(phone.disk) });
   await startLinkWithAllDocuments(/Hide age/);
 
-  await coverAllAndCreateLink();
+  await redactAllAndCreateLink();
 
   const response = await downloadAsRecipient(await getNewestLink(owner), id);
   const text = await readAllText(phone, new Uint8Array(await response.arrayBuffer()));
@@ -78,7 +78,7 @@ it('adds a box to every affected document and keeps its other boxes', async () =
   await renderWithRecognizedPage(owner, PERSONAL_PAGE);
   await startLinkWithAllDocuments(/Hide gender/);
 
-  await coverAllAndCreateLink();
+  await redactAllAndCreateLink();
 
   const { documents } = await getSnapshot(owner);
   expect(documents.map(({ redactions }) => redactions)).toEqual([

@@ -13,7 +13,7 @@ import {
   type SensitiveDataProps,
 } from './use-sensitive-data-check';
 
-function ExposedSheet({ check: { exposedResults, coverAction } }: { check: SensitiveDataCheck }) {
+function ExposedSheet({ check: { exposedResults, redactAction } }: { check: SensitiveDataCheck }) {
   const { t } = useTranslation();
   const entries = exposedResults.map(({ document, exposedRegions }) => ({
     document,
@@ -30,7 +30,7 @@ function ExposedSheet({ check: { exposedResults, coverAction } }: { check: Sensi
           variant="secondary"
           icon="highlighter"
           label={t('redaction.notice.coverAll')}
-          action={coverAction}
+          action={redactAction}
         />
       </SheetContent>
     </Sheet>

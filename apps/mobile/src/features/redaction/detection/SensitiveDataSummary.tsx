@@ -34,7 +34,11 @@ function SummaryLine({ message, color, children }: SummaryLineProps) {
   );
 }
 
-function ExposedSummary({ check: { exposedResults, coverAction } }: { check: SensitiveDataCheck }) {
+function ExposedSummary({
+  check: { exposedResults, redactAction },
+}: {
+  check: SensitiveDataCheck;
+}) {
   const { t } = useTranslation();
   const [group, secondGroup] = groupByKind(
     exposedResults.flatMap((result) => result.exposedRegions),
@@ -43,9 +47,9 @@ function ExposedSummary({ check: { exposedResults, coverAction } }: { check: Sen
   const message = t('redaction.summary.exposed', { count: exposedResults.length, subject });
   return (
     <>
-      <FailureBanner failure={coverAction.failure} />
+      <FailureBanner failure={redactAction.failure} />
       <SummaryLine color="danger" message={message}>
-        <Chip label={t('redaction.row.title')} onPress={coverAction.start} />
+        <Chip label={t('redaction.row.title')} onPress={redactAction.start} />
       </SummaryLine>
     </>
   );

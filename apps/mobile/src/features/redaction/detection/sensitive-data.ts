@@ -58,7 +58,7 @@ export function findUncoveredRegions(
   return regions.filter(({ redaction }) => !isCovered(redaction, redactions));
 }
 
-export function coverRegions(redactions: Redaction[], regions: SensitiveRegion[]): Redaction[] {
+export function redactRegions(redactions: Redaction[], regions: SensitiveRegion[]): Redaction[] {
   const boxes = regions.map(({ redaction }) => redaction);
   return addRedactions(redactions, boxes);
 }

@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 import { useCheckedPages } from './checked-pages';
 import {
-  coverRegions,
+  redactRegions,
   findExposedRegions,
   listUncheckedPages,
   type HidingOptions,
@@ -45,7 +45,7 @@ export function useReviewRedactions(
   const exposedRegions = findExposedRegions(file, detection, { hideAge, hideGender });
   const acceptedRegions = exposedRegions.filter(({ kind }) => isAcceptedByKind[kind]);
   const patch = {
-    redactions: coverRegions(file.redactions, acceptedRegions),
+    redactions: redactRegions(file.redactions, acceptedRegions),
     redactedFileSha256: file.fileSha256,
     removedRedactions: [],
   };

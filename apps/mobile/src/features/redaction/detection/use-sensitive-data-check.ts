@@ -4,7 +4,7 @@ import { useAction, type Action } from '../../../errors/use-action';
 import { saveRedactions } from '../redactions';
 import { useCheckedPages } from './checked-pages';
 import {
-  coverRegions,
+  redactRegions,
   findExposedRegions,
   listUncheckedPages,
   type HidingOptions,
@@ -30,7 +30,7 @@ export interface SensitiveDataCheck {
   /** Documents with an unchecked page or unconfirmed boxes. They can be exposed as well. */
   uncheckedResults: DocumentResult[];
   /** Adds a box for every exposed region. It marks no page as checked. */
-  coverAction: Action;
+  redactAction: Action;
 }
 
 export function useSensitiveDataCheck(props: SensitiveDataProps): SensitiveDataCheck {
@@ -54,10 +54,12 @@ export function useSensitiveDataCheck(props: SensitiveDataProps): SensitiveDataC
       uncheckedPageIndexes.length > 0 || hasOutdatedRedactions(document),
   );
 
-  const coverAction = useAction(async () => {
-    for (const { document, exposedRegions } of exposedResults) {
-      await saveRedactions(account, document, coverRegions(document.redactions, exposedRegions));
-    }
+  const redactAction = useAction(() => {
+    const edits = exposedResults.map(({ document, exposedRegions }) => ({
+      document,
+      redactions: redactRegions(document.redactions, exposedRegions),
+    }));
+    return saveRedactions(account, edits);
   });
 
   return {
@@ -65,6 +67,6 @@ export function useSensitiveDataCheck(props: SensitiveDataProps): SensitiveDataC
     pendingCount: documents.length - results.length,
     exposedResults,
     uncheckedResults,
-    coverAction,
+    redactAction,
   };
 }

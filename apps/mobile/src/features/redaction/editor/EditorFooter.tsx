@@ -46,6 +46,11 @@ export function EditorFooter({ document, editor }: { document: VaultDocument; ed
     navigation.goBack();
   });
 
+  function showPageImage(pageIndex: number): void {
+    editor.setMode('draw');
+    editor.setPageIndex(pageIndex);
+  }
+
   return (
     <>
       <EditorHint editor={editor} needsConfirmation={needsConfirmation} />
@@ -60,7 +65,7 @@ export function EditorFooter({ document, editor }: { document: VaultDocument; ed
         {nextUncheckedPageIndex !== undefined && (
           <Button
             label={t('redaction.editor.checkPage', { pageNumber: nextUncheckedPageIndex + 1 })}
-            onPress={() => editor.setPageIndex(nextUncheckedPageIndex)}
+            onPress={() => showPageImage(nextUncheckedPageIndex)}
           />
         )}
       </ButtonRow>

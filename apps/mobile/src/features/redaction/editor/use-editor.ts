@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useRecognizedPages } from '../../../indexing/use-file-index';
 import { useCheckedPages } from '../detection/checked-pages';
 import {
-  coverRegions,
+  redactRegions,
   findUncoveredRegions,
   listUncheckedPages,
   type SensitiveKind,
@@ -44,7 +44,7 @@ export function useEditor(document: VaultDocument, initialPageIndex: number) {
   function acceptSuggestions(kind: SensitiveKind): void {
     const regions = suggestions.filter((region) => region.kind === kind);
     const pageIndexes = regions.map(({ redaction }) => redaction.pageIndex);
-    setRedactions(coverRegions(redactions, regions));
+    setRedactions(redactRegions(redactions, regions));
     if (!pageIndexes.includes(pageIndex)) setPageIndex(pageIndexes[0] ?? pageIndex);
   }
 

@@ -28,7 +28,7 @@ export function useRedactionDraft(document: VaultDocument): RedactionDraft {
     const initialRedactions = edits[0]?.before ?? storedRedactions;
     const syncedBoxes = storedRedactions.filter((box) => !hasRedaction(initialRedactions, box));
     const mergedRedactions = addRedactions(redactions, syncedBoxes);
-    await saveRedactions(account, document, mergedRedactions);
+    await saveRedactions(account, [{ document, redactions: mergedRedactions }]);
     setEdits([]);
     return mergedRedactions;
   }
