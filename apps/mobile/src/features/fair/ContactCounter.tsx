@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/controls/Button';
-import { Text } from '../../ui/Text';
+import { StatusNote } from '../links/StatusNote';
 import { useContacts } from './use-contacts';
 
 export function ContactCounter({ linkId, onPress }: { linkId: string; onPress: () => void }) {
@@ -9,9 +9,10 @@ export function ContactCounter({ linkId, onPress }: { linkId: string; onPress: (
   return (
     <>
       {failure && (
-        <Text variant="secondary" color="textMuted" isCentered>
-          {t(failure.code === 'network' ? 'fair.counterOffline' : 'fair.counterOutdated')}
-        </Text>
+        <StatusNote
+          icon="cloud-off"
+          message={t(failure.code === 'network' ? 'fair.counterOffline' : 'fair.counterOutdated')}
+        />
       )}
       <Button
         variant="secondary"

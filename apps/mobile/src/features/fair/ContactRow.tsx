@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
 import { useFormatters } from '../../i18n/use-formatters';
-import { Chip } from '../../ui/controls/Chip';
 import { IconButton } from '../../ui/controls/IconButton';
+import { TextButton } from '../../ui/controls/TextButton';
 import { ListRow } from '../../ui/rows/ListRow';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
 import { useConfirmation } from '../../ui/use-confirmation';
 import { useOpenNewLink } from '../links/use-open-new-link';
 
@@ -33,19 +34,26 @@ export function ContactRow({ contact, onDelete }: ContactRowProps) {
   });
 
   return (
-    <ListRow title={company} subtitle={formatDateTime(at)}>
+    <ListRow title={company}>
       <View>
         <Text selectable>{name}</Text>
-        <Text selectable>{email}</Text>
+        <Text variant="secondary" color="textMuted" selectable>
+          {email}
+        </Text>
+        <Text variant="secondary" color="textMuted" isTabular>
+          {formatDateTime(at)}
+        </Text>
       </View>
       {note ? (
-        <Text variant="secondary" color="textMuted" selectable>
+        <Text variant="secondary" selectable>
           {note}
         </Text>
       ) : null}
+      <FailureBanner failure={deleteAction.failure} />
       <View style={styles.actions}>
-        <Chip
+        <TextButton
           label={t('fair.createPersonalLink')}
+          accessibilityHint={name}
           onPress={() => openNewLink({ sourceLinkId: linkId, contact: { company, name } })}
         />
         <IconButton
@@ -56,11 +64,16 @@ export function ContactRow({ contact, onDelete }: ContactRowProps) {
           onPress={deleteAction.start}
         />
       </View>
-      <FailureBanner failure={deleteAction.failure} />
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  // The negative margin aligns the buttons' content with the text above.
+  actions: {
+    margin: -spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
 });

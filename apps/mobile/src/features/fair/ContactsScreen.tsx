@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Failure } from '../../errors/app-error';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
@@ -6,11 +7,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/store';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
-import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/screen/Screen';
 import { SheetList } from '../../ui/sheet/SheetList';
 import { Text } from '../../ui/Text';
 import { selectLink } from '../links/link-selectors';
+import { PendingListScreen } from '../links/PendingListScreen';
 import { ContactRow } from './ContactRow';
 import { ExportButtons } from './ExportButtons';
 import { getFairName } from './fair-name';
@@ -27,9 +28,7 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
   const link = useAppSelector((state) => selectLink(state, route.params.linkId));
   const { contacts, failure, removeContact } = useContacts(route.params.linkId);
   if (!link) return <MissingRecordScreen />;
-  if (!contacts) {
-    return <Screen>{failure ? <FailureBanner failure={failure} /> : <LoadingState />}</Screen>;
-  }
+  if (!contacts) return <PendingListScreen failure={failure} />;
 
   const fairName = getFairName(link);
   return (
@@ -42,9 +41,12 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
         renderRow={(contact) => <ContactRow contact={contact} onDelete={removeContact} />}
         ListHeaderComponent={
           <>
-            <Text color="textMuted" isTabular>
-              {`${t('fair.contactCount', { count: contacts.length })} · ${fairName}`}
-            </Text>
+            <View>
+              <Text variant="heading">{fairName}</Text>
+              <Text variant="secondary" color="textMuted" isTabular>
+                {t('fair.contactCount', { count: contacts.length })}
+              </Text>
+            </View>
             <OutdatedContactsNotice failure={failure} />
           </>
         }

@@ -27,12 +27,19 @@ export function FairQrCode({ link }: { link: Link }) {
 
   return (
     <>
+      {/* Limited in size, so that large text cannot push the code out of view. */}
       <View>
-        <Text variant="title" isCentered maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="title"
+          isCentered
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           {displayName}
         </Text>
         {headline ? (
-          <Text color="textMuted" isCentered numberOfLines={2}>
+          <Text color="textMuted" isCentered numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {headline}
           </Text>
         ) : null}

@@ -56,7 +56,14 @@ export function FairQrCodeScreen({ navigation, route }: ScreenProps<'FairQrCode'
 
   const header = (
     <View style={styles.header}>
-      <Text variant="rowTitle" color="accent" isCentered numberOfLines={2} style={styles.fairName}>
+      <Text
+        variant="rowTitle"
+        color="accent"
+        isCentered
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.fairName}
+      >
         {link && getFairName(link)}
       </Text>
       <IconButton icon="x" label={t('fair.leave')} onPress={() => navigation.goBack()} />

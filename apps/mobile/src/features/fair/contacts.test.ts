@@ -22,7 +22,7 @@ async function renderContacts() {
   return { owner, link, phone };
 }
 
-it('shows company, time, name, e-mail and note after an offline start', async () => {
+it('shows company, name, e-mail, time and note after an offline start', async () => {
   const { phone } = await renderContacts();
   phone.device.setConnected(false);
   await restartApp(phone);
@@ -32,7 +32,7 @@ it('shows company, time, name, e-mail and note after an offline start', async ()
   await pressButton('Contacts');
 
   await screen.findByText(/Newer contacts may be missing/);
-  expect(screen.root).toHaveTextContent(/Nordwerk.*\d\d:\d\d.*Jane Doe.*jane@example\.com.*Hall 4/);
+  expect(screen.root).toHaveTextContent(/Nordwerk.*Jane Doe.*jane@example\.com.*\d\d:\d\d.*Hall 4/);
 });
 
 it('deletes a contact on the server', async () => {

@@ -98,6 +98,17 @@ it('replaces the QR code when its link expires', async () => {
   expect(screen.queryByRole('img')).toBeNull();
 });
 
+it('offers to extend an expired fair link instead of its QR code', async () => {
+  const owner = await createNamedOwner('pro');
+  const link = await createFairLink(owner);
+  expireLinkOnPhone(await renderFairMode(owner), link);
+
+  await pressButton('Extend expiry');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Show the QR code' })).toBeOnTheScreen();
+});
+
 it('returns from the contacts to the QR code', async () => {
   const { link } = await renderQrCode();
   await pressButton('0 contacts');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../errors/ActionButton';
 import { useAppSelector } from '../../store/store';
 import { selectIsConnected } from '../../store/sync-selectors';
-import { Banner } from '../../ui/Banner';
+import { StatusNote } from './StatusNote';
 
 /** An `ActionButton` for a request that cannot be queued offline. */
 export function OnlineActionButton(props: ComponentProps<typeof ActionButton>) {
@@ -13,7 +13,7 @@ export function OnlineActionButton(props: ComponentProps<typeof ActionButton>) {
   return (
     <>
       {!isConnected && !props.action.failure && (
-        <Banner icon="wifi-off" message={needsConnection} />
+        <StatusNote icon="wifi-off" message={needsConnection} />
       )}
       <ActionButton {...props} unreachableTitle={needsConnection} isDisabled={!isConnected} />
     </>

@@ -38,3 +38,16 @@ export const selectUploadedDocumentIds = createSelector(
   (documents = []) =>
     new Set(documents.filter(({ fileSha256 }) => fileSha256 !== null).map(({ id }) => id)),
 );
+
+/** Whether the server still lacks an edit or a file of something that the link shows there. */
+export function selectHasQueuedChanges({ data }: RootState, linkId: string): boolean {
+  const snapshot = data.server?.snapshot;
+  const link = snapshot?.links.find(({ id }) => id === linkId);
+  if (!snapshot || !link) return false;
+
+  const shownIds = new Set([snapshot.profile.id, ...link.documentIds, ...link.positionIds]);
+  return (
+    data.outbox.some((entry) => !entry.isAcknowledged && shownIds.has(entry.mutation.recordId)) ||
+    data.uploads.some((upload) => !upload.isAcknowledged && shownIds.has(upload.documentId))
+  );
+}

@@ -4,14 +4,18 @@ import { selectDocuments } from '../../store/selectors';
 import { useAppSelector, type RootState } from '../../store/store';
 import { useTier } from '../../store/use-tier';
 import { Banner } from '../../ui/Banner';
+import { listSuspendedOptions } from '../links/suspended-options';
 import { selectUnwithdrawnLinks } from '../links/link-selectors';
 import { useIsTierFallback } from './use-is-tier-fallback';
 
-function selectExceedsFreeLimits(state: RootState): boolean {
+/** Whether the account has records that only Pro can create. */
+function selectHasProRecords(state: RootState): boolean {
   const { maxDocumentCount, maxLinkCount } = TIER_LIMITS.free;
+  const links = selectUnwithdrawnLinks(state);
   return (
     selectDocuments(state).length > maxDocumentCount ||
-    selectUnwithdrawnLinks(state).length > maxLinkCount
+    links.length > maxLinkCount ||
+    links.some((link) => link.hasPin || listSuspendedOptions(link, 'free').length > 0)
   );
 }
 
@@ -20,13 +24,13 @@ export function TierNotice() {
   const { t } = useTranslation();
   const tier = useTier();
   const isFallback = useIsTierFallback();
-  const exceedsFreeLimits = useAppSelector(selectExceedsFreeLimits);
+  const hasProRecords = useAppSelector(selectHasProRecords);
 
   if (isFallback) {
     return (
       <Banner icon="cloud-off" title={t('plans.fallbackTitle')} message={t('plans.fallback')} />
     );
   }
-  if (tier === 'pro' || !exceedsFreeLimits) return null;
+  if (tier === 'pro' || !hasProRecords) return null;
   return <Banner title={t('plans.downgradedTitle')} message={t('plans.downgrade')} />;
 }

@@ -19,6 +19,7 @@ export function PlanSheet() {
         <ListRow
           icon="arrow-up"
           title={t(tier === 'free' ? 'settings.upgrade' : 'settings.changePlan')}
+          subtitle={tier === 'free' ? t('settings.upgradeHint') : null}
           hasChevron
           onPress={() => navigation.navigate('Plans', {})}
         />

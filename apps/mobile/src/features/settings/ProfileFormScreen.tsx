@@ -61,7 +61,11 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
       </Sheet>
       <Sheet title={t('settings.profile.hideable')}>
         <SheetContent>
-          <DateField {...getFieldProps('birthDate')} maxDate={today} />
+          <DateField
+            {...getFieldProps('birthDate')}
+            hint={t('settings.profile.birthDateHint')}
+            maxDate={today}
+          />
           <TextField
             {...getFieldProps('gender')}
             placeholder={t('settings.profile.genderExample')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectProfile } from '../../store/selectors';
@@ -8,6 +8,7 @@ import { Button } from '../../ui/controls/Button';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetContent } from '../../ui/sheet/SheetContent';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/tokens';
 
 export function ProfileSheet() {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function ProfileSheet() {
   return (
     <Sheet>
       <SheetContent>
-        <View>
+        <View style={styles.texts}>
           <Text variant="heading">{displayName ?? t('settings.profile.emptyTitle')}</Text>
           {displayName === null && (
             <Text color="textMuted">{t('settings.profile.emptyMessage')}</Text>
@@ -44,3 +45,7 @@ export function ProfileSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  texts: { gap: spacing.xs },
+});

@@ -1,6 +1,13 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { Profile } from '@vault/domain';
-import { callApi, createOwner, getSnapshot, type Owner } from '../../../test/api-owner';
+import {
+  callApi,
+  createLink,
+  createOwner,
+  getSnapshot,
+  setPurchaseState,
+  type Owner,
+} from '../../../test/api-owner';
 import { renderProfileTab } from '../../../test/settings/account-actions';
 import { enterText, pressButton } from '../../../test/user-actions';
 
@@ -81,6 +88,30 @@ it.each([
   await fireEventAsync.press(await screen.findByText(label));
 
   await expectServerProfile(owner, expected);
+});
+
+describe('after a downgrade within the free limits', () => {
+  it('names the features that are switched off', async () => {
+    const owner = await createOwner({ tier: 'pro' });
+    await setPurchaseState(owner, 'revoked');
+
+    await renderProfileTab(owner);
+
+    expect(await screen.findByText(/and reminders are switched off/)).toBeOnTheScreen();
+  });
+
+  it.each([{ watermark: true }, { watermark: false, pin: '004711' }])(
+    'explains what happens to a link with %j',
+    async (fields) => {
+      const owner = await createOwner({ tier: 'pro' });
+      await createLink(owner, fields);
+      await setPurchaseState(owner, 'revoked');
+
+      await renderProfileTab(owner);
+
+      expect(await screen.findByText('You are on the free plan')).toBeOnTheScreen();
+    },
+  );
 });
 
 it('opens the imprint', async () => {

@@ -19,26 +19,28 @@ interface AccessEventRowProps {
   mayBeMailScanner: boolean;
 }
 
-function useEventDescription({ action, documentId }: AccessEvent): string {
+/** The title of the viewed or downloaded document, or `null` for an event of the link itself. */
+function useDocumentTitle({ action, documentId }: AccessEvent): string | null {
   const { t } = useTranslation();
   const document = useAppSelector((state) =>
     documentId === null ? undefined : selectDocument(state, documentId),
   );
-  if (action === 'open' || action === 'pinFail') return t(`links.log.${action}`);
-  if (documentId === null) return t('links.log.downloadAll');
-  if (!document) return t(`links.log.${action}Deleted`);
-  return t(`links.log.${action}`, { title: document.title });
+  if (action === 'open' || action === 'pinFail') return null;
+  if (documentId === null) return t('links.log.allDocuments');
+  return document?.title ?? t('links.log.deletedDocument');
 }
 
 export function AccessEventRow({ event, mayBeMailScanner }: AccessEventRowProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const description = useEventDescription(event);
+  const documentTitle = useDocumentTitle(event);
+  const actionText = t(`links.log.${event.action}`);
+  const timeText = formatDateTime(event.at);
   return (
     <ListRow
       icon={ACTION_ICONS[event.action]}
-      title={description}
-      subtitle={formatDateTime(event.at)}
+      title={documentTitle ?? actionText}
+      subtitle={documentTitle === null ? timeText : `${actionText}\n${timeText}`}
       isDestructive={event.action === 'pinFail'}
     >
       {mayBeMailScanner && (

@@ -5,10 +5,10 @@ import { ActionButton } from '../../../errors/ActionButton';
 import { FailureBanner } from '../../../errors/FailureBanner';
 import type { ScreenProps } from '../../../navigation/routes';
 import { EmptyState } from '../../../ui/EmptyState';
-import { LoadingState } from '../../../ui/LoadingState';
 import { Screen } from '../../../ui/screen/Screen';
 import { SheetSectionList } from '../../../ui/sheet/SheetSectionList';
 import { Text } from '../../../ui/Text';
+import { PendingListScreen } from '../PendingListScreen';
 import { AccessEventRow } from './AccessEventRow';
 import { groupEventsByVisitor, isAnonymousVisitor, isLoneOpen } from './group-events';
 import { useAccessLog } from './use-access-log';
@@ -30,10 +30,8 @@ function buildSections({ items, nextCursor }: AccessEventPage, t: TFunction) {
 export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>) {
   const { t } = useTranslation();
   const { log, reloadAction, nextPageAction } = useAccessLog(route.params.linkId);
-  const failureBanner = reloadAction.failure && (
-    <FailureBanner failure={reloadAction.failure} onRetry={reloadAction.start} />
-  );
-  if (!log) return <Screen>{failureBanner ?? <LoadingState />}</Screen>;
+  const failureProps = { failure: reloadAction.failure, onRetry: reloadAction.start };
+  if (!log) return <PendingListScreen {...failureProps} />;
 
   const count = log.items.length;
   const countKey = log.nextCursor === null ? 'links.log.entryCount' : 'links.log.latestEntries';
@@ -48,7 +46,7 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>) {
         onRefresh={reloadAction.start}
         ListHeaderComponent={
           <>
-            {failureBanner}
+            <FailureBanner {...failureProps} />
             {count > 0 && <Text color="textMuted">{t(countKey, { count })}</Text>}
           </>
         }

@@ -26,7 +26,7 @@ it('groups events by visitor, newest first', async () => {
 
   await screen.findByText('Jane Doe · Visitor 1');
   expect(screen.root).toHaveTextContent(
-    /Visitor 1.*Downloaded “Reference”.*Viewed “Reference”.*Opened the link.*Visitor 2.*Downloaded all as one PDF/,
+    /Visitor 1.*ReferenceDownloaded.*ReferenceViewed.*Opened the link.*Visitor 2.*All documents as one PDF/,
   );
 });
 
@@ -63,7 +63,7 @@ it('keeps the event of a deleted document', async () => {
 
   await pressButton('Access log');
 
-  expect(await screen.findByText('Downloaded a document that is now deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Deleted document')).toBeOnTheScreen();
 });
 
 it('translates the label of an anonymous fair visitor and names a contact', async () => {
@@ -104,6 +104,18 @@ it('offers Retry after a failed request', async () => {
   await pressButton('Access log');
 
   await pressButton('Retry');
+
+  expect(await screen.findByText('Not opened yet')).toBeOnTheScreen();
+});
+
+it('loads the log when the connection returns', async () => {
+  const { owner, link } = await createSharedDocument();
+  const phone = await renderLinkDetail(owner, link);
+  phone.device.setConnected(false);
+  await pressButton('Access log');
+  await screen.findByText('Needs connection');
+
+  phone.device.setConnected(true);
 
   expect(await screen.findByText('Not opened yet')).toBeOnTheScreen();
 });

@@ -10,9 +10,11 @@ import { Sheet } from '../../../ui/sheet/Sheet';
 import { SheetSectionList } from '../../../ui/sheet/SheetSectionList';
 import { spacing } from '../../../ui/theme/tokens';
 import { SensitiveDataNotice } from '../../redaction/detection/SensitiveDataNotice';
+import { useDocumentSubtitle } from '../../vault/use-document-subtitle';
 import { AvailabilityBadge } from '../AvailabilityBadge';
 import { selectLink } from '../link-selectors';
 import { LinkBadges } from '../LinkBadges';
+import { LinkWarnings } from '../LinkWarnings';
 import { useLinkState } from '../use-link-state';
 import { useSelectedDocuments } from '../use-selected-documents';
 import { LinkActions } from './LinkActions';
@@ -30,11 +32,11 @@ export function LinkDetailScreen({ route }: ScreenProps<'LinkDetail'>) {
 
 function SharedDocumentRow({ document }: { document: VaultDocument }) {
   const navigation = useAppNavigation();
+  const subtitle = useDocumentSubtitle(document);
   return (
     <ListRow
-      icon="file-text"
       title={document.title}
-      subtitle={document.issuer}
+      subtitle={subtitle}
       hasChevron
       onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
     >
@@ -50,7 +52,12 @@ function LinkDetail({ link, newPin }: { link: Link; newPin: string | null | unde
   const documents = useSelectedDocuments(state === 'withdrawn' ? [] : link.documentIds);
 
   const footerByState = {
-    active: <ShareButtons url={link.url} />,
+    active: (
+      <>
+        <LinkWarnings link={link} />
+        <ShareButtons url={link.url} />
+      </>
+    ),
     expired: (
       <Button
         icon="calendar-clock"
@@ -69,12 +76,12 @@ function LinkDetail({ link, newPin }: { link: Link; newPin: string | null | unde
         </ListRow>
         {state === 'active' && <LinkAddress link={link} />}
       </Sheet>
+      <LinkActions link={link} state={state} />
       <SensitiveDataNotice
         documents={documents}
         hideAge={link.hideAge}
         hideGender={link.hideGender}
       />
-      <LinkActions link={link} state={state} />
       {state !== 'withdrawn' && <LinkSummary link={link} />}
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useTier } from '../../../store/use-tier';
 import { Banner } from '../../../ui/Banner';
-import { listSuspendedOptions } from './suspended-options';
+import { listSuspendedOptions } from '../suspended-options';
 import { useCopyText } from './use-copy-text';
 
 function NewPinNotice({ pin }: { pin: string }) {

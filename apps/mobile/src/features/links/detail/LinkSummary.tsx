@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../store/store';
 import { useTier } from '../../../store/use-tier';
 import { DetailRow } from '../../../ui/rows/DetailRow';
 import { Sheet } from '../../../ui/sheet/Sheet';
-import { listSuspendedOptions } from './suspended-options';
+import { listSuspendedOptions } from '../suspended-options';
 
 const OPTION_NAMES = ['includeNewDocuments', 'watermark', 'notifyOnFirstAccess'] as const;
 
@@ -14,15 +14,15 @@ export function LinkSummary({ link }: { link: Link }) {
   const suspendedNames = new Set<string>(listSuspendedOptions(link, useTier()));
   const options = OPTION_NAMES.filter((name) => link[name] && !suspendedNames.has(name))
     .map((name) => t(`links.options.${name}`))
-    .join(' · ');
+    .join('\n');
   const positionTitles = useAppSelector(selectPositions)
     .filter(({ id }) => link.positionIds.includes(id))
     .map(({ title }) => title)
-    .join(' · ');
+    .join('\n');
   const profileVisibility = [
     t(link.hideAge ? 'links.detail.ageHidden' : 'links.detail.ageShown'),
     t(link.hideGender ? 'links.detail.genderHidden' : 'links.detail.genderShown'),
-  ].join(' · ');
+  ].join('\n');
 
   return (
     <Sheet title={t('links.detail.summary')}>

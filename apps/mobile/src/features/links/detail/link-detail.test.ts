@@ -30,7 +30,7 @@ it('shows a QR code that decodes to the URL', async () => {
 it.each([
   ['Copy', 'copiedTexts'],
   ['Share', 'sharedUrls'],
-] as const)('hands the URL to the phone on "%s"', async (buttonName, listName) => {
+] as const)('passes the URL to the phone on "%s"', async (buttonName, listName) => {
   const { link, phone } = await renderActiveLink();
 
   await pressButton(buttonName);
@@ -62,7 +62,7 @@ it('lists what the link shows', async () => {
     await createLink(owner, { documentIds: [reference.id], hideAge: false }),
   );
 
-  expect(screen.root).toHaveTextContent(/Age shown · Gender hidden.*Electrician.*Reference/);
+  expect(screen.root).toHaveTextContent(/Age shown Gender hidden.*Electrician.*Reference/);
   expect(screen.queryByText('Licence')).toBeNull();
 });
 

@@ -3,38 +3,45 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckboxRow } from '../../../ui/rows/CheckboxRow';
 import { spacing } from '../../../ui/theme/tokens';
+import { useDocumentSubtitle } from '../../vault/use-document-subtitle';
 import { AvailabilityBadge } from '../AvailabilityBadge';
 import { getFullSelection, type Selection } from './selection';
 
-export type SelectionItem =
-  { id: string; position: Position; documents: VaultDocument[] } | VaultDocument;
+interface PositionItem {
+  id: string;
+  position: Position;
+  documents: VaultDocument[];
+}
 
-interface SelectionRowProps {
-  item: SelectionItem;
+export type SelectionItem = PositionItem | VaultDocument;
+
+interface RowProps<Item> {
+  item: Item;
   selectedIds: Set<string>;
   onToggle: (items: Selection, isSelected: boolean) => void;
 }
 
-export function SelectionRow({ item, selectedIds, onToggle }: SelectionRowProps) {
+function PositionCheckbox({ item, selectedIds, onToggle }: RowProps<PositionItem>) {
   const { t } = useTranslation();
+  const { position, documents } = item;
+  return (
+    <CheckboxRow
+      title={position.title}
+      subtitle={position.organisation ?? t(`timeline.types.${position.type}`)}
+      // A link also shows the position of each selected document.
+      isChecked={[position, ...documents].some(({ id }) => selectedIds.has(id))}
+      onChange={(isChecked) => onToggle(getFullSelection([item]), isChecked)}
+    />
+  );
+}
 
-  if ('position' in item) {
-    const { position, documents } = item;
-    return (
-      <CheckboxRow
-        title={position.title}
-        subtitle={position.organisation ?? t(`timeline.types.${position.type}`)}
-        // A link also shows the position of each selected document.
-        isChecked={[position, ...documents].some(({ id }) => selectedIds.has(id))}
-        onChange={(isChecked) => onToggle(getFullSelection([item]), isChecked)}
-      />
-    );
-  }
+function DocumentCheckbox({ item, selectedIds, onToggle }: RowProps<VaultDocument>) {
+  const subtitle = useDocumentSubtitle(item);
   return (
     <View style={item.positionId !== null && styles.indented}>
       <CheckboxRow
         title={item.title}
-        subtitle={item.issuer}
+        subtitle={subtitle}
         isChecked={selectedIds.has(item.id)}
         onChange={(isChecked) => onToggle({ documentIds: [item.id], positionIds: [] }, isChecked)}
       >
@@ -42,6 +49,11 @@ export function SelectionRow({ item, selectedIds, onToggle }: SelectionRowProps)
       </CheckboxRow>
     </View>
   );
+}
+
+export function SelectionRow({ item, ...rowProps }: RowProps<SelectionItem>) {
+  if ('position' in item) return <PositionCheckbox item={item} {...rowProps} />;
+  return <DocumentCheckbox item={item} {...rowProps} />;
 }
 
 const styles = StyleSheet.create({

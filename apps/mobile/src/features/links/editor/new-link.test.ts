@@ -185,14 +185,14 @@ describe('on the free tier', () => {
     },
   );
 
-  it('continues with the unsaved form after a purchase', async () => {
+  it('continues with the unsaved form and the requested option after a purchase', async () => {
     const owner = await createNamedOwner('free');
     await renderNewLinkEditor(owner);
     await enterText('Label', 'Nordwerk');
     await pressControl('switch', 'Watermark');
 
     await pressButton(/^Get Pro/);
-    await pressControl('switch', 'Watermark');
+    await screen.findByRole('switch', { name: 'Watermark', checked: true });
     await submitLink('Create link');
 
     expect(await getNewestLink(owner)).toMatchObject({ label: 'Nordwerk', watermark: true });
