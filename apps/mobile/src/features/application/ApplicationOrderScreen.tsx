@@ -5,11 +5,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectDocument, selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { selectIsConnected } from '../../store/sync-selectors';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/controls/Button';
 import { moveItem } from '../../ui/move-item';
 import { Screen } from '../../ui/screen/Screen';
 import { SheetList } from '../../ui/sheet/SheetList';
+import { StatusNote } from '../links/StatusNote';
 import { SensitiveDataNotice } from '../redaction/detection/SensitiveDataNotice';
 import { SensitiveDataSummary } from '../redaction/detection/SensitiveDataSummary';
 import { ContentSummary } from './ContentSummary';
@@ -22,7 +22,9 @@ const DEFAULT_SIZE_LIMIT_BYTES = 5_000_000;
 export function ApplicationOrderScreen({ navigation, route }: ScreenProps<'ApplicationOrder'>) {
   const { t } = useTranslation();
   const isConnected = useAppSelector(selectIsConnected);
-  const [orderedIds, setOrderedIds] = useState(route.params.documentIds);
+  // In the route, so that `MergeFailure` can leave out a document too.
+  const orderedIds = route.params.documentIds;
+  const setOrderedIds = (documentIds: string[]) => navigation.setParams({ documentIds });
   const [maxSizeBytes, setMaxSizeBytes] = useState<number | null>(DEFAULT_SIZE_LIMIT_BYTES);
   const documents = useAppSelector(
     (state) => orderedIds.flatMap((id) => selectDocument(state, id) ?? []),
@@ -35,8 +37,11 @@ export function ApplicationOrderScreen({ navigation, route }: ScreenProps<'Appli
   const footer = (
     <>
       <SensitiveDataSummary documents={documents} {...hidingOptions} />
-      {!isConnected && <Banner icon="wifi-off" message={t('common.needsConnection')} />}
-      <ContentSummary documents={documents} />
+      {isConnected ? (
+        <ContentSummary documents={documents} />
+      ) : (
+        <StatusNote icon="wifi-off" message={t('common.needsConnection')} />
+      )}
       <Button
         label={t('application.create')}
         isDisabled={!isConnected || documents.length === 0}

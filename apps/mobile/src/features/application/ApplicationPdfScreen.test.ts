@@ -158,7 +158,7 @@ describe('creation', () => {
     const { phone } = await continueWithDiploma();
     const heldMerge = phone.network.holdRequest(MERGE);
     await pressButton('Create PDF');
-    await screen.findByText('Joining the documents…');
+    await screen.findByRole('progressbar', { name: 'Joining the documents' });
 
     heldMerge.release();
 
@@ -229,23 +229,40 @@ describe('creation', () => {
     await leaveScreen('Send PDF');
     await continueWithAll();
     await pressButton('Create PDF');
-    await screen.findByText('Backing up your latest changes…');
+    await screen.findByRole('progressbar', { name: 'Backing up your changes' });
 
     heldUpload.release();
 
     expect(await shareAndGetPageTexts(phone)).toEqual(['Certificate']);
   });
+});
 
-  it('names the largest documents when the limit cannot be met', async () => {
+describe('above the size limit', () => {
+  async function createOversizedPdf(): Promise<FakePlatform> {
     // Random text can be neither deflated nor recompressed like a scan.
     const pdf = await createPdf({ pageCount: 30, text: randomBytes(80_000).toString('base64') });
     await createDocument(owner, { title: 'Portfolio', pdf });
-    await continueWithDiploma();
-
+    await addDocument('Diploma');
+    const phone = await renderSignedInApp(owner);
+    await continueWithAll();
     await pressControl('radio', '2 MB');
     await pressButton('Create PDF');
-
     await screen.findByText('Largest documents');
-    expect(screen.getByText('1. Portfolio')).toBeOnTheScreen();
+    return phone;
+  }
+
+  it('names the largest document first', async () => {
+    await createOversizedPdf();
+
+    expect(screen.root).toHaveTextContent(/Largest documentsPortfolio/);
+  });
+
+  it('creates the PDF without a document that is left out', async () => {
+    const phone = await createOversizedPdf();
+
+    await pressButton('Leave out Portfolio');
+    await pressButton('Create PDF');
+
+    expect(await shareAndGetPageTexts(phone)).toEqual(['Diploma']);
   });
 });

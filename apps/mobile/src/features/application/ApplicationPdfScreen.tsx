@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen/Screen';
 import { SheetSectionList } from '../../ui/sheet/SheetSectionList';
 import { Text } from '../../ui/Text';
 import { WrapRow } from '../../ui/WrapRow';
+import { useDocumentSubtitle } from '../vault/use-document-subtitle';
 import { ContentSummary } from './ContentSummary';
 import { DocumentMetadata } from './DocumentMetadata';
 import { exceedsMergeLimits, type DocumentSection } from './selection';
@@ -49,6 +50,7 @@ function SelectionRow({ document, selection }: SelectionProps & { document: Vaul
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { selectedDocuments, addDocument, removeDocument } = selection;
+  const subtitle = useDocumentSubtitle(document);
   const hasFile = document.fileSha256 !== null;
 
   if (hasFile && hasOutdatedRedactions(document)) {
@@ -65,6 +67,7 @@ function SelectionRow({ document, selection }: SelectionProps & { document: Vaul
   return (
     <CheckboxRow
       title={document.title}
+      subtitle={subtitle}
       isChecked={selectedDocuments.includes(document)}
       isDisabled={!hasFile}
       onChange={(isChecked) => (isChecked ? void addDocument(document) : removeDocument(document))}

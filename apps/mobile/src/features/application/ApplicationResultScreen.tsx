@@ -7,36 +7,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/PlatformContext';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
-import { Button } from '../../ui/controls/Button';
-import { LoadingState } from '../../ui/LoadingState';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/screen/Screen';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import type { TemporaryPdf } from '../redaction/server-copy/use-temporary-pdf';
 import { ContentSummary } from './ContentSummary';
 import { MergeFailure } from './MergeFailure';
-import { MERGE_STAGES, useMergedPdf, type MergeProgress } from './use-merged-pdf';
+import { MergeStatus } from './MergeStatus';
+import { useMergedPdf } from './use-merged-pdf';
 import { useShareFile } from './use-share-file';
-
-function MergeStatus({ progress, onCancel }: { progress: MergeProgress; onCancel: () => void }) {
-  const { t } = useTranslation();
-  const { stage, stageProgress } = progress;
-  const footer = (
-    <>
-      <ProgressBar
-        label={t('application.progress')}
-        progress={(MERGE_STAGES.indexOf(stage) + stageProgress) / MERGE_STAGES.length}
-      />
-      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
-    </>
-  );
-  return (
-    <Screen footer={footer}>
-      <LoadingState message={t(`application.stages.${stage}`)} />
-    </Screen>
-  );
-}
 
 function MergeResult({ pdf, documents }: { pdf: TemporaryPdf; documents: VaultDocument[] }) {
   const { t } = useTranslation();
@@ -65,11 +44,11 @@ function MergeResult({ pdf, documents }: { pdf: TemporaryPdf; documents: VaultDo
   );
 }
 
-export function ApplicationResultScreen({ navigation, route }: ScreenProps<'ApplicationResult'>) {
+export function ApplicationResultScreen({ route }: ScreenProps<'ApplicationResult'>) {
   const { documents, maxSizeBytes } = route.params;
   const { value: pdf, failure, progress, retryLoad } = useMergedPdf(documents, maxSizeBytes);
 
   if (failure) return <MergeFailure failure={failure} documents={documents} onRetry={retryLoad} />;
   if (pdf) return <MergeResult pdf={pdf} documents={documents} />;
-  return <MergeStatus progress={progress} onCancel={() => navigation.goBack()} />;
+  return <MergeStatus progress={progress} documents={documents} />;
 }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import type { VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../errors/app-error';
@@ -5,6 +6,7 @@ import { FailureBanner } from '../../errors/FailureBanner';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/controls/Button';
+import { IconButton } from '../../ui/controls/IconButton';
 import { ListRow } from '../../ui/rows/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
@@ -18,14 +20,48 @@ interface MergeFailureProps {
   onRetry: () => void;
 }
 
-export function MergeFailure({ failure, documents, onRetry }: MergeFailureProps) {
+/** Names the documents that keep the PDF above its limit, and lets the user leave one out. */
+function LargestDocuments({ failure, documents }: Omit<MergeFailureProps, 'onRetry'>) {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const navigation = useAppNavigation();
-  const { documentIds = [], sizeBytes = 0 } = failure.details ?? {};
-  const largestDocuments = documentIds.flatMap((documentId) =>
-    documents.filter(({ id }) => id === documentId),
+  const { documentIds: largestIds = [], sizeBytes = 0 } = failure.details ?? {};
+  const largestDocuments = largestIds.flatMap((largestId) =>
+    documents.filter(({ id }) => id === largestId),
   );
+
+  function removeDocument(removedId: string): void {
+    const documentIds = documents.map(({ id }) => id).filter((id) => id !== removedId);
+    navigation.dispatch(StackActions.popTo('ApplicationOrder', { documentIds }, { merge: true }));
+  }
+
+  return (
+    <>
+      <Text>{t('application.tooLarge', { size: formatFileSize(sizeBytes) })}</Text>
+      <Sheet title={t('application.largestDocuments')}>
+        {largestDocuments.map((document) => (
+          <ListRow
+            key={document.id}
+            title={document.title}
+            trailing={
+              <IconButton
+                icon="x"
+                label={t('application.leaveOut', { title: document.title })}
+                onPress={() => removeDocument(document.id)}
+              />
+            }
+          >
+            <DocumentMetadata document={document} />
+          </ListRow>
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
+export function MergeFailure({ failure, documents, onRetry }: MergeFailureProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const footer = isRetryable(failure) ? (
     <Button label={t('common.retry')} onPress={onRetry} />
   ) : (
@@ -36,16 +72,7 @@ export function MergeFailure({ failure, documents, onRetry }: MergeFailureProps)
     <Screen footer={footer}>
       <FailureBanner failure={failure} title={t('application.failed')} />
       {failure.code === 'merge_too_large' && (
-        <>
-          <Text>{t('application.tooLarge', { size: formatFileSize(sizeBytes) })}</Text>
-          <Sheet title={t('application.largestDocuments')}>
-            {largestDocuments.map((document, index) => (
-              <ListRow key={document.id} title={`${index + 1}. ${document.title}`}>
-                <DocumentMetadata document={document} />
-              </ListRow>
-            ))}
-          </Sheet>
-        </>
+        <LargestDocuments failure={failure} documents={documents} />
       )}
     </Screen>
   );

@@ -2,12 +2,9 @@ import type { VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/controls/IconButton';
-import { Row } from '../../ui/rows/Row';
-import { RowText } from '../../ui/rows/RowText';
+import { ListRow } from '../../ui/rows/ListRow';
 import { spacing } from '../../ui/theme/tokens';
 import { DocumentMetadata } from './DocumentMetadata';
-
-const MIN_TEXT_WIDTH = 170;
 
 interface OrderRowProps {
   document: VaultDocument;
@@ -21,12 +18,10 @@ export function OrderRow({ document, index, rowCount, onMove, onRemove }: OrderR
   const { t } = useTranslation();
   const { title } = document;
   return (
-    <Row>
+    <ListRow title={`${index + 1}.\u00A0${title}`}>
       <View style={styles.content}>
-        <View style={styles.text}>
-          <RowText title={`${index + 1}.\u00A0${title}`}>
-            <DocumentMetadata document={document} />
-          </RowText>
+        <View style={styles.metadata}>
+          <DocumentMetadata document={document} />
         </View>
         <View style={styles.buttons}>
           <IconButton
@@ -50,18 +45,13 @@ export function OrderRow({ document, index, rowCount, onMove, onRemove }: OrderR
           />
         </View>
       </View>
-    </Row>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  text: { flexDirection: 'row', flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
-  buttons: { flexDirection: 'row', marginRight: -spacing.sm },
+  content: { flexDirection: 'row', alignItems: 'flex-end' },
+  metadata: { flex: 1, gap: spacing.xs },
+  // The touch targets extend into the row's padding.
+  buttons: { flexDirection: 'row', marginVertical: -spacing.md, marginRight: -spacing.md },
 });
