@@ -30,6 +30,19 @@ it('retries until the task succeeds', async () => {
   expect(task).toHaveBeenCalledTimes(3);
 });
 
+it('retries within 1 second when the run of restartBackoff fails after a long outage', async () => {
+  const task = jest.fn(() => Promise.reject(new Error('failure')));
+  const loop = createRetryLoop(task);
+  loop.requestRun();
+  await jest.advanceTimersByTimeAsync(3600_000);
+  task.mockClear();
+
+  loop.restartBackoff();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(task).toHaveBeenCalledTimes(2);
+});
+
 it('serves all calls during a run with one more run', async () => {
   const firstRun = createDeferred();
   const task = jest.fn(() => firstRun.promise);

@@ -8,6 +8,8 @@ export interface RetryLoop {
   runTask: () => Promise<void>;
   /** Like `runTask`, for a caller that leaves a failure to the automatic retry. */
   requestRun: () => void;
+  /** Like `requestRun`, after an event that makes the earlier failures irrelevant. */
+  restartBackoff: () => void;
   stopLoop: () => void;
 }
 
@@ -52,10 +54,15 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     runTask().catch(() => undefined);
   }
 
+  function restartBackoff(): void {
+    failureCount = 0;
+    requestRun();
+  }
+
   function stopLoop(): void {
     isStopped = true;
     clearTimeout(retryTimer);
   }
 
-  return { runTask, requestRun, stopLoop };
+  return { runTask, requestRun, restartBackoff, stopLoop };
 }

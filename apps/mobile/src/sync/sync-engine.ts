@@ -38,8 +38,8 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
   const downloadLoop = createDownloadLoop(services, recordLoop.requestRun);
   const loops = [recordLoop, uploadLoop, downloadLoop];
 
-  function requestAllRuns(): void {
-    for (const loop of loops) loop.requestRun();
+  function restartLoops(): void {
+    for (const loop of loops) loop.restartBackoff();
   }
 
   const subscriptions = [
@@ -56,15 +56,15 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
     watchState(store, selectCanTransferFiles, downloadLoop.requestRun),
     platform.device.onConnectivityChange((isConnected) => {
       store.dispatch(activityChanged({ isConnected }));
-      if (isConnected) requestAllRuns();
+      if (isConnected) restartLoops();
     }),
     platform.device.onAppStateChange((appState) => {
       if (appState !== 'active') return;
       areDeviceSettingsDue = true;
-      requestAllRuns();
+      restartLoops();
     }),
   ];
-  requestAllRuns();
+  restartLoops();
 
   return {
     syncRecords: recordLoop.runTask,
@@ -74,7 +74,7 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
     },
     async retryRecord(recordId) {
       await clearRefusals(services, recordId);
-      requestAllRuns();
+      restartLoops();
     },
     stopSync() {
       for (const unsubscribe of subscriptions) unsubscribe();
