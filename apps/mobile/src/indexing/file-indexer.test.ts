@@ -1,11 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
-import { getTestApiUrl } from '../../../server/test/test-api';
 import { createOwner } from '../../test/api-owner';
 import { createDeferred } from '../../test/fakes/deferred';
-import { createFakePlatform, type FakePlatform } from '../../test/fakes/fake-platform';
+import type { FakePlatform } from '../../test/fakes/fake-platform';
 import { createPdf } from '../../test/fixtures/files';
 import { createRecognizedPage } from '../../test/scanner/recognized-pages';
-import { closeAccount, openAccount, type Account } from '../account/account';
+import { startSyncedApp } from '../../test/sync/headless-app';
+import type { Account } from '../account/account';
 import { createDocument } from '../store/document-files';
 import { createFileIndexer, type FileIndexer } from './file-indexer';
 import {
@@ -20,20 +20,9 @@ let account: Account;
 let indexer: FileIndexer;
 
 beforeEach(async () => {
-  phone = await createFakePlatform({ apiUrl: getTestApiUrl() });
-  account = await openAccount(
-    phone,
-    { ...(await createOwner({ tier: 'pro' })), requestId: null },
-    jest.fn(),
-  );
-  await account.sync.syncRecords();
+  ({ account, phone } = await startSyncedApp(await createOwner()));
   account.sync.stopSync();
   indexer = createFileIndexer(account);
-});
-
-afterEach(async () => {
-  await closeAccount(account);
-  await phone.dispose();
 });
 
 /** Resolves to the file's SHA-256. */

@@ -6,6 +6,7 @@ import {
   getSnapshot,
   uploadFile,
 } from '../../test/api-owner';
+import { LOWER_BOX, TEXT_BOX } from '../../test/redaction/fixtures';
 import { computeSha256, createUniquePdf } from '../../test/sync/file-contents';
 import {
   reconnectApp,
@@ -20,9 +21,6 @@ import {
 } from '../../test/sync/inspection';
 import { replaceFile, saveDocument, updateDocument } from '../../test/sync/local-edits';
 import { saveRedactions } from '../features/redaction/redactions';
-
-const TOP_BOX = { pageIndex: 0, left: 0, top: 0, width: 1, height: 0.25 };
-const BOTTOM_BOX = { ...TOP_BOX, top: 0.75 };
 
 async function createOfflineFixture() {
   const owner = await createOwner();
@@ -52,16 +50,16 @@ it('merges the offline edits of two phones per field, and the last to arrive win
 
 it('keeps the box of another phone when an offline edit removes a different one', async () => {
   const owner = await createOwner();
-  const document = await createDocument(owner, { redactions: [TOP_BOX] });
+  const document = await createDocument(owner, { redactions: [TEXT_BOX] });
   const app = await startSyncedApp(owner);
   app.phone.device.setConnected(false);
   await saveRedactions(app.account, document, []);
-  const redactions = [TOP_BOX, BOTTOM_BOX];
+  const redactions = [TEXT_BOX, LOWER_BOX];
   await callApi(owner, 'PATCH', `/v1/documents/${document.id}`, { redactions });
 
   await reconnectApp(app);
 
-  expect(await listServerDocuments(owner)).toMatchObject([{ redactions: [BOTTOM_BOX] }]);
+  expect(await listServerDocuments(owner)).toMatchObject([{ redactions: [LOWER_BOX] }]);
 });
 
 it('drops an edit of a document that another phone deleted', async () => {

@@ -1,7 +1,14 @@
 import type { DocumentPatch } from '@vault/domain';
 import { getTestApiUrl } from '../../../server/test/test-api';
-import { createDocument, createLink, createOwner, createPosition } from '../../test/api-owner';
+import {
+  callApi,
+  createDocument,
+  createLink,
+  createOwner,
+  createPosition,
+} from '../../test/api-owner';
 import { forwardRequest } from '../../test/fakes/api-forwarder';
+import { LOWER_BOX, TEXT_BOX } from '../../test/redaction/fixtures';
 import { listStatuses, reconnectApp, startSyncedApp } from '../../test/sync/headless-app';
 import {
   getSyncStatus,
@@ -57,7 +64,7 @@ it.each<DocumentPatch>([{ isPrivate: true }, { category: 'payslip' }])(
 
 it('sends later redactions with the edit that moves a document into the link', async () => {
   const { owner, app, unlinkedDocument, sharingFields } = await createLiveLinkFixture();
-  const redactions = [{ pageIndex: 0, left: 0, top: 0, width: 0.5, height: 0.5 }];
+  const redactions = [TEXT_BOX];
   await updateDocument(app, unlinkedDocument.id, sharingFields);
   await updateDocument(app, unlinkedDocument.id, {
     redactions,
@@ -72,6 +79,27 @@ it('sends later redactions with the edit that moves a document into the link', a
   expect(await listServerDocuments(owner)).toMatchObject([
     { positionId: sharingFields.positionId, redactions },
   ]);
+});
+
+it('keeps the box of another phone when an edit includes later redactions', async () => {
+  const { owner, app, unlinkedDocument, sharingFields } = await createLiveLinkFixture();
+  const { id } = unlinkedDocument;
+  await updateDocument(app, id, sharingFields);
+  await updateDocument(app, id, { redactions: [TEXT_BOX], removedRedactions: [] });
+  await callApi(owner, 'PATCH', `/v1/documents/${id}`, { redactions: [LOWER_BOX] });
+
+  await reconnectApp(app);
+
+  expect(await listServerDocuments(owner)).toMatchObject([{ redactions: [LOWER_BOX, TEXT_BOX] }]);
+});
+
+it('starts no edit request while offline, since it would lack later restrictions', async () => {
+  const { app, unlinkedDocument, sharingFields } = await createLiveLinkFixture();
+  await updateDocument(app, unlinkedDocument.id, sharingFields);
+
+  await expect(app.account.sync.syncRecords()).rejects.toMatchObject({ code: 'network' });
+
+  expect(listStatuses(app, '/v1/documents/')).toEqual([]);
 });
 
 it('does not send a file whose document became private while its ticket was requested', async () => {

@@ -12,6 +12,7 @@ import {
   type Owner,
   createApiSession,
 } from '../../test/api-owner';
+import { LOWER_BOX, TEXT_BOX } from '../../test/redaction/fixtures';
 import { createUniquePdf } from '../../test/sync/file-contents';
 import {
   startApp,
@@ -24,9 +25,6 @@ import { hashServerFiles, listServerDocuments } from '../../test/sync/inspection
 import { updateDocument } from '../../test/sync/local-edits';
 import { closeAccount } from '../account/account';
 import { deleteStoredSession } from '../session/stored-session';
-
-const TOP_BOX = { pageIndex: 0, left: 0, top: 0, width: 1, height: 0.25 };
-const BOTTOM_BOX = { ...TOP_BOX, top: 0.75 };
 
 // A restore affects every account, so this file has a server of its own.
 let server: ServerProcess;
@@ -166,15 +164,15 @@ describe.each(['first', 'last'])('with a stale phone that syncs %s', (order) => 
   it('keeps every redaction', async () => {
     const { id } = await createDocument(owner);
     const restoreServer = await backUpServer();
-    await patchDocument(id, { redactions: [TOP_BOX] });
+    await patchDocument(id, { redactions: [TEXT_BOX] });
     const staleApp = await createOfflineApp();
-    await patchDocument(id, { redactions: [TOP_BOX, BOTTOM_BOX] });
+    await patchDocument(id, { redactions: [TEXT_BOX, LOWER_BOX] });
     const currentApp = await createOfflineApp();
     await restoreServer();
 
     await syncBothApps(staleApp, currentApp);
 
-    expect(await listServerDocuments(owner)).toMatchObject([{ redactions: [TOP_BOX, BOTTOM_BOX] }]);
+    expect(await listServerDocuments(owner)).toMatchObject([{ redactions: [TEXT_BOX, LOWER_BOX] }]);
   });
 
   it('keeps the newest file', async () => {
@@ -193,9 +191,9 @@ describe.each(['first', 'last'])('with a stale phone that syncs %s', (order) => 
 
 it('keeps privacy and redactions when the request of a stale phone is overtaken', async () => {
   const restoreServer = await backUpServer();
-  const { id } = await createDocument(owner, { redactions: [TOP_BOX] });
+  const { id } = await createDocument(owner, { redactions: [TEXT_BOX] });
   const staleApp = await createOfflineApp();
-  await patchDocument(id, { category: 'payslip', redactions: [TOP_BOX, BOTTOM_BOX] });
+  await patchDocument(id, { category: 'payslip', redactions: [TEXT_BOX, LOWER_BOX] });
   const currentApp = await createOfflineApp();
   await restoreServer();
   const staleRequest = staleApp.phone.network.holdRequest({ path: `/v1/documents/${id}` });
@@ -207,6 +205,6 @@ it('keeps privacy and redactions when the request of a stale phone is overtaken'
   await waitUntilSettled(restartedStaleApp);
 
   expect(await listServerDocuments(owner)).toMatchObject([
-    { isPrivate: true, redactions: [TOP_BOX, BOTTOM_BOX] },
+    { isPrivate: true, redactions: [TEXT_BOX, LOWER_BOX] },
   ]);
 });

@@ -17,6 +17,7 @@ import {
 import { saveDocument } from '../../test/sync/local-edits';
 import { waitUntil } from '../../test/sync/wait-until';
 import { closeAccount } from '../account/account';
+import { selectDiscardableEntry } from '../store/sync-selectors';
 
 const UPLOAD = { method: 'PUT', path: '/v1/uploads/' };
 
@@ -44,6 +45,24 @@ it('reports a document as uploading during its transfer', async () => {
   await upload.arrival;
 
   expect(getSyncStatus(app, id)).toEqual({ syncState: 'uploading', progress: 0 });
+});
+
+it('keeps the file when a snapshot from before its upload arrives after it', async () => {
+  const app = await startSyncedApp(await createOwner());
+  const upload = app.phone.network.holdRequest(UPLOAD);
+  const pdf = createUniquePdf();
+  const id = await saveDocument(app, { pdf });
+  await upload.arrival;
+  const staleSnapshot = app.phone.network.holdResponse({ path: '/v1/snapshot' });
+  const sync = app.account.sync.syncRecords();
+  await staleSnapshot.arrival;
+  upload.release();
+  await waitUntil(() => getSyncStatus(app, id).syncState === 'synced');
+
+  staleSnapshot.release();
+  await sync;
+
+  expect(await hashLocalFiles(app)).toEqual([computeSha256(pdf)]);
 });
 
 it('resumes an upload after a restart', async () => {
@@ -179,6 +198,12 @@ describe('a document that only the server refuses for the free limit', () => {
       failure: { code: 'document_limit_reached' },
     });
     expect(await hashLocalFiles(app)).toContain(sha256);
+  });
+
+  it('is not offered for discarding, which would cost its file', async () => {
+    const { app } = await saveFourthDocument();
+
+    expect(selectDiscardableEntry(app.account.store.getState())).toBeUndefined();
   });
 
   it('is uploaded after a purchase without a tap', async () => {

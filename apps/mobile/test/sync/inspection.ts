@@ -1,10 +1,9 @@
 import type { Link, VaultDocument } from '@vault/domain';
-import { getTestApiUrl } from '../../../server/test/test-api';
 import { exportBlob } from '../../src/database/blobs';
 import { withTemporaryDirectory } from '../../src/platform/temporary-directory';
 import { selectDocuments } from '../../src/store/selectors';
 import { selectSyncStatus, type SyncStatus } from '../../src/store/sync-selectors';
-import { getSnapshot, type Owner } from '../api-owner';
+import { downloadOriginal, getSnapshot, type Owner } from '../api-owner';
 import { computeSha256 } from './file-contents';
 import type { HeadlessApp } from './headless-app';
 
@@ -39,12 +38,8 @@ export async function listServerDocuments(owner: Owner): Promise<VaultDocument[]
 /** Downloads and hashes every original on the server, newest document first. */
 export async function hashServerFiles(owner: Owner): Promise<string[]> {
   const documents = (await listServerDocuments(owner)).filter(({ fileSha256 }) => fileSha256);
-  const headers = { authorization: `Bearer ${owner.accessToken}` };
   return Promise.all(
-    documents.map(async ({ id }) => {
-      const response = await fetch(`${getTestApiUrl()}/v1/documents/${id}/file`, { headers });
-      return computeSha256(new Uint8Array(await response.arrayBuffer()));
-    }),
+    documents.map(async ({ id }) => computeSha256(await downloadOriginal(owner, id))),
   );
 }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { z } from 'zod';
 import { createOwner } from '../../../test/api-owner';
 import {
   lockApp,
@@ -6,8 +7,16 @@ import {
   setAppState,
   suspendApp,
 } from '../../../test/lock/lock-actions';
-import { renderSignedInApp, restartApp } from '../../../test/render-app';
+import {
+  createSignedInPhone,
+  renderApp,
+  renderSignedInApp,
+  restartApp,
+} from '../../../test/render-app';
 import { enterText, pressButton } from '../../../test/user-actions';
+import { migrateDatabase } from '../../database/migrations';
+import { writeSetting } from '../../database/settings';
+import { openUserDatabase } from '../../database/user-database';
 
 const LOCKED_TITLE = 'Your vault is locked';
 
@@ -20,6 +29,20 @@ describe('at start', () => {
 
     expect(await screen.findByText(LOCKED_TITLE)).toBeVisible();
     expect(screen.queryByTestId('tab-Timeline', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('locks when its setting cannot be read', async () => {
+    const owner = await createOwner();
+    const phone = await createSignedInPhone(owner);
+    const connection = await openUserDatabase(phone, owner.userId);
+    await migrateDatabase(connection);
+    await writeSetting(connection, { name: 'isAppLockEnabled', schema: z.string() }, 'invalid');
+    await connection.close();
+    phone.deviceAuthenticator.setResult('failure');
+
+    await renderApp(phone);
+
+    expect(await screen.findByText(LOCKED_TITLE)).toBeVisible();
   });
 
   it('opens after one prompt that needs no tap', async () => {

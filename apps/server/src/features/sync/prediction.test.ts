@@ -40,6 +40,9 @@ function pickRecordId(records: { id: string }[]): fc.Arbitrary<string> {
 const certTypeCode = fc.constantFrom('first_aid', 'own');
 const title = fc.constantFrom('Prüfung', 'Диплом');
 const date = fc.constantFrom(null, '2024-02-29', '2027-04-10');
+const boxes = fc.subarray(
+  [0, 0.5].map((top) => ({ pageIndex: 0, left: 0, top, width: 0.5, height: 0.1 })),
+);
 
 function createDocumentPatchArbitrary({ positions, links }: Snapshot) {
   const fields = {
@@ -51,7 +54,8 @@ function createDocumentPatchArbitrary({ positions, links }: Snapshot) {
     certType: fc.option(certTypeCode),
     issueDate: date,
     validUntil: date,
-    redactions: fc.subarray([{ pageIndex: 0, left: 0, top: 0, width: 0.5, height: 0.1 }]),
+    redactions: boxes,
+    removedRedactions: boxes,
     redactedFileSha256: fc.constantFrom(null, 'a'.repeat(64)),
   };
   return fc.record(fields, { requiredKeys: [] });
