@@ -116,7 +116,14 @@ async function createStatusResponse(purchase: ApplePurchase) {
     signedTransactionInfo: await signTransaction(purchase),
     signedRenewalInfo: await authority.signPayload(renewalInfo),
   };
-  const group = { subscriptionGroupIdentifier: '1', lastTransactions: [lastTransaction] };
+  // Apple lists all of the customer's subscriptions, not only the requested one.
+  const otherTransaction = {
+    ...lastTransaction,
+    originalTransactionId: '0',
+    status: Status.EXPIRED,
+  };
+  const lastTransactions = [otherTransaction, lastTransaction];
+  const group = { subscriptionGroupIdentifier: '1', lastTransactions };
   const data = purchase.productId === 'pro_lifetime' ? [] : [group];
   return { environment, bundleId: BUNDLE_ID, appAppleId: APP_ID, data };
 }

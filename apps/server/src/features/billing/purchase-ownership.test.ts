@@ -85,6 +85,19 @@ it('moves an App Store subscription to the account that paid last', async () => 
   expect([await getTier(first), await getTier(second)]).toEqual(['free', 'pro']);
 });
 
+it("does not let a store's slow reply move a subscription back", async () => {
+  const [first, second] = [await createUser(server), await createUser(server)];
+  const purchase = appStore.createPurchase({ appAccountToken: second.userId });
+  server.clock.setNow('2027-01-07T11:00:05Z');
+  await sendAppleReceipt(second, purchase);
+
+  server.clock.setNow('2027-01-07T11:00:00Z');
+  purchase.appAccountToken = first.userId;
+  await sendAppleReceipt(first, purchase);
+
+  expect([await getTier(first), await getTier(second)]).toEqual(['free', 'pro']);
+});
+
 it('moves a Google Play subscription to the account that replaced it', async () => {
   const [first, second] = [await createUser(server), await createUser(server)];
   const previous = googlePlay.createPurchase({ accountId: first.userId });
