@@ -1,6 +1,6 @@
 import type { Link } from '@vault/domain';
 import { describe, expect, it } from 'vitest';
-import { assertSuccess, createUser, sendRequest } from '../../../../test/factories';
+import { assertSuccess, sendRequest } from '../../../../test/factories';
 import {
   getContacts,
   getEvents,
@@ -70,15 +70,12 @@ describe("the owner's preview", () => {
     expect((await visitor.sendRequest(downloadPath)).statusCode).toBe(403);
   });
 
-  it('cannot be started by another account', async () => {
-    const { link } = await shareDocument(server);
+  it('does not become a lasting grant through the PIN form', async () => {
+    const share = await shareDocument(server, { pin: '482913' });
+    await startPreview(share);
+    await share.visitor.postForm('/pin', { pin: '000000' });
+    server.clock.advanceBy({ minutes: 30 });
 
-    const response = await sendRequest(
-      await createUser(server),
-      'POST',
-      `/v1/links/${link.id}/preview`,
-    );
-
-    expect(response.statusCode).toBe(404);
+    expect((await share.visitor.sendRequest(share.downloadPath)).statusCode).toBe(403);
   });
 });

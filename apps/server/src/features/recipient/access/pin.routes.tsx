@@ -19,8 +19,9 @@ export function registerPinRoute(server: HttpServer, dependencies: RecipientDepe
 
   server.post<LinkRoute>('/s/:token/pin', async (request, reply) => {
     const attempt = await getVisitAttempt(dependencies, request);
-    const { link, linkPath, now } = attempt;
-    if (link.pinHash === null) return reply.redirect(linkPath, 303);
+    const { link, linkPath, visitor, now } = attempt;
+    const hasPreviewGrant = visitor.isOwnerPreview && visitor.hasPinGrant;
+    if (link.pinHash === null || hasPreviewGrant) return reply.redirect(linkPath, 303);
 
     const context = getPageContext(request, config);
     const texts = RECIPIENT_TEXTS[context.locale].pin;
@@ -35,11 +36,9 @@ export function registerPinRoute(server: HttpServer, dependencies: RecipientDepe
       attempt,
       form.data.pin,
     );
-    const visitor = {
-      number: visitorNumber,
-      hasPinGrant: isAccepted || attempt.visitor.hasPinGrant,
-    };
-    setVisitorCookie(reply, config, linkPath, signVisitor(keyring, link, visitor));
+    const hasPinGrant = isAccepted || visitor.hasPinGrant;
+    const cookieValue = signVisitor(keyring, link, { number: visitorNumber, hasPinGrant });
+    setVisitorCookie(reply, config, linkPath, cookieValue);
     if (isAccepted) return reply.redirect(linkPath, 303);
     return sendPinPage(reply.status(403), { ...page, lockSeconds, error: texts.incorrect });
   });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createLink, sendFakeReceipt, sendRequest } from '../../../../test/factories';
+import { createLink, sendFakeReceipt, updateProfile } from '../../../../test/factories';
 import { getEvents, shareDocument, updateLink } from '../../../../test/recipient/share';
 import {
   createVisitor,
@@ -25,7 +25,7 @@ function submitWrongPins(visitor: TestVisitor, attemptCount: number) {
 describe('before the PIN', () => {
   it('answers every route with a PIN page that is the same for all links', async () => {
     const { owner, document, visitor } = await shareDocument(server, { pin: PIN, isFair: true });
-    await sendRequest(owner, 'PATCH', '/v1/profile', { displayName: 'Mara Lindqvist' });
+    await updateProfile(owner, { displayName: 'Mara Lindqvist' });
 
     const responses = await requestAllContent(visitor, document.id);
 
