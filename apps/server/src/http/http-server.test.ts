@@ -46,8 +46,8 @@ describe('requests', () => {
     expect(getOutcome(response)).toBe(expected);
   });
 
-  it('may have a trailing slash', async () => {
-    expect(getOutcome(await sendRequest(owner, 'GET', '/v1/snapshot/'))).toBe('200');
+  it.each(['/v1/snapshot/', '/v1//snapshot'])('may have the extra slash of %s', async (url) => {
+    expect(getOutcome(await sendRequest(owner, 'GET', url))).toBe('200');
   });
 
   it.each([

@@ -35,7 +35,7 @@ export function createHttpServer(
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: trustedProxies,
-    routerOptions: { ignoreTrailingSlash: true },
+    routerOptions: { ignoreDuplicateSlashes: true, ignoreTrailingSlash: true },
     // Admission control sends this 503, with Retry-After and an error code.
     return503OnClosing: false,
     // A malformed URL fails before any hook runs.

@@ -26,7 +26,7 @@ function describeIssue(issue: z.core.$ZodIssue): string {
     const alternatives = issue.errors
       .flat()
       .map((inner) => ({ ...inner, path: [...issue.path, ...inner.path] }));
-    return alternatives.map(describeIssue).join(' or ');
+    return [...new Set(alternatives.map(describeIssue))].join(' or ');
   }
   const rule = getViolatedRule(issue);
   return `${issue.path.join('.') || 'body'}: ${rule ? RULE_DESCRIPTIONS[rule] : issue.message}`;

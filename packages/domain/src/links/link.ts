@@ -48,7 +48,10 @@ export const linkFieldsSchema = z.object({
   recipientName: createOptionalTextSchema(MAX_RECIPIENT_NAME_LENGTH),
   message: createOptionalTextSchema(2000),
   /** A calendar date is the link's last day in the owner's time zone; a timestamp is exact. */
-  expiresAt: z.union([calendarDateSchema, z.iso.datetime({ offset: true })]),
+  expiresAt: z.union([
+    calendarDateSchema,
+    z.iso.datetime({ offset: true, error: 'expected a timestamp such as 2027-03-31T22:00:00Z' }),
+  ]),
   /** `null` removes the PIN. */
   pin: allowBlank(pinSchema),
   watermark: z.boolean(),

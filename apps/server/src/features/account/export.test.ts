@@ -161,6 +161,20 @@ it.each<[string, (owner: Owner, documentId: string) => Promise<unknown>]>([
   expect(unzipSync(await buffer(zip))['documents/First aid.pdf']).toEqual(new Uint8Array(pdf));
 });
 
+it('retains files beyond an hour for a download that is still reading them', async () => {
+  const owner = await createUser(server);
+  const { id } = await createDocument(owner);
+  const zip = await startExport(owner);
+  await sendRequest(owner, 'DELETE', `/v1/documents/${id}`);
+  server.clock.advanceBy({ minutes: 59 });
+  await buffer(zip);
+
+  server.clock.advanceBy({ minutes: 30 });
+  await runDueJobs(server);
+
+  expect(await listStoredFileNames(owner)).toContain('1.pdf');
+});
+
 it('lets the files of a deleted document be removed after an hour', async () => {
   const owner = await createUser(server);
   const { id } = await createDocument(owner);

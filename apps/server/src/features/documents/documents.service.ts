@@ -8,6 +8,7 @@ import {
   type DocumentInput,
   type DocumentPatch,
 } from '@vault/domain';
+import type { DocumentRow } from '../../database/tables/records';
 import { ApiError } from '../../http/api-error';
 import { enqueueJob } from '../../jobs/job';
 import { listCertTypes } from '../cert-types/cert-types.repository';
@@ -93,6 +94,7 @@ export async function patchDocument(
   });
 
   if (hasNewBoxes) {
+    assertRedactedPagesExist(document);
     await enqueueTemplateDeletion(transaction, previous);
     await enqueueJob(transaction, BUILD_TEMPLATE_JOB, { userId: user.id, documentId: id });
   }
@@ -107,6 +109,18 @@ export async function deleteDocument(
 ): Promise<void> {
   const document = await repository.deleteDocument(transaction, user.id, id);
   await deleteDocumentFiles(transaction, document);
+}
+
+/** A box beyond the last page covers nothing, so a client that counts from 1 would leak text. */
+function assertRedactedPagesExist(document: DocumentRow): void {
+  const { redactions, redactedFileSha256, fileSha256, pageCount } = document;
+  if (pageCount === null || redactedFileSha256 !== fileSha256) return;
+  const box = redactions.find(({ pageIndex }) => pageIndex >= pageCount);
+  if (!box) return;
+  throw new ApiError(
+    'invalid_request',
+    `redactions: pageIndex ${box.pageIndex} must be less than pageCount ${pageCount}`,
+  );
 }
 
 /** A position that was deleted on another phone must not cost the document, so it becomes `null`. */

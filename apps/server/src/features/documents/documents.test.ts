@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
+  createDocument,
   createDocumentWithoutFile,
   createUser,
   getSnapshot,
@@ -65,6 +66,18 @@ describe('documents', () => {
     expect((await getSnapshot(owner)).documents).toMatchObject([
       { fileVersion: 0, sizeBytes: null },
     ]);
+  });
+
+  it('cannot have a box beyond their last page', async () => {
+    const { id } = await createDocument(owner);
+    const redactions = [{ pageIndex: 1, left: 0, top: 0, width: 1, height: 1 }];
+
+    const response = await sendRequest(owner, 'PATCH', `/v1/documents/${id}`, { redactions });
+
+    expect(response.json()).toEqual({
+      code: 'invalid_request',
+      message: 'redactions: pageIndex 1 must be less than pageCount 1',
+    });
   });
 
   it.each(['..%2F..%2Fother', '1'])('cannot have the id %s', async (id) => {

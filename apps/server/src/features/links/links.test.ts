@@ -11,6 +11,7 @@ import {
   sendRequest,
   signIn,
   updateDocument,
+  updateProfile,
   type Owner,
 } from '../../../test/factories';
 import { countOutcomes, getOutcome } from '../../../test/responses';
@@ -65,7 +66,7 @@ describe('a new link', () => {
   });
 
   it("takes the profile's visibility defaults", async () => {
-    await sendRequest(owner, 'PATCH', '/v1/profile', { hideAgeByDefault: false });
+    await updateProfile(owner, { hideAgeByDefault: false });
 
     expect(await createLink(owner)).toMatchObject({ hideAge: false, hideGender: true });
   });
@@ -102,7 +103,7 @@ describe('expiry', () => {
     ['Europe/Berlin', '2027-03-31T22:00:00Z', 'expired'],
     ['America/New_York', '2027-04-01T03:59:59Z', 'active'],
   ])('on 2027-03-31 in %s makes the link at %s %s', async (timeZone, time, state) => {
-    await sendRequest(owner, 'PATCH', '/v1/profile', { timeZone });
+    await updateProfile(owner, { timeZone });
     const link = await createLink(owner, { expiresAt: '2027-03-31' });
     await signInAt(time);
 

@@ -37,6 +37,7 @@ describe('the profile', () => {
       { birthDate: '23.08.1994' },
       'birthDate: expected an existing date from 1900 to 2199 as yyyy-mm-dd',
     ],
+    [{ birthDate: '2094-08-23' }, 'birthDate: must not be in the future'],
     [{ headline: 'a\0b' }, 'headline: must not contain U+0000'],
   ])('refuses %j', async (patch, message) => {
     const response = await sendRequest(owner, 'PATCH', '/v1/profile', patch);

@@ -9,6 +9,7 @@ import {
   createProUser,
   sendRequest,
   updateDocument,
+  updateProfile,
 } from '../../../test/factories';
 import { shareDocument } from '../../../test/recipient/share';
 import { createVisitor, requestAllContent } from '../../../test/recipient/visitor';
@@ -24,7 +25,7 @@ async function shareDiploma(linkFields: LinkPatch = {}) {
     birthDate: '1988-05-03',
     gender: 'female',
   };
-  await sendRequest(owner, 'PATCH', '/v1/profile', profile);
+  await updateProfile(owner, profile);
   const position = await createPosition(owner, {
     type: 'education',
     title: 'Mechatronics',
@@ -104,6 +105,16 @@ describe('the recipient page', () => {
     await updateDocument(owner, document.id, { positionId: position.id });
 
     expect(await visitor.readPageText()).toContain('Mechatronics HS Bremen Documents Diploma');
+  });
+
+  it.each([
+    ['+49 (0) 421 555-0123', '+494215550123'],
+    ['(0421) 555 / 0123 oder 0171 222', '04215550123'],
+  ])('dials the phone number "%s" as %s', async (contactPhone, expected) => {
+    const { owner, visitor } = await shareDocument(server);
+    await updateProfile(owner, { contactPhone });
+
+    expect((await visitor.openLink()).body).toContain(`href="tel:${expected}"`);
   });
 
   it('says when no document is shared', async () => {
@@ -214,7 +225,7 @@ describe('every recipient response', () => {
       fairName: markup,
       hideGender: false,
     });
-    await sendRequest(owner, 'PATCH', '/v1/profile', {
+    await updateProfile(owner, {
       displayName: markup,
       headline: markup,
       gender: markup,

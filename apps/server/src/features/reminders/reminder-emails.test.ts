@@ -9,6 +9,7 @@ import {
   sendRequest,
   signIn,
   updateDocument,
+  updateProfile,
   type Owner,
 } from '../../../test/factories';
 import { createTestServer } from '../../../test/test-server';
@@ -75,7 +76,7 @@ it('shows a sent reminder in the snapshot', async () => {
 it.each<[string, ApplyChange]>([
   ['no change', () => Promise.resolve()],
   ['a new lead time', (owner, id) => updateDocument(owner, id, { reminderLeadDays: 7 })],
-  ['a new time zone', (owner) => sendRequest(owner, 'PATCH', '/v1/profile', { timeZone: 'UTC' })],
+  ['a new time zone', (owner) => updateProfile(owner, { timeZone: 'UTC' })],
   [
     'a return to the same date',
     async (owner, id) => {
@@ -105,10 +106,7 @@ it('sends another e-mail for a new date', async () => {
 
 it.each<[string, ApplyChange]>([
   ['a refund', (owner) => sendFakeReceipt(owner, 'revoked')],
-  [
-    'an opt-out',
-    (owner) => sendRequest(owner, 'PATCH', '/v1/profile', { sendReminderEmails: false }),
-  ],
+  ['an opt-out', (owner) => updateProfile(owner, { sendReminderEmails: false })],
   ['a dismissal', (owner, id) => updateDocument(owner, id, { reminderDismissedFor: VALID_UNTIL })],
   ['the removal of the date', (owner, id) => updateDocument(owner, id, { validUntil: null })],
   ['a date in the past', (owner, id) => updateDocument(owner, id, { validUntil: '2027-01-06' })],

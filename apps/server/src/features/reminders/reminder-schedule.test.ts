@@ -10,9 +10,9 @@ import {
   createUser,
   getSnapshot,
   sendFakeReceipt,
-  sendRequest,
   signIn,
   updateDocument,
+  updateProfile,
 } from '../../../test/factories';
 import { createTestServer, TEST_START_TIME } from '../../../test/test-server';
 
@@ -36,7 +36,7 @@ it.each([
   ['Asia/Kathmandu', '2027-04-10', '2027-03-11T09:00+05:45'],
 ])('in %s sends the e-mail for %s at %s', async (timeZone, validUntil, expectedTime) => {
   const owner = await createProUser(server);
-  await sendRequest(owner, 'PATCH', '/v1/profile', { timeZone });
+  await updateProfile(owner, { timeZone });
 
   await createDocumentWithoutFile(owner, { validUntil });
 
@@ -47,7 +47,7 @@ it('follows a change of the time zone', async () => {
   const owner = await createProUser(server);
   await createDocumentWithoutFile(owner, { validUntil: '2027-04-10' });
 
-  await sendRequest(owner, 'PATCH', '/v1/profile', { timeZone: 'America/New_York' });
+  await updateProfile(owner, { timeZone: 'America/New_York' });
 
   expect(await countMailsAround(owner, '2027-03-11T09:00-05:00')).toEqual(FIRST_MAIL);
 });
@@ -124,10 +124,10 @@ it('sends a reminder that fell due while the subscription had lapsed', async () 
 
 it('schedules again when the e-mails are switched back on', async () => {
   const owner = await createProUser(server);
-  await sendRequest(owner, 'PATCH', '/v1/profile', { sendReminderEmails: false });
+  await updateProfile(owner, { sendReminderEmails: false });
   await createDocumentWithoutFile(owner, { validUntil: '2027-04-10' });
 
-  await sendRequest(owner, 'PATCH', '/v1/profile', { sendReminderEmails: true });
+  await updateProfile(owner, { sendReminderEmails: true });
 
   expect(await countMailsAround(owner, '2027-03-11T09:00+01:00')).toEqual(FIRST_MAIL);
 });

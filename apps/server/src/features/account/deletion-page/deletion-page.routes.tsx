@@ -23,6 +23,8 @@ export function registerDeletionPageRoutes(server: HttpServer, dependencies: Dep
       const context = getPageContext(request, dependencies.config);
       return sendPage(reply, <EmailPage context={context} form={EMPTY_FORM} />);
     });
+    // A restored tab requests the action of its last form.
+    scope.get(CONFIRMATION_PATH, (_request, reply) => reply.redirect(DELETION_PATH, 303));
     scope.post(DELETION_PATH, (_request, reply) => handleEmailForm(dependencies, reply));
     scope.post(CONFIRMATION_PATH, (_request, reply) => handleCodeForm(dependencies, reply));
   });

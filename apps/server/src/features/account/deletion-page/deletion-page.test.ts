@@ -113,3 +113,9 @@ it('keeps the account for a cross-site post', async () => {
 
   expect(await hasAccount(email)).toBe(true);
 });
+
+it('starts again when the address of the confirmation is opened', async () => {
+  const { headers } = await server.app.inject('/account/delete/confirm');
+
+  expect(headers.location).toBe('/account/delete');
+});

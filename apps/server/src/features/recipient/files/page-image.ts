@@ -2,7 +2,7 @@ import { getClientNetwork } from '../../../http/client-network';
 import type { RateLimit } from '../../../http/rate-limiter';
 import type { Watermark } from '../../../pdf/watermark';
 import type { PlaintextStream } from '../../../storage/encrypted-files';
-import { createUnavailableError, type LinkRequest } from '../access/authorize-visit';
+import { DocumentUnavailableError, type LinkRequest } from '../access/authorize-visit';
 import type { RecipientDependencies } from '../recipient-dependencies';
 import { runVisitorPdfWork } from './pdf-work';
 import { authorizeFileVisit, openTemplate, type FileVisit } from './shared-file';
@@ -24,7 +24,7 @@ export async function getPageImage(
   const { database, pageImageCache, rateLimiter } = dependencies;
   const visit = await authorizeFileVisit(dependencies, request);
   const { link, template } = visit;
-  if (!template.pageSizes[pageIndex]) throw createUnavailableError();
+  if (!template.pageSizes[pageIndex]) throw new DocumentUnavailableError();
 
   const watermark = await resolveWatermark(database, visit, visit.visitor.number);
   const rendering = pageImageCache.getOrCompute([template.id, pageIndex, watermark], async () => {

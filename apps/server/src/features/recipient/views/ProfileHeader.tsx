@@ -26,7 +26,8 @@ export function ProfileHeader({ profile, locale }: { profile: ProfileView; local
   );
 }
 
-/** The "(0)" of "+49 (0) 421 …" is not dialled. */
-function toPhoneUrl(phoneNumber: string): string {
+/** Dials the first number of `text`, without the "(0)" of "+49 (0) 421 …". */
+function toPhoneUrl(text: string): string {
+  const [phoneNumber = ''] = /[+\d][\d\s()./–-]*/.exec(text) ?? [];
   return `tel:${phoneNumber.replace(/(?<=\d)\s*\(0\)|[^\d+]/g, '')}`;
 }

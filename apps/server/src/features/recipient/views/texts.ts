@@ -22,7 +22,7 @@ const en = {
   formatPageNumber: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
   unavailable: {
     heading: 'This link is no longer available',
-    text: 'If you still need the documents, please ask the sender for a new link.',
+    text: 'Check that the address is complete. If it is, please ask the sender for a new link.',
   },
   notShared: {
     heading: 'This document is not available',
@@ -81,7 +81,7 @@ const de: typeof en = {
   formatPageNumber: (pageNumber, pageCount) => `Seite ${pageNumber} von ${pageCount}`,
   unavailable: {
     heading: 'Dieser Link ist nicht mehr verfügbar',
-    text: 'Wenn Sie die Unterlagen noch benötigen, bitten Sie um einen neuen Link.',
+    text: 'Prüfen Sie, ob die Adresse vollständig ist. Wenn ja, bitten Sie um einen neuen Link.',
   },
   notShared: {
     heading: 'Dieses Dokument ist nicht verfügbar',
