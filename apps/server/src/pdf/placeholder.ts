@@ -16,5 +16,9 @@ const COMPRESSION_LEVEL = 1;
 /** Encodes a content stream in exactly `length` bytes. Returns null if it does not fit. */
 export function encodePlaceholderContent(content: string, length: number): Buffer | null {
   const hex = deflateSync(content, { level: COMPRESSION_LEVEL }).toString('hex');
-  return hex.length < length ? Buffer.from(`${hex.padEnd(length - 1)}>`, 'latin1') : null;
+  if (hex.length >= length) return null;
+  const bytes = Buffer.alloc(length, ' ');
+  bytes.write(hex, 'latin1');
+  bytes.write('>', length - 1);
+  return bytes;
 }

@@ -53,9 +53,9 @@ function normalizeName(name: string): string {
 }
 
 function transliterateMissingGlyphs(font: Font, text: string): string {
-  return Array.from(text, (character) =>
+  return text.replace(/\P{ASCII}/gu, (character) =>
     font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) ? character : anyAscii(character),
-  ).join('');
+  );
 }
 
 /** The name is ordered on its own, so that a right-to-left name cannot move the date. */
