@@ -6,7 +6,7 @@ import { renderBitmap } from './pdfium/render-bitmap';
 /** A4 at 150 dpi. */
 const LONG_SIDE_PIXELS = 1754;
 const TARGET_SIZE_BYTES = 280_000;
-const PREFERRED_QUALITIES = [80, 60, 45, 30];
+const PREFERRED_QUALITIES = [75, 60, 45, 30];
 const MIN_QUALITY = 20;
 
 /** Returns a JPEG at the highest quality that stays within `TARGET_SIZE_BYTES`. */
