@@ -13,8 +13,12 @@ import {
 const START_TIMEOUT_MS = 60_000;
 /** WASM memory never shrinks, so a process that stays this close to its limit is replaced. */
 const MAX_IDLE_MEMORY_RATIO = 0.8;
-/** The pool provides the parallelism. Collector threads would add half to a task's CPU time. */
-const GC_OPTION = '--single-threaded-gc';
+const GC_OPTIONS = [
+  // The pool provides the parallelism. Collector threads would add half to a task's CPU time.
+  '--single-threaded-gc',
+  // Buffers count against the heap's limit, so by default every second task causes a full collection.
+  '--heap-growing-percent=300',
+];
 
 export interface WorkerProcessOptions {
   workerUrl: URL;
@@ -38,7 +42,7 @@ export class WorkerProcess {
 
   constructor(options: WorkerProcessOptions) {
     this.#options = options;
-    const nodeArguments = [GC_OPTION, ...options.execArgv, fileURLToPath(options.workerUrl)];
+    const nodeArguments = [...GC_OPTIONS, ...options.execArgv, fileURLToPath(options.workerUrl)];
     this.#child = spawn(process.execPath, nodeArguments, {
       env: {},
       stdio: ['ignore', 'ignore', 'inherit', 'pipe'],
