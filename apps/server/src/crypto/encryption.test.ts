@@ -35,7 +35,7 @@ describe('encryption', () => {
   it('encrypts a plaintext of several chunks in the format of a value', async () => {
     const plaintext = randomBytes(2 * 1024 * 1024 + 1);
 
-    const message = Buffer.concat(await encryptToChunks(KEY, 'context', plaintext));
+    const message = await buffer(encryptToChunks(KEY, 'context', plaintext));
 
     expect(decryptValue(KEY, 'context', message).equals(plaintext)).toBe(true);
   });

@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes, type DecipherGCM } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { splitIntoChunks } from './chunks';
 
 // A message is FORMAT_PREFIX, nonce, AES-256-GCM ciphertext and tag. `context` is authenticated as
 // additional data, so a message that is moved to another file or row does not decrypt.
@@ -8,7 +8,6 @@ const ALGORITHM = 'aes-256-gcm';
 const NONCE_LENGTH = 12;
 const HEADER_LENGTH = FORMAT_PREFIX.length + NONCE_LENGTH;
 const TAG_LENGTH = 16;
-const ENCRYPTION_CHUNK_LENGTH = 1024 * 1024;
 
 export const KEY_LENGTH = 32;
 export const ENCRYPTION_OVERHEAD_BYTES = HEADER_LENGTH + TAG_LENGTH;
@@ -46,20 +45,17 @@ export function decryptValue(key: Buffer, context: string, message: Buffer): Buf
   ]);
 }
 
-/** Like `encryptValue`, but yields to the event loop between chunks. */
-export async function encryptToChunks(
+/** Like `encryptValue`, but holds only one chunk of the message at a time. */
+export async function* encryptToChunks(
   key: Buffer,
   context: string,
   plaintext: Uint8Array,
-): Promise<Buffer[]> {
+): AsyncGenerator<Buffer> {
   const { header, cipher } = createCipher(key, context);
-  const chunks: Buffer[] = [header];
-  for (let offset = 0; offset < plaintext.length; offset += ENCRYPTION_CHUNK_LENGTH) {
-    chunks.push(cipher.update(plaintext.subarray(offset, offset + ENCRYPTION_CHUNK_LENGTH)));
-    await setImmediate();
-  }
+  yield header;
+  for await (const chunk of splitIntoChunks(plaintext)) yield cipher.update(chunk);
   cipher.final();
-  return [...chunks, cipher.getAuthTag()];
+  yield cipher.getAuthTag();
 }
 
 /** Withholds the last chunk until the tag verifies, so a modified message never arrives complete. */

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MAX_FILE_SIZE_BYTES, PDF_MIME_TYPE } from '@vault/domain';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
@@ -52,6 +53,8 @@ async function readPdfBody(request: FastifyRequest, maxSizeBytes: number): Promi
     for await (const chunk of body) {
       assertFileSize(sizeBytes + chunk.length);
       sizeBytes += chunk.copy(pdf, sizeBytes);
+      // Otherwise a fast socket delivers 2 MB in each turn of the event loop.
+      await setImmediate();
     }
   } catch (error) {
     request.raw.resume();

@@ -1,4 +1,5 @@
 import type { Readable, Writable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { DefaultDeserializer, DefaultSerializer } from 'node:v8';
 
 // Node's IPC channel copies a whole message several times without yielding to the event loop. Here,
@@ -80,6 +81,8 @@ function createByteReader(stream: AsyncIterable<Buffer>) {
     const bytes = Buffer.allocUnsafeSlow(length);
     for (let offset = 0; offset < length;) {
       if (unreadBytes.length === 0) {
+        // Otherwise the socket delivers 2 MB in each turn of the event loop.
+        await setImmediate();
         const chunk = await chunks.next();
         if (chunk.done) return null;
         unreadBytes = chunk.value;

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import type { FileStore, OpenedFile, StoredFile } from './file-store';
+import type { FileContent, FileStore, OpenedFile, StoredFile } from './file-store';
 import { StaleFileError } from './stale-file';
 
 // Smaller chunks slow downloads; larger ones raise the peak RSS of concurrent downloads.
 const READ_CHUNK_LENGTH = 192 * 1024;
+// Flushing a large file at once would stall the commits of a database on the same disk.
+const MAX_UNFLUSHED_BYTES = 2 * 1024 * 1024;
 
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
-  async function writeFile(key: string, chunks: readonly Uint8Array[]): Promise<void> {
+  async function writeFile(key: string, chunks: FileContent): Promise<void> {
     try {
       await writeFileDurably(path.resolve(rootDirectory, key), chunks);
     } catch (error) {
@@ -70,17 +72,34 @@ async function* readChunks(handle: fs.FileHandle): AsyncGenerator<Buffer> {
   }
 }
 
-async function writeFileDurably(filePath: string, chunks: readonly Uint8Array[]): Promise<void> {
+async function writeFileDurably(filePath: string, chunks: FileContent): Promise<void> {
   const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
   await createDirectoryDurably(path.dirname(filePath));
   try {
-    await fs.writeFile(temporaryPath, chunks, { mode: 0o600, flush: true });
+    await writeChunksDurably(temporaryPath, chunks);
     await fs.rename(temporaryPath, filePath);
   } catch (error) {
     await fs.rm(temporaryPath, { force: true });
     throw error;
   }
   await flushDirectory(path.dirname(filePath));
+}
+
+async function writeChunksDurably(filePath: string, chunks: FileContent): Promise<void> {
+  const handle = await fs.open(filePath, 'w', 0o600);
+  try {
+    let unflushedBytes = 0;
+    for await (const chunk of chunks) {
+      await handle.appendFile(chunk);
+      unflushedBytes += chunk.length;
+      if (unflushedBytes < MAX_UNFLUSHED_BYTES) continue;
+      await handle.datasync();
+      unflushedBytes = 0;
+    }
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
 }
 
 /** A new directory survives a power loss only after its parent is flushed. */

@@ -22,10 +22,7 @@ export interface EncryptedFiles {
 
 export function createEncryptedFiles(fileStore: FileStore, keyring: Keyring): EncryptedFiles {
   async function writeFile(owner: DataKeyOwner, key: string, plaintext: Uint8Array): Promise<void> {
-    await fileStore.writeFile(
-      key,
-      await encryptToChunks(keyring.unwrapDataKey(owner), key, plaintext),
-    );
+    await fileStore.writeFile(key, encryptToChunks(keyring.unwrapDataKey(owner), key, plaintext));
   }
 
   async function openFile(owner: DataKeyOwner, key: string): Promise<PlaintextStream> {
@@ -40,11 +37,24 @@ export function createEncryptedFiles(fileStore: FileStore, keyring: Keyring): En
   }
 
   async function readFile(owner: DataKeyOwner, key: string): Promise<Buffer> {
-    const file = await openFile(owner, key);
-    const chunks: Buffer[] = [];
-    for await (const chunk of file.chunks) chunks.push(chunk);
-    return Buffer.concat(chunks);
+    return readPlaintext(await openFile(owner, key));
   }
 
   return { writeFile, openFile, readFile };
+}
+
+/** Copies chunk by chunk, because joining 25 MB at once blocks the event loop. */
+export async function readPlaintext({
+  chunks,
+  sizeBytes,
+  close,
+}: PlaintextStream): Promise<Buffer> {
+  try {
+    const bytes = Buffer.alloc(sizeBytes);
+    let offset = 0;
+    for await (const chunk of chunks) offset += chunk.copy(bytes, offset);
+    return bytes;
+  } finally {
+    close();
+  }
 }

@@ -1,3 +1,5 @@
+export type FileContent = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
+
 export interface StoredFile {
   key: string;
   modifiedAt: Date;
@@ -14,7 +16,7 @@ export interface OpenedFile {
 /** Keys have the form `{userId}/{documentId}/{fileName}`. */
 export interface FileStore {
   /** Atomic, and durable once it resolves. Replaces an existing file. */
-  writeFile: (key: string, chunks: readonly Uint8Array[]) => Promise<void>;
+  writeFile: (key: string, chunks: FileContent) => Promise<void>;
   /** Resolves to `null` when `key` does not exist. */
   openFile: (key: string) => Promise<OpenedFile | null>;
   /** A missing `key` is not an error. */

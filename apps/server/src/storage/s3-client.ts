@@ -20,7 +20,8 @@ interface S3Request {
   /** An object key or a query string, relative to the bucket. */
   path: string;
   headers?: Record<string, string>;
-  body?: Uint8Array<ArrayBuffer>;
+  /** In chunks, because fetch would block the event loop to copy one large buffer. */
+  body?: Uint8Array[];
 }
 
 export interface S3Response {
@@ -67,11 +68,15 @@ export function createS3Client({ endpoint, bucket, timeoutMs, ...credentials }: 
     // A compressed response would lack the object's Content-Length.
     signed.headers.set('accept-encoding', 'identity');
     const controller = new AbortController();
-    const { signal } = controller;
-    const response = await awaitWithTimeout(
-      fetch(signed.url, { method, headers: signed.headers, body, signal, redirect: 'error' }),
-      controller,
-    );
+    const init = {
+      method,
+      headers: signed.headers,
+      body: body && createBodyStream(body),
+      duplex: 'half',
+      signal: controller.signal,
+      redirect: 'error',
+    } as const;
+    const response = await awaitWithTimeout(fetch(signed.url, init), controller);
     const stream = Readable.from(readChunks(response, controller), { objectMode: false });
     stream.once('close', () => controller.abort());
     return { status: response.status, headers: response.headers, body: stream };
@@ -89,4 +94,13 @@ export function createS3Client({ endpoint, bucket, timeoutMs, ...credentials }: 
   }
 
   return { sendRequest };
+}
+
+function createBodyStream(chunks: Uint8Array[]): ReadableStream<Uint8Array> {
+  return new ReadableStream({
+    start(controller) {
+      for (const chunk of chunks) controller.enqueue(chunk);
+      controller.close();
+    },
+  });
 }

@@ -1,8 +1,14 @@
-import { subtle } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { StorageError, type FileStore, type OpenedFile, type StoredFile } from './file-store';
+import {
+  StorageError,
+  type FileContent,
+  type FileStore,
+  type OpenedFile,
+  type StoredFile,
+} from './file-store';
 import { createS3Client, type S3Options, type S3Response } from './s3-client';
 
 const xmlParser = new XMLParser({
@@ -22,10 +28,17 @@ const listingSchema = z.object({
 export function createS3FileStore(options: S3Options): FileStore {
   const { sendRequest } = createS3Client(options);
 
-  async function writeFile(key: string, chunks: readonly Uint8Array[]): Promise<void> {
-    const body = Buffer.concat(chunks);
-    const sha256 = Buffer.from(await subtle.digest('SHA-256', body)).toString('hex');
-    const headers = { 'x-amz-content-sha256': sha256 };
+  async function writeFile(key: string, chunks: FileContent): Promise<void> {
+    const body: Uint8Array[] = [];
+    const hash = createHash('sha256');
+    for await (const chunk of chunks) {
+      body.push(chunk);
+      hash.update(chunk);
+    }
+    const headers = {
+      'content-length': String(body.reduce((sum, chunk) => sum + chunk.length, 0)),
+      'x-amz-content-sha256': hash.digest('hex'),
+    };
     await readSuccessBody(await sendRequest({ method: 'PUT', path: key, headers, body }));
   }
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { getRedactedFileSha256, PDF_MIME_TYPE } from '@vault/domain';
+import { splitIntoChunks } from '../../crypto/chunks';
 import type { UserRow } from '../../database/tables/accounts';
 import type { DocumentRow, StoredTemplate, UploadTicketRow } from '../../database/tables/records';
 import type { Dependencies } from '../../dependencies';
@@ -13,8 +13,6 @@ import { BUILD_TEMPLATE_JOB } from './file-job-types';
 import { getOriginalKey } from './file-keys';
 import { allocateFileVersion } from './files.repository';
 import { writeTemplate } from './templates.service';
-
-const HASH_CHUNK_LENGTH = 1024 * 1024;
 
 type Ticket = Pick<UploadTicketRow, 'documentId' | 'sizeBytes' | 'baseFileVersion'>;
 
@@ -113,13 +111,10 @@ async function commitVersion(
   });
 }
 
-/** Yields to the event loop between chunks. `subtle.digest` would block it to copy all of `pdf`. */
+/** `subtle.digest` would block the event loop to copy all of `pdf`. */
 async function computeSha256(pdf: Buffer): Promise<string> {
   const hash = createHash('sha256');
-  for (let offset = 0; offset < pdf.length; offset += HASH_CHUNK_LENGTH) {
-    hash.update(pdf.subarray(offset, offset + HASH_CHUNK_LENGTH));
-    await setImmediate();
-  }
+  for await (const chunk of splitIntoChunks(pdf)) hash.update(chunk);
   return hash.digest('hex');
 }
 

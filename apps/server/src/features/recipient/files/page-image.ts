@@ -1,7 +1,7 @@
 import { getClientNetwork } from '../../../http/client-network';
 import type { RateLimit } from '../../../http/rate-limiter';
 import type { Watermark } from '../../../pdf/watermark';
-import type { PlaintextStream } from '../../../storage/encrypted-files';
+import { readPlaintext } from '../../../storage/encrypted-files';
 import { DocumentUnavailableError, type LinkRequest } from '../access/authorize-visit';
 import type { RecipientDependencies } from '../recipient-dependencies';
 import { runVisitorPdfWork } from './pdf-work';
@@ -50,13 +50,5 @@ async function renderPage(
 ): Promise<Uint8Array> {
   const file = await openTemplate(dependencies, visit);
   const pdf = stampPdf(dependencies, file, visit.template.placeholder, watermark);
-  return dependencies.pdfProcessor.renderPage(await readBytes(pdf).finally(file.close), pageIndex);
-}
-
-/** Copies chunk by chunk, because joining 25 MB at once blocks the event loop. */
-async function readBytes({ chunks, sizeBytes }: PlaintextStream): Promise<Buffer> {
-  const bytes = Buffer.alloc(sizeBytes);
-  let offset = 0;
-  for await (const chunk of chunks) offset += chunk.copy(bytes, offset);
-  return bytes;
+  return dependencies.pdfProcessor.renderPage(await readPlaintext(pdf), pageIndex);
 }
