@@ -1,4 +1,4 @@
-import { createOverloadError } from './overload-error';
+import { createRetryableError } from './retryable-error';
 
 /** Bounds the total size of the PDFs that this process holds in memory, across all accounts. */
 export interface MemoryBudget {
@@ -17,7 +17,9 @@ export function createMemoryBudget(maxSizeBytes: number): MemoryBudget {
     async runWithReservation(sizeBytes, operation) {
       const freeBytes = maxSizeBytes - reservedBytes;
       if (sizeBytes > freeBytes) {
-        throw createOverloadError(`sizeBytes ${sizeBytes} exceeds the free part of the PDF buffer`);
+        throw createRetryableError(
+          `sizeBytes ${sizeBytes} exceeds the free part of the PDF buffer`,
+        );
       }
       reservedBytes += sizeBytes;
       try {

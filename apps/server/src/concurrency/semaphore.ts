@@ -1,4 +1,4 @@
-import { createOverloadError } from './overload-error';
+import { createRetryableError } from './retryable-error';
 
 interface SemaphoreOptions {
   permitCount: number;
@@ -21,14 +21,14 @@ export function createSemaphore(options: SemaphoreOptions): Semaphore {
   async function acquirePermit(): Promise<void> {
     if (usedPermitCount < permitCount) usedPermitCount += 1;
     else if (queue.size < maxQueueLength) await waitForPermit();
-    else throw createOverloadError(`queue reached maxQueueLength ${maxQueueLength}`);
+    else throw createRetryableError(`queue reached maxQueueLength ${maxQueueLength}`);
   }
 
   function waitForPermit(): Promise<void> {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
         queue.delete(grantPermit);
-        reject(createOverloadError(`wait in the queue exceeded timeoutMs ${timeoutMs}`));
+        reject(createRetryableError(`wait in the queue exceeded timeoutMs ${timeoutMs}`));
       }, timeoutMs);
       function grantPermit(): void {
         queue.delete(grantPermit);

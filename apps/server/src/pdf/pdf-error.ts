@@ -1,14 +1,11 @@
 import type { ErrorDetails } from '@vault/domain';
 
-const RETRY_AFTER_SECONDS = 5;
-
 export type PdfErrorCode =
   | 'invalid_pdf'
   | 'pdf_password_required'
   | 'pdf_password_incorrect'
   | 'too_many_pages'
-  | 'pdf_too_complex'
-  | 'service_unavailable';
+  | 'pdf_too_complex';
 
 export class PdfError extends Error {
   override readonly name = 'PdfError';
@@ -20,9 +17,4 @@ export class PdfError extends Error {
     this.code = code;
     this.details = details;
   }
-}
-
-/** For a failure that says nothing about the file, so the caller can retry. */
-export function createUnavailableError(message: string): PdfError {
-  return new PdfError('service_unavailable', message, { retryAfterSeconds: RETRY_AFTER_SECONDS });
 }

@@ -38,7 +38,7 @@ export type MergeResult =
   /** `partSizesBytes` are the sizes at the lowest legible quality, in the order of the parts. */
   | { status: 'tooLarge'; partSizesBytes: number[] };
 
-/** Parses untrusted PDFs in child processes. Every method can reject with a `PdfError`. */
+/** Parses untrusted PDFs in child processes. A file that is refused causes a `PdfError`. */
 export interface PdfProcessor {
   /** Validates an original and builds its template, rasterised if `redactions` is not empty. */
   preparePdf: (original: Uint8Array, redactions: Redaction[]) => Promise<PreparedPdf>;

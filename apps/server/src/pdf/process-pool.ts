@@ -1,6 +1,6 @@
-import { createUnavailableError } from './pdf-error';
-import type { MergePart, MergeResult, PdfProcessor } from './pdf-processor';
+import { createRetryableError } from '../concurrency/retryable-error';
 import { createSemaphore } from '../concurrency/semaphore';
+import type { MergePart, MergeResult, PdfProcessor } from './pdf-processor';
 import { WorkerProcess, type WorkerProcessOptions } from './worker-process';
 import type { PdfTask, WorkerRequest } from './worker-protocol';
 
@@ -34,7 +34,7 @@ export function createPdfProcessPool(options: PdfProcessPoolOptions): PdfProcess
     request: WorkerRequest,
     idleWorker: WorkerProcess | undefined,
   ): Promise<Result> {
-    if (isClosed) throw createUnavailableError('PDF process pool is closed');
+    if (isClosed) throw createRetryableError('PDF process pool is closed');
     const worker = idleWorker?.isRunning ? idleWorker : new WorkerProcess(options);
     busyWorkers.add(worker);
     try {

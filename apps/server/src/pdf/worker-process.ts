@@ -1,8 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { type Duplex, Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
+import { createRetryableError } from '../concurrency/retryable-error';
 import { readMessages, writeMessage } from './message-channel';
-import { createUnavailableError, PdfError } from './pdf-error';
+import { PdfError } from './pdf-error';
 import {
   CHANNEL_FILE_DESCRIPTOR,
   MEMORY_LIMIT_SIGNAL,
@@ -123,8 +124,8 @@ function createExitError(
   { maxMemoryBytes }: WorkerRequest,
   exitCode: number | null,
   signal: NodeJS.Signals | null,
-): PdfError {
+): Error {
   return signal === MEMORY_LIMIT_SIGNAL
     ? new PdfError('pdf_too_complex', `task exceeded maxMemoryBytes ${maxMemoryBytes}`)
-    : createUnavailableError(`PDF worker ended with ${signal ?? `exit code ${String(exitCode)}`}`);
+    : createRetryableError(`PDF worker ended with ${signal ?? `exit code ${String(exitCode)}`}`);
 }
