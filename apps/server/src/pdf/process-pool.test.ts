@@ -1,15 +1,14 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { deflateSync } from 'node:zlib';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
-import { createRawPdf, formatStream } from '../../test/pdf/create-raw-pdf';
 import { TEST_POOL_OPTIONS } from '../../test/pdf/test-pool';
 import type { PdfProcessor } from './pdf-processor';
 import { createPdfProcessPool } from './process-pool';
 
 const FAKE_WORKER_URL = new URL('../../test/pdf/fake-worker.ts', import.meta.url);
-const CRASHING_PARENT_URL = new URL('../../test/pdf/crashing-parent.ts', import.meta.url);
+const CRASHING_PARENT_PATH = fileURLToPath(new URL('crashing-parent.ts', FAKE_WORKER_URL));
 const UNAVAILABLE_ERROR = { code: 'service_unavailable', details: { retryAfterSeconds: 5 } };
 const MEBIBYTE = 1024 * 1024;
 
@@ -53,24 +52,16 @@ describe('limits', () => {
     await expect(runCommand(pool, 'reportProgressFor3Seconds')).resolves.toHaveProperty('pid');
   });
 
-  it('rejects only the PDF that inflates beyond maxMemoryBytes', async () => {
-    const pool = createPool({
-      workerUrl: TEST_POOL_OPTIONS.workerUrl,
-    });
-    const inflatingPdf = createRawPdf({
-      pageEntries: `/Contents [${'6 0 R '.repeat(15)}]`,
-      objects: [
-        formatStream('/Filter /FlateDecode', deflateSync(Buffer.alloc(32 * MEBIBYTE, ' '))),
-      ],
-    });
+  it('rejects only the task that exceeds maxMemoryBytes', async () => {
+    const pool = createPool({ maxMemoryBytes: 400 * MEBIBYTE });
 
     const results = await Promise.allSettled([
-      pool.preparePdf(inflatingPdf, []),
-      pool.preparePdf(createRawPdf({}), []),
+      runCommand(pool, 'retain400Mebibytes'),
+      runCommand(pool, 'getState'),
     ]);
 
     expect(results).toMatchObject([
-      { reason: { code: 'pdf_too_complex', message: 'task exceeded maxMemoryBytes 805306368' } },
+      { reason: { code: 'pdf_too_complex', message: 'task exceeded maxMemoryBytes 419430400' } },
       { status: 'fulfilled' },
     ]);
   });
@@ -159,13 +150,16 @@ describe('child processes', () => {
     ]);
   });
 
-  it('ends a blocked process when its parent is killed', async () => {
-    const parent = fork(CRASHING_PARENT_URL, {
-      execArgv: TEST_POOL_OPTIONS.execArgv,
-      silent: true,
-    });
+  it.each([
+    ['a blocked', 'blockEventLoop'],
+    ['an idle', 'getState'],
+  ])('ends %s process without output when its parent is killed', async (_name, command) => {
+    const parentArguments = [...TEST_POOL_OPTIONS.execArgv, CRASHING_PARENT_PATH, command];
 
-    // The worker inherits the parent's stderr pipe, so 'close' is emitted only after both exit.
-    expect(await once(parent, 'close')).toEqual([null, 'SIGKILL']);
+    // The worker inherits the parent's stderr pipe, so this settles only after both have exited.
+    await expect(promisify(execFile)(process.execPath, parentArguments)).rejects.toMatchObject({
+      signal: 'SIGKILL',
+      stderr: '',
+    });
   });
 });

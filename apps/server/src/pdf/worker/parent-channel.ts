@@ -14,6 +14,8 @@ interface ParentChannel {
 
 export function openParentChannel(): ParentChannel {
   const socket = new Socket({ fd: CHANNEL_FILE_DESCRIPTOR });
+  // A parent that is killed with unread messages resets the socket.
+  socket.on('error', () => process.exit(1));
   return {
     requests: readMessages<WorkerRequest>(socket),
     sendMessage: (message) => writeMessage(socket, message),
