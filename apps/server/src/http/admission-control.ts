@@ -1,7 +1,7 @@
-import type { FastifyReply } from 'fastify';
 import { ApiError } from './api-error';
 import { getClientNetwork } from './client-network';
 import type { HttpServer } from './http-server';
+import { addCloseListener } from './reply-close';
 
 const MAX_SHARE_PER_CLIENT = 0.25;
 
@@ -48,19 +48,4 @@ export function registerAdmissionControl(server: HttpServer, maxRequestCount: nu
     isClosing = true;
     done();
   });
-}
-
-/** A pipelined response that still waits for its turn emits no event when the socket closes. */
-function addCloseListener({ raw: response, request }: FastifyReply, listener: () => void): void {
-  const { socket } = request.raw;
-  let isClosed = false;
-
-  function handleClose(): void {
-    if (isClosed) return;
-    isClosed = true;
-    socket.off('close', handleClose);
-    listener();
-  }
-  response.once('close', handleClose);
-  socket.once('close', handleClose);
 }

@@ -5,6 +5,7 @@ import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { PlaintextStream } from '../storage/encrypted-files';
+import { addCloseListener } from './reply-close';
 
 export const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
 
@@ -30,7 +31,14 @@ export function sendPdfStream(
   return reply.type(PDF_MIME_TYPE).header('content-length', pdf.sizeBytes).send(stream);
 }
 
-export function sendPdfBytes(reply: FastifyReply, title: string, pdf: Uint8Array): FastifyReply {
+/** Resolves when the response no longer holds `pdf`, because it is sent or the client has left. */
+export async function sendPdfBytes(
+  reply: FastifyReply,
+  title: string,
+  pdf: Uint8Array,
+): Promise<void> {
   setDownloadName(reply, title, 'pdf');
-  return reply.type(PDF_MIME_TYPE).send(pdf);
+  reply.type(PDF_MIME_TYPE).send(pdf);
+  if (reply.request.socket.destroyed) return;
+  await new Promise<void>((resolve) => addCloseListener(reply, resolve));
 }

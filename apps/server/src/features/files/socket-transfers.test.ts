@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request, type ClientRequest, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { deflateSync } from 'node:zlib';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   createDocumentWithoutFile,
   createUser,
@@ -11,7 +12,7 @@ import {
   type Owner,
 } from '../../../test/factories';
 import { createTextPdf } from '../../../test/pdf/create-pdf';
-import { createRawPdf, formatStream } from '../../../test/pdf/create-raw-pdf';
+import { createRawPdf, formatImage, formatStream } from '../../../test/pdf/create-raw-pdf';
 import { getOutcome } from '../../../test/responses';
 import { flipBitInFile, getOriginalPath, listStoredFileNames } from '../../../test/stored-data';
 import { createTestServer } from '../../../test/test-server';
@@ -154,4 +155,41 @@ it('never completes the download of a modified file', async () => {
   await flipBitInFile(getOriginalPath(owner, documentId), 100);
 
   await expect(downloadOriginal()).rejects.toThrow('terminated');
+});
+
+describe('a response that is built in memory', () => {
+  const { getReservedBytes } = server.dependencies.memoryBudget;
+  // Exceeds the socket buffers, and cannot be compressed.
+  const imagePdf = createRawPdf({
+    resourceEntries: '/XObject << /Image 6 0 R >>',
+    objects: [formatImage(1, 1, '/Filter /JBIG2Decode', randomBytes(20_000_000))],
+  });
+
+  function postWithoutReading(path: string, body: Buffer | string): Promise<IncomingMessage> {
+    const headers = {
+      authorization: `Bearer ${owner.accessToken}`,
+      'content-type': 'application/json',
+      'x-pdf-password': 'secret',
+    };
+    return new Promise((resolve) => {
+      request(origin + path, { method: 'POST', headers, agent: false }, resolve).end(body);
+    });
+  }
+
+  async function requestMerge(): Promise<IncomingMessage> {
+    await uploadFile(owner, documentId, imagePdf);
+    return postWithoutReading('/v1/documents/merge', JSON.stringify({ documentIds: [documentId] }));
+  }
+
+  it.each([
+    ['a merge', requestMerge],
+    ['an unlock', () => postWithoutReading('/v1/documents/unlock', imagePdf)],
+  ])('is reserved until the client of %s disconnects', async (_name, requestPdf) => {
+    const response = await requestPdf();
+    expect(getReservedBytes()).toBeGreaterThan(20_000_000);
+
+    response.destroy();
+
+    await expect.poll(getReservedBytes, { timeout: 30_000 }).toBe(0);
+  });
 });

@@ -30,10 +30,9 @@ export function registerUnlockRoute(server: HttpServer, dependencies: Dependenci
         const { user } = getSession(request);
         await rateLimiter.consumeLimit(UNLOCKS_PER_USER, user.id);
         const password = unescape(request.headers[PDF_PASSWORD_HEADER]);
-        const unlockedPdf = await runWithPdfBody(dependencies, request, user.id, (pdf) =>
-          pdfProcessor.unlockPdf(pdf, password),
+        await runWithPdfBody(dependencies, request, user.id, async (pdf) =>
+          sendPdfBytes(reply, 'unlocked', await pdfProcessor.unlockPdf(pdf, password)),
         );
-        return sendPdfBytes(reply, 'unlocked', unlockedPdf);
       },
     );
   });

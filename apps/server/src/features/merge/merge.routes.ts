@@ -1,4 +1,5 @@
 import { mergeRequestSchema } from '@vault/domain';
+import type { ConcurrencyLimit } from '../../concurrency/concurrency-limiter';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
 import type { RateLimit } from '../../http/rate-limiter';
@@ -8,8 +9,11 @@ import { findDocumentCountError } from './merge-limits';
 import { mergeDocuments } from './merge.service';
 
 const MERGES_PER_USER: RateLimit = { name: 'mergesPerUser', maxCount: 30, windowSeconds: 600 };
+/** Keeps one account's unread responses from filling the memory budget. */
+const MERGE_REQUESTS_PER_USER: ConcurrencyLimit = { name: 'mergeRequestsPerUser', maxCount: 2 };
 
 export function registerMergeRoute(server: HttpServer, dependencies: Dependencies): void {
+  const { concurrencyLimiter, memoryBudget, rateLimiter } = dependencies;
   server.post(
     '/v1/documents/merge',
     {
@@ -21,13 +25,17 @@ export function registerMergeRoute(server: HttpServer, dependencies: Dependencie
     },
     async (request, reply) => {
       const { user } = getSession(request);
-      const { documentIds, maxSizeBytes } = request.body;
+      const { documentIds, maxSizeBytes = null } = request.body;
       const countError = findDocumentCountError(documentIds.length);
       if (countError) throw countError;
 
-      await dependencies.rateLimiter.consumeLimit(MERGES_PER_USER, user.id);
-      const merged = await mergeDocuments(dependencies, user, documentIds, maxSizeBytes ?? null);
-      return sendPdfBytes(reply, user.displayName ?? '', merged.bytes);
+      await rateLimiter.consumeLimit(MERGES_PER_USER, user.id);
+      await concurrencyLimiter.runWithLimit(MERGE_REQUESTS_PER_USER, user.id, async () => {
+        const { bytes } = await mergeDocuments(dependencies, user, documentIds, maxSizeBytes);
+        await memoryBudget.runWithReservation(bytes.length, () =>
+          sendPdfBytes(reply, user.displayName ?? '', bytes),
+        );
+      });
     },
   );
 }
