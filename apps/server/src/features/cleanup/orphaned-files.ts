@@ -4,6 +4,7 @@ import type { DataDependencies } from '../../dependencies';
 import { StartupError } from '../../startup-error';
 import { listReferencedKeys } from '../files/file-keys';
 import { listStoredVersions } from '../files/files.repository';
+import { findUser } from '../users/users.repository';
 
 const ORPHAN_RETENTION_MS = 7 * 24 * 3600_000;
 // Crashes leave few orphans. More than both limits suggest an outdated copy of the database.
@@ -76,11 +77,6 @@ async function findOrphans(
 /** Resolves to `null` if `userId` names no account. */
 async function findReferencedKeys(database: Database, userId: string): Promise<Set<string> | null> {
   if (!idSchema.safeParse(userId).success) return null;
-  const user = await database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (!user) return null;
+  if (!(await findUser(database, userId))) return null;
   return new Set((await listStoredVersions(database, userId)).flatMap(listReferencedKeys));
 }

@@ -21,15 +21,8 @@ function assertFileStored(document: DocumentRow): void {
   throw new ApiError('file_not_stored', `Document ${document.id} has no stored file`);
 }
 
-export async function writeTemplate(
-  { encryptedFiles }: Dependencies,
-  owner: DataKeyOwner,
-  document: DocumentRow,
-  { bytes, placeholder, pageSizes }: PdfTemplate,
-): Promise<StoredTemplate> {
-  const id = randomUUID();
-  await encryptedFiles.writeFile(owner, getTemplateKey(document, id), bytes);
-  return { id, placeholder, pageSizes };
+export function createStoredTemplate({ placeholder, pageSizes }: PdfTemplate): StoredTemplate {
+  return { id: randomUUID(), placeholder, pageSizes };
 }
 
 /**
@@ -81,12 +74,14 @@ async function buildTemplate(
   const { database, encryptedFiles, memoryBudget, pdfProcessor, rateLimiter } = dependencies;
   await rateLimiter.consumeLimit(BUILDS_PER_USER, owner.id);
 
-  const template = await memoryBudget.runWithReservation(document.sizeBytes ?? 0, async () => {
+  await memoryBudget.runWithReservation(document.sizeBytes ?? 0, async () => {
     const original = await encryptedFiles.readFile(owner, getOriginalKey(document));
     const prepared = await pdfProcessor.preparePdf(original, document.redactions);
-    return writeTemplate(dependencies, owner, document, prepared.template);
-  });
+    const template = createStoredTemplate(prepared.template);
+    const key = getTemplateKey(document, template.id);
+    await encryptedFiles.writeFile(owner, key, prepared.template.bytes);
 
-  const isCurrent = await setMissingTemplate(database, document, template);
-  if (!isCurrent) await enqueueTemplateDeletion(database, { ...document, template });
+    const isCurrent = await setMissingTemplate(database, document, template);
+    if (!isCurrent) await enqueueTemplateDeletion(database, { ...document, template });
+  });
 }

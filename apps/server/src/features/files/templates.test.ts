@@ -91,6 +91,17 @@ describe('the redacted copy', () => {
     expect(getBounds(findColorPoints(pixels, [0, 0, 0])).bottom).toBe(0.55);
   });
 
+  it('is not built from a file that was replaced during its build', async () => {
+    const { id } = await createDocument(owner, { pdf, redactions: [box] });
+    vi.spyOn(pdfProcessor, 'preparePdf').mockImplementationOnce(async (...parameters) => {
+      await uploadFile(owner, id, await createTextPdf(['First', 'Second']));
+      await updateDocument(owner, id, { redactions: [box] });
+      return pdfProcessor.preparePdf(...parameters);
+    });
+
+    expect(await readRedactedTexts(id)).toEqual(['', '']);
+  });
+
   it('is built once for 5 concurrent requests', async () => {
     const { id } = await createDocument(owner, { pdf, redactions: [box] });
     const preparePdf = vi.spyOn(pdfProcessor, 'preparePdf');

@@ -10,9 +10,9 @@ import { getDocument, updateDocument } from '../documents/documents.repository';
 import { runMutation, type MutationContext } from '../sync/mutation';
 import { enqueueTemplateDeletion, enqueueVersionDeletion } from './file-deletion';
 import { BUILD_TEMPLATE_JOB } from './file-job-types';
-import { getOriginalKey } from './file-keys';
+import { getOriginalKey, getTemplateKey } from './file-keys';
 import { allocateFileVersion } from './files.repository';
-import { writeTemplate } from './templates.service';
+import { createStoredTemplate } from './templates.service';
 
 type Ticket = Pick<UploadTicketRow, 'documentId' | 'sizeBytes' | 'baseFileVersion'>;
 
@@ -59,28 +59,21 @@ async function writeVersion(
   { pdf, fileSha256 }: { pdf: Buffer; fileSha256: string },
 ): Promise<WrittenVersion> {
   const { database, encryptedFiles, pdfProcessor } = dependencies;
-  const prepared = await pdfProcessor.preparePdf(pdf, []);
+  const { template: pdfTemplate, isSigned } = await pdfProcessor.preparePdf(pdf, []);
+  const template = createStoredTemplate(pdfTemplate);
   const fileVersion = await allocateFileVersion(database, document);
-  const version = { ...document, fileVersion };
-  const writes = [
-    writeTemplate(dependencies, user, version, prepared.template),
+  const version = { ...document, fileVersion, template };
+
+  const writes = await Promise.allSettled([
     encryptedFiles.writeFile(user, getOriginalKey(version), pdf),
-  ] as const;
-  try {
-    const [template] = await Promise.all(writes);
-    return {
-      fileVersion,
-      fileSha256,
-      sizeBytes: pdf.length,
-      isSigned: prepared.isSigned,
-      template,
-    };
-  } catch (error) {
-    const [templateWrite] = await Promise.allSettled(writes);
-    const template = templateWrite.status === 'fulfilled' ? templateWrite.value : null;
-    await enqueueVersionDeletion(database, { ...version, template });
-    throw error;
+    encryptedFiles.writeFile(user, getTemplateKey(version, template.id), pdfTemplate.bytes),
+  ]);
+  const failure = writes.find((write) => write.status === 'rejected');
+  if (failure) {
+    await enqueueVersionDeletion(database, version);
+    throw failure.reason;
   }
+  return { fileVersion, fileSha256, sizeBytes: pdf.length, isSigned, template };
 }
 
 async function commitVersion(

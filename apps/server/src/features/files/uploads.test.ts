@@ -17,9 +17,10 @@ import { createPasswordPdf, createTextPdf } from '../../../test/pdf/create-pdf';
 import { countOutcomes, getOutcome } from '../../../test/responses';
 import { getOriginalPath, listStoredFileNames, setRateLimitCount } from '../../../test/stored-data';
 import { createTestServer } from '../../../test/test-server';
+import { StorageError } from '../../storage/file-store';
 
 const server = await createTestServer();
-const { database, fileStore, pdfProcessor } = server.dependencies;
+const { concurrencyLimiter, database, fileStore, pdfProcessor } = server.dependencies;
 const pdf = await createTextPdf(['First', 'Second']);
 const otherPdf = await createTextPdf(['Replacement']);
 const passwordPdf = await createPasswordPdf('secret');
@@ -174,6 +175,33 @@ describe('a first upload', () => {
 
     expect(getOutcome(await sendRequest(owner, 'PUT', url, pdf))).toBe('500 internal_error');
     expect(await listFileNamesAfterJobs(owner)).toEqual([]);
+  });
+
+  it('keeps no file whose write failed after storing it', async () => {
+    const { owner, url } = await createTicket();
+    const { writeFile } = fileStore;
+    vi.spyOn(fileStore, 'writeFile').mockImplementation(async (key, chunks) => {
+      await writeFile(key, chunks);
+      throw new StorageError('The reply was lost');
+    });
+
+    expect(getOutcome(await sendRequest(owner, 'PUT', url, pdf))).toBe('503 service_unavailable');
+    expect(await listFileNamesAfterJobs(owner)).toEqual([]);
+  });
+
+  it('keeps its file when the database connection fails after the commit', async () => {
+    const { owner, id, url } = await createTicket();
+    const { runWithLimit } = concurrencyLimiter;
+    vi.spyOn(concurrencyLimiter, 'runWithLimit').mockImplementation(async (limit, ...rest) => {
+      const result = await runWithLimit(limit, ...rest);
+      if (limit.name === 'transactionsPerUser') throw new Error('Connection terminated');
+      return result;
+    });
+
+    expect(getOutcome(await sendRequest(owner, 'PUT', url, pdf))).toBe('503 service_unavailable');
+    await runDueJobs(server);
+
+    expect(await downloadOriginal(owner, id)).toEqual(pdf);
   });
 
   it('keeps no file when the document is deleted during validation', async () => {
