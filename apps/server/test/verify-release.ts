@@ -12,7 +12,7 @@ import { findCode, startFakeSmtpServer } from '../dev/fake-smtp-server';
 import { createTextPdf } from './pdf/create-pdf';
 import { extractPageTexts } from './pdf/read-pdf';
 import { callApi } from './recipient/http-owner';
-import { findFreePort, waitUntilHealthy } from './server-process';
+import { findFreePort, waitUntilHealthy } from './spawn-server';
 import { createTemporaryDatabaseUrl } from './temporary-storage';
 
 const releaseDirectory = process.argv[2];

@@ -33,4 +33,3 @@ process.on('message', (fault: InstanceFault) => {
   void injection.then(() => process.send?.('injected'));
 });
 process.on('disconnect', () => process.exit(1));
-process.send?.('ready');

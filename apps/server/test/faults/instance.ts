@@ -1,8 +1,8 @@
-import { fork, type ChildProcess } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Environment } from '../../src/config';
-import { findFreePort } from '../server-process';
+import { findFreePort, spawnServer, stopProcess } from '../spawn-server';
 import { BUILD_DIRECTORY } from './global-setup';
 import type { InstanceFault } from './instance-main';
 
@@ -16,14 +16,12 @@ export async function startInstance(environment: Environment) {
   const exitStatuses: (number | string | null)[] = [];
 
   async function startProcess(): Promise<ChildProcess> {
-    const child = fork(path.join(BUILD_DIRECTORY, 'dist/instance.js'), {
-      env: { ...environment, PORT: String(port) },
-      execArgv: [],
+    const child = await spawnServer(port, [path.join(BUILD_DIRECTORY, 'dist/instance.js')], {
+      env: environment,
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });
     child.on('exit', (exitCode, signal) => exitStatuses.push(signal ?? exitCode));
     if (child.stdout) createInterface(child.stdout).on('line', (line) => logLines.push(line));
-    if (!(await waitForMessage(child))) throw new Error('The instance exited during start-up');
     return child;
   }
 
@@ -33,13 +31,8 @@ export async function startInstance(environment: Environment) {
     return childProcess.connected && !childProcess.killed;
   }
 
-  async function stopProcess(signal: NodeJS.Signals): Promise<void> {
-    const exit = new Promise((resolve) => childProcess.once('exit', resolve));
-    if (childProcess.kill(signal)) await exit;
-  }
-
   async function killAndRestart(): Promise<void> {
-    await stopProcess('SIGKILL');
+    await stopProcess(childProcess, 'SIGKILL');
     childProcess = await startProcess();
   }
 
@@ -50,8 +43,15 @@ export async function startInstance(environment: Environment) {
     return waitForMessage(childProcess);
   }
 
-  const url = `http://127.0.0.1:${port}`;
-  return { url, logLines, exitStatuses, isRunning, injectFault, killAndRestart, stopProcess };
+  return {
+    url: `http://127.0.0.1:${port}`,
+    logLines,
+    exitStatuses,
+    isRunning,
+    injectFault,
+    killAndRestart,
+    stopProcess: (signal: NodeJS.Signals) => stopProcess(childProcess, signal),
+  };
 }
 
 /** Resolves to `false` if `child` exits first. */

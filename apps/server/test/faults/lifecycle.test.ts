@@ -4,7 +4,7 @@ import { request as createRequest, type IncomingMessage } from 'node:http';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { Environment } from '../../src/config';
 import { createTextPdf } from '../pdf/create-pdf';
-import { findFreePort } from '../server-process';
+import { findFreePort } from '../spawn-server';
 import { createClient } from './client';
 import { startCluster, type Cluster } from './cluster';
 
