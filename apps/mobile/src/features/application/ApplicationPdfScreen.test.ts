@@ -194,6 +194,15 @@ describe('creation', () => {
     expect(await screen.findByText('0 documents · 0 pages')).toBeOnTheScreen();
   });
 
+  it('creates no PDF from a file that another phone has replaced', async () => {
+    const { document } = await continueWithDiploma();
+    await uploadFile(owner, document.id, await createPdf({ text: 'Replacement' }));
+
+    await pressButton('Create PDF');
+
+    expect(await screen.findByText(/^A document has changed in the meantime/)).toBeOnTheScreen();
+  });
+
   it('needs a connection', async () => {
     const { phone } = await continueWithDiploma();
 

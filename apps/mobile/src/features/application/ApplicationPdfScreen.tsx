@@ -16,7 +16,7 @@ import { Screen } from '../../ui/screen/Screen';
 import { SheetSectionList } from '../../ui/sheet/SheetSectionList';
 import { Text } from '../../ui/Text';
 import { WrapRow } from '../../ui/WrapRow';
-import { useDocumentSubtitle } from '../vault/use-document-subtitle';
+import { useDocumentSubtitle } from '../links/use-document-subtitle';
 import { ContentSummary } from './ContentSummary';
 import { DocumentMetadata } from './DocumentMetadata';
 import { exceedsMergeLimits, type DocumentSection } from './selection';

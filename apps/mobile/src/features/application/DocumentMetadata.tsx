@@ -1,5 +1,6 @@
 import { isPrivateDocument, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/use-formatters';
 import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
@@ -13,19 +14,22 @@ export function DocumentMetadata({ document }: { document: VaultDocument }) {
   const isPrivate = isPrivateDocument(document);
   const isRedacted = redactions.length > 0;
 
+  function describeFile(): string {
+    if (pageCount === null || sizeBytes === null) return t('errors.file_not_stored');
+    const pageCountText = t('review.pageCount', { count: pageCount });
+    // A redacted copy consists of page images, so `sizeBytes` says nothing about its size.
+    return isRedacted ? pageCountText : `${pageCountText} · ${formatFileSize(sizeBytes)}`;
+  }
+
   return (
     <>
-      <Text variant="secondary" color="textMuted" isTabular>
-        {pageCount === null || sizeBytes === null
-          ? t('errors.file_not_stored')
-          : `${t('review.pageCount', { count: pageCount })} · ${formatFileSize(sizeBytes)}`}
-      </Text>
-      {(isPrivate || isRedacted) && (
-        <WrapRow>
-          {isPrivate && <Badge icon="lock" label={t('review.private')} />}
-          {isRedacted && <Badge icon="highlighter" label={t('application.redacted')} />}
-        </WrapRow>
-      )}
+      <WrapRow>
+        <Text variant="secondary" color="textMuted" isTabular style={styles.text}>
+          {describeFile()}
+        </Text>
+        {isPrivate && <Badge icon="lock" label={t('review.private')} />}
+        {isRedacted && <Badge icon="highlighter" label={t('application.redacted')} />}
+      </WrapRow>
       {isRedacted && document.category === 'cv' && (
         <Text variant="secondary" color="textMuted">
           {t('application.redactedCvHint')}
@@ -34,3 +38,7 @@ export function DocumentMetadata({ document }: { document: VaultDocument }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
+});

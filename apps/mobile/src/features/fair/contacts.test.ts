@@ -68,16 +68,24 @@ it("creates a personal link with the fair link's documents", async () => {
   });
 });
 
-it('exports a file with semicolons for Excel, named after the fair', async () => {
+it('names the exported file after the fair', async () => {
   const { sharedFiles } = (await renderContacts()).phone.sharing;
 
-  await pressButton('For Excel (semicolon)');
+  await pressButton('Export CSV');
 
   await waitFor(() =>
     expect(sharedFiles).toMatchObject([
       { fileName: 'Contacts Jobs 1-2027.csv', mimeType: 'text/csv' },
     ]),
   );
+});
+
+it('exports with semicolons for Excel', async () => {
+  const { sharedFiles } = (await renderContacts()).phone.sharing;
+
+  await pressButton('For Excel (semicolon)');
+
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
   expect(String(sharedFiles[0]?.bytes)).toContain(
     'company;name;email;note;captured_at\r\n"Nordwerk";"Jane Doe";"jane@example.com";"Hall 4";',
   );

@@ -1,5 +1,8 @@
 import type { Redaction } from '@vault/domain';
-import { addRedactions, isCovered } from './redactions';
+import { createDocument, createOwner } from '../../../test/api-owner';
+import { startSyncedApp } from '../../../test/sync/headless-app';
+import { listLocalDocuments } from '../../../test/sync/inspection';
+import { addRedactions, isCovered, saveRedactions } from './redactions';
 
 const TARGET = { pageIndex: 0, left: 0.2, top: 0.2, width: 0.2, height: 0.02 };
 
@@ -25,5 +28,24 @@ describe('addRedactions', () => {
     const redactions = Array<Redaction>(300).fill(TARGET);
 
     expect(addRedactions(redactions, [{ ...TARGET, pageIndex: 1 }])).toEqual(redactions);
+  });
+});
+
+describe('saveRedactions', () => {
+  it('stores no state in which only some of the documents have their boxes', async () => {
+    const owner = await createOwner();
+    const documents = [await createDocument(owner), await createDocument(owner)];
+    const app = await startSyncedApp(owner);
+    const boxCounts: number[] = [];
+    app.account.store.subscribe(() =>
+      boxCounts.push(listLocalDocuments(app).flatMap(({ redactions }) => redactions).length),
+    );
+
+    await saveRedactions(
+      app.account,
+      documents.map((document) => ({ document, redactions: [TARGET] })),
+    );
+
+    expect(boxCounts.find((boxCount) => boxCount > 0)).toBe(2);
   });
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import { useAction } from '../../errors/use-action';
+import { useSubmitAction } from '../../errors/use-submit-action';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { TextField } from '../../ui/form/TextField';
@@ -52,7 +53,7 @@ function MethodForm({ sendCode, onSubmit }: MethodFormProps) {
   const { t } = useTranslation();
   const { email, hasPassword } = useAppSelector(selectProfile);
   const form = useZodForm(passwordCredentialsSchema, { email, password: '' });
-  const passwordAction = useAction(form.handleSubmit(onSubmit));
+  const passwordAction = useSubmitAction(form, onSubmit, { invalid_credentials: 'password' });
   const codeAction = useAction(sendCode);
   const codeButtonProps = { label: t('auth.sendCode'), action: codeAction };
   const signInButtonProps = { label: t('auth.signIn'), action: passwordAction };

@@ -70,7 +70,7 @@ export const application = defineTranslations({
       'Fügen Sie Lebenslauf und Zeugnisse hinzu und machen Sie daraus ein PDF für Jobportale.',
     addDocument: 'Dokument hinzufügen',
     redacted: 'Geschwärzt',
-    redactedCvHint: 'Wird als Bild gesendet, das nicht jedes Portal auslesen kann.',
+    redactedCvHint: 'Als Bild nicht für jedes Portal lesbar.',
     sizeLimit: 'Höchstgröße',
     noLimit: 'Keine',
     sizeLimitHint: 'Scans werden nur so weit wie nötig komprimiert.',

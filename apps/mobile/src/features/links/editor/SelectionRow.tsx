@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckboxRow } from '../../../ui/rows/CheckboxRow';
 import { spacing } from '../../../ui/theme/tokens';
-import { useDocumentSubtitle } from '../../vault/use-document-subtitle';
 import { AvailabilityBadge } from '../AvailabilityBadge';
+import { useDocumentSubtitle } from '../use-document-subtitle';
 import { getFullSelection, type Selection } from './selection';
 
 interface PositionItem {
@@ -57,5 +57,5 @@ export function SelectionRow({ item, ...rowProps }: RowProps<SelectionItem>) {
 }
 
 const styles = StyleSheet.create({
-  indented: { paddingLeft: spacing.xl },
+  indented: { paddingLeft: spacing.lg },
 });

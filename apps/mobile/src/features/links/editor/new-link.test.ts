@@ -9,7 +9,7 @@ import {
 } from '../../../../test/links/link-actions';
 import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
 import { createRecipient } from '../../../../test/links/recipient';
-import { enterText, pressButton, pressControl } from '../../../../test/user-actions';
+import { enterText, leaveScreen, pressButton, pressControl } from '../../../../test/user-actions';
 
 it('saves every entered field', async () => {
   const owner = await createNamedOwner('pro');
@@ -184,6 +184,15 @@ describe('on the free tier', () => {
       expect(await findPlansScreen()).toBeOnTheScreen();
     },
   );
+
+  it('leaves the option off when the plans screen closes without a purchase', async () => {
+    await renderNewLinkEditor(await createNamedOwner('free'));
+    await pressControl('switch', 'Watermark');
+
+    await leaveScreen('Restore purchases');
+
+    expect(await screen.findByRole('switch', { name: 'Watermark' })).not.toBeChecked();
+  });
 
   it('continues with the unsaved form and the requested option after a purchase', async () => {
     const owner = await createNamedOwner('free');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createLink, createOwner, getSnapshot } from '../../../../test/api-owner';
+import { createDocument, createLink, createOwner, getSnapshot } from '../../../../test/api-owner';
 import { createPdf } from '../../../../test/fixtures/files';
 import {
   findPlansScreen,
@@ -9,9 +9,15 @@ import {
 } from '../../../../test/links/link-actions';
 import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
 import { lockApp, toggleAppLock } from '../../../../test/lock/lock-actions';
-import { renderSignedInApp, restartApp } from '../../../../test/render-app';
+import { PERSONAL_PAGE } from '../../../../test/redaction/fixtures';
+import {
+  renderSignedInApp,
+  renderWithRecognizedPage,
+  restartApp,
+} from '../../../../test/render-app';
 import { enterText, openTab, pressButton, pressControl } from '../../../../test/user-actions';
 
+const REFUSAL = { code: 'invalid_request', message: 'Refused' };
 const CREATE_REQUEST = { method: 'POST', path: '/v1/links' };
 
 it('disables "Create link" and says "Needs connection" while offline', async () => {
@@ -99,10 +105,7 @@ it('sends a field that was reverted after an edit whose response was lost', asyn
 it('creates no link while the server refuses the profile edit', async () => {
   const owner = await createOwner();
   const phone = await renderNewLinkEditor(owner);
-  phone.network.respondWithStatus({ path: '/v1/profile', count: Infinity }, 400, {
-    code: 'invalid_request',
-    message: 'Refused',
-  });
+  phone.network.respondWithStatus({ path: '/v1/profile', count: Infinity }, 400, REFUSAL);
   await enterText('Your name', 'Olena Koval');
 
   await pressButton('Create link');
@@ -114,10 +117,7 @@ it('creates no link while the server refuses the profile edit', async () => {
 it('creates no link while the server refuses a selected document', async () => {
   const owner = await createNamedOwner('free');
   const phone = await renderSignedInApp(owner);
-  phone.network.respondWithStatus({ method: 'PUT', path: '/v1/documents' }, 400, {
-    code: 'invalid_request',
-    message: 'Refused',
-  });
+  phone.network.respondWithStatus({ method: 'PUT', path: '/v1/documents' }, 400, REFUSAL);
   phone.pdfSource.receivePdf({ fileName: 'scan.pdf', bytes: await createPdf() });
   await enterText('Title', 'Reference');
   await pressButton('Save');
@@ -132,6 +132,25 @@ it('creates no link while the server refuses a selected document', async () => {
 
   expect(await screen.findByText(/has a change that is not backed up yet/)).toBeOnTheScreen();
   expect((await getSnapshot(owner)).links).toEqual([]);
+});
+
+it('adds no document to a link while the server refuses its boxes', async () => {
+  const owner = await createNamedOwner('free');
+  await createDocument(owner, { title: 'Reference' });
+  await createLink(owner, { label: 'Nordwerk' });
+  const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
+  phone.network.respondWithStatus({ method: 'PATCH', path: '/v1/documents' }, 400, REFUSAL);
+  await openTab('Links');
+  await pressButton('Nordwerk');
+  await pressButton('Edit');
+  await pressControl('checkbox', 'Reference');
+  await pressButton('Black out in all');
+  await screen.findByText(/^Nothing left to black out/);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/has a change that is not backed up yet/)).toBeOnTheScreen();
+  expect((await getNewestLink(owner)).documentIds).toEqual([]);
 });
 
 it('opens the plans screen when another phone has used the free link meanwhile', async () => {

@@ -1,7 +1,6 @@
 import type { Link } from '@vault/domain';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { useAccount } from '../../../account/AccountContext';
 import { hasErrorCode } from '../../../errors/app-error';
 import { useAction } from '../../../errors/use-action';
@@ -17,7 +16,7 @@ import { useConfirmation } from '../../../ui/use-confirmation';
 import { selectLink } from '../link-selectors';
 import { getEditValues, getNewLinkValues } from './initial-values';
 import { createLinkFormSchema, type LinkFormValues } from './link-form';
-import { saveDisplayName, saveEditedLink, saveNewLink } from './save-link';
+import { useSaveLink } from './use-save-link';
 
 type LinkEditorParams = RootStackParamList['LinkEditor'];
 
@@ -34,21 +33,6 @@ function useInitialValues({ linkId, ...options }: LinkEditorParams): LinkFormVal
     return getNewLinkValues({ profile, tier, today }, sourceLink, options);
   });
   return initialValues;
-}
-
-function useSaveLink(editedLink: Link | undefined, initialValues: LinkFormValues) {
-  const account = useAccount();
-  // Every save sends the same id, so that repeating one cannot create a second link.
-  const [newLinkId] = useState(() => generateUuid());
-  const previousValuesRef = useRef([initialValues]);
-
-  return async (values: LinkFormValues): Promise<Link> => {
-    if (initialValues.displayName === '') await saveDisplayName(account, values.displayName);
-    const previousValues = previousValuesRef.current;
-    previousValuesRef.current = [...previousValues, values];
-    if (editedLink) return saveEditedLink(account, editedLink, previousValues, values);
-    return saveNewLink(account, { linkId: newLinkId, isRetry: previousValues.length > 1 }, values);
-  };
 }
 
 export function useLinkEditor(params: LinkEditorParams) {
@@ -79,6 +63,7 @@ export function useLinkEditor(params: LinkEditorParams) {
     if (editedLink) {
       navigation.popTo('LinkDetail', { linkId: id, newPin });
     } else if (isFair && newPin === null) {
+      // With a new PIN, a fair link opens Link Detail too, which shows that PIN once.
       navigation.replace('FairQrCode', { linkId: id });
     } else {
       const canOpenShareSheet = isScreenVisible();

@@ -88,10 +88,13 @@ it('adds no box when the link hides nothing', async () => {
   expect(await waitForDocumentRequest(phone, 'PUT')).not.toHaveProperty('redactions');
 });
 
-it('says that a document without recognised text is not checked', async () => {
+it.each([
+  ['in the form', 'Not yet checked'],
+  ['above Save', 'Not every page is checked'],
+])('warns %s of a page without recognised text', async (_location, expected) => {
   await reviewNewDocument({ hideAge: true }, EMPTY_PAGE);
 
-  expect(await screen.findByText('Not yet checked')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('moves a document into a live link together with its boxes', async () => {
@@ -114,21 +117,24 @@ it('moves a document into a live link together with its boxes', async () => {
 it.each([
   ['never had boxes', undefined],
   ['had its boxes removed', []],
-])('covers the birth date in the replacement of a shared file that %s', async (_, redactions) => {
-  const { id } = await createRedactedDocument(owner, { title: 'Diploma', redactions });
-  await createLink(owner, { documentIds: [id], hideAge: true, hideGender: false });
-  const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
-  await openDocument('Diploma');
-  await pressButton(/^Replace/);
+])(
+  'covers the birth date in the replacement of a shared file that %s',
+  async (_description, redactions) => {
+    const { id } = await createRedactedDocument(owner, { title: 'Diploma', redactions });
+    await createLink(owner, { documentIds: [id], hideAge: true, hideGender: false });
+    const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
+    await openDocument('Diploma');
+    await pressButton(/^Replace/);
 
-  await importPdf(phone, await createPdf());
-  await pressButton('Replace file');
+    await importPdf(phone, await createPdf());
+    await pressButton('Replace file');
 
-  expect(await waitForRedactedDocument(owner)).toMatchObject({
-    fileVersion: 2,
-    redactions: [BIRTH_DATE_BOX],
-  });
-});
+    expect(await waitForRedactedDocument(owner)).toMatchObject({
+      fileVersion: 2,
+      redactions: [BIRTH_DATE_BOX],
+    });
+  },
+);
 
 it('covers the birth date in the renewal of a shared certificate', async () => {
   const { id } = await createDocument(owner, { certType: 'first_aid', issueDate: '2022-05-01' });

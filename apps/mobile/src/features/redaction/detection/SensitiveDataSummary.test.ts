@@ -42,6 +42,15 @@ describe.each([
     expect((await waitForRedactedDocument(owner)).redactions).toEqual([BIRTH_DATE_BOX]);
   });
 
+  it('opens the editor for a document without recognised text', async () => {
+    await renderWithRecognizedPage(owner, EMPTY_PAGE);
+    await selectDocument();
+
+    await pressButton('Check now');
+
+    expect(await screen.findByRole('radio', { name: 'Text lines' })).toBeOnTheScreen();
+  });
+
   it('counts the documents without recognised text', async () => {
     await renderWithRecognizedPage(owner, EMPTY_PAGE);
 

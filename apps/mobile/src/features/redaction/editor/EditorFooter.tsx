@@ -1,6 +1,6 @@
 import { hasOutdatedRedactions, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FailureBanner } from '../../../errors/FailureBanner';
 import { useAction } from '../../../errors/use-action';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -12,6 +12,9 @@ import { typography } from '../../../ui/theme/tokens';
 import type { Editor } from './use-editor';
 import { useSaveBoxes } from './use-save-boxes';
 
+/** Below this window height at font scale 1, the hint would leave no room for the page. */
+const MIN_HINT_WINDOW_HEIGHT = 400;
+
 function getHintName({ selectedBox, isPageUnchecked, mode }: Editor) {
   if (selectedBox) return 'selected';
   return isPageUnchecked && mode === 'draw' ? 'unchecked' : mode;
@@ -19,6 +22,9 @@ function getHintName({ selectedBox, isPageUnchecked, mode }: Editor) {
 
 function EditorHint({ editor, needsConfirmation }: { editor: Editor; needsConfirmation: boolean }) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  if (!needsConfirmation && height / fontScale < MIN_HINT_WINDOW_HEIGHT) return null;
+
   return (
     <Text
       variant={needsConfirmation ? 'label' : 'secondary'}

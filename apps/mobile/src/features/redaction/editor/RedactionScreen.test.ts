@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { RecognizedPage, Redaction } from '@vault/domain';
-import { createOwner, updateDocument } from '../../../../test/api-owner';
+import { createOwner, updateDocument, uploadFile } from '../../../../test/api-owner';
 import type { FakePlatform } from '../../../../test/fakes/fake-platform';
 import { createPdf } from '../../../../test/fixtures/files';
 import {
@@ -215,6 +215,16 @@ it('keeps a box that another phone adds during editing', async () => {
   await screen.findByText('1 black box', { includeHiddenElements: true });
 
   expect(await saveAndGetBoxes(phone)).toEqual([matchNumbers({ top: 0.3 }), LOWER_BOX]);
+});
+
+it('discards unsaved boxes when another phone replaces the file', async () => {
+  const { owner, document, phone } = await openEditor();
+  await dragOnPage([0.2, 0.3], [0.7, 0.35]);
+
+  await uploadFile(owner, document.id, await createPdf({ text: 'Replacement' }));
+  phone.device.setAppState('active');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled());
 });
 
 it('saves the boxes before it shows the copy of the server', async () => {
