@@ -13,15 +13,18 @@ export interface Mailer {
   sendMail: (to: string, content: MailContent) => Promise<void>;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+export function createTransportUrl(smtpUrl: string): URL {
   const url = new URL(smtpUrl);
   // Sign-in codes must never cross a network in plaintext.
   url.searchParams.set('requireTLS', String(!LOOPBACK_HOSTNAMES.includes(url.hostname)));
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
   }
-  const transport = createTransport(url.href);
+  return url;
+}
 
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport(createTransportUrl(smtpUrl).href);
   return {
     async sendMail(to, content) {
       await transport.sendMail({ from, to, ...content });

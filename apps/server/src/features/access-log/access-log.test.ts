@@ -62,6 +62,15 @@ describe('recording', () => {
     expect((await getEvents(owner, link)).items[0]?.visitorNumber).toBe(2);
   });
 
+  it("treats the cookie of another link as a new visitor's", async () => {
+    const [share, other] = [await shareDocument(server), await shareDocument(server)];
+    await Promise.all([share.visitor.openLink(), other.visitor.openLink()]);
+
+    await createVisitor(server, share.link, other.visitor.headers).openLink();
+
+    expect((await getEvents(share.owner, share.link)).items[0]?.visitorNumber).toBe(2);
+  });
+
   it('logs no HEAD request', async () => {
     const share = await shareDocument(server);
 

@@ -35,6 +35,14 @@ describe('certificate types', () => {
     expect((await getSnapshot(owner)).certTypes).toEqual(certTypes);
   });
 
+  it('stay when another account deletes its type with the same code', async () => {
+    await putCertType('own', 12);
+
+    await sendRequest(await createUser(server), 'DELETE', '/v1/cert-types/own');
+
+    expect((await getSnapshot(owner)).certTypes.at(-1)).toMatchObject({ code: 'own' });
+  });
+
   it.each([
     ['new', '422 account_limit_reached'],
     ['own-0', '204'],

@@ -44,14 +44,16 @@ describe('a change of the time zone from Europe/Berlin', () => {
 
     expect((await visitor.openLink()).statusCode).toBe(404);
   });
+});
 
-  it('does not revive a link that a restore has expired', async () => {
-    const { owner, visitor } = await shareDocument(server, { expiresAt: '2027-03-31' });
-    server.clock.setNow('2027-02-01T01:00Z');
-    await finishRestore(server.dependencies, { deletedUserIds: [], confirmedCount: 0 });
+it('does not revive a link that a restore has expired when the time zone changes', async () => {
+  const { owner, visitor } = await shareDocument(server, { expiresAt: '2027-03-31' });
+  // A restore ends links at midnight in UTC.
+  await updateProfile(owner, { timeZone: 'UTC' });
+  server.clock.setNow('2027-02-01T01:00Z');
+  await finishRestore(server.dependencies, { deletedUserIds: [], confirmedCount: 0 });
 
-    await updateProfile(await signIn(server, owner.email), { timeZone: 'America/New_York' });
+  await updateProfile(await signIn(server, owner.email), { timeZone: 'America/New_York' });
 
-    expect((await visitor.openLink()).statusCode).toBe(404);
-  });
+  expect((await visitor.openLink()).statusCode).toBe(404);
 });
