@@ -220,6 +220,18 @@ describe.each<DocumentPatch>([{ isPrivate: true }, { category: 'payslip' }, { ca
   },
 );
 
+it('keeps the other documents of a link when one becomes private', async () => {
+  const [first, second] = [
+    await createDocumentWithoutFile(owner),
+    await createDocumentWithoutFile(owner),
+  ];
+  const link = await createLink(owner, { documentIds: [first.id, second.id] });
+
+  await updateDocument(owner, first.id, { isPrivate: true });
+
+  expect(await reloadLink(link)).toMatchObject({ documentIds: [second.id] });
+});
+
 describe('live mode', () => {
   let positionId: string;
   let link: Link;

@@ -178,6 +178,14 @@ describe('hidden values', () => {
     expect(await visitor.readPageText()).toContain('Diploma Examination office View');
   });
 
+  it("do not include the date of a job's document with hideAge", async () => {
+    const { owner, document, visitor } = await shareDiploma({ hideAge: true });
+    const position = await createPosition(owner, { type: 'job' });
+    await updateDocument(owner, document.id, { positionId: position.id });
+
+    expect(await visitor.readPageText()).toContain('15 July 2011');
+  });
+
   it('include only the gender with hideGender', async () => {
     const { visitor } = await shareDiploma({ hideAge: false, hideGender: true });
 

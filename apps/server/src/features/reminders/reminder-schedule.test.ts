@@ -93,6 +93,15 @@ it('does not postpone a due e-mail for an unrelated edit', async () => {
   expect(getReminderMails(owner)).toHaveLength(1);
 });
 
+it('keeps a reminder when a document without an expiry is saved', async () => {
+  const owner = await createProUser(server);
+  const { id } = await createDocumentWithoutFile(owner, { validUntil: '2027-04-10' });
+
+  await createDocumentWithoutFile(owner, { validUntil: null });
+
+  expect((await getSnapshot(owner)).reminders).toMatchObject([{ documentId: id }]);
+});
+
 it('lists no reminder after a downgrade', async () => {
   const owner = await createProUser(server);
   await createDocumentWithoutFile(owner, { validUntil: '2027-04-10' });

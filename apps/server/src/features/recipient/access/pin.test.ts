@@ -192,6 +192,15 @@ describe('the PIN lock', () => {
     expect(getPageText(response)).toContain('Try again in 12 minutes.');
   });
 
+  it('leaves another link open', async () => {
+    const other = await shareDocument(server, { pin: PIN });
+    await submitWrongPins(other.visitor, 1);
+
+    await submitWrongPins((await shareDocument(server, { pin: PIN })).visitor, 5);
+
+    expect((await submitPin(other.visitor, PIN)).statusCode).toBe(303);
+  });
+
   it('leaves an existing grant valid', async () => {
     const { link, visitor, downloadPath } = await shareDocument(server, { pin: PIN });
     await submitPin(visitor, PIN);
