@@ -36,7 +36,8 @@ const TEXTS: Record<Locale, CodeMailTexts> = {
         'Mit diesem Code löschen Sie Ihr Career-Vault-Konto und alle Dokumente darin:',
     },
     formatAdvice: (lifetimeMinutes) =>
-      `Der Code gilt einmal und ${lifetimeMinutes} Minuten lang. Geben Sie ihn niemals weiter. ` +
+      `Der Code ist ${lifetimeMinutes} Minuten lang gültig und funktioniert nur einmal. ` +
+      'Geben Sie ihn niemals weiter. ' +
       'Wenn Sie ihn nicht angefordert haben, können Sie diese E-Mail ignorieren.',
   },
 };

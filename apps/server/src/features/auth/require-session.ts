@@ -17,7 +17,7 @@ export function requireSession(
   });
 
   scope.addHook('onRequest', async (request) => {
-    const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const accessToken = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     const claims = await verifyAccessToken(keyring.accessTokenKey, accessToken, clock.getNow());
     const session = await findSession(database, claims);
     if (!session) throw new ApiError('unauthorized', 'The session has ended');

@@ -62,6 +62,12 @@ describe('access tokens', () => {
     expect(await getAccessOutcome({ ...owner, accessToken })).toBe('401 unauthorized');
   });
 
+  it('are accepted after more than one space', async () => {
+    const owner = await createUser(server);
+
+    expect(await getAccessOutcome({ ...owner, accessToken: ` ${owner.accessToken}` })).toBe('200');
+  });
+
   it('cannot be replaced by the refresh token', async () => {
     const owner = await createUser(server);
 
