@@ -126,6 +126,14 @@ describe('Gradle', () => {
     );
   });
 
+  it('rebuilds the release bundle when the domain package or a dependency changes', () => {
+    const inputPaths = findMatches(appScript, /task\.inputs\.\w+\("(.+)"\)/g).map((inputPath) =>
+      path.posix.join('apps/mobile/android/app', inputPath),
+    );
+
+    expect(inputPaths).toEqual(['packages/domain/src', 'package-lock.json']);
+  });
+
   it('never signs a release with the debug key', () => {
     expect(findMatches(appScript, /signingConfig = signingConfigs\.(\w+)/g)).toEqual(['release']);
   });
