@@ -1,7 +1,7 @@
-import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readdir, rm, stat, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import { describeFileStoreContract } from '../../test/file-store-suite';
 import { createDirectoryFileStore } from './directory-file-store';
 
@@ -22,6 +22,25 @@ it.each([
 
   expect(mode & 0o777).toBe(expectedMode);
 });
+
+it.each(['', 'user', 'user/document', 'user/document/1.pdf'])(
+  'flushes %j before the first write resolves',
+  async (relativePath) => {
+    const directory = await mkdtemp(path.join(rootDirectory, 'store-'));
+    const flushedInodes: number[] = [];
+    const handle = await open(directory);
+    await handle.close();
+    vi.spyOn(Object.getPrototypeOf(handle) as FileHandle, 'sync').mockImplementation(
+      async function (this: FileHandle) {
+        flushedInodes.push((await this.stat()).ino);
+      },
+    );
+
+    await createDirectoryFileStore(directory).writeFile('user/document/1.pdf', []);
+
+    expect(flushedInodes).toContain((await stat(path.join(directory, relativePath))).ino);
+  },
+);
 
 it('removes its temporary file when the write fails', async () => {
   await mkdir(path.join(rootDirectory, 'blocked/1.pdf'), { recursive: true });

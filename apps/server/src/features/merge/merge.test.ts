@@ -138,6 +138,12 @@ it.each([
   expect(readFile).not.toHaveBeenCalled();
 });
 
+it('refuses small originals whose templates exceed the input limit', async () => {
+  vi.spyOn(encryptedFiles, 'readFile').mockResolvedValue(Buffer.alloc(70_000_000));
+
+  expect(getOutcome(await postMerge(owner, [cv, diploma]))).toBe('422 merge_limit_exceeded');
+});
+
 it('is rate-limited', async () => {
   await postMerge(owner, [cv]);
   await setRateLimitCount(server, 'mergesPerUser', 30);

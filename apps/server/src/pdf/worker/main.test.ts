@@ -1,33 +1,21 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
-import { build } from 'esbuild';
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import { expect, it, onTestFinished } from 'vitest';
-import packageJson from '../../../package.json';
+import { bundleServer } from '../../../scripts/bundle-server';
 import { createTextPdf } from '../../../test/pdf/create-pdf';
 import { recognizeText } from '../../../test/pdf/recognize-text';
 import { TEST_POOL_OPTIONS } from '../../../test/pdf/test-pool';
 import { createPdfProcessPool } from '../process-pool';
 
-/** Inside the workspace, so that the bundle resolves its external packages. */
-const CACHE_DIRECTORY = fileURLToPath(new URL('../../../node_modules/.cache', import.meta.url));
-
 it('runs as an ESM bundle without a TypeScript loader', async () => {
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  const outputDirectory = await mkdtemp(join(CACHE_DIRECTORY, 'pdf-worker-'));
-  onTestFinished(() => rm(outputDirectory, { recursive: true }));
-  const outfile = join(outputDirectory, 'pdf-worker.mjs');
-  await build({
-    entryPoints: [fileURLToPath(TEST_POOL_OPTIONS.workerUrl)],
-    external: Object.keys(packageJson.dependencies).filter((name) => name !== '@vault/domain'),
-    bundle: true,
-    format: 'esm',
-    platform: 'node',
-    outfile,
-  });
+  // Inside the workspace, so that the bundle resolves its external packages.
+  const outputUrl = new URL(`../../../.data/${randomUUID()}/`, import.meta.url);
+  await bundleServer({}, fileURLToPath(outputUrl));
+  onTestFinished(() => rm(outputUrl, { recursive: true }));
   const pool = createPdfProcessPool({
     ...TEST_POOL_OPTIONS,
-    workerUrl: pathToFileURL(outfile),
+    workerUrl: new URL('pdf-worker.js', outputUrl),
     execArgv: [],
   });
   onTestFinished(() => pool.close());
