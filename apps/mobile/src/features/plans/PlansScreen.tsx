@@ -39,7 +39,6 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>) {
   return (
     <Screen footer={isForSale && selectedOffer && <PurchaseButton offer={selectedOffer} />}>
       {!hasPlan && <Introduction reason={route.params.reason} />}
-      <TierNotice />
       {isForSale && (
         <OfferSheet
           offerLoader={offerLoader}
@@ -51,6 +50,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>) {
       {hasPlan && isForSale && selectedPlan === 'lifetime' && (
         <Banner message={t('plans.cancelAfterLifetime')} />
       )}
+      <TierNotice />
       <BenefitSheet />
       <Sheet title={t('plans.currentPlan')}>
         <PlanStatusRow />

@@ -148,7 +148,7 @@ export const plans = defineTranslations({
       pin: { title: 'PIN-Schutz', description: 'Nur wer die PIN kennt, kann den Link öffnen' },
       watermark: { title: 'Wasserzeichen', description: 'Der Name des Empfängers auf jeder Seite' },
       accessLog: {
-        title: 'Zugriffsprotokoll',
+        title: 'Zugriffs\u00ADprotokoll',
         description: 'Sehen Sie, wer wann was geöffnet hat',
       },
       fairMode: { title: 'Messemodus', description: 'Per QR-Code teilen und Kontakte sammeln' },
@@ -174,8 +174,8 @@ export const plans = defineTranslations({
     fallback:
       'Der Server ist seit über 72 Stunden nicht erreichbar, daher gilt hier der kostenlose Tarif. Sobald die Verbindung steht, ist Pro wieder aktiv; Sie müssen es nicht neu kaufen. Ihre Links, Entwürfe und geplanten Erinnerungen bleiben unverändert.',
     legalPages: {
-      terms: 'Nutzungsbedingungen',
-      privacy: 'Datenschutzerklärung',
+      terms: 'Nutzungs\u00ADbedingungen',
+      privacy: 'Datenschutz\u00ADerklärung',
       imprint: 'Impressum',
     },
   },

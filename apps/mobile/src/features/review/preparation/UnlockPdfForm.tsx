@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ActionButton } from '../../../errors/ActionButton';
-import { hasErrorCode } from '../../../errors/app-error';
-import { useAction } from '../../../errors/use-action';
+import { useSubmitAction } from '../../../errors/use-submit-action';
 import { useAppSelector } from '../../../store/store';
 import { selectIsConnected } from '../../../store/sync-selectors';
 import { Banner } from '../../../ui/Banner';
@@ -19,17 +18,10 @@ const passwordFormSchema = z.object({ password: z.string().min(1).max(127) });
 export function UnlockPdfForm({ onSubmit }: { onSubmit: (password: string) => Promise<void> }) {
   const { t } = useTranslation();
   const isConnected = useAppSelector(selectIsConnected);
-  const { control, handleSubmit, setError } = useZodForm(passwordFormSchema, { password: '' });
-  const unlockAction = useAction(
-    handleSubmit(async ({ password }) => {
-      try {
-        await onSubmit(password);
-      } catch (error) {
-        if (!hasErrorCode(error, 'pdf_password_incorrect')) throw error;
-        setError('password', { message: t('errors.pdf_password_incorrect') });
-      }
-    }),
-  );
+  const form = useZodForm(passwordFormSchema, { password: '' });
+  const unlockAction = useSubmitAction(form, ({ password }) => onSubmit(password), {
+    pdf_password_incorrect: 'password',
+  });
 
   return (
     <Screen
@@ -54,7 +46,7 @@ export function UnlockPdfForm({ onSubmit }: { onSubmit: (password: string) => Pr
         <SheetContent>
           <Text variant="rowTitle">{t('errors.pdf_password_required')}</Text>
           <TextField
-            control={control}
+            control={form.control}
             name="password"
             label={t('review.password')}
             hint={t('review.passwordHint')}
