@@ -27,6 +27,7 @@ export const vault = defineTranslations({
     previewFailed: 'The pages cannot be shown',
     firstPage: 'Preview of the first page',
     sharedIn: 'Shared in',
+    showAllLinks: 'Show all {{linkCount}} links',
     sharingNotes: {
       private: 'Private documents never appear in a link.',
       notShared: 'No link shows this document.',
@@ -78,6 +79,7 @@ export const vault = defineTranslations({
     previewFailed: 'Die Seiten lassen sich nicht anzeigen',
     firstPage: 'Vorschau der ersten Seite',
     sharedIn: 'Geteilt über',
+    showAllLinks: 'Alle {{linkCount}} Links anzeigen',
     sharingNotes: {
       private: 'Private Dokumente erscheinen nie in einem Link.',
       notShared: 'Kein Link zeigt dieses Dokument.',

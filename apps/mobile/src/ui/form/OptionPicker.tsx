@@ -4,7 +4,7 @@ import { normalizeSearchText } from '../../indexing/search-text';
 import { SearchField } from '../controls/SearchField';
 import { RadioRow } from '../rows/RadioRow';
 import { BottomSheet } from '../screen/BottomSheet';
-import { Sheet } from '../sheet/Sheet';
+import { SheetList } from '../sheet/SheetList';
 import { Text } from '../Text';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;
@@ -41,28 +41,29 @@ export function OptionPicker<Value extends string | number | null>({
       isVisible
       title={title}
       onClose={onClose}
+      isScrollable={false}
       isFullHeight={isSearchable}
       header={
         isSearchable && <SearchField label={t('common.search')} value={query} onChange={setQuery} />
       }
     >
-      {matchingOptions.length === 0 ? (
-        <Text color="textMuted" isCentered>
-          {t('common.form.noMatches')}
-        </Text>
-      ) : (
-        <Sheet>
-          {matchingOptions.map(({ value, label, description }) => (
-            <RadioRow
-              key={String(value)}
-              title={label}
-              subtitle={description}
-              isSelected={value === selectedValue}
-              onSelect={() => onSelect(value)}
-            />
-          ))}
-        </Sheet>
-      )}
+      <SheetList
+        data={matchingOptions}
+        keyExtractor={({ value }) => String(value)}
+        renderRow={({ value, label, description }) => (
+          <RadioRow
+            title={label}
+            subtitle={description}
+            isSelected={value === selectedValue}
+            onSelect={() => onSelect(value)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text color="textMuted" isCentered>
+            {t('common.form.noMatches')}
+          </Text>
+        }
+      />
     </BottomSheet>
   );
 }

@@ -16,11 +16,12 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Keeps the height constant, for content that a search filters. */
   isFullHeight?: boolean;
+  /** `false` gives the children the whole area without margins, for a list. */
+  isScrollable?: boolean;
   /** Fixed between the title and the content. */
   header?: ReactNode;
   /** Fixed below the content. */
   footer?: ReactNode;
-  /** Laid out like the children of a scrolling `Screen`. */
   children: ReactNode;
 }
 
@@ -29,6 +30,7 @@ export function BottomSheet({
   title,
   onClose,
   isFullHeight,
+  isScrollable = true,
   header,
   footer,
   children,
@@ -70,7 +72,7 @@ export function BottomSheet({
               <IconButton icon="x" color="textMuted" label={t('common.close')} onPress={onClose} />
             </View>
             {header ? <View style={styles.bar}>{header}</View> : null}
-            <ScrollArea>{children}</ScrollArea>
+            {isScrollable ? <ScrollArea>{children}</ScrollArea> : children}
             {footer ? <View style={styles.bar}>{footer}</View> : null}
           </View>
         </View>

@@ -79,6 +79,18 @@ describe('"Shared in"', () => {
     expect(labels).toEqual(['Firm active', 'Firm expired']);
   });
 
+  it('shows the sixth link on request', async () => {
+    const links = ['1', '2', '3', '4', '5', '6'].map((id) =>
+      createLink({ id, label: `Firm ${id}` }),
+    );
+    await renderOfflineVault({ links });
+    await pressButton('Certificate');
+
+    await pressButton('Show all 6 links');
+
+    expect(screen.getByText('Firm 6')).toBeVisible();
+  });
+
   it.each([
     [false, 'No link shows this document.'],
     [true, 'Private documents never appear in a link.'],
