@@ -11,16 +11,21 @@ export function rankByScore<Item>(
     .map(({ item }) => item);
 }
 
-export function findBest<Item>(
+export function findNearest<Item>(
   items: readonly Item[],
-  getScore: (item: Item) => number,
+  getDistance: (item: Item) => number,
 ): Item | undefined {
-  return rankByScore(items, getScore, -Infinity)[0];
+  return rankByScore(items, (item) => -getDistance(item), -Infinity)[0];
 }
 
-/** Adds up the weights of the features that are present. */
-export function sumWeights(
-  features: readonly (readonly [isPresent: boolean, weight: number])[],
+/** Adds up the `weights` of the features that are `true` in `features`. */
+export function sumWeights<Feature extends string>(
+  weights: Record<NoInfer<Feature>, number>,
+  features: Partial<Record<Feature, boolean>>,
 ): number {
-  return features.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
+  let sum = 0;
+  for (const feature in features) {
+    if (features[feature]) sum += weights[feature];
+  }
+  return sum;
 }

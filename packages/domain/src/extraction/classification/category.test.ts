@@ -10,7 +10,11 @@ describe('category', () => {
     ['Verdienstbescheinigung', 'payslip'],
     ['Lohnausweis', 'payslip'],
     ['Earnings Statement', 'payslip'],
+    ['Meldebescheinigung zur Sozialversicherung', 'payslip'],
+    ['Bulletin de paie', 'payslip'],
     ['PERSONALAUSWEIS', 'id'],
+    ['CERTIFICAT DE NAȘTERE', 'id'],
+    ['Kimlik Kartı', 'id'],
     ['Schwerbehindertenausweis', 'id'],
     ['Residence Permit', 'id'],
     ['Birth Certificate', 'id'],
@@ -19,14 +23,19 @@ describe('category', () => {
     ['Certificate of Employment', 'reference'],
     ['Résumé', 'cv'],
     ['Prüfungszeugnis', 'certificate'],
+    ['Führerschein für Gabelstapler', 'certificate'],
     ['Arbeitsvertrag', 'other'],
+    ['Member Card', null],
   ])('of the heading %j is %s', (heading, expected) => {
     expect(extractFromRows([`# ${heading}`, 'Anna Roth']).category).toBe(expected);
   });
 
   it.each([
     ['payslip', PAYSLIP_ROWS],
+    ['payslip', ['Peruspalkka\t3 200,00', 'Vero\t640,00', 'Maksetaan\t2 560,00']],
     ['id', ['ROTH<<ANNA<<<<<<<<<<<<<<<<<<<<']],
+    ['id', ['ROTH«ANNA<K« <K««']],
+    ['id', ['1. Virtanen', '4a. 08.10.2019']],
     ['id', ['Standesamt Graz', 'Vater: Josef Roth', 'Mutter: Eva Roth']],
     ['id', ['Hans Maier', 'GdB 80']],
     ['id', ['Registry of Births', 'Certified on 11 August 2003']],
@@ -83,6 +92,68 @@ describe('category', () => {
     const pages = [...certificatePages, createPage(PAYSLIP_ROWS), ...certificatePages];
 
     expect(extractFields(pages, { referenceDate: REFERENCE_DATE }).category).toBe('payslip');
+  });
+
+  it('is id when one page has only the heading of an identity document', () => {
+    const pages = [
+      createPage(['# Zertifikat', 'Anna Roth hat teilgenommen.']),
+      createPage(['# Reisepass', 'Roth', 'Anna']),
+    ];
+
+    expect(extractFields(pages, { referenceDate: REFERENCE_DATE }).category).toBe('id');
+  });
+
+  it('is id for a certificate that was copied together with a passport', () => {
+    const fields = extractFromRows([
+      '# Zertifikat',
+      'Anna Roth hat bestanden.',
+      'ROTH<<ANNA<<<<<<<<',
+    ]);
+
+    expect(fields.category).toBe('id');
+  });
+
+  it("is payslip for an employer's letter with a table of pay", () => {
+    const fields = extractFromRows([
+      '# To whom it may concern',
+      'He has been employed with us since 2018. His salary is:',
+      'Basic\t3,200.00',
+      'Housing\t1,000.00',
+      'Total\t4,200.00',
+    ]);
+
+    expect(fields.category).toBe('payslip');
+  });
+
+  it('is reference for a reference that states a salary in a sentence', () => {
+    const fields = extractFromRows([
+      'He has been with us since 2019.',
+      'His gross salary is £34,500.00 a year, with',
+      'overtime of £2,140.50 and a bonus of £1,200.00 paid in the last tax year.',
+    ]);
+
+    expect(fields.category).toBe('reference');
+  });
+
+  it('is other for the invoice of a payroll course', () => {
+    const fields = extractFromRows([
+      '# Rechnung',
+      'Kurs Lohn und Gehalt\t490,00',
+      'Netto\t490,00',
+      'Brutto\t583,10',
+    ]);
+
+    expect(fields.category).toBe('other');
+  });
+
+  it('is certificate for a course about disability law', () => {
+    const fields = extractFromRows([
+      '# Teilnahmebestätigung',
+      'Anna Roth',
+      'Themen: SGB IX, Grad der Behinderung, Merkzeichen, Versorgungsamt.',
+    ]);
+
+    expect(fields.category).toBe('certificate');
   });
 
   it('is null for text that shows none', () => {

@@ -8,6 +8,7 @@ import {
 import { joinFoldedText, isLargeText, type TextLine } from '../layout/text-lines';
 import { rankByScore, sumWeights } from '../scoring';
 
+const WEIGHTS = { hasScheme: 3, hasSubject: 1, isInLargeText: 2, hasCompositeScheme: 2 };
 const MIN_SCORE = 1;
 
 function scoreCertType(code: DefaultCertTypeCode, foldedText: string, largeText: string): number {
@@ -22,12 +23,12 @@ function scoreCertType(code: DefaultCertTypeCode, foldedText: string, largeText:
   const positionScore = 1 - firstIndex / foldedText.length;
   return (
     positionScore +
-    sumWeights([
-      [schemeMatches.length > 0, 3],
-      [subjectMatches.length > 0, 1],
-      [schemes.hasMatch(largeText) || subjects.hasMatch(largeText), 2],
-      [COMPOSITE_CERT_TYPES.includes(code) && schemeMatches.length > 0, 2],
-    ])
+    sumWeights(WEIGHTS, {
+      hasScheme: schemeMatches.length > 0,
+      hasSubject: subjectMatches.length > 0,
+      isInLargeText: schemes.hasMatch(largeText) || subjects.hasMatch(largeText),
+      hasCompositeScheme: COMPOSITE_CERT_TYPES.includes(code) && schemeMatches.length > 0,
+    })
   );
 }
 
@@ -42,5 +43,11 @@ export function findCertType(lines: readonly TextLine[]): DefaultCertTypeCode | 
   const codes = DEFAULT_CERT_TYPES.map(({ code }) => code);
   return (
     rankByScore(codes, (code) => scoreCertType(code, foldedText, largeText), MIN_SCORE)[0] ?? null
+  );
+}
+
+export function hasCertTypeKeyword(foldedText: string): boolean {
+  return Object.values(CERT_TYPE_KEYWORDS).some(
+    ({ schemes, subjects }) => schemes.hasMatch(foldedText) || subjects.hasMatch(foldedText),
   );
 }

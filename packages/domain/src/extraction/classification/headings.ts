@@ -1,10 +1,16 @@
 import type { DocumentCategory } from '../../documents/document';
 import { CATEGORY_KEYWORDS } from '../keywords/categories';
-import { ID_CHECK_LABELS, MENTION_WORDS, NUMBER_LABELS } from '../keywords/headings';
+import {
+  ID_CHECK_LABELS,
+  MENTION_WORDS,
+  NUMBER_LABELS,
+  TRAINING_CARD_WORDS,
+} from '../keywords/headings';
 import { findLineLeft, findLineRight } from '../layout/neighbours';
 import { isLargeText, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../scoring';
-import { cleanFieldText, getWords } from '../text/words';
+import type { TextRange } from '../text/ranges';
+import { cleanFieldText, getWords, joinSpacedLetters } from '../text/words';
 
 export interface Heading {
   line: TextLine;
@@ -13,34 +19,42 @@ export interface Heading {
 
 const HEADER_LINE_COUNT = 5;
 const MAX_HEADING_WORD_COUNT = 10;
-const MAX_WORD_COUNT_BEFORE_KEYWORD = 5;
 
-/** Turns a letter-spaced heading such as `Z E U G N I S` into a word. */
-export function joinSpacedLetters(text: string): string {
-  return /^(?:\S{1,2} ){4,}\S{1,2}$/.test(text) ? text.replaceAll(' ', '') : text;
+const LOWER_CASE_START_PATTERN = /^[a-zäöü]{3}/;
+const SENTENCE_END_PATTERN = /[a-z]{3}[.,]$| (?:to|that)$/;
+/** Matches the text after the label in `Passport: C01X00T47`. */
+const NUMBER_VALUE_PATTERN = /^ ?[:#] ?\S*\d/;
+
+function isPartOfSentence({ text, foldedText }: TextLine): boolean {
+  const wordCount = getWords(foldedText).length;
+  if (wordCount <= 1 || foldedText.startsWith('to whom')) return false;
+  return (
+    wordCount > MAX_HEADING_WORD_COUNT ||
+    LOWER_CASE_START_PATTERN.test(cleanFieldText(text)) ||
+    SENTENCE_END_PATTERN.test(foldedText)
+  );
+}
+
+/** True for `Passport No.`. */
+function isNumberLabel(foldedText: string, keyword: TextRange): boolean {
+  const textAfter = foldedText.slice(keyword.endIndex);
+  return (
+    NUMBER_LABELS.hasMatchAtStart(textAfter.replace(/^[ -]+/, '')) ||
+    NUMBER_VALUE_PATTERN.test(textAfter)
+  );
 }
 
 function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
+  if (isPartOfSentence(line)) return undefined;
   const text = joinSpacedLetters(line.foldedText);
-  const wordCount = getWords(text).length;
-  const isSentence =
-    wordCount > 1 && /[a-z]{3}[.,]$| (?:to|that)$/.test(text) && !text.startsWith('to whom');
-  const startsInLowerCase = wordCount > 1 && /^[a-zäöü]{3}/.test(cleanFieldText(line.text));
-  if (wordCount > MAX_HEADING_WORD_COUNT || isSentence || startsInLowerCase) return undefined;
-  for (const { category, headings } of CATEGORY_KEYWORDS) {
-    const [match] = headings.findMatches(text);
-    if (!match) continue;
-    const isMention =
-      (category === 'id' && ID_CHECK_LABELS.hasMatch(findLineLeft(line)?.foldedText ?? '')) ||
-      MENTION_WORDS.hasMatch(text.slice(0, match.endIndex)) ||
-      getWords(text.slice(0, match.startIndex)).length > MAX_WORD_COUNT_BEFORE_KEYWORD;
-    const textAfter = text.slice(match.endIndex);
-    const isLabel =
-      NUMBER_LABELS.hasMatchAtStart(textAfter.replace(/^[ -]+/, '')) ||
-      /^ ?[:#] ?\S*\d/.test(textAfter);
-    return isMention || (isLabel && !isLargeText(line)) ? undefined : category;
-  }
-  return undefined;
+  const keywords = CATEGORY_KEYWORDS.find(({ headings }) => headings.hasMatch(text));
+  const match = keywords?.headings.findMatches(text)[0];
+  if (!match || MENTION_WORDS.hasMatch(text.slice(0, match.startIndex))) return undefined;
+  if (isNumberLabel(text, match) && !isLargeText(line)) return undefined;
+  if (keywords.category !== 'id') return keywords.category;
+
+  if (TRAINING_CARD_WORDS.hasMatch(text)) return 'certificate';
+  return ID_CHECK_LABELS.hasMatch(findLineLeft(line)?.foldedText ?? '') ? undefined : 'id';
 }
 
 /** A document's own name is large or near its start, unlike a list entry or a field label. */
@@ -60,4 +74,8 @@ export function findHeadings(lines: readonly TextLine[]): Heading[] {
     return category ? [{ line, category }] : [];
   });
   return rankByScore(headings, scoreProminence, -Infinity);
+}
+
+export function hasHeadingKeyword(foldedText: string): boolean {
+  return CATEGORY_KEYWORDS.some(({ headings }) => headings.hasMatch(foldedText));
 }

@@ -9,6 +9,7 @@ describe('title', () => {
     [['# © Priifungszeugnis |'], 'Prüfungszeugnis'],
     [['# Fahrausweis', 'für Krane'], 'Fahrausweis für Krane'],
     [['# Certificate', '# Fire Warden'], 'Certificate: Fire Warden'],
+    [['# Führerschein für Gabelstapler'], 'Führerschein für Gabelstapler'],
     [['# First Aid at Work'], 'First Aid at Work'],
     [['# Stefan Obermüller'], null],
   ])('of %j is %j', (rows, expected) => {

@@ -1,6 +1,6 @@
 import type { DefaultCertTypeCode } from '../../documents/default-cert-types';
 import { MAX_DOCUMENT_TEXT_LENGTH, type DocumentCategory } from '../../documents/document';
-import { GENERIC_HEADING_WORDS } from '../keywords/headings';
+import { GENERIC_HEADING_WORDS, HEADING_CONNECTORS } from '../keywords/headings';
 import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
 import { LEGAL_FORMS } from '../keywords/organisations';
 import { getVerticalGap } from '../layout/frames';
@@ -8,18 +8,18 @@ import { findLineBelow } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import { foldText } from '../text/fold-text';
 import { rankByScore } from '../scoring';
-import { cleanFieldText, getWords, isCapitalised } from '../text/words';
-import { findHeadings, joinSpacedLetters } from './headings';
+import { cleanFieldText, getWords, isCapitalised, joinSpacedLetters } from '../text/words';
+import { findHeadings } from './headings';
 
 const MAX_SUBJECT_WORD_COUNT = 9;
 const MIN_SUBJECT_SIZE = 1.1;
 const MIN_WRAPPED_HEADING_SIZE = 1.7;
-const CONTINUATION_PATTERN = /^(?:u|ii|ue)ber |^(?:fur|fiir|zum|zur|of|in|for) /;
+/** Matches a line that a sentence continues or ends. */
+const SENTENCE_PART_PATTERN = /(?:[.,:-]| am| an| de[mr]| the)$/;
 
 function isShortPhrase({ foldedText }: TextLine): boolean {
   return (
-    getWords(foldedText).length <= MAX_SUBJECT_WORD_COUNT &&
-    !/(?:[.,:-]| am| an| de[mr]| the)$/.test(foldedText)
+    getWords(foldedText).length <= MAX_SUBJECT_WORD_COUNT && !SENTENCE_PART_PATTERN.test(foldedText)
   );
 }
 
@@ -41,7 +41,10 @@ function isContinuation(line: TextLine, nextLine: TextLine): boolean {
     getWords(line.foldedText).length > 1 &&
     Math.min(line.relativeSize, nextLine.relativeSize) >= MIN_WRAPPED_HEADING_SIZE &&
     getVerticalGap(line.frame, nextLine.frame) < line.frame.height;
-  return isShortPhrase(nextLine) && (isWrapped || CONTINUATION_PATTERN.test(nextLine.foldedText));
+  return (
+    isShortPhrase(nextLine) &&
+    (isWrapped || HEADING_CONNECTORS.hasMatchAtStart(nextLine.foldedText))
+  );
 }
 
 /** Extends a heading by its second line, or a bare "Certificate" by its subject. */

@@ -22,15 +22,13 @@ export function createNumberWordSource(words: readonly string[]): string {
 export function parseNumber(text: string): number {
   if (/^\d+$/.test(text)) return Number(text);
   const word = text.replace(' ', '-');
-  const indexes = [ENGLISH_ORDINALS, ENGLISH_CARDINALS, GERMAN_CARDINALS].map((words) =>
-    words.indexOf(word),
+  const index = Math.max(
+    ENGLISH_ORDINALS.indexOf(word),
+    ENGLISH_CARDINALS.indexOf(word),
+    GERMAN_CARDINALS.indexOf(word),
+    MONTH_NAMES.findIndex((names) => names.includes(word)),
   );
-  return (
-    Math.max(
-      ...indexes,
-      MONTH_NAMES.findIndex((names) => names.includes(word)),
-    ) + 1
-  );
+  return index + 1;
 }
 
 export function getYear(date: CalendarDate): number {

@@ -151,6 +151,8 @@ describe('birth date', () => {
     [['Date of birth/Date de naissance', '03 MAY /MAI 88']],
     [['Frau Anna Roth, geboren am 3. Mai', '1988 in Köln, war bei uns tätig.']],
     [['3. 03.05.1988', '4a. 19.01.2018']],
+    [['Date of birth', '03 TPA/MAY 88']],
+    [['8805038 F 3108011D«<<K<<<<4']],
     [['8805038F3108011D<<<<<<<<<<<<<4']],
   ])('is read from %j', (rows) => {
     expect(extractFromRows(rows).birthDate).toBe('1988-05-03');

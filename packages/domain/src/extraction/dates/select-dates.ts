@@ -49,8 +49,7 @@ function canBeBirthDate({ role, line, startIndex }: DateMention): boolean {
   if (role === 'prose') return line.text[startIndex - 1] === '(';
   // In the upper half of a page, `Nina Frei, 29.09.2001` only resembles a dateline.
   if (role === 'dateline') return line.index < line.pageLines.length / 2;
-  // On a dense card, the expiry label of the next row can be mistaken for a caption.
-  return role === 'standalone' || (role === 'expiry' && !/[a-z]{4}/.test(line.foldedText));
+  return role === 'standalone';
 }
 
 export function selectBirthDate(

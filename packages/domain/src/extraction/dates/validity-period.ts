@@ -1,17 +1,26 @@
 import { ENGLISH_CARDINALS, GERMAN_CARDINALS } from '../keywords/calendar-words';
 import { VALIDITY_WORDS } from '../keywords/date-labels';
+import { joinSequence } from '../text/patterns';
+import { getLastSentence } from '../text/words';
 import { createNumberWordSource, parseNumber } from './date-parts';
 
 const CONTEXT_LENGTH_BEFORE = 50;
 const CONTEXT_LENGTH_AFTER = 40;
 const NUMBER_WORDS = createNumberWordSource([...ENGLISH_CARDINALS, ...GERMAN_CARDINALS]);
 
-const COMPLETION_START_PATTERN =
-  /\b(?:ab|nach|from|after) [a-z ]*(?:fung|kurs|lehrgang|schulung|assessment|course|completion|exam|test|training)/;
+/** Matches `ab Prüfungsdatum` and `from the date of assessment`. */
+const COMPLETION_START_PATTERN = joinSequence([
+  /\b(?:ab|nach|from|after) [a-z ]*/,
+  /pr[a-z]{1,2}fung|kurs|lehrgang|schulung|assessment|course|completion|exam|test|training/,
+]);
 
+const COUNT = new RegExp(`\\b([1-9]\\d?|${NUMBER_WORDS})`);
+const INFLECTION = /(?:e[mns]?|s)?/;
+const REPEATED_COUNT = /(?: \(\w+\))?/;
+const UNIT = /(jahr|year)|monat|month/;
 /** Matches `24 Monate`, `einem Jahr` and `three (3) years`. */
-const PERIOD_PATTERN = new RegExp(
-  `\\b([1-9]\\d?|${NUMBER_WORDS})(?:e[mns]?)?(?: \\(\\w+\\))?[ -]?(?:(jahr|year)|monat|month)(?:e[ns]?|s)?\\b`,
+const PERIOD_PATTERN = joinSequence(
+  [COUNT, INFLECTION, REPEATED_COUNT, /[ -]?/, UNIT, INFLECTION, /\b/],
   'g',
 );
 
@@ -31,7 +40,7 @@ export function findValidityPeriod(foldedText: string): ValidityPeriod | null {
       match.index,
     );
     const textAfter = foldedText.slice(endIndex, endIndex + CONTEXT_LENGTH_AFTER);
-    const sentence = `${textBefore.replace(/^.*[a-z]{4}\. /, '')} ${textAfter.replace(/[.:].*$/, '')}`;
+    const sentence = `${getLastSentence(textBefore)} ${textAfter.replace(/[.:].*$/, '')}`;
     if (!VALIDITY_WORDS.hasMatch(sentence)) continue;
     return {
       monthCount: parseNumber(count) * (yearUnit ? 12 : 1),

@@ -1,4 +1,4 @@
-import { ADDRESSEE_WORDS, GREETINGS } from '../keywords/organisations';
+import { ADDRESSEE_WORDS, GREETINGS } from '../keywords/issuer-labels';
 import { findLineAbove, findLineBelow } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 

@@ -3,13 +3,13 @@ import {
   ISSUER_LABELS,
   THIRD_PARTY_LABELS,
   TRAINING_CENTRE_LABELS,
-} from '../keywords/organisations';
+} from '../keywords/issuer-labels';
 import { findLineAbove, findLineLeft } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import type { Keywords } from '../text/keywords';
-import { isProse } from '../text/words';
+import { endsSentence, isProse } from '../text/words';
 import { findNameContinuation } from './name-continuation';
-import { findLegalFormEnd } from './name-markers';
+import { hasLegalForm } from './name-markers';
 import { findOrganisationNames, type OrganisationName } from './organisation-names';
 
 export interface IssuerCandidate extends OrganisationName {
@@ -21,6 +21,9 @@ export interface IssuerCandidate extends OrganisationName {
 /** Only this many lines at the start and at the end of a page are searched. */
 const EDGE_LINE_COUNT = 40;
 const MAX_LABEL_WORD_COUNT = 5;
+/** A word, the issuer's field number on a driving licence, or `c/o`. */
+const INLINE_LABEL_PATTERN = /[a-z]{4}|4c|c[/l]o /;
+/** Punctuation or a preposition. */
 const LABEL_END_PATTERN = /(?:[:,)]| [a-zü]{2,5})$/;
 const LABEL_KEYWORDS = [TRAINING_CENTRE_LABELS, ISSUER_LABELS, EMPLOYER_LABELS, THIRD_PARTY_LABELS];
 
@@ -29,7 +32,7 @@ function getLastWords(foldedText: string): string {
 }
 
 function isLabelLine(line: TextLine): boolean {
-  if (findLegalFormEnd(line.text) !== -1 || /: \w/.test(line.text)) return false;
+  if (hasLegalForm(line.text) || /: \w/.test(line.text)) return false;
   return LABEL_KEYWORDS.some((keywords) => keywords.hasMatch(getLastWords(line.foldedText)));
 }
 
@@ -42,7 +45,7 @@ function isLabelAbove(line: TextLine): boolean {
 }
 
 function findLabel(line: TextLine, textBefore: string): string {
-  if (/[a-z]{4}|4c|c[/l]o /.test(textBefore)) return getLastWords(textBefore);
+  if (INLINE_LABEL_PATTERN.test(textBefore)) return getLastWords(textBefore);
   const [lineLeft, lineAbove] = [findLineLeft(line), findLineAbove(line)];
   if (lineLeft && isLabelLine(lineLeft)) return getLastWords(lineLeft.foldedText);
   return lineAbove && isLabelAbove(lineAbove) ? getLastWords(lineAbove.foldedText) : '';
@@ -50,7 +53,8 @@ function findLabel(line: TextLine, textBefore: string): string {
 
 function continuesSentence(line: TextLine): boolean {
   const textAbove = findLineAbove(line)?.text ?? '';
-  return isProse(textAbove) && / [a-zäöü]+$/.test(textAbove);
+  const isSentenceOpen = isProse(textAbove) && /\w$/.test(textAbove);
+  return isSentenceOpen && (isProse(line.text) || endsSentence(line.text));
 }
 
 function isNearPageEdge({ index, pageLines }: TextLine): boolean {
@@ -67,7 +71,7 @@ export function findIssuerCandidates(lines: readonly TextLine[]): IssuerCandidat
     return findOrganisationNames(text).map((name) => ({
       ...name,
       line,
-      isInSentence: name.isInSentence || (isProse(line.text) && continuesSentence(line)),
+      isInSentence: name.isInSentence || continuesSentence(line),
       label: findLabel(line, name.textBefore),
     }));
   });

@@ -42,6 +42,18 @@ describe('issuer', () => {
     [['Freight Certification Agency'], 'Freight Certification Agency'],
     [['Eastmoor Borough Council PAYSLIP'], 'Eastmoor Borough Council'],
     [['Standesamt Bergheide No 311/1988'], 'Standesamt Bergheide'],
+    [['SwiftLearn certifies that'], 'SwiftLearn'],
+    [
+      ['Die Hochschule für angewandte Wissenschaften Hof verleiht'],
+      'Hochschule für angewandte Wissenschaften Hof',
+    ],
+    [['The Board of Regents of Westmoor University'], 'Westmoor University'],
+    [['Survivex Training', 'Dyce Avenue, Aberdeen AB21 0LQ'], 'Survivex Training'],
+    [['Tischlerei Holzwurm', 'Volksbank Fresena eG · IBAN DE12 2836'], 'Tischlerei Holzwurm'],
+    [
+      ['Sie beriet die Lumen AG.', 'Die Nordlux GmbH ist ein Hersteller von Leuchten.'],
+      'Nordlux GmbH',
+    ],
     [['Merkzeichen aG', 'Landratsamt Hohenfels'], 'Landratsamt Hohenfels'],
   ])('of %j is %j', (rows, expected) => {
     expect(extractFromRows(rows).issuer).toBe(expected);

@@ -7,16 +7,50 @@ import {
   NAMED_INSTITUTIONS,
 } from '../keywords/organisations';
 import { foldText } from '../text/fold-text';
-import type { Keywords } from '../text/keywords';
+import type { TextRange } from '../text/ranges';
 import { getWords } from '../text/words';
 
-/** The characters between the parts of one legal form, as in `GmbH & Co. Betriebs KG`. */
-const MAX_LEGAL_FORM_GAP = 25;
-/** Rejects the word `limited`, the country code `GBR` and the disability mark `aG`. */
-const LEGAL_FORM_CASE_PATTERN = /^(?!GBR$|aG$).*(?:[A-Z]|plc|gmbh|e\.v)/;
+/** Other legal forms need a capital letter, because `limited` and `ab` are also words. */
+const LOWER_CASE_LEGAL_FORM_PATTERN = /plc|gmbh|\w\. ?\w/;
+/** A passport's country code and a disability mark. */
+const FALSE_LEGAL_FORMS = ['GBR', 'aG'];
+/** Matches a name whose full stop belongs to it: `e.V`, `Inc`. */
+const ABBREVIATION_END_PATTERN = /(?:\. ?\w|Inc|Co|Corp)$/;
+const SENTENCE_FULL_STOP_PATTERN = /(?<=[a-z]{4})\.$/;
+/** Matches `Industrie- ` in `Industrie- und Handelskammer`. */
+const SHORTENED_COMPOUND_PATTERN = /\S+- /;
 
-export function isKeyword(word: string, keywords: Keywords): boolean {
-  return keywords.removeMatches(foldText(word)).replace('.', '') === '';
+const GENERIC_KEYWORDS = [INSTITUTION_WORDS, BUSINESS_WORDS, LEGAL_FORMS, NAME_CONNECTORS];
+
+function isSpeltAsLegalForm(text: string): boolean {
+  const hasLegalFormCase = /[A-Z]/.test(text) || LOWER_CASE_LEGAL_FORM_PATTERN.test(text);
+  return hasLegalFormCase && !FALSE_LEGAL_FORMS.includes(text);
+}
+
+/** A legal form follows a word. A digit after it makes it a postcode, as in `Aberdeen AB21`. */
+function findLegalForms(text: string): TextRange[] {
+  return LEGAL_FORMS.findMatches(foldText(text)).filter(
+    ({ startIndex, endIndex }) =>
+      /.. $/.test(text.slice(0, startIndex)) &&
+      isSpeltAsLegalForm(text.slice(startIndex, endIndex)) &&
+      !/^\d/.test(text.slice(endIndex)),
+  );
+}
+
+export function hasLegalForm(text: string): boolean {
+  return findLegalForms(text).length > 0;
+}
+
+export function isLegalForm(word: string): boolean {
+  return isSpeltAsLegalForm(word) && LEGAL_FORMS.hasOnlyMatches(foldText(word));
+}
+
+/** Removes what follows the name in `text`: words after its legal form, or a full stop. */
+export function trimNameEnd(text: string): string {
+  const legalForm = findLegalForms(text).at(-1);
+  if (!legalForm) return text.replace(SENTENCE_FULL_STOP_PATTERN, '');
+  const name = text.slice(0, legalForm.endIndex);
+  return text[name.length] === '.' && ABBREVIATION_END_PATTERN.test(name) ? `${name}.` : name;
 }
 
 export function hasInstitutionWord(foldedText: string): boolean {
@@ -26,36 +60,9 @@ export function hasInstitutionWord(foldedText: string): boolean {
   );
 }
 
-/** Returns the index after a legal form such as `GmbH & Co. KG`, or -1. It must follow a word. */
-export function findLegalFormEnd(text: string): number {
-  const matches = LEGAL_FORMS.findMatches(foldText(text)).filter(
-    ({ startIndex, endIndex }) =>
-      startIndex > 2 &&
-      text[startIndex - 1] === ' ' &&
-      LEGAL_FORM_CASE_PATTERN.test(text.slice(startIndex, endIndex)),
-  );
-  const lastAdjacentMatch = matches.find(
-    ({ endIndex }, index) =>
-      (matches[index + 1]?.startIndex ?? Infinity) > endIndex + MAX_LEGAL_FORM_GAP,
-  );
-  return lastAdjacentMatch?.endIndex ?? -1;
-}
-
-export function cutAfterLegalForm(text: string): string {
-  const endIndex = findLegalFormEnd(text);
-  if (endIndex === -1) return text.replace(/(?<=[a-z]{4})\.$/, '');
-  const name = text.slice(0, endIndex);
-  return text[endIndex] === '.' && /(?:\. ?\w|Inc|Co|Corp)$/.test(name) ? `${name}.` : name;
-}
-
-export function isLegalForm(word: string): boolean {
-  return LEGAL_FORM_CASE_PATTERN.test(word) && isKeyword(word, LEGAL_FORMS);
-}
-
 /** True for text such as `Akademie GmbH`, which is not a complete name. */
 export function hasOnlyGenericWords(foldedText: string): boolean {
-  const genericKeywords = [INSTITUTION_WORDS, BUSINESS_WORDS, LEGAL_FORMS, NAME_CONNECTORS];
-  return getWords(foldedText.replace(/\S+- /, '')).every((word) =>
-    genericKeywords.some((keywords) => keywords.hasMatch(word)),
+  return getWords(foldedText.replace(SHORTENED_COMPOUND_PATTERN, '')).every((word) =>
+    GENERIC_KEYWORDS.some((keywords) => keywords.hasMatch(word)),
   );
 }

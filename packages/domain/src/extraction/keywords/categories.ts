@@ -1,6 +1,7 @@
 import { defineKeywords } from '../text/keywords';
 import type { CategoryKeywords } from './category-keywords';
-import { IDENTITY_DOCUMENT, PAYSLIP } from './private-categories';
+import { IDENTITY_DOCUMENT } from './identity-documents';
+import { PAYSLIP } from './payslips';
 
 const CV: CategoryKeywords = {
   category: 'cv',
@@ -38,21 +39,22 @@ const REFERENCE: CategoryKeywords = {
     bescheinigung des arbeitgebers`),
   strongTerms: defineKeywords(`
     zufriedenheit, vorgesetzte*, eigenen wunsch, in unserem unternehmen, in unserem haus*,
-    in unserem betrieb, in unser, bei uns, bei mir, aufgabengebiet, aufgabenbereich, arbeitsweise,
-    seine leistungen, ihre leistungen, sein verhalten, ihr verhalten, in jeder hinsicht,
-    arbeitsverhältnis endet, wir bedauern, alles gute, verlässt uns, lebensweg, berufsweg,
-    für die zukunft, berufliche zukunft, weiterhin viel erfolg, unseres teams, ungekündigt*,
-    ausscheiden, scheidet, einsatzbereitschaft, eigeninitiative, auffassungsgabe, einwandfrei,
-    soziales jahr, *freiwilligendienst*, empfehle, recommend, was employed, been employed,
-    is employed, worked, been working, our company, our team, was our, i found, my supervision,
-    hesitation, reservation, his duties, her duties, an asset, i supervised, i taught, i managed,
-    rehire, commend, reported to me, endorsement, in support of, with us, leaves us, own request,
-    every success, future endeavo*, his conduct, her conduct, have known, in the employment,
-    volunteered, für uns, empfehlen ihn, empfehlen sie, our records, *arbeitsverhältnis*,
-    *beschäftigungsverhältnis*, *dienstverhältnis*, anstellungsverhältnis*, ehrenamtlich*,
-    *arbeitszeit beträgt, danken ihm, danken ihr, unseren diensten, for us, on our payroll,
-    annual salary, joined us, left us, re employ, hire him, hire her, ist seit, des arbeitgebers,
-    personalabteilung`),
+    in unserem betrieb, in unser, bei uns, bei mir, aufgabengebiet, aufgabenbereich,
+    arbeitsweise, seine leistungen, ihre leistungen, sein verhalten, ihr verhalten,
+    in jeder hinsicht, arbeitsverhältnis endet, wir bedauern, alles gute, verlässt uns,
+    lebensweg, berufsweg, für die zukunft, berufliche zukunft, weiterhin viel erfolg,
+    unseres teams, ungekündigt*, ausscheiden, scheidet, einsatzbereitschaft, eigeninitiative,
+    auffassungsgabe, einwandfrei, soziales jahr, *freiwilligendienst*, empfehle, recommend,
+    was employed, been employed, is employed, worked, been working, our company, our team,
+    was our, i found, my supervision, hesitation, reservation, his duties, her duties, an asset,
+    i supervised, i taught, i managed, rehire, commend, reported to me, endorsement,
+    in support of, with us, leaves us, own request, every success, future endeavo*, his conduct,
+    her conduct, have known, in the employment, volunteered, für uns, empfehlen ihn,
+    empfehlen sie, our records, *arbeitsverhältnis*, *beschäftigungsverhältnis*,
+    *dienstverhältnis*, anstellungsverhältnis*, ehrenamtlich*, *arbeitszeit beträgt, danken ihm,
+    danken ihr, unseren diensten, for us, on our payroll, annual salary, joined us, left us,
+    re employ, hire him, hire her, ist seit, des arbeitgebers, personalabteilung,
+    in meinem betrieb, seinen leistungen, ihren leistungen`),
   weakTerms: defineKeywords(`
     stets, jederzeit, tätig, beschäftigt, angestellt, aufgaben, *praktikum*, verhalten, kollegen,
     zuverlässig*, pünktlich*, wir danken, wünsche*, wir, unser*, er, ihm, ihn, seine*, war,
@@ -77,7 +79,8 @@ const OTHER: CategoryKeywords = {
     agreement, invitation, application for, cover letter, offer of employment, job offer,
     offer letter, resignation, termination, invoice, receipt, quotation, bank statement,
     booking confirmation, joining instructions, *kostenabrechnung, dienstplan, schichtplan,
-    urlaubsantrag, checkliste, packliste, lieferschein, rota, checklist, agenda, minutes, reminder`),
+    urlaubsantrag, checkliste, packliste, lieferschein, rota, checklist, agenda, reminder,
+    minutes of`),
   strongTerms: defineKeywords(`
     rechnungsnummer, rechnungs nr, rechnungsbetrag, rechnungsdatum, mwst, umsatzsteuer, zahlbar,
     probezeit, kündigungsfrist*, vertragsparteien, ihre bewerbung, bewerbe, vorstellungsgespräch*,
@@ -112,18 +115,19 @@ const CERTIFICATE: CategoryKeywords = {
     ausgebildet, belehrt, unterrichtsstunden, schuljahr, schulabschluss, participated,
     successfully attended, *prüfungsausschuss*, bachelorarbeit, masterarbeit, mit erfolg,
     successfully completing, in recognition of, berufsbezeichnung, staatlich geprüft*, is hereby,
-    klassenlehrer*, jahreszeugnis`),
+    klassenlehrer*, jahreszeugnis, *hochschulreife, hochschulabschluss`),
   weakTerms: defineKeywords(`
     *lehrgang*, *ausbildung, *fortbildung, weiterbildung, *unterweisung, besucht, absolviert,
-    punkte, note, befriedigend, dguv, qualification, assessed, assessment, exam, passed, attended,
-    competent, candidate, results, awareness, *prüfung*, *schulung*, seminar*, *kurs, teilnahme,
-    teilnehmer*, gültig bis, ausbilder*, schulleit*, *bescheinig*, *zertifikat, befähigung,
-    berechtigt, inhalte, theorie, certificate, certify, certifies, completed, learner, bachelor,
-    diploma, chancellor, course, training, instructor, trainer, assessor, examination, grade,
-    valid until, expiry, expires, expiration, licence, license, certified, certification, earned,
-    requirements, halbjahr, klasse, mathematik, ausreichend, mathematics, pupil, merit,
-    distinction, abgelegt, completing, modul, module, *workshop, kolloquium, *akademie, *kammer,
-    tutor, theory, unterweisende*, academy, credential, granted, trained, semester, principal`),
+    punkte, note, befriedigend, dguv, qualification, assessed, assessment, exam, passed,
+    attended, competent, candidate, results, awareness, *prüfung*, *schulung*, seminar*, *kurs,
+    teilnahme, teilnehmer*, gültig bis, ausbilder*, schulleit*, *bescheinig*, *zertifikat,
+    befähigung, berechtigt, inhalte, theorie, certificate, certify, certifies, completed,
+    learner, bachelor, diploma, chancellor, course, training, instructor, trainer, assessor,
+    examination, grade, valid until, expiry, expires, expiration, licence, license, certified,
+    certification, earned, requirements, halbjahr, klasse, mathematik, ausreichend, mathematics,
+    pupil, merit, distinction, abgelegt, completing, modul, module, *workshop, kolloquium,
+    *akademie, *kammer, tutor, theory, unterweisende*, academy, credential, granted, trained,
+    semester, principal, *zeugnis, operator, bediener*`),
 };
 
 /** A heading belongs to the first entry that matches it, and the first entry wins a tie. */

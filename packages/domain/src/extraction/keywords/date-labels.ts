@@ -4,7 +4,11 @@ export const BIRTH_LABELS = defineKeywords(`
   geboren, geb, gebdatum, geb datum, geb dat, geb tag, geburtsdatum, geburtsdat, geburtstag,
   geburtsdaten, geburtsjahr, geburt, geburtsdatum und ort, geburtsdatum ort,
   geburtsort und datum, geburtstag und ort, born, birth, birthdate, birth date, birthday, d o b,
-  date of birth, date de naissance`);
+  date of birth, date de naissance, jahrgang, jg, year of birth, né le, née le, nascita, nato il,
+  nata il, nacimiento, nascimento, geboortedatum, data urodzenia, data nașterii, datum rođenja,
+  doğum tarihi`);
+
+export const AGE_LABELS = defineKeywords('alter, lebensalter, age, aged');
 
 /** What a label says about the date next to it. The first matching entry takes precedence. */
 export const DATE_LABELS = [
@@ -78,8 +82,8 @@ export const DATE_LABELS = [
   {
     role: 'dateField',
     labels: defineKeywords(`
-      datum, druckdatum, gedruckt, zahltag, auszahlungsdatum, date, dated, signed, printed, paid,
-      pay day, last updated, überwiesen, ausgezahlt`),
+      datum, tagesdatum, druckdatum, gedruckt, zahltag, auszahlungsdatum, date, dated, signed,
+      printed, paid, pay day, last updated, überwiesen, ausgezahlt`),
   },
 ] as const;
 
@@ -102,6 +106,8 @@ export const VALIDITY_WORDS = defineKeywords(`
   erneuer*, nächste, wiederholen, valid, validity, expires, expire, renew*, refresher, revalidat*,
   recertif*, requalif*, in effect, in force, current, laufzeit, aktualisier*, good for, lapse*,
   retrain*, fällig`);
+
+export const POINT_IN_TIME_WORDS = defineKeywords('am, im, den, on, in, the, this');
 
 export const PREPOSITIONS = defineKeywords(`
   vom, bis, zum, seit, dem, ab, from, to, until, since, of, and`);

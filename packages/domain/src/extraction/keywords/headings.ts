@@ -2,9 +2,9 @@ import { defineKeywords } from '../text/keywords';
 
 /** Words that show that a line mentions a document instead of naming its own. */
 export const MENTION_WORDS = defineKeywords(`
-  nur, verbindung, mit, durch, per, oder, vorlage, vorgelegt, ausgewiesen, geprüft, identität, legitimation,
-  kopie, anlage*, klasse, bitte, diese*, ist, wird, hat, only, with, by, or, checked, verified,
-  enclosed, full, clean, please, this, is, has, your, our, safety passport, training passport`);
+  nur, verbindung, mit, durch, per, oder, vorlage, vorgelegt, ausgewiesen, geprüft, identität,
+  legitimation, kopie, anlage*, klasse, bitte, diese*, ist, wird, hat, only, with, by, or,
+  checked, verified, enclosed, full, clean, please, this, is, has, your, our`);
 
 /** After a heading keyword, these words make it the label of a number. */
 export const NUMBER_LABELS = defineKeywords('nr, nummer, no, number, id, code, date, holder');
@@ -16,7 +16,21 @@ export const GENERIC_HEADING_WORDS = defineKeywords(`
   qualifikationsnachweis, befähigungsnachweis, certificate, of, attendance, completion,
   training, achievement, participation, competence`);
 
+/** A line that starts with one of these words continues the heading above it. */
+export const HEADING_CONNECTORS = defineKeywords('über, für, zum, zur, of, in, for');
+
 /** Labels of the field in which a certificate records how its holder was identified. */
 export const ID_CHECK_LABELS = defineKeywords(`
   legitimation, identität, identitätsnachweis, ausweisart, ausweisdokument, ausgewiesen,
   identification, identity, id`);
+
+/** Beside "Führerschein" or "passport", these words show a training record. */
+export const TRAINING_CARD_WORDS = defineKeywords(`
+  *stapler*, flurförder*, *kran, *krane, *bühne*, *maschine*, computer*, safety, training, skills`);
+
+/** Headings that no private document has, so that private wording below them is their subject. */
+export const DECISIVE_HEADINGS = defineKeywords(`
+  *zertifikat, teilnahme*, schulungs*, fortbildungs*, weiterbildungs*, kursbe*, prüfungszeugnis,
+  abschlusszeugnis, arbeitszeugnis, dienstzeugnis, zwischenzeugnis, ausbildungszeugnis,
+  praktikumszeugnis, *lebenslauf, of attendance, of completion, of participation, of achievement,
+  of proficiency, of competence, of training, training certificate, curriculum vitae`);

@@ -1,17 +1,18 @@
 import { defineKeywords } from '../text/keywords';
 
 export const LEGAL_FORMS = defineKeywords(`
-  gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e.u, e. u,
-  e kfm, partg, mbb, aör, kdör, & co, & söhne, & sohn, & partner, ltd, limited, plc, llp, llc,
-  inc, incorporated, corp, cic, & sons, & partners, & associates, pty, b v, n v, aps, a/s, s.a,
-  sarl, s.p.a, s.r.l, dac, oy, & kollegen, ab, asa, lp, pte, s.l, s.r.o, z o.o`);
+  gmbh, ggmbh, mbh, ges m b h, m b h, ag, kg, kgaa, ohg, og, gbr, ug, se, eg, e v, e k, e.u,
+  e. u, e kfm, partg, mbb, aör, kdör, & co, & söhne, & sohn, & partner, ltd, limited, plc, llp,
+  llc, inc, incorporated, corp, cic, & sons, & partners, & associates, pty, b v, n v, aps, a/s,
+  s.a, sarl, s.p.a, s.r.l, dac, oy, & kollegen, ab, asa, lp, pte, s.l, s.r.o, z o.o, d.o.o,
+  l.l.c, s.a.s, kft, a.ş, lda, pvt, gag`);
 
 /** Kinds of authorities, schools and associations. */
 export const INSTITUTION_WORDS = defineKeywords(`
   *akademie, *schule, *schulen, *gymnasium, *kolleg, *universität, *institut, *anstalt, *zentrum,
   *centrum, *kammer, ihk, hwk, *innung, *handwerkerschaft, *verband, *verein, *gesellschaft,
-  *genossenschaft, *stiftung, *bildungswerk, *bildungsstätte, *bund, *feuerwehr, unfallkasse, vhs,
-  amt, *samt, *ramt, *eamt, *tamt, *lamt, *behörde, *ministerium*, *verwaltung, *präsidium,
+  *genossenschaft, *stiftung, *bildungswerk, *bildungsstätte, *bund, *feuerwehr, unfallkasse,
+  vhs, amt, *samt, *ramt, *eamt, *tamt, *lamt, *behörde, *ministerium*, *verwaltung, *präsidium,
   *regierung, *direktion, *hauptmannschaft, magistrat, *agentur, stadt, *hauptstadt, hansestadt,
   *gemeinde, landkreis, kreis, kanton, *klinik, *kliniken, *klinikum, *krankenhaus, *spital,
   academy, school, college, university, polytechnic, institute, institution, centre, center,
@@ -19,13 +20,15 @@ export const INSTITUTION_WORDS = defineKeywords(`
   agency, administration, ministry, department of, department for, office, bureau, trust, guild,
   guilds, health department, ambulance, hospital, clinic, city of, county of, registry,
   *schulungsstätte, konservatorium, *bücherei, *bibliothek, museum, bezirk, senat, conservatoire,
-  library, infirmary, hospice, fire service, rescue service, corporation, *rettung`);
+  library, infirmary, hospice, fire service, rescue service, corporation, *rettung, *fonds,
+  departement, finanzamt, *konferenz, zentralstelle, *krankenkasse, government of,
+  *rentenversicherung, iv stelle`);
 
 /** National bodies, whose names are complete without a place or a legal form. */
 export const NAMED_INSTITUTIONS = defineKeywords(`
   rotes kreuz, johanniter*, malteser*, samariter*, drk, brk, asb, dlrg, slrg, wasserwacht, tüv,
-  dekra, wifi, bfi, suva, slv, refa, bundeswehr, sozialministeriumservice, red cross, dvla,
-  dvsa, hmpo, uscis, nhs, citb, nebosh, iosh, rlss`);
+  dekra, wifi, bfi, suva, slv, refa, bundeswehr, sozialministeriumservice, red cross, dvla, dvsa,
+  hmpo, uscis, nhs, citb, nebosh, iosh, rlss, ipaf, irata, fisat, ecitb, cscs, hmrc, hm revenue`);
 
 /** Words that suggest a business when its name has no legal form. */
 export const BUSINESS_WORDS = defineKeywords(`
@@ -35,53 +38,19 @@ export const BUSINESS_WORDS = defineKeywords(`
   consulting, consultancy, consultants, care, partners, engineering, logistics, industries,
   technologies, construction, manufacturing, healthcare, surgery, garage, salon, bakery, farm,
   kita, kindergarten, learning, safety, studio, stores, *seminare, *service, *salon, *handel,
-  *handlung, *park, *labor, *beratung, *station, *transporte, *reinigung, *pflege, *stift,
-  *tagesstätte, gasthaus, gaststätte, elektro, ingenieure, architekten, *anwälte, ristorante,
-  pizzeria, network, supply, supplies, compliance, foods, motors, transport, haulage, energy,
-  media, labs, laboratories, software, recruitment, staffing, practice, pharmacy, nursery, inn,
-  lodge, kitchen, catering, contractors, builders, joinery, roofing, plumbing, electrical,
-  solicitors, accountants, architects, associates, holdings, enterprises, international, works,
-  shop, store, partnership, rentals, hire, pflegeheim, altenheim, seniorenheim, kinderheim,
-  wohnheim, tierheim, *gasthof, supermarkt, baumarkt`);
+  *handlung, *labor, *beratung, *station, *transporte, *reinigung, *pflege, *stift, *tagesstätte,
+  gasthaus, gaststätte, elektro, ingenieure, architekten, *anwälte, ristorante, pizzeria,
+  network, supply, supplies, compliance, foods, motors, transport, haulage, energy, media, labs,
+  laboratories, software, recruitment, staffing, practice, pharmacy, nursery, inn, lodge,
+  kitchen, catering, contractors, builders, joinery, roofing, plumbing, electrical, solicitors,
+  accountants, architects, associates, holdings, enterprises, international, works, shop, store,
+  partnership, rentals, hire, pflegeheim, altenheim, seniorenheim, kinderheim, wohnheim,
+  tierheim, *gasthof, supermarkt, baumarkt, bildung, *schulungen, coaching`);
 
 /** Everyday words that end like an entry of `INSTITUTION_WORDS`. */
 export const FALSE_INSTITUTION_WORDS = defineKeywords(`
   *gesamt, eidgenossenschaft, board of trustees, board of regents, board of directors, ehrenamt,
   registered office, head office, ms office, microsoft office`);
-
-export const ISSUER_LABELS = defineKeywords(`
-  aussteller, ausgestellt von, ausgestellt durch, ausstellende stelle, *behörde,
-  ermächtigte stelle, ermächtigten stelle, ausbildungsstelle, ausbildungsstätte, *bildungsträger,
-  lehrgangsträger, schulungsträger, *veranstalter, organisator, *anbieter, prüfstelle,
-  durchgeführt von, durchgeführt durch, issuer, issued by, issuing authority, autorite,
-  ausstellende behörde, issuing body, issuing organi*, authority, awarded by, awarding body,
-  certified by, certification body, examining body, provider, provided by, delivered by,
-  conducted by, presented by, offered by, organised by, organized by, on behalf of, given at, 4c,
-  *zertifizierungsstelle, property of, trained by, assessed by, ausgebildet durch,
-  ausgebildet von, ausfertigende stelle, *einrichtung, träger, awarding organi*, training organi*,
-  certifying body, institution, organiser, organizer, run by, hosted by, granted by, conferred by,
-  verliehen von, verliehen durch, veranstaltet von, ausstellungsbehörde, prüfungsinstitut`);
-
-/** They introduce the issuer of a pay slip or a reference, but a third party on a certificate. */
-export const EMPLOYER_LABELS = defineKeywords(`
-  arbeitgeber*, dienstgeber*, firma, *betrieb, unternehmen, beschäftigt bei, mitarbeiter der,
-  mitarbeiterin der, employer, employer name, company, company name, nominated by, entsandt*,
-  employed by, employed at, employed with, employee of, tätig für, tätig bei, angestellt bei,
-  beschäftigungsstelle, worked at, worked for, works at, works for, volunteered at, employment of,
-  sponsor`);
-
-export const THIRD_PARTY_LABELS = defineKeywords(`
-  kostenträger, *versicherungsträger, auftraggeber, anerkannt*, akkreditiert*, zugelassen*,
-  ermächtigt, gefördert, mitglied, *kasse, bank, bankverbindung, iban, finanzamt, amtsgericht,
-  registergericht, *verlag, bestell nr, vordruck, steuerberat*, steuerkanzlei, erstellt durch,
-  erstellt mit, haftend*, komplementär*, c/o, unternehmen der, tochter*, part of, subsidiary,
-  customer, accrediting, previously, dienststelle, einsatzstelle, einsatzort, kunde,
-  *veranstaltungsort, schulungsort, lehrgangsort, kursort, geburtsort, approved, accredited,
-  regulated, recognised, recognized, endorsed, authorised by, authorized by, licensed by, funded,
-  sponsored, member of, client, venue, location, held at, place of birth, tax office, pension,
-  zertifiziert, *konto, vorlage, requested by, im auftrag der, auftrag von, kooperation,
-  zusammenarbeit, association with, im hause, kunden, krankenversicherung, partnership with,
-  student*, schüler*`);
 
 /** A phrase with one of these words names a person's function or a part of an organisation. */
 export const ROLE_WORDS = defineKeywords(`
@@ -92,7 +61,7 @@ export const ROLE_WORDS = defineKeywords(`
   principal, registrar, chancellor, examiner, ausbilder, ausbilderin, prüfer, prüferin, officer,
   instructor, trainer, assessor, supervisor, coordinator, secretary, signature, stamp, seal,
   faculty, name, nr, no, number, seite, page, geschäftsführung, human resources, personalwesen,
-  evaluator, tutor, dozent*, referent*`);
+  evaluator, tutor, dozent*, referent*, hr, level`);
 
 export const STATE_NAMES = defineKeywords(`
   bundesrepublik, republik, eidgenossenschaft, land, freistaat, europäische union, republic,
@@ -100,27 +69,15 @@ export const STATE_NAMES = defineKeywords(`
   brandenburg, hessen, vorpommern, *sachsen, westfalen, rheinland pfalz, saarland, holstein,
   thüringen`);
 
-export const CLOSING_PHRASES = defineKeywords(`
-  grüße*, gruß, hochachtungsvoll, sincerely, faithfully, regards`);
-
 /** Lower-case words that can be part of a name. */
 export const NAME_CONNECTORS = defineKeywords(`
-  für, von, und, der, des, am, an, im, zu, zur, zum, of, for, and, the, upon, med, dent`);
+  für, von, und, der, des, am, an, im, zu, zur, zum, of, for, and, the, upon, med, dent,
+  angewandte, berufliche`);
 
 /** Capitalised words that precede a name without being part of it. */
 export const LEADING_WORDS = defineKeywords(`
   die, der, das, den, dem, ihr, ihre, unser, unsere, firma, fa, bei, für, wir, zwischen, between,
-  at, for, by, from, we, dein, team, vom`);
-
-/** The subject of these verbs is the issuer. */
-export const CERTIFYING_VERBS = defineKeywords(`
-  bescheinigt, bestätigt, verleiht, erteilt, ist ein, ist eine, hereby, certifies, confirms,
-  confers, awards, has conferred, has confirmed, is a, is an, is pleased, hat herrn, hat frau,
-  erklärt, gratuliert, beurkundet, has awarded, congratulates, declares, recognises, recognizes`);
-
-export const GREETINGS = defineKeywords('sehr geehrte*, guten tag, dear');
-
-export const REGISTRY_LABELS = defineKeywords('standesamt, zivilstandsamt');
+  at, for, by, from, we, dein, team, vom, dies, diese, dieser, dieses, hiermit, es, this, it`);
 
 /** A phrase that starts with one of these words only contains a name, as "Member of the …" does. */
 export const PHRASE_START_WORDS = defineKeywords(`
@@ -130,24 +87,7 @@ export const PHRASE_START_WORDS = defineKeywords(`
 export const STREET_WORDS = defineKeywords(`
   *straße, *str, *weg, *platz, *gasse, *allee, street, road, lane, avenue, row, drive`);
 
-/** A name that follows one of these words in its line is that of the holder or their employer. */
-export const HOLDER_LABELS = defineKeywords(`
-  teilnehmer*, geb, geboren, participant, candidate, delegate, awarded to, presented to,
-  congratulations, certify that, born, certifies that, confirm that, confirms that`);
-
-/** They label the issuer when they stand alone, and are part of a name otherwise. */
-export const TRAINING_CENTRE_LABELS = defineKeywords(`
-  schulungszentrum, ausbildungszentrum, bildungsstätte, training centre, training center`);
-
-export const ADDRESSEE_WORDS = defineKeywords('herr, herrn, frau, mr, mrs, ms, miss');
-
 /** A department, or the town that runs a school, is the issuer only where no other is named. */
 export const SECONDARY_BODY_WORDS = defineKeywords(`
   department, school of, office of, lehrstuhl, landesverband, regionalverband, kreisverband,
   ortsverein, bezirksverband, freie, stadt, landkreis, kanton`);
-
-/** The subject of these verbs is the holder of a certificate. */
-export const HOLDER_VERBS = defineKeywords(`
-  hat am, hat an, hat vom, hat in, hat die, hat den, hat erfolgreich, wurde, nahm, besuchte,
-  absolvierte, has successfully, has completed, has attended, has passed, has met, has been,
-  has achieved, attended, completed, successfully, passed, who`);

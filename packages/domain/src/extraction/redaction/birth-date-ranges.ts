@@ -4,11 +4,17 @@ import { findDates } from '../dates/find-dates';
 import { BIRTH_LABELS } from '../keywords/date-labels';
 import { findLineBelow } from '../layout/neighbours';
 import type { LineRange, TextLine } from '../layout/text-lines';
+import { joinSequence } from '../text/patterns';
+import { findAgeRanges } from './age-ranges';
 import { findFieldValues, findPatternRanges } from './line-ranges';
 
 /** A value that starts with a digit, however garbled: `23.O8.l9g4`, `3. Mal 1988` or `1988`. */
-const GARBLED_DATE_PATTERN =
-  /(?<=^[ .:]*(?:am |on |in )?)[^\s.:(]*\d\S*(?:(?: [a-z]{3,9}\.?)? \S*\d\S*){0,2}(?<![,;)])/;
+const GARBLED_DATE_PATTERN = joinSequence([
+  /(?<=^[ .:]*)[^\s.:(]*\d\S*/,
+  // Up to two more words with a digit, each of which can follow a month name.
+  /(?:(?: [a-z]{3,9}\.?)? \S*\d\S*){0,2}/,
+  /(?<![,;)])/,
+]);
 
 function splitWrappedMention({ line, startIndex, endIndex }: DateMention): LineRange[] {
   const lineLength = line.text.length;
@@ -21,11 +27,9 @@ function splitWrappedMention({ line, startIndex, endIndex }: DateMention): LineR
 
 /** Matches the date without separators, as pay slips and social insurance numbers contain it. */
 function createCompactPattern(date: CalendarDate): RegExp {
-  const [year, month, day] = [
-    `(?:${date.slice(0, 2)})?${date.slice(2, 4)}`,
-    date.slice(5, 7),
-    date.slice(8),
-  ];
+  const year = `(?:${date.slice(0, 2)})?${date.slice(2, 4)}`;
+  const month = date.slice(5, 7);
+  const day = date.slice(8);
   const orders = [
     [day, month, year],
     [year, month, day],
@@ -57,7 +61,7 @@ function findUnreadableValues(
     .filter(({ line }) => !readLines.has(line));
 }
 
-/** Returns each value that is labelled as a birth date or equals one of `birthDates`. */
+/** Returns each age, and each value that is labelled as a birth date or equals one of `birthDates`. */
 export function findBirthDateRanges(
   lines: readonly TextLine[],
   mentions: readonly DateMention[],
@@ -69,6 +73,7 @@ export function findBirthDateRanges(
       .filter(({ role, date }) => role === 'birth' || birthDates.includes(date))
       .flatMap(splitWrappedMention),
     ...findUnreadableValues(lines, mentions),
+    ...lines.flatMap(findAgeRanges),
     ...lines.flatMap((line) => [
       ...birthDates.flatMap((birthDate) => findSpellings(line, birthDate)),
       ...compactPatterns.flatMap((pattern) => findPatternRanges(line, pattern)),

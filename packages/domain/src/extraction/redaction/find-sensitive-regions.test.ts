@@ -21,7 +21,19 @@ describe('birth date regions', () => {
       ['3. Mai', '1988'],
     ],
     [['geb. am 03.0S.l9B8 in Köln'], ['03.0S.l9B8']],
+    [['geboren am\t03.05.1988', 'am 20.07.2021 mündlich belehrt wurde.'], ['03.05.1988']],
     [['Geburtsjahr: 1988'], ['1988']],
+    [['Anna Roth (Jg. 1988)'], ['1988']],
+    [['Anna Roth, *1988 in Köln'], ['1988']],
+    [['Ich wurde 1988 in Köln geboren.'], ['1988']],
+    [['03.0S.l9B8', 'Geburtsdatum'], ['03.0S.l9B8']],
+    [['Geburtsdatum (TT.MM.JJJJ)\t03.0S.l9B8'], ['03.0S.l9B8']],
+    [['Versicherungsnummer 12 030588 R 514'], ['030588']],
+    [['SV-Nr.: 4471 030588'], ['030588']],
+    [['Alter\t38 Jahre'], ['38 Jahre']],
+    [['Leeds · Age: 38 · British'], ['38']],
+    [['Ich bin 38 Jahre alt und habe 12 Jahre Erfahrung.'], ['38 Jahre']],
+    [['* 2016 - 2018 Hubwerk GmbH'], []],
     [['Anna Roth, geb. Maas', 'Köln, 04.07.2022'], []],
   ])('of %j are %j without a birth date in the profile', (rows, expected) => {
     expect(findTexts('birthDate', rows, null)).toEqual(expected);
@@ -56,6 +68,10 @@ describe('gender regions', () => {
     [['Geschlecht: divers'], ['divers']],
     [['Geschlecht\tweiblich'], ['weiblich']],
     [['Sex/Sexe (5)', 'F'], ['F']],
+    [['Sex/Sexe F'], ['F']],
+    [['Sex (M/F)\tF'], ['F']],
+    [['w', 'Geschlecht'], ['w']],
+    [['Asha Rao, D/o Vikram Rao'], ['D/o']],
     [['Sehr geehrte Damen und Herren', 'Fraunhofer', 'MS Office', 'Fr. 250'], []],
   ])('of %j are %j', (rows, expected) => {
     expect(findTexts('gender', rows, null)).toEqual(expected);

@@ -1,20 +1,35 @@
+import { GENDER_LABELS, GENDER_WORDS, MICROSOFT_PRODUCTS } from '../keywords/gender';
 import type { LineRange, TextLine } from '../layout/text-lines';
-import { GENDER_LABELS, GENDER_WORDS } from '../keywords/gender';
+import { joinAlternatives, joinSequence } from '../text/patterns';
 import { findFieldValues, findPatternRanges } from './line-ranges';
 
-/** Abbreviations that have other meanings unless a name follows: `MS Office`, `Fr. 250`. */
-const ABBREVIATED_SALUTATION_PATTERN =
-  /\b(?:Ms\b\.?|(?:Miss|MISS|[HF]r\.|MS\.?)(?= [A-ZÀ-Þ]|$)(?! (?:Office|OFFICE|Word|WORD|Excel|EXCEL|Power|Outlook|Project|Teams|Access|Windows|SQL|Dynamics)))/g;
-const MACHINE_READABLE_SEX_PATTERN = /(?<=\d{7})[MFX](?=\d{7})/g;
-const GENDER_VALUE_PATTERN =
-  /(?<![a-z\d'])(?:[mwfdx]|divers|diverse|inter|offen|other|mann|man|woman|boy|girl)(?![a-z\d])/;
+const ABBREVIATION_PATTERN = joinAlternatives(
+  [
+    /\bMs\b\.?/,
+    // These have other meanings unless a name follows: `Fr. 250`.
+    /\b(?:Miss|MISS|[HF]r\.|MS\.?)(?= [A-ZÀ-Þ]|$)/,
+    // "Son of", "daughter of" and "wife of" in South Asian documents.
+    /\b[SDW]\/[oO]\b/,
+    // The sex between the dates of a machine-readable zone.
+    /(?<=\d{7} ?)[MFX](?= ?\d{7})/,
+  ],
+  'g',
+);
+
+const GENDER_VALUE_PATTERN = joinSequence([
+  /(?<![a-z\d'])/,
+  /[mwfdx]|divers|diverse|inter|offen|other|mann|man|woman|boy|girl/,
+  /(?![a-z\d])/,
+]);
 
 /** Returns each salutation in `line`, and the value of each gender field that it labels. */
 export function findGenderRanges(line: TextLine): LineRange[] {
+  const abbreviations = findPatternRanges(line, ABBREVIATION_PATTERN).filter(
+    ({ endIndex }) => !MICROSOFT_PRODUCTS.hasMatchAtStart(line.foldedText.slice(endIndex + 1)),
+  );
   return [
     ...GENDER_WORDS.findMatches(line.foldedText).map((range) => ({ ...range, line })),
-    ...findPatternRanges(line, ABBREVIATED_SALUTATION_PATTERN),
-    ...findPatternRanges(line, MACHINE_READABLE_SEX_PATTERN),
+    ...abbreviations,
     ...findFieldValues(line, GENDER_LABELS, GENDER_VALUE_PATTERN),
   ];
 }

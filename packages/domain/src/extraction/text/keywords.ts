@@ -1,11 +1,13 @@
 import { foldText } from './fold-text';
-import type { TextRange } from './ranges';
+import { getMatchRange, type TextRange } from './ranges';
 
 /** Each method takes the result of `foldText`. */
 export interface Keywords {
   hasMatch(foldedText: string): boolean;
   hasMatchAtStart(foldedText: string): boolean;
   hasMatchAtEnd(foldedText: string): boolean;
+  /** Whether the text has a keyword, and no letter outside its keywords. */
+  hasOnlyMatches(foldedText: string): boolean;
   findMatches(foldedText: string): TextRange[];
   countDistinctMatches(foldedText: string): number;
   removeMatches(foldedText: string): string;
@@ -13,10 +15,10 @@ export interface Keywords {
 
 /** What a character of a keyword can become through transliteration or an OCR error. */
 const CHARACTER_PATTERNS: Record<string, string> = {
-  ä: '(?:ae?|i[ai]?|[de4])',
-  ö: '(?:oe?|[de6])',
-  ü: '(?:u[ei]?|[fhijlt]{1,2})',
-  ß: '(?:ß|ss|f?b)',
+  ä: '(?:ae|ia|ii|[aide4])',
+  ö: '(?:oe|[ode6])',
+  ü: '(?:ue|ui|u|[fhijlt]{1,2})',
+  ß: '(?:ß|ss|fb|b)',
   i: '[il1]',
   l: '[il1]',
   m: '(?:m|rn)',
@@ -28,15 +30,17 @@ const CHARACTER_PATTERNS: Record<string, string> = {
   '*': '',
 };
 
-function createAlternatives(keywords: string[]): string {
-  const sources = keywords.map((keyword) => {
-    const source = keyword.replace(
-      /./g,
-      (letter) => CHARACTER_PATTERNS[letter] ?? foldText(letter),
-    );
-    return keyword.endsWith('*') ? source : `${source}(?![a-zß])`;
-  });
-  return sources.length > 0 ? sources.join('|') : '(?!)';
+const WORD_START = '(?<![a-zß])';
+const WORD_END = '(?![a-zß])';
+const NO_MATCH = '(?!)';
+
+function compileKeyword(keyword: string): string {
+  const source = keyword.replace(/./g, (letter) => CHARACTER_PATTERNS[letter] ?? foldText(letter));
+  return keyword.endsWith('*') ? source : source + WORD_END;
+}
+
+function compileAlternatives(keywords: string[]): string {
+  return keywords.map(compileKeyword).join('|') || NO_MATCH;
 }
 
 function compileTable(table: string): RegExp {
@@ -44,9 +48,9 @@ function compileTable(table: string): RegExp {
     .split(',')
     .map((keyword) => keyword.trim().replace(/\s+/g, ' '))
     .sort((left, right) => right.length - left.length);
-  const wordStarts = createAlternatives(keywords.filter((keyword) => !keyword.startsWith('*')));
-  const wordParts = createAlternatives(keywords.filter((keyword) => keyword.startsWith('*')));
-  return new RegExp(`(?<![a-zß])(?:${wordStarts})|${wordParts}`, 'g');
+  const wordStarts = compileAlternatives(keywords.filter((keyword) => !keyword.startsWith('*')));
+  const wordParts = compileAlternatives(keywords.filter((keyword) => keyword.startsWith('*')));
+  return new RegExp(`${WORD_START}(?:${wordStarts})|${wordParts}`, 'g');
 }
 
 /**
@@ -57,22 +61,28 @@ export function defineKeywords(table: string): Keywords {
   let pattern: RegExp | undefined;
   // Compiled on first use, so that the tables do not delay the start of the app.
   const getPattern = () => (pattern ??= compileTable(table));
+  const hasMatch = (foldedText: string) => foldedText.search(getPattern()) !== -1;
+  const removeMatches = (foldedText: string) => foldedText.replace(getPattern(), '');
 
   function findMatches(foldedText: string): TextRange[] {
     const ranges: TextRange[] = [];
     // `matchAll` would copy the compiled pattern on each call.
-    for (let match; (match = getPattern().exec(foldedText));) {
-      ranges.push({ startIndex: match.index, endIndex: match.index + match[0].length });
+    let match = getPattern().exec(foldedText);
+    while (match) {
+      ranges.push(getMatchRange(match));
+      match = getPattern().exec(foldedText);
     }
     return ranges;
   }
 
   return {
-    findMatches,
-    hasMatch: (foldedText) => foldedText.search(getPattern()) !== -1,
+    hasMatch,
     hasMatchAtStart: (foldedText) => foldedText.search(getPattern()) === 0,
     hasMatchAtEnd: (foldedText) => findMatches(foldedText).at(-1)?.endIndex === foldedText.length,
+    hasOnlyMatches: (foldedText) =>
+      hasMatch(foldedText) && !/[a-zß]/.test(removeMatches(foldedText)),
+    findMatches,
     countDistinctMatches: (foldedText) => new Set(foldedText.match(getPattern())).size,
-    removeMatches: (foldedText) => foldedText.replace(getPattern(), ''),
+    removeMatches,
   };
 }

@@ -3,6 +3,10 @@ export interface TextRange {
   endIndex: number;
 }
 
+export function getMatchRange(match: RegExpExecArray): TextRange {
+  return { startIndex: match.index, endIndex: match.index + match[0].length };
+}
+
 export function hasOverlap(range: TextRange, others: readonly TextRange[]): boolean {
   return others.some(
     (other) => other.startIndex < range.endIndex && range.startIndex < other.endIndex,

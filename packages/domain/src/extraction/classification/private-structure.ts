@@ -1,0 +1,37 @@
+import type { DocumentCategory } from '../../documents/document';
+import { INVOICE_TERMS, PAYSLIP } from '../keywords/payslips';
+import { joinFoldedText, type TextLine } from '../layout/text-lines';
+import { joinAlternatives } from '../text/patterns';
+import { isProse } from '../text/words';
+
+const MACHINE_READABLE_ZONE_PATTERN = joinAlternatives([
+  // The fillers around the given names, `roth<<anna<<<`. OCR also reads `<<` as `«`.
+  /[a-z\d](?:<<|«)[a-z\d<« ]*[<«]{2}/,
+  // The birth date, the sex and the expiry date.
+  /\d{7}[mfx<]\d{7}/,
+]);
+
+const AMOUNT_PATTERN = joinAlternatives([
+  // At least 100 with cents, which no grade is: `1.204,50`.
+  /\d{3}[.,] ?\d\d(?![.,/]?\d)/,
+  // Whole thousands: `48.900`, `78'650`, or `420 000` on its own.
+  /\d[.,']\d{3}$|^\d{1,3} \d{3}$/,
+  /[$£€] ?\d|\d ?€/,
+]);
+
+const MIN_PAY_AMOUNT_COUNT = 3;
+
+/** Counts the lines outside sentences that state an amount of money. Those of an invoice are not pay. */
+export function countPayAmounts(lines: readonly TextLine[]): number {
+  if (INVOICE_TERMS.hasMatch(joinFoldedText(lines))) return 0;
+  return lines.filter(({ text }) => AMOUNT_PATTERN.test(text) && !isProse(text)).length;
+}
+
+/** Finds what makes a document private whatever its heading and its other wording say. */
+export function findPrivateStructure(lines: readonly TextLine[]): DocumentCategory | undefined {
+  const foldedText = joinFoldedText(lines);
+  if (MACHINE_READABLE_ZONE_PATTERN.test(foldedText)) return 'id';
+  const hasPayTable =
+    countPayAmounts(lines) >= MIN_PAY_AMOUNT_COUNT && PAYSLIP.strongTerms.hasMatch(foldedText);
+  return hasPayTable ? 'payslip' : undefined;
+}
