@@ -8,6 +8,9 @@ import { useAppSelector } from '../../../store/store';
 import { useToday } from '../../../ui/form/use-today';
 import { detectSensitiveData, type Detection, type DetectionOptions } from './sensitive-data';
 
+/** Each state update renders the check of all documents again, so results are stored in batches. */
+const FILE_BATCH_SIZE = 25;
+
 function useDetectionOptions(): DetectionOptions {
   const referenceDate = useToday();
   const birthDate = useAppSelector((state) => selectProfile(state).birthDate);
@@ -29,21 +32,34 @@ export function useDetections(documents: VaultDocument[]): ReadonlyMap<string | 
     () => new Map<string | null, Detection>([[null, detectSensitiveData([], options)]]),
   );
 
-  const hasDetection = useEffectEvent((fileSha256: string) => detections.has(fileSha256));
   const analyzeFile = useEffectEvent(async (fileSha256: string) => {
     const pages = await readRecognizedPages(connection, fileSha256).catch(() => null);
-    const detection = detectSensitiveData(pages ?? [], options);
-    setDetections((previous) => new Map(previous).set(fileSha256, detection));
+    return detectSensitiveData(pages ?? [], options);
+  });
+  const listMissingFiles = useEffectEvent(() => {
+    const fileSha256s = new Set(documents.flatMap(({ fileSha256 }) => fileSha256 ?? []));
+    return [...fileSha256s].filter((fileSha256) => !detections.has(fileSha256));
   });
 
-  useEffect(() => indexer.onFileIndexed((fileSha256) => void analyzeFile(fileSha256)), [indexer]);
+  useEffect(() => {
+    async function analyzeIndexedFile(fileSha256: string): Promise<void> {
+      const detection = await analyzeFile(fileSha256);
+      setDetections((previous) => new Map(previous).set(fileSha256, detection));
+    }
+    return indexer.onFileIndexed((fileSha256) => void analyzeIndexedFile(fileSha256));
+  }, [indexer]);
 
   useEffect(() => {
     const controller = new AbortController();
     async function analyzeMissingFiles(): Promise<void> {
-      for (const { fileSha256 } of documents) {
-        if (controller.signal.aborted) return;
-        if (fileSha256 !== null && !hasDetection(fileSha256)) await analyzeFile(fileSha256);
+      const queue = listMissingFiles();
+      while (queue.length > 0 && !controller.signal.aborted) {
+        const batch = new Map<string, Detection>();
+        for (const fileSha256 of queue.splice(0, FILE_BATCH_SIZE)) {
+          batch.set(fileSha256, await analyzeFile(fileSha256));
+        }
+        // `previous` takes precedence, because a file can have been indexed during the batch.
+        setDetections((previous) => new Map([...batch, ...previous]));
       }
     }
     void analyzeMissingFiles();
