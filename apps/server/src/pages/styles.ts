@@ -72,10 +72,10 @@ const CONTROL_STYLES = `
   .button, li a { text-decoration: none; }
   .primary, #profile .tab { border-color: var(--accent); color: var(--on-accent); background: var(--accent); }
   .danger { --accent: var(--danger); }
-  li a { padding: 13px 12px; border-radius: 6px; font-size: 0.875rem; }
+  li a { padding: 13px 12px; font-size: 0.875rem; }
   li div + a::after { content: ''; position: absolute; inset: 0; }
   li a + a { z-index: 1; }
-  li a:hover { background: var(--tab); }
+  li a:hover { text-decoration: underline; }
   a:active, button:active { opacity: 0.7; }
   input, textarea { display: block; width: 100%; margin: 4px 0; color: inherit; }
   [inputmode=numeric] { font-size: 1.25rem; letter-spacing: 0.3em; }
@@ -83,7 +83,7 @@ const CONTROL_STYLES = `
   .error { color: var(--danger); }
   nav {
     position: sticky; top: 0; z-index: 2; display: flex; justify-content: space-between;
-    padding: 8px 0; background: var(--background);
+    flex-wrap: wrap; gap: 8px; padding: 8px 0; background: var(--background);
   }
 `;
 
