@@ -113,6 +113,17 @@ describe('category', () => {
     expect(fields.category).toBe('id');
   });
 
+  it('is id for a certificate that was copied together with the front of an identity card', () => {
+    const fields = extractFromRows([
+      '# Zertifikat',
+      'BUNDESREPUBLIK DEUTSCHLAND',
+      'PERSONALAUSWEIS',
+      'Vornamen\tStaatsangehörigkeit',
+    ]);
+
+    expect(fields.category).toBe('id');
+  });
+
   it("is payslip for an employer's letter with a table of pay", () => {
     const fields = extractFromRows([
       '# To whom it may concern',
@@ -133,6 +144,17 @@ describe('category', () => {
     ]);
 
     expect(fields.category).toBe('reference');
+  });
+
+  it('is other for a contract that states the pay', () => {
+    const fields = extractFromRows([
+      '# Arbeitsvertrag',
+      'Das Gehalt beträgt',
+      '3.400,00 € brutto',
+      'Die Auszahlung von Entgelt und Zulage erfolgt nach Abzug der Lohnsteuer.',
+    ]);
+
+    expect(fields.category).toBe('other');
   });
 
   it('is other for the invoice of a payroll course', () => {

@@ -3,13 +3,15 @@ import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import type { CategoryKeywords } from '../keywords/category-keywords';
 import { BIRTH_LABELS } from '../keywords/date-labels';
 import { DECISIVE_HEADINGS } from '../keywords/headings';
+import { IDENTITY_DOCUMENT } from '../keywords/identity-documents';
+import { PAYSLIP } from '../keywords/payslips';
 import { isLargeText, joinFoldedText, type TextLine } from '../layout/text-lines';
 import { rankByScore } from '../scoring';
 import { scoreContent } from './content-score';
 import { findHeadings, isProminent, type Heading } from './headings';
-import { findPrivateStructure } from './private-structure';
+import { countPayAmounts, findPrivateStructure } from './private-structure';
 
-const PRIVATE_KEYWORDS = CATEGORY_KEYWORDS.filter(({ category }) => isPrivateCategory(category));
+const PRIVATE_KEYWORDS = [PAYSLIP, IDENTITY_DOCUMENT];
 
 const DECISIVE_HEADING_SCORE = 14;
 const MAIN_HEADING_SCORE = 7;
@@ -24,21 +26,30 @@ const MIN_PRIVATE_SCORE_WITH_BIRTH_LABEL = 1;
 /** The content score from which a private category overrides that of a letter or of other pages. */
 const MIN_OVERRIDING_SCORE = 4;
 
+/** `false` where an identity card was copied onto the same page. */
+function isDecisive(mainHeading: Heading, headings: readonly Heading[]): boolean {
+  return (
+    isLargeText(mainHeading.line) &&
+    DECISIVE_HEADINGS.hasMatch(mainHeading.line.foldedText) &&
+    !headings.some(({ line }) => IDENTITY_DOCUMENT.headings.hasOnlyMatches(line.foldedText))
+  );
+}
+
 function scoreHeadings(category: DocumentCategory, headings: readonly Heading[]): number {
   const mainHeading = headings.find(isProminent);
   if (mainHeading?.category !== category) {
     return headings.some((heading) => heading.category === category) ? MINOR_HEADING_SCORE : 0;
   }
-  const { line } = mainHeading;
-  if (isLargeText(line) && DECISIVE_HEADINGS.hasMatch(line.foldedText)) {
-    return DECISIVE_HEADING_SCORE;
-  }
+  if (isDecisive(mainHeading, headings)) return DECISIVE_HEADING_SCORE;
   return category === 'certificate' ? CERTIFICATE_HEADING_SCORE : MAIN_HEADING_SCORE;
 }
 
 function findPrivateContent(lines: readonly TextLine[]): DocumentCategory | undefined {
-  const getScore = (keywords: CategoryKeywords) => scoreContent(keywords, lines);
-  return rankByScore(PRIVATE_KEYWORDS, getScore, MIN_OVERRIDING_SCORE)[0]?.category;
+  // Without amounts, the terms of a pay slip are also those of a contract.
+  if (countPayAmounts(lines) > 0 && scoreContent(PAYSLIP, lines) >= MIN_OVERRIDING_SCORE) {
+    return 'payslip';
+  }
+  return scoreContent(IDENTITY_DOCUMENT, lines) >= MIN_OVERRIDING_SCORE ? 'id' : undefined;
 }
 
 function findCategoryByScore(lines: readonly TextLine[]): DocumentCategory | null {
@@ -63,7 +74,7 @@ export function findCategory(lines: readonly TextLine[]): DocumentCategory | nul
 
 /** Returns the category of a page that is a pay slip or an identity document on its own. */
 export function findPrivatePageCategory(pageLines: readonly TextLine[]): DocumentCategory | null {
-  // The weak evidence that `findCategory` accepts is found on many an inner page.
+  // The weak evidence that `findCategory` accepts also occurs on inner pages of public documents.
   const evidentCategory =
     findPrivateStructure(pageLines) ??
     findPrivateContent(pageLines) ??

@@ -24,6 +24,7 @@ const LOWER_CASE_START_PATTERN = /^[a-zäöü]{3}/;
 const SENTENCE_END_PATTERN = /[a-z]{3}[.,]$| (?:to|that)$/;
 /** Matches the text after the label in `Passport: C01X00T47`. */
 const NUMBER_VALUE_PATTERN = /^ ?[:#] ?\S*\d/;
+const DATE_LABEL_PATTERN = /^date of | (?:expiry|issue) date\b/;
 
 function isPartOfSentence({ text, foldedText }: TextLine): boolean {
   const wordCount = getWords(foldedText).length;
@@ -35,12 +36,13 @@ function isPartOfSentence({ text, foldedText }: TextLine): boolean {
   );
 }
 
-/** True for `Passport No.`. */
-function isNumberLabel(foldedText: string, keyword: TextRange): boolean {
+/** True for `Passport No.` and `Date of award`. */
+function isFieldLabel(foldedText: string, keyword: TextRange): boolean {
   const textAfter = foldedText.slice(keyword.endIndex);
   return (
     NUMBER_LABELS.hasMatchAtStart(textAfter.replace(/^[ -]+/, '')) ||
-    NUMBER_VALUE_PATTERN.test(textAfter)
+    NUMBER_VALUE_PATTERN.test(textAfter) ||
+    DATE_LABEL_PATTERN.test(foldedText)
   );
 }
 
@@ -50,7 +52,7 @@ function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
   const keywords = CATEGORY_KEYWORDS.find(({ headings }) => headings.hasMatch(text));
   const match = keywords?.headings.findMatches(text)[0];
   if (!match || MENTION_WORDS.hasMatch(text.slice(0, match.startIndex))) return undefined;
-  if (isNumberLabel(text, match) && !isLargeText(line)) return undefined;
+  if (isFieldLabel(text, match) && !isLargeText(line)) return undefined;
   if (keywords.category !== 'id') return keywords.category;
 
   if (TRAINING_CARD_WORDS.hasMatch(text)) return 'certificate';

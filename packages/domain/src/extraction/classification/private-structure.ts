@@ -19,12 +19,14 @@ const AMOUNT_PATTERN = joinAlternatives([
   /[$£€] ?\d|\d ?€/,
 ]);
 
-const MIN_PAY_AMOUNT_COUNT = 3;
+/** A contract or a reference can state one amount on a line of its own. */
+const MIN_AMOUNT_COUNT = 2;
+const MIN_PAY_TABLE_AMOUNT_COUNT = 3;
 
-/** Counts the lines outside sentences that state an amount of money. Those of an invoice are not pay. */
+/** Counts the amounts of money outside sentences. Returns 0 for a single one and for an invoice. */
 export function countPayAmounts(lines: readonly TextLine[]): number {
-  if (INVOICE_TERMS.hasMatch(joinFoldedText(lines))) return 0;
-  return lines.filter(({ text }) => AMOUNT_PATTERN.test(text) && !isProse(text)).length;
+  const { length } = lines.filter(({ text }) => AMOUNT_PATTERN.test(text) && !isProse(text));
+  return length < MIN_AMOUNT_COUNT || INVOICE_TERMS.hasMatch(joinFoldedText(lines)) ? 0 : length;
 }
 
 /** Finds what makes a document private whatever its heading and its other wording say. */
@@ -32,6 +34,7 @@ export function findPrivateStructure(lines: readonly TextLine[]): DocumentCatego
   const foldedText = joinFoldedText(lines);
   if (MACHINE_READABLE_ZONE_PATTERN.test(foldedText)) return 'id';
   const hasPayTable =
-    countPayAmounts(lines) >= MIN_PAY_AMOUNT_COUNT && PAYSLIP.strongTerms.hasMatch(foldedText);
+    countPayAmounts(lines) >= MIN_PAY_TABLE_AMOUNT_COUNT &&
+    PAYSLIP.strongTerms.hasMatch(foldedText);
   return hasPayTable ? 'payslip' : undefined;
 }

@@ -12,7 +12,17 @@ describe('title', () => {
     [['# Führerschein für Gabelstapler'], 'Führerschein für Gabelstapler'],
     [['# First Aid at Work'], 'First Aid at Work'],
     [['# Stefan Obermüller'], null],
+    [['Date of award'], null],
   ])('of %j is %j', (rows, expected) => {
+    expect(extractFromRows([...rows, ...BODY_ROWS]).title).toBe(expected);
+  });
+
+  it.each([
+    [['# Arbeitszeugnis für Frau Roth'], 'Arbeitszeugnis'],
+    [['# Zeugnis', 'für Anna Roth, geb. 03.05.1988'], 'Zeugnis für Anna Roth'],
+    [['# Reference: Ms. Roth'], 'Reference'],
+    [['# Reference for Anna Roth (born 3 May 1988)'], 'Reference for Anna Roth'],
+  ])("of %j is %j, without the holder's gender or birth date", (rows, expected) => {
     expect(extractFromRows([...rows, ...BODY_ROWS]).title).toBe(expected);
   });
 });

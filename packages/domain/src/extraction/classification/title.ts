@@ -1,7 +1,12 @@
 import type { DefaultCertTypeCode } from '../../documents/default-cert-types';
 import { MAX_DOCUMENT_TEXT_LENGTH, type DocumentCategory } from '../../documents/document';
-import { GENERIC_HEADING_WORDS, HEADING_CONNECTORS } from '../keywords/headings';
 import { CERT_TYPE_KEYWORDS } from '../keywords/cert-types';
+import { GENDER_WORDS } from '../keywords/gender';
+import {
+  GENERIC_HEADING_WORDS,
+  HEADING_CONNECTORS,
+  HOLDER_DETAIL_WORDS,
+} from '../keywords/headings';
 import { LEGAL_FORMS } from '../keywords/organisations';
 import { getVerticalGap } from '../layout/frames';
 import { findLineBelow } from '../layout/neighbours';
@@ -58,6 +63,18 @@ function completeHeading(line: TextLine, subject: string | null): string {
   return isGeneric && subject ? `${heading}: ${subject}` : heading;
 }
 
+/** Recipients see the title unredacted: `Zeugnis für Frau Roth, geb. 03.05.1988` becomes `Zeugnis`. */
+function removeHolderDetails(title: string): string {
+  const foldedTitle = foldText(title);
+  const startIndexes = [GENDER_WORDS, HOLDER_DETAIL_WORDS]
+    .flatMap((keywords) => keywords.findMatches(foldedTitle))
+    .map(({ startIndex }) => startIndex);
+  if (startIndexes.length === 0) return title;
+  const words = cleanFieldText(title.slice(0, Math.min(...startIndexes)).trim()).split(' ');
+  if (HEADING_CONNECTORS.hasOnlyMatches(foldText(words.at(-1) ?? ''))) words.pop();
+  return words.join(' ');
+}
+
 export function findTitle(
   lines: readonly TextLine[],
   category: DocumentCategory | null,
@@ -70,5 +87,5 @@ export function findTitle(
   );
   const subject = certType && findSubject(lines, certType);
   const title = heading ? completeHeading(heading.line, subject) : subject;
-  return title ? title.slice(0, MAX_DOCUMENT_TEXT_LENGTH) : null;
+  return removeHolderDetails(title ?? '').slice(0, MAX_DOCUMENT_TEXT_LENGTH) || null;
 }

@@ -42,6 +42,7 @@ describe('issuer', () => {
     [['Freight Certification Agency'], 'Freight Certification Agency'],
     [['Eastmoor Borough Council PAYSLIP'], 'Eastmoor Borough Council'],
     [['Standesamt Bergheide No 311/1988'], 'Standesamt Bergheide'],
+    [['# suva', 'Kranführerausweis', 'Anna Roth'], 'suva'],
     [['SwiftLearn certifies that'], 'SwiftLearn'],
     [
       ['Die Hochschule für angewandte Wissenschaften Hof verleiht'],

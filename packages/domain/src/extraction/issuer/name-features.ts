@@ -21,8 +21,7 @@ const NUMBER_PATTERN = /\d\d| \d/;
 /** `Certification Agency` is a name, although `Certification` is a heading. */
 function isHeading(foldedName: string): boolean {
   const isInstitutionName =
-    INSTITUTION_WORDS.hasMatchAtStart(foldedName) ||
-    (INSTITUTION_WORDS.hasMatchAtEnd(foldedName) && !NAME_CONNECTORS.hasMatch(foldedName));
+    INSTITUTION_WORDS.hasMatchAtEnd(foldedName) && !NAME_CONNECTORS.hasMatch(foldedName);
   return hasHeadingKeyword(foldedName) && !isInstitutionName;
 }
 
@@ -33,7 +32,7 @@ function isRole(foldedName: string): boolean {
     : ROLE_WORDS.hasMatch(foldedName);
 }
 
-/** Describes how much `name` reads like an organisation.  */
+/** Describes how much `name` reads like an organisation. */
 export function getNameFeatures(name: string) {
   const foldedName = joinSpacedLetters(foldText(name));
   if (hasLegalForm(name)) {

@@ -107,7 +107,7 @@ function isNameOnly(words: string[]): boolean {
   const [firstWord = ''] = words;
   const startWords = isCapitalised(firstWord) ? PHRASE_START_WORDS : NAME_CONNECTORS;
   if (startWords.hasMatchAtStart(foldText(firstWord))) return false;
-  return words.every(isNameWord) || isLowerCaseName(words);
+  return words.length === 1 || words.every(isNameWord) || isLowerCaseName(words);
 }
 
 function isPlausibleName(name: string): boolean {

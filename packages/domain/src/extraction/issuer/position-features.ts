@@ -10,8 +10,8 @@ import { getNameFeatures } from './name-features';
 const FOOTER_TOP = 0.85;
 const SIGNATURE_LINE_COUNT = 4;
 /** Two to four capitalised words. */
-const PERSON_NAME_PATTERN = /^(?:[A-ZÀ-Ž][a-zß-ž'.-]+ ?){2,4}$/;
-/** Unlike the stray characters that OCR makes of a logo. */
+const PERSON_NAME_PATTERN = /^(?:[A-ZÀ-Ž][a-zß-ž'.-]+(?: |$)){2,4}$/;
+/** An acronym or a longer line, unlike the stray characters that OCR makes of a logo. */
 const WORD_PATTERN = /[A-Z]{3}|.{4}/;
 
 function isFirstLine(line: TextLine): boolean {

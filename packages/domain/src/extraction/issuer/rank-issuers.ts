@@ -31,7 +31,7 @@ export function rankIssuers(
       ...getNameFeatures(candidate.name),
       ...getLabelFeatures(candidate, isLetter),
       ...getPositionFeatures(candidate, category, headingLine),
-      ...getRepetitionFeatures(candidate, brand),
+      ...getRepetitionFeatures(candidate.name, brand),
     };
     return { name: candidate.name, score: sumWeights(ISSUER_WEIGHTS, features) };
   });

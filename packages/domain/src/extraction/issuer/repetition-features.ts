@@ -3,7 +3,6 @@ import { isInLetterhead, isLargeText, joinFoldedText, type TextLine } from '../l
 import { foldText } from '../text/fold-text';
 import { joinAlternatives } from '../text/patterns';
 import { getWords } from '../text/words';
-import type { IssuerCandidate } from './issuer-candidates';
 
 const MIN_LOGO_LENGTH = 3;
 const HOST_NAME_PATTERN = joinAlternatives([
@@ -15,7 +14,7 @@ const HOST_NAME_PATTERN = joinAlternatives([
 
 /** What a document shows of its issuer's brand, as folded letters without separators. */
 interface Brand {
-  logos: { line: TextLine; letters: string }[];
+  logos: { text: string; letters: string }[];
   hostName: string | undefined;
 }
 
@@ -27,19 +26,18 @@ export function findBrand(lines: readonly TextLine[]): Brand {
   return {
     logos: lines
       .filter((line) => isInLetterhead(line) && (line.index === 0 || isLargeText(line)))
-      .map((line) => ({ line, letters: getLetters(line.foldedText) }))
+      .map(({ text, foldedText }) => ({ text, letters: getLetters(foldedText) }))
       .filter(({ letters }) => letters.length >= MIN_LOGO_LENGTH),
     hostName: HOST_NAME_PATTERN.exec(joinFoldedText(lines))?.[0].replaceAll('-', ''),
   };
 }
 
 /** An issuer's name recurs in its logo and in its web or e-mail address. */
-export function getRepetitionFeatures({ name, line }: IssuerCandidate, { logos, hostName }: Brand) {
+export function getRepetitionFeatures(name: string, { logos, hostName }: Brand) {
   const letters = getLetters(foldText(name));
   return {
     extendsLogo: logos.some(
-      (logo) =>
-        logo.line !== line && name.length > logo.line.text.length && letters.includes(logo.letters),
+      (logo) => name.length > logo.text.length && letters.includes(logo.letters),
     ),
     repeatsHostName: hostName !== undefined && letters.startsWith(hostName),
   };

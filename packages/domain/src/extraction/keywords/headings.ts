@@ -19,6 +19,9 @@ export const GENERIC_HEADING_WORDS = defineKeywords(`
 /** A line that starts with one of these words continues the heading above it. */
 export const HEADING_CONNECTORS = defineKeywords('über, für, zum, zur, of, in, for');
 
+/** In a heading, these words and `GENDER_WORDS` start the holder's salutation or birth date. */
+export const HOLDER_DETAIL_WORDS = defineKeywords('geb, geboren, born, d o b, hr., fr., ms., miss');
+
 /** Labels of the field in which a certificate records how its holder was identified. */
 export const ID_CHECK_LABELS = defineKeywords(`
   legitimation, identität, identitätsnachweis, ausweisart, ausweisdokument, ausgewiesen,

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../calendar/calendar';
 import type { DateMention } from '../dates/date-mentions';
+import { getYear } from '../dates/date-parts';
 import { findDates } from '../dates/find-dates';
 import { BIRTH_LABELS } from '../keywords/date-labels';
 import { findLineBelow } from '../layout/neighbours';
@@ -38,6 +39,12 @@ function createCompactPattern(date: CalendarDate): RegExp {
   return new RegExp(orders.map((parts) => parts.join(' ?')).join('|'), 'g');
 }
 
+/** Matches the day and the year around a month name that is garbled or in another language. */
+function createAnyMonthPattern(date: CalendarDate): RegExp {
+  const day = Number(date.slice(8));
+  return new RegExp(`\\b0?${day}\\D{0,4} [^\\s\\d]{3,12}(?: de)? ${getYear(date)}`, 'g');
+}
+
 function findSpellings(line: TextLine, birthDate: CalendarDate): LineRange[] {
   // With `birthDate` as the reference, a two-digit year resolves to its century.
   return [false, true]
@@ -67,7 +74,10 @@ export function findBirthDateRanges(
   mentions: readonly DateMention[],
   birthDates: readonly CalendarDate[],
 ): LineRange[] {
-  const compactPatterns = birthDates.map(createCompactPattern);
+  const patterns = birthDates.flatMap((date) => [
+    createCompactPattern(date),
+    createAnyMonthPattern(date),
+  ]);
   return [
     ...mentions
       .filter(({ role, date }) => role === 'birth' || birthDates.includes(date))
@@ -76,7 +86,7 @@ export function findBirthDateRanges(
     ...lines.flatMap(findAgeRanges),
     ...lines.flatMap((line) => [
       ...birthDates.flatMap((birthDate) => findSpellings(line, birthDate)),
-      ...compactPatterns.flatMap((pattern) => findPatternRanges(line, pattern)),
+      ...patterns.flatMap((pattern) => findPatternRanges(line, pattern)),
     ]),
   ];
 }
