@@ -25,7 +25,7 @@ export interface DocumentView {
 
 export type PeriodView = Pick<Position, 'startMonth' | 'endMonth'>;
 
-export interface PositionView extends Pick<Position, 'type' | 'title' | 'organisation'> {
+interface PositionView extends Pick<Position, 'type' | 'title' | 'organisation'> {
   period: PeriodView | null;
 }
 
