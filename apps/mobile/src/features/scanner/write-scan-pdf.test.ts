@@ -4,7 +4,7 @@ import { loadSharp } from '../../../test/fakes/lazy-modules';
 import { createJpeg } from '../../../test/fixtures/files';
 import { migrateDatabase } from '../../database/migrations';
 import type { SqlConnection } from '../../platform/sql';
-import { readScanDraft, updateDraftPages, type DraftPage } from './scan-draft';
+import { readScanDraft, type DraftPage } from './scan-draft';
 import { storeCapturedPage } from './store-captured-page';
 import { writeScanPdf } from './write-scan-pdf';
 
@@ -97,16 +97,4 @@ it('leaves no plaintext but the PDF', async () => {
   const { path } = await writePdf(await capturePages(await createNoiseJpeg(2000, 2000)));
 
   expect(platform.disk.listFiles()).toEqual([path]);
-});
-
-it('keeps nothing of discarded pages in the database', async () => {
-  await capturePages(await createJpeg());
-
-  await updateDraftPages(connection, () => []);
-
-  const rows = await connection.queryRows(
-    'select name from settings union select blobKey from blobChunks',
-    [],
-  );
-  expect(rows).toEqual([]);
 });

@@ -149,6 +149,18 @@ describe('a large vault', () => {
     expect(findRows(screen.UNSAFE_root)).toHaveLength(20);
   });
 
+  it('renders no row again for a keystroke that keeps the matches', async () => {
+    const { snapshot, textsBySha256 } = generateVault(1, 200);
+    const documents = snapshot.documents.map((document) => ({ ...document, issuer: 'Voltwerk' }));
+    await renderOfflineVault({ ...snapshot, documents }, textsBySha256);
+    await enterText('Search titles and text', 'vol');
+    const countRenderedRows = trackRowRenders(screen.UNSAFE_root);
+
+    await enterText('Search titles and text', 'volt');
+
+    expect(countRenderedRows()).toBe(0);
+  });
+
   it('renders one row again after an edit', async () => {
     const { snapshot, textsBySha256 } = generateVault(1, 2000);
     const documents = [createRecord({ title: 'Reference' }), ...snapshot.documents];

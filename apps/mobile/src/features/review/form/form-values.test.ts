@@ -1,7 +1,9 @@
 import { resolveCertTypes, type ExtractedFields } from '@vault/domain';
+import { createDocument } from '../../../../../../packages/domain/test/factories';
 import {
   createFormSchema,
   EMPTY_FORM_VALUES,
+  getRenewalValues,
   resolveFormValues,
   type FormValues,
 } from './form-values';
@@ -100,4 +102,8 @@ it("keeps a renewal's title but takes the new certificate's issuer", () => {
   });
 
   expect(values).toMatchObject({ title: 'First aid', issuer: 'New school' });
+});
+
+it('starts the renewal of a private document as private', () => {
+  expect(getRenewalValues(createDocument({ isPrivate: true })).isPrivate).toBe(true);
 });

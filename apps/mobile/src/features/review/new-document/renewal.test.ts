@@ -11,7 +11,7 @@ import type { FakePlatform } from '../../../../test/fakes/fake-platform';
 import { renderWithRecognizedPage } from '../../../../test/render-app';
 import { FIRST_AID_PAGE } from '../../../../test/scanner/recognized-pages';
 import { createJpegs, scanImages, waitForUpload } from '../../../../test/scanner/scanner-actions';
-import { openTab, pressButton } from '../../../../test/user-actions';
+import { openTab, pressButton, pressControl } from '../../../../test/user-actions';
 
 let owner: Owner;
 let oldDocumentId: string;
@@ -86,6 +86,14 @@ it('leaves the link unchanged when the user declines', async () => {
   await saveRenewal();
 
   expect(await getSharedDocumentIds()).toEqual([oldDocumentId]);
+});
+
+it('does not offer to swap in a private renewal', async () => {
+  await pressControl('switch', /^Private/);
+
+  await saveRenewal();
+
+  expect(phone.dialogs.confirmations).toMatchObject([{ title: 'Protect your private documents?' }]);
 });
 
 it('saves offline and says that the links still show the old certificate', async () => {
