@@ -40,9 +40,9 @@ export const configSchema = z.object({
     .default(() => Math.min(Math.max(availableParallelism() - 1, 2), 4))
     .describe('Child processes that parse PDFs. With only 1, a merge delays all uploads.'),
   PDF_BUFFER_MEBIBYTES: positiveIntegerSchema
-    .min(128)
+    .min(192)
     .default(400)
-    .describe('Total size of the PDFs being uploaded, redacted or merged. One merge can need 128.'),
+    .describe('Total size of the PDFs being uploaded, redacted or merged. One merge can need 192.'),
   MAX_CONCURRENT_REQUESTS: positiveIntegerSchema.default(1000).describe('Requests per process.'),
   SHUTDOWN_TIMEOUT_SECONDS: positiveIntegerSchema.default(25).describe('Deadline after SIGTERM.'),
   RATE_LIMIT_MULTIPLIER: positiveIntegerSchema.default(1).describe('Scales every rate limit.'),

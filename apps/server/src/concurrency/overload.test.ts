@@ -1,7 +1,9 @@
-import { request, type IncomingMessage } from 'node:http';
-import { describe, expect, it, vi } from 'vitest';
+import { once } from 'node:events';
+import { request, type ClientRequest } from 'node:http';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createDocument,
+  createDocumentWithoutFile,
   createUser,
   requestUploadUrl,
   sendRequest,
@@ -15,10 +17,18 @@ import { createVisitor } from '../../test/recipient/visitor';
 import { getOutcome } from '../../test/responses';
 import { createTestServer } from '../../test/test-server';
 
-const server = await createTestServer({ environment: { PDF_BUFFER_MEBIBYTES: '128' } });
+const server = await createTestServer({ environment: { PDF_BUFFER_MEBIBYTES: '192' } });
 const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
 const { concurrencyLimiter, memoryBudget, pdfProcessor } = server.dependencies;
 const pdf = await createTextPdf(['1', '2', '3', '4', '5']);
+const box = { pageIndex: 0, left: 0, top: 0, width: 0.5, height: 0.5 };
+const redactedShare = await shareDocument(server, {}, { redactions: [box] });
+
+beforeEach(() => waitUntilReserved(0));
+
+async function waitUntilReserved(sizeBytes: number): Promise<void> {
+  await vi.waitUntil(() => memoryBudget.getReservedBytes() === sizeBytes, 30_000);
+}
 
 function replaceFile(owner: Owner, id: string) {
   return uploadFile(owner, id, pdf);
@@ -33,14 +43,13 @@ function postMerge(owner: Owner, id: string) {
 }
 
 async function requestRedactedFile(owner: Owner, id: string) {
-  const box = { pageIndex: 0, left: 0, top: 0, width: 0.5, height: 0.5 };
   await updateDocument(owner, id, { redactions: [box] });
   return sendRequest(owner, 'GET', `/v1/documents/${id}/redacted-file`);
 }
 
 /** A request that waited for free memory would never end here. */
 function runWithFullBuffer<Result>(operation: () => Promise<Result>): Promise<Result> {
-  return memoryBudget.runWithReservation(128 * 2 ** 20, operation);
+  return memoryBudget.runWithReservation(192 * 2 ** 20, operation);
 }
 
 describe.each([
@@ -67,21 +76,36 @@ describe.each([
   });
 });
 
-it('refuses an upload that does not fit before it receives the body', async () => {
-  const owner = await createUser(server);
-  const { id } = await createDocument(owner);
-  const { pathname } = new URL(await requestUploadUrl(owner, id, { sizeBytes: 1000 }));
-  const headers = { authorization: `Bearer ${owner.accessToken}`, 'content-length': 1000 };
+describe('while stalled uploads hold two thirds of the PDF buffer', () => {
+  /** Announces 16 MiB and sends none of it. */
+  async function startStalledUpload(): Promise<ClientRequest> {
+    const sizeBytes = 16 * 2 ** 20;
+    const owner = await createUser(server);
+    const { id } = await createDocumentWithoutFile(owner);
+    const { pathname } = new URL(await requestUploadUrl(owner, id, { sizeBytes }));
+    const headers = { authorization: `Bearer ${owner.accessToken}`, 'content-length': sizeBytes };
+    const upload = request(origin + pathname, { method: 'PUT', headers });
+    upload.flushHeaders();
+    onTestFinished(() => void upload.on('error', () => undefined).destroy());
+    return upload;
+  }
 
-  const response = await runWithFullBuffer(
-    () =>
-      new Promise<IncomingMessage>((resolve) => {
-        request(origin + pathname, { method: 'PUT', headers }, resolve).flushHeaders();
-      }),
-  );
-  response.destroy();
+  beforeEach(async () => {
+    await Promise.all(Array.from({ length: 8 }, startStalledUpload));
+    await waitUntilReserved(128 * 2 ** 20);
+  });
 
-  expect(response.statusCode).toBe(503);
+  it('refuses another upload before it receives the body', async () => {
+    const upload = await startStalledUpload();
+
+    expect(await once(upload, 'response')).toMatchObject([{ statusCode: 503 }]);
+  });
+
+  it('redacts and merges for a recipient', async () => {
+    const { visitor, mergePath } = redactedShare;
+
+    expect((await visitor.sendRequest(mergePath)).statusCode).toBe(200);
+  });
 });
 
 it('releases the reservation of a failed upload', async () => {

@@ -7,7 +7,7 @@ import type { HttpServer } from './http-server';
 import type { MemoryBudget } from '../concurrency/memory-budget';
 
 /** The body of a queued request stays unread, so it takes no memory. */
-const PDF_BODIES_PER_USER: ConcurrencyLimit = { name: 'pdfBodiesPerUser', maxCount: 8 };
+const PDF_BODIES_PER_USER: ConcurrencyLimit = { name: 'pdfBodiesPerUser', maxCount: 4 };
 
 /** Leaves bodies in `scope` unread, so that a handler can refuse a request before it buffers one. */
 export function deferBodyParsing(scope: HttpServer): void {
@@ -37,7 +37,7 @@ export async function runWithPdfBody<Result>(
   const maxSizeBytes = Number(request.headers['content-length'] ?? MAX_FILE_SIZE_BYTES);
   assertFileSize(maxSizeBytes);
   return limiters.concurrencyLimiter.runWithLimit(PDF_BODIES_PER_USER, userId, () =>
-    limiters.memoryBudget.runWithReservation(maxSizeBytes, async () =>
+    limiters.memoryBudget.runWithTransferReservation(maxSizeBytes, async () =>
       operation(await readPdfBody(request, maxSizeBytes)),
     ),
   );

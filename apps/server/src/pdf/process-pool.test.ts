@@ -8,7 +8,9 @@ import type { PdfProcessor } from './pdf-processor';
 import { createPdfProcessPool } from './process-pool';
 
 const FAKE_WORKER_URL = new URL('../../test/pdf/fake-worker.ts', import.meta.url);
-const CRASHING_PARENT_PATH = fileURLToPath(new URL('crashing-parent.ts', FAKE_WORKER_URL));
+const CRASHING_PARENT_PATH = fileURLToPath(
+  new URL('../../test/pdf/crashing-parent.ts', import.meta.url),
+);
 const UNAVAILABLE_ERROR = { code: 'service_unavailable', details: { retryAfterSeconds: 5 } };
 const MEBIBYTE = 1024 * 1024;
 

@@ -32,7 +32,7 @@ export function registerMergeRoute(server: HttpServer, dependencies: Dependencie
       await rateLimiter.consumeLimit(MERGES_PER_USER, user.id);
       await concurrencyLimiter.runWithLimit(MERGE_REQUESTS_PER_USER, user.id, async () => {
         const { bytes } = await mergeDocuments(dependencies, user, documentIds, maxSizeBytes);
-        await memoryBudget.runWithReservation(bytes.length, () =>
+        await memoryBudget.runWithTransferReservation(bytes.length, () =>
           sendPdfBytes(reply, user.displayName ?? '', bytes),
         );
       });
