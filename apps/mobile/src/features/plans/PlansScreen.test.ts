@@ -162,7 +162,7 @@ it('says what a downgrade has switched off', async () => {
 
   await renderProfileTab(owner);
 
-  expect(
-    await screen.findByText(/the access log and reminders are switched off/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('status', { name: 'You are on the free plan' })).toHaveTextContent(
+    /the access log and reminders are switched off/,
+  );
 });

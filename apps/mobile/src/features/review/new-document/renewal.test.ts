@@ -90,6 +90,7 @@ it('leaves the link unchanged when the user declines', async () => {
 
 it('does not offer to swap in a private renewal', async () => {
   await pressControl('switch', /^Private/);
+  phone.dialogs.queueAnswer(false);
 
   await saveRenewal();
 
