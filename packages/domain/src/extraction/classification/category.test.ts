@@ -21,6 +21,7 @@ describe('category', () => {
     ['Fiihrerschein', 'id'],
     ['A R B E I T S Z E U G N I S', 'reference'],
     ['Certificate of Employment', 'reference'],
+    ['To whom it may concern,', 'reference'],
     ['Résumé', 'cv'],
     ['Prüfungszeugnis', 'certificate'],
     ['Führerschein für Gabelstapler', 'certificate'],
@@ -144,6 +145,26 @@ describe('category', () => {
     ]);
 
     expect(fields.category).toBe('reference');
+  });
+
+  it('is payslip for a letter that lists pay', () => {
+    const fields = extractFromRows([
+      '# Bescheid',
+      'Sehr geehrte Frau Roth,',
+      'Entgelt\t14.880,00',
+      'Arbeitslosengeld\t7.912,80',
+    ]);
+
+    expect(fields.category).toBe('payslip');
+  });
+
+  it("is certificate when an inner page has only the holder's personal data", () => {
+    const pages = [
+      createPage(['# Zertifikat']),
+      createPage(['Geburtsort\tKöln', 'Staatsangehörigkeit\tdeutsch']),
+    ];
+
+    expect(extractFields(pages, { referenceDate: REFERENCE_DATE }).category).toBe('certificate');
   });
 
   it('is other for a contract that states the pay', () => {

@@ -8,6 +8,7 @@ describe('title', () => {
     [['# Arbeitszeugnis'], 'Arbeitszeugnis'],
     [['# © Priifungszeugnis |'], 'Prüfungszeugnis'],
     [['# Fahrausweis', 'für Krane'], 'Fahrausweis für Krane'],
+    [['# Certificate of', '# Achievement'], 'Certificate of Achievement'],
     [['# Certificate', '# Fire Warden'], 'Certificate: Fire Warden'],
     [['# Führerschein für Gabelstapler'], 'Führerschein für Gabelstapler'],
     [['# First Aid at Work'], 'First Aid at Work'],

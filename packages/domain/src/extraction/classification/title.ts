@@ -8,7 +8,6 @@ import {
   HOLDER_DETAIL_WORDS,
 } from '../keywords/headings';
 import { LEGAL_FORMS } from '../keywords/organisations';
-import { getVerticalGap } from '../layout/frames';
 import { findLineBelow } from '../layout/neighbours';
 import type { TextLine } from '../layout/text-lines';
 import { foldText } from '../text/fold-text';
@@ -18,7 +17,6 @@ import { findHeadings } from './headings';
 
 const MAX_SUBJECT_WORD_COUNT = 9;
 const MIN_SUBJECT_SIZE = 1.1;
-const MIN_WRAPPED_HEADING_SIZE = 1.7;
 /** Matches a line that a sentence continues or ends. */
 const SENTENCE_PART_PATTERN = /(?:[.,:-]| am| an| de[mr]| the)$/;
 
@@ -42,14 +40,10 @@ function findSubject(lines: readonly TextLine[], certType: DefaultCertTypeCode):
 }
 
 function isContinuation(line: TextLine, nextLine: TextLine): boolean {
-  const isWrapped =
-    getWords(line.foldedText).length > 1 &&
-    Math.min(line.relativeSize, nextLine.relativeSize) >= MIN_WRAPPED_HEADING_SIZE &&
-    getVerticalGap(line.frame, nextLine.frame) < line.frame.height;
-  return (
-    isShortPhrase(nextLine) &&
-    (isWrapped || HEADING_CONNECTORS.hasMatchAtStart(nextLine.foldedText))
-  );
+  const hasConnector =
+    HEADING_CONNECTORS.hasMatchAtEnd(line.foldedText) ||
+    HEADING_CONNECTORS.hasMatchAtStart(nextLine.foldedText);
+  return hasConnector && isShortPhrase(nextLine);
 }
 
 /** Extends a heading by its second line, or a bare "Certificate" by its subject. */

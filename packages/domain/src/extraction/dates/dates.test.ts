@@ -99,7 +99,6 @@ describe('printed validity', () => {
     ['Es hat eine Laufzeit von einem Jahr.', '2025-04-12'],
     ['Gültig: unbefristet', null],
     ['Die Anerkennung gilt bis 31.12.2027.', null],
-
     ['Die Ausbildung dauerte drei Jahre.', null],
   ])('of %j is %s', (row, expected) => {
     expect(extractFromRows(['# Zertifikat', 'Datum: 12.04.2024', row]).validUntil).toBe(expected);
@@ -143,6 +142,8 @@ describe('birth date', () => {
     [['Anna Roth (03.05.1988) hat bei uns gearbeitet.', 'Köln, 04.07.2022']],
     [['Anna Roth was born on May', '3, 1988 in Leeds.']],
     [['Anna Roth, * 03.05.1988']],
+    [['Leeds · 03/05/1988 · British', 'Experience', 'Education']],
+    [['F SRB 03 05 1988', 'Gültig bis 24 07 2026']],
     [['D.O.B. 03/05/88']],
     [['D.0.B. 03/05/88']],
     [['3.03.05.1988', '4a.19.01.2018']],
@@ -156,6 +157,16 @@ describe('birth date', () => {
     [['8805038F3108011D<<<<<<<<<<<<<4']],
   ])('is read from %j', (rows) => {
     expect(extractFromRows(rows).birthDate).toBe('1988-05-03');
+  });
+
+  it('is not the start of a period in parentheses', () => {
+    const fields = extractFromRows([
+      'Ausbildung (01.08.2005 - 31.07.2008)',
+      'Hubwerk GmbH',
+      'Köln',
+    ]);
+
+    expect(fields.birthDate).toBeNull();
   });
 
   it('is not a date that follows a birth name', () => {

@@ -1,6 +1,6 @@
 import { addMonths, compareIsoStrings, type CalendarDate } from '../../calendar/calendar';
 import type { DocumentCategory } from '../../documents/document';
-import { getYear } from './date-parts';
+import { selectBirthDate } from './birth-date';
 import type { DateMention } from './date-mentions';
 import type { DateRole } from './date-role';
 import { inferExpiryRoles } from './unlabelled-expiry';
@@ -19,9 +19,6 @@ interface DateEvidence {
   foldedText: string;
   referenceDate: CalendarDate;
 }
-
-/** Exceeds the 15 years between the issue and the expiry of a driving licence. */
-const MIN_HOLDER_AGE = 16;
 
 /** Best evidence first. Within a group, the latest date applies. */
 function getIssueRoleGroups(category: DocumentCategory | null): DateRole[][] {
@@ -43,29 +40,6 @@ function getDates(mentions: readonly DateMention[], ...roles: DateRole[]): Calen
 
 function getLatestDate(dates: readonly CalendarDate[]): CalendarDate | null {
   return [...dates].sort(compareIsoStrings).at(-1) ?? null;
-}
-
-function canBeBirthDate({ role, line, startIndex }: DateMention): boolean {
-  if (role === 'prose') return line.text[startIndex - 1] === '(';
-  // In the upper half of a page, `Nina Frei, 29.09.2001` only resembles a dateline.
-  if (role === 'dateline') return line.index < line.pageLines.length / 2;
-  return role === 'standalone';
-}
-
-export function selectBirthDate(
-  mentions: readonly DateMention[],
-  referenceDate: CalendarDate,
-): CalendarDate | null {
-  const labelledDate = getDates(mentions, 'birth').find((date) => date <= referenceDate);
-  if (labelledDate) return labelledDate;
-  // Cards number their fields instead of labelling them, so only its age shows the birth date.
-  const latestDate = getLatestDate(mentions.map(({ date }) => date));
-  const [earliestDate] = mentions
-    .filter(canBeBirthDate)
-    .map(({ date }) => date)
-    .sort(compareIsoStrings);
-  if (!earliestDate || !latestDate || earliestDate > referenceDate) return null;
-  return getYear(latestDate) - getYear(earliestDate) >= MIN_HOLDER_AGE ? earliestDate : null;
 }
 
 function selectIssueDate({ mentions, category, referenceDate }: DateEvidence): CalendarDate | null {

@@ -43,6 +43,7 @@ describe('issuer', () => {
     [['Eastmoor Borough Council PAYSLIP'], 'Eastmoor Borough Council'],
     [['Standesamt Bergheide No 311/1988'], 'Standesamt Bergheide'],
     [['# suva', 'Kranführerausweis', 'Anna Roth'], 'suva'],
+    [['Anna Roth', 'Cloudmere', 'cloudmere.com/verify'], 'Cloudmere'],
     [['SwiftLearn certifies that'], 'SwiftLearn'],
     [
       ['Die Hochschule für angewandte Wissenschaften Hof verleiht'],

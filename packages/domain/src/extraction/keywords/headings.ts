@@ -16,7 +16,7 @@ export const GENERIC_HEADING_WORDS = defineKeywords(`
   qualifikationsnachweis, befähigungsnachweis, certificate, of, attendance, completion,
   training, achievement, participation, competence`);
 
-/** A line that starts with one of these words continues the heading above it. */
+/** At a line break, these words join a heading and the line below it. */
 export const HEADING_CONNECTORS = defineKeywords('über, für, zum, zur, of, in, for');
 
 /** In a heading, these words and `GENDER_WORDS` start the holder's salutation or birth date. */

@@ -51,7 +51,7 @@ export const IDENTITY_DOCUMENT: CategoryKeywords = {
 
     eyes, type of permit, residence permit, biometric, permission to stay, public funds,
     leave to remain, leave to enter, settled status, work permitted, uscis, resident since,
-    passport office, dvla, sight impaired, disability benefit*, independence payment,
+    passport office, dvla, sight impaired, disability benefit*,
     disabled person*, companion, equality act, a disability, register office,
     registration district, vital records, vital statistics, state registrar, maiden,
     place of registration, date of registration, deputy registrar, superintendent registrar,
@@ -80,4 +80,4 @@ export const CONCLUSIVE_IDENTITY_TERMS = defineKeywords(`
 
   degree of disability, severely disabled, registered disabled, registered as disabled,
   disability status, permanent disability, your disability, is a disabled person, of births,
-  births and deaths, births deaths, your national insurance number`);
+  births and deaths, births deaths, independence payment, your national insurance number`);

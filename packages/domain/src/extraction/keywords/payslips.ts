@@ -36,7 +36,8 @@ export const PAYSLIP: CategoryKeywords = {
     auszahlung*, ausbezahlt*, lohnsteuer, einkommensteuer, kirchensteuer, solidaritätszuschlag,
     steuerklasse, stkl, lohnart, ausbildungsvergütung, lehrlingseinkommen, sv nummer, steuer id,
     kinderfreibetr*, beitragsgruppe*, beitragsgrundlage*, deüv, jahreswerte, *abzüge,
-    abrechnungsmonat, abrechnungszeitraum, ahv, alv, nbu, bvg, quellensteuer,
+    personengruppe, einzugsstelle, abrechnungsmonat, abrechnungszeitraum,
+    ahv, alv, nbu, bvg, quellensteuer,
 
     gross, salary, wages, remuneration, net pay, take home, taxable pay, total pay, net check,
     income tax, ni number, ni no, basic pay, deductions, tax code, paye, payg, prsi, ytd,

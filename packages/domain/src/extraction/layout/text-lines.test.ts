@@ -23,6 +23,12 @@ describe('getTextLines', () => {
     expect(getTexts(rotatePage(TABLE_PAGE, degrees))).toEqual(TABLE_TEXTS);
   });
 
+  it('gives a skewed line the height of its text', () => {
+    const [line] = getTextLines(rotatePage(TABLE_PAGE, 4), 0);
+
+    expect(line?.frame.height).toBeCloseTo(28, 0);
+  });
+
   it('does not rotate a page because of a note along its margin', () => {
     const frame = { left: 20, top: 1000, width: 20, height: 200 };
     const words = [

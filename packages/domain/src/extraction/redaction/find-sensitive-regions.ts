@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../calendar/calendar';
 import type { Redaction } from '../../documents/document';
+import { selectBirthDate } from '../dates/birth-date';
 import { findDateMentions } from '../dates/date-mentions';
-import { selectBirthDate } from '../dates/select-dates';
 import { getTextLines, type LineRange } from '../layout/text-lines';
 import type { RecognizedPage } from '../recognized-page';
 import { findBirthDateRanges } from './birth-date-ranges';
