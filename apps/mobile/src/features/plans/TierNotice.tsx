@@ -9,7 +9,7 @@ import { selectUnwithdrawnLinks } from '../links/link-selectors';
 import { useIsTierFallback } from './use-is-tier-fallback';
 
 /** Whether the account has records that only Pro can create. */
-function selectHasProRecords(state: RootState): boolean {
+export function selectHasProRecords(state: RootState): boolean {
   const { maxDocumentCount, maxLinkCount } = TIER_LIMITS.free;
   const links = selectUnwithdrawnLinks(state);
   return (

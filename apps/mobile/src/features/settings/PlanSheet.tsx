@@ -6,11 +6,14 @@ import { ListRow } from '../../ui/rows/ListRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { PlanStatusRow } from '../plans/PlanStatusRow';
 import { ManageSubscriptionRow, RestorePurchasesRow } from '../plans/StoreRows';
+import { selectHasProRecords } from '../plans/TierNotice';
 
 export function PlanSheet() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { tier, tierSource } = useAppSelector(selectProfile);
+  // With such records, `TierNotice` already names the features that are switched off.
+  const hasProRecords = useAppSelector(selectHasProRecords);
 
   return (
     <Sheet title={t('plans.currentPlan')}>
@@ -19,7 +22,7 @@ export function PlanSheet() {
         <ListRow
           icon="arrow-up"
           title={t(tier === 'free' ? 'settings.upgrade' : 'settings.changePlan')}
-          subtitle={tier === 'free' ? t('settings.upgradeHint') : null}
+          subtitle={tier === 'free' && !hasProRecords ? t('settings.upgradeHint') : null}
           hasChevron
           onPress={() => navigation.navigate('Plans', {})}
         />
