@@ -19,7 +19,7 @@ import { createFakeSharing, type FakeSharing } from './fake-sharing';
 import { createFakeSqlDriver, type FakeSqlDriver } from './fake-sql-driver';
 import { createFakeTextRecognizer, type FakeTextRecognizer } from './fake-text-recognizer';
 import { fakeViews } from './fake-views';
-import { createPdfiumPdfRenderer } from './pdfium-pdf-renderer';
+import { createPdfiumPdfRenderer, waitForPdfium } from './pdfium-pdf-renderer';
 import { createSharpImageEncoder } from './sharp-image-encoder';
 
 /** One phone. It holds all state, so rendering `App` with it again restarts the app. */
@@ -75,6 +75,7 @@ export async function createFakePlatform({ apiUrl }: { apiUrl: string }): Promis
       await Promise.all(
         sqlDriver.listDatabaseNames().map((name) => sqlDriver.deleteDatabase(name)),
       );
+      await waitForPdfium();
     },
   };
 }

@@ -18,6 +18,11 @@ async function initializePdfium(): Promise<WrappedPdfiumModule> {
   return pdfium;
 }
 
+/** The file indexer can start the compilation of PDFium just before a test ends. */
+export async function waitForPdfium(): Promise<void> {
+  await pdfiumPromise;
+}
+
 /** Passes `NULL_POINTER` to `readDocument` when `bytes` cannot be opened. */
 async function openDocument<Result>(
   bytes: Uint8Array,
