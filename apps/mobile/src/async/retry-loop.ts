@@ -19,8 +19,8 @@ export function getRetryDelayMs(failureCount: number): number {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
-/** Runs `task` one at a time, and again with backoff after each rejection. */
-export function createRetryLoop(task: () => Promise<void>): RetryLoop {
+/** Runs `task` one at a time, and again with backoff after a rejection or while `needsRetry`. */
+export function createRetryLoop(task: () => Promise<void>, needsRetry?: () => boolean): RetryLoop {
   const runExclusively = createMutex();
   let queuedRun: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -33,15 +33,16 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     if (isStopped) throw new Error('The retry loop is stopped');
     try {
       await task();
-      failureCount = 0;
+      if (needsRetry?.()) scheduleRetry();
+      else failureCount = 0;
     } catch (error) {
-      failureCount += 1;
       scheduleRetry();
       throw error;
     }
   }
 
   function scheduleRetry(): void {
+    failureCount += 1;
     if (!isStopped) retryTimer = setTimeout(requestRun, getRetryDelayMs(failureCount));
   }
 

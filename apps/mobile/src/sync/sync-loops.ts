@@ -2,7 +2,7 @@ import type { VaultDocument } from '@vault/domain';
 import { createBatchRunner } from '../async/batch-runner';
 import { createRetryLoop, type RetryLoop } from '../async/retry-loop';
 import type { Upload } from '../database/queue-items';
-import { AppError, hasErrorCode, toFailure } from '../errors/app-error';
+import { toFailure } from '../errors/app-error';
 import type { AccountServices } from '../store/local-store';
 import { activityChanged, type RootState } from '../store/store';
 import { selectEditFailure } from '../store/sync-selectors';
@@ -15,18 +15,10 @@ export function selectCanTransferFiles({ activity }: RootState): boolean {
   return activity.hasCheckedEpoch && activity.recordFailure === null;
 }
 
-/** A failed edit makes the loop retry with backoff, but `runTask` resolves: the others are synced. */
+/** A failed edit does not fail the run, because the other records are synced. */
 export function createRecordLoop(services: AccountServices, task: () => Promise<void>): RetryLoop {
-  const loop = createRetryLoop(async () => {
-    await trackFailure(services, 'recordFailure', task);
-    const failure = selectEditFailure(services.store.getState());
-    if (failure) throw new AppError('changes_not_synced', `An edit failed with ${failure.code}`);
-  });
-  const runTask = () =>
-    loop.runTask().catch((error: unknown) => {
-      if (!hasErrorCode(error, 'changes_not_synced')) throw error;
-    });
-  return { ...loop, runTask };
+  const hasFailedEdit = () => selectEditFailure(services.store.getState()) !== null;
+  return createRetryLoop(() => trackFailure(services, 'recordFailure', task), hasFailedEdit);
 }
 
 /** `requestSnapshot` follows each batch, because only a snapshot settles an upload's outcome. */
