@@ -113,3 +113,14 @@ it('opens no account for a sign-in that completes after stopApp', async () => {
 
   expect(onStateChange).toHaveBeenLastCalledWith({ status: 'loading' });
 });
+
+it('deletes the plaintext pages of an interrupted scan at sign-out', async () => {
+  const phone = await createPhone();
+  phone.camera.setPermission('granted');
+  phone.camera.setNextImages([Buffer.from('page')]);
+  await phone.camera.scanPages(1);
+
+  await createAccountManager(phone, jest.fn()).signOut();
+
+  expect(phone.disk.listFiles()).toEqual([]);
+});

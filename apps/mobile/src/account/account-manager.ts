@@ -3,6 +3,7 @@ import { createMutex } from '../async/mutex';
 import { deleteUserDatabase, hasUserDatabase } from '../database/user-database';
 import { toFailure, type Failure } from '../errors/app-error';
 import type { Platform } from '../platform/platform';
+import { deleteScannedPages } from '../platform/scanned-pages';
 import { deletePreviousUser, savePreviousUser } from '../session/previous-users';
 import {
   deleteStoredSession,
@@ -24,7 +25,7 @@ export interface AccountManager {
   startApp: () => Promise<void>;
   stopApp: () => Promise<void>;
   signIn: (tokens: SessionTokens) => Promise<void>;
-  /** Erases the account's database, key, queue and notifications from this phone. */
+  /** Erases the account's database, key, scanned pages and notifications from this phone. */
   signOut: () => Promise<void>;
   /** Replaces a database whose key is lost with an empty one, which sync then fills. */
   resetDatabase: () => Promise<void>;
@@ -95,6 +96,7 @@ export function createAccountManager(
   async function eraseAccount(): Promise<AccountState> {
     const userId = (await readStoredSession(secretStore))?.userId ?? lastUserId;
     await notifications.cancelAllNotifications();
+    await deleteScannedPages(platform);
     if (userId !== null) {
       await deleteUserDatabase(platform, userId);
       await deletePreviousUser(secretStore, userId);

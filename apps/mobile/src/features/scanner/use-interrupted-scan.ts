@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useAccount } from '../../account/AccountContext';
 import { readSetting } from '../../database/settings';
 import { useAppNavigation, type ScanTarget } from '../../navigation/routes';
+import { deleteScannedPages } from '../../platform/scanned-pages';
 import type { AccountServices } from '../../store/local-store';
 import { OPEN_SCAN_SETTING } from './scan-draft';
 
@@ -13,7 +14,7 @@ async function findInterruptedScan({
   const imagePaths = await platform.camera.listScannedPages();
   if (imagePaths.length === 0) return null;
   const target = await readSetting(connection, OPEN_SCAN_SETTING);
-  if (!target) await Promise.all(imagePaths.map((path) => platform.fileSystem.deletePath(path)));
+  if (!target) await deleteScannedPages(platform);
   return target;
 }
 
