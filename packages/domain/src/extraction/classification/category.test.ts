@@ -11,6 +11,7 @@ describe('category', () => {
     ['Lohnausweis', 'payslip'],
     ['Earnings Statement', 'payslip'],
     ['Meldebescheinigung zur Sozialversicherung', 'payslip'],
+    ['Renteninformation', 'payslip'],
     ['Bulletin de paie', 'payslip'],
     ['PERSONALAUSWEIS', 'id'],
     ['CERTIFICAT DE NAȘTERE', 'id'],
@@ -59,6 +60,7 @@ describe('category', () => {
   });
 
   it.each([
+    ['id', ['# Beiblatt zum Ausweis des Versorgungsamtes', 'Wertmarke gültig bis 03/2027']],
     ['id', ['# Ausweis', 'für schwerbehinderte Menschen', 'Gültig bis 02/2028']],
     ['reference', ['# Bestätigung', 'Er steht bei uns in einem Arbeitsverhältnis.']],
   ])('is %s below a generic heading, by its wording', (expected, rows) => {

@@ -46,7 +46,7 @@ export const IDENTITY_DOCUMENT: CategoryKeywords = {
     erwerbstätigkeit erlaubt, aufenthg, aufenthaltstitel, aufenthaltserlaubnis,
     aufenthaltsbewilligung, niederlassungserlaubnis, einreisedatum, ausländerbehörde,
     migrationsamt, begleitperson, nachteilsausgleich*, *schwerbehindert*, sgb ix, gleichgestellt,
-    wertmarke, versorgungsamt, für versorgung, sozialministeriumservice, iv stelle, abstammung,
+    wertmarke, versorgungsamt*, für versorgung, sozialministeriumservice, iv stelle, abstammung,
     standesamt*, zivilstandsamt, urkundsperson, registernummer, bundeszentralamt,
 
     eyes, type of permit, residence permit, biometric, permission to stay, public funds,

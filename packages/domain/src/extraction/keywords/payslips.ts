@@ -18,7 +18,7 @@ export const PAYSLIP: CategoryKeywords = {
     *lohnkonto, vorsorgeausweis, abrechnung der brutto, brutto netto abrechnung,
     meldebescheinigung zur sozialversicherung, meldung zur sozialversicherung,
     meldebescheinigung für den arbeitnehmer, versicherungsverlauf, versicherungsdatenauszug,
-    anmeldung für den dienstnehmer, *steuerbescheid,
+    anmeldung für den dienstnehmer, *steuerbescheid, renteninformation, rentenbescheid,
 
     pay slip, pay stub, pay advice, pay statement, paycheck, payment advice, payment summary,
     payroll advice, payroll statement, salary slip, salary statement, salary advice,

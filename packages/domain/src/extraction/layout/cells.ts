@@ -7,7 +7,7 @@ const MAX_WORD_GAP = 3;
 /** In line heights. Two recognised lines in one row are joined across a narrower gap. */
 const MAX_FRAGMENT_GAP = 1;
 
-export interface Word {
+interface Word {
   /** NFKC-normalised, with single spaces and plain hyphens. */
   text: string;
   /** The frame on the upright page. */
