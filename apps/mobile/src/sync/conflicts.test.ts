@@ -53,7 +53,7 @@ it('keeps the box of another phone when an offline edit removes a different one'
   const document = await createDocument(owner, { redactions: [TEXT_BOX] });
   const app = await startSyncedApp(owner);
   app.phone.device.setConnected(false);
-  await saveRedactions(app.account, document, []);
+  await saveRedactions(app.account, [{ document, redactions: [] }]);
   const redactions = [TEXT_BOX, LOWER_BOX];
   await callApi(owner, 'PATCH', `/v1/documents/${document.id}`, { redactions });
 
