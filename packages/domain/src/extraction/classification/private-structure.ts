@@ -6,7 +6,7 @@ import { isProse } from '../text/words';
 
 const MACHINE_READABLE_ZONE_PATTERN = joinAlternatives([
   // The fillers around the given names, `roth<<anna<<<`. OCR also reads `<<` as `«`.
-  /[a-z\d](?:<<|«)[a-z\d<« ]*[<«]{2}/,
+  /[a-z\d](?:<<|«)[a-z\d<« ]{0,40}[<«]{2}/,
   // The birth date, the sex and the expiry date.
   /\d{7}[mfx<]\d{7}/,
 ]);
