@@ -21,6 +21,28 @@ it('lists certificates by days left', async () => {
   );
 });
 
+describe('with several certificates that expired over a year ago', () => {
+  beforeEach(async () => {
+    const { owner, phone } = await renderAppWithCertificate({ validUntil: '2027-01-08' });
+    await createDocument(owner, { title: 'Forklift', validUntil: '2013-05-01' });
+    await createDocument(owner, { title: 'Crane', validUntil: '2015-05-01' });
+    phone.device.setAppState('active');
+    await openTab('Reminders');
+  });
+
+  it('collapses them into one row', async () => {
+    await screen.findByText('2 expired over a year ago');
+
+    expect(screen.queryByText('Forklift')).not.toBeOnTheScreen();
+  });
+
+  it('lists them by days left when that row is pressed', async () => {
+    await pressButton('2 expired over a year ago');
+
+    expect(screen.root).toHaveTextContent(/Forklift.*Crane.*First aid/);
+  });
+});
+
 it('updates the days left on foreground', async () => {
   const { phone } = await renderAppWithCertificate({ validUntil: '2027-02-16' });
   await openTab('Reminders');

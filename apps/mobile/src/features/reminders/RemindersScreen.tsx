@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectDocuments } from '../../store/selectors';
@@ -6,11 +7,13 @@ import { Button } from '../../ui/controls/Button';
 import { IconButton } from '../../ui/controls/IconButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { useToday } from '../../ui/form/use-today';
+import { ListRow } from '../../ui/rows/ListRow';
 import { TabScreen } from '../../ui/screen/TabScreen';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetSectionList } from '../../ui/sheet/SheetSectionList';
 import { SyncBanner } from '../sync-status/SyncBanner';
 import { usePullToRefresh } from '../sync-status/use-pull-to-refresh';
-import { groupReminders } from './group-reminders';
+import { findCollapsibleGroup, groupReminders } from './group-reminders';
 import { ReminderNotice } from './ReminderNotice';
 import { ReminderRow } from './ReminderRow';
 
@@ -19,13 +22,16 @@ export function RemindersScreen() {
   const navigation = useAppNavigation();
   const refreshProps = usePullToRefresh();
   const today = useToday();
-  const sections = groupReminders(useAppSelector(selectDocuments), today).map(
-    ({ name, certificates }) => ({
+  const [isExpanded, setIsExpanded] = useState(false);
+  const groups = groupReminders(useAppSelector(selectDocuments), today);
+  const collapsedGroup = isExpanded ? undefined : findCollapsibleGroup(groups);
+  const sections = groups
+    .filter((group) => group !== collapsedGroup)
+    .map(({ name, certificates }) => ({
       key: name,
       title: t(`reminders.groups.${name}`),
       data: certificates,
-    }),
-  );
+    }));
 
   return (
     <TabScreen
@@ -44,7 +50,22 @@ export function RemindersScreen() {
         {...refreshProps}
         sections={sections}
         renderRow={(certificate) => <ReminderRow certificate={certificate} today={today} />}
-        ListHeaderComponent={<ReminderNotice />}
+        ListHeaderComponent={
+          <>
+            <ReminderNotice />
+            {collapsedGroup && (
+              <Sheet>
+                <ListRow
+                  icon="chevron-down"
+                  title={t('reminders.showLongExpired', {
+                    certificateCount: collapsedGroup.certificates.length,
+                  })}
+                  onPress={() => setIsExpanded(true)}
+                />
+              </Sheet>
+            )}
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="bell"

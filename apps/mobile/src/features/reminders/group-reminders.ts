@@ -8,8 +8,7 @@ import {
   type VaultDocument,
 } from '@vault/domain';
 
-// `longExpired` is separate, so that a scanned backlog does not precede the next expiry.
-const GROUP_NAMES = ['expired', 'expiring', 'later', 'longExpired', 'dismissed'] as const;
+const GROUP_NAMES = ['longExpired', 'expired', 'expiring', 'later', 'dismissed'] as const;
 const LONG_EXPIRED_MONTH_COUNT = 12;
 
 export type Certificate = VaultDocument & { validUntil: CalendarDate };
@@ -42,4 +41,10 @@ export function groupReminders(documents: VaultDocument[], today: CalendarDate):
     name,
     certificates: certificates.filter((certificate) => getGroupName(certificate) === name),
   })).filter((group) => group.certificates.length > 0);
+}
+
+/** Returns the long-expired certificates if they would push the next expiry out of view. */
+export function findCollapsibleGroup(groups: ReminderGroup[]): ReminderGroup | undefined {
+  if (groups.length === 1) return undefined;
+  return groups.find(({ name, certificates }) => name === 'longExpired' && certificates.length > 1);
 }
