@@ -1,6 +1,9 @@
 import type { Timestamp } from './columns';
 
-/** Lets the operator apply deletions again after a restore from backup. */
+/**
+ * Lets the operator apply deletions again after a restore from backup. Rows are never removed,
+ * because a sign-up must not get the id of a deleted account.
+ */
 interface AccountDeletionsTable {
   userId: string;
   deletedAt: Timestamp;
