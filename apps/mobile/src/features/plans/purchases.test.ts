@@ -47,6 +47,25 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+describe.each(['pending', 'scheduled'] as const)('after a %s purchase', (outcome) => {
+  beforeEach(async () => {
+    const phone = await renderPlans();
+    phone.purchases.setNextOutcome(outcome);
+    await pressButton(/^Get Pro/);
+    await screen.findByRole('button', { name: 'Done' });
+  });
+
+  it('offers no second purchase', () => {
+    expect(screen.queryByRole('button', { name: /^Get Pro/ })).toBeNull();
+  });
+
+  it('closes Plans on "Done"', async () => {
+    await pressButton('Done');
+
+    expect(screen.queryByText('Choose a plan')).toBeNull();
+  });
+});
+
 it('explains a failed purchase', async () => {
   const phone = await renderPlans();
   phone.purchases.setStoreAvailable(false);
