@@ -41,10 +41,10 @@ export function WelcomeScreen({ navigation, route }: AuthScreenProps<'Welcome'>)
     <Screen hasTopInset footer={footer}>
       <EmptyState
         icon="shield-check"
-        title={t('auth.titles.Welcome')}
+        title={t(expiredEmail ? 'auth.sessionEndedTitle' : 'auth.titles.Welcome')}
         message={t(expiredEmail ? 'auth.sessionEnded' : 'auth.introduction')}
       />
-      <Sheet title={t('auth.signInOrUp')}>
+      <Sheet title={t(expiredEmail ? 'auth.signIn' : 'auth.signInOrUp')}>
         <SheetContent>
           <TextField
             control={form.control}

@@ -12,6 +12,7 @@ export const auth = defineTranslations({
       'Keep your certificates and references safe, and share them with a link that you can withdraw.',
     privacyPromise: 'Stored in the EU. No advertising, no tracking.',
     signInOrUp: 'Sign in or create an account',
+    sessionEndedTitle: 'You have been signed out',
     sessionEnded: 'Please sign in again. Your documents are still on this phone.',
     unavailable: 'Sign-in unavailable',
     email: 'E-mail address',
@@ -39,6 +40,7 @@ export const auth = defineTranslations({
       'Bewahren Sie Zertifikate und Zeugnisse sicher auf und teilen Sie sie mit einem Link, den Sie zurückziehen können.',
     privacyPromise: 'In der EU gespeichert. Keine Werbung, kein Tracking.',
     signInOrUp: 'Anmelden oder Konto erstellen',
+    sessionEndedTitle: 'Sie wurden abgemeldet',
     sessionEnded:
       'Bitte melden Sie sich erneut an. Ihre Dokumente sind weiterhin auf diesem Telefon.',
     unavailable: 'Anmeldung nicht verfügbar',
