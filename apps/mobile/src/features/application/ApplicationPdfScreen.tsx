@@ -105,18 +105,14 @@ export function ApplicationPdfScreen({ navigation }: ScreenProps<'ApplicationPdf
     position?.title ?? t(key === 'cv' ? 'review.categories.cv' : 'vault.filters.unlinked');
 
   if (selection.sections.length === 0) {
+    const openScanner = () => navigation.navigate('Scanner', {});
     return (
-      <Screen>
+      <Screen footer={<Button label={t('application.addDocument')} onPress={openScanner} />}>
         <EmptyState
           icon="files"
           title={t('application.emptyTitle')}
           message={t('application.emptyMessage')}
-        >
-          <Button
-            label={t('application.addDocument')}
-            onPress={() => navigation.navigate('Scanner', {})}
-          />
-        </EmptyState>
+        />
       </Screen>
     );
   }
