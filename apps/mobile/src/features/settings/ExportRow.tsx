@@ -41,7 +41,7 @@ export function ExportRow() {
     <ActionRow
       icon="download"
       title={t('settings.export.label')}
-      subtitle={t('settings.export.hint')}
+      subtitle={t(exportAction.isRunning ? 'settings.export.runningHint' : 'settings.export.hint')}
       action={exportAction}
     >
       {exportAction.isRunning && (

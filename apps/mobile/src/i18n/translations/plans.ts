@@ -83,7 +83,7 @@ export const plans = defineTranslations({
       'Your documents and links are kept; only new ones above the free limits are blocked. Watermarks, fair mode, the access log and reminders are switched off. An existing PIN keeps protecting its link.',
     fallbackTitle: 'Pro is paused on this phone',
     fallback:
-      'The server has been unreachable for more than 72 hours, so the free limits apply here. Pro returns once you are connected; there is no need to buy it again. Your links, drafts and scheduled reminders are not affected.',
+      'No contact with the server for over 72 hours. Pro returns with the connection, without a new purchase. Links, drafts and scheduled reminders are kept.',
     legalPages: { terms: 'Terms of use', privacy: 'Privacy notice', imprint: 'Imprint' },
   },
   de: {
@@ -92,7 +92,7 @@ export const plans = defineTranslations({
       documentLimit:
         'Der kostenlose Tarif fasst {{maxDocumentCount}}\u00A0Dokumente. Pro hat Platz für alle.',
       linkLimit:
-        'Der kostenlose Tarif enthält {{maxLinkCount}} Link. Mit Pro bekommt jeder Empfänger seinen eigenen.',
+        'Der kostenlose Tarif enthält {{maxLinkCount}}\u00A0Link. Mit Pro bekommt jeder Empfänger seinen eigenen.',
       pin: 'Den PIN-Schutz gibt es mit Pro.',
       watermark: 'Wasserzeichen gibt es mit Pro.',
       fairMode: 'Den Messemodus gibt es mit Pro.',
@@ -143,7 +143,7 @@ export const plans = defineTranslations({
       },
       reminders: {
         title: 'Erinnerungen an Fristen',
-        description: 'Rechtzeitig per Mitteilung und E-Mail',
+        description: 'Rechtzeitig per E-Mail und Mitteilung',
       },
       pin: { title: 'PIN-Schutz', description: 'Nur wer die PIN kennt, kann den Link öffnen' },
       watermark: { title: 'Wasserzeichen', description: 'Der Name des Empfängers auf jeder Seite' },
@@ -172,7 +172,7 @@ export const plans = defineTranslations({
       'Ihre Dokumente und Links bleiben erhalten; nur neue über den kostenlosen Umfang hinaus sind gesperrt. Wasserzeichen, Messemodus, Zugriffsprotokoll und Erinnerungen sind abgeschaltet. Eine bestehende PIN schützt ihren Link weiterhin.',
     fallbackTitle: 'Pro pausiert auf diesem Telefon',
     fallback:
-      'Der Server ist seit über 72 Stunden nicht erreichbar, daher gilt hier der kostenlose Tarif. Sobald die Verbindung steht, ist Pro wieder aktiv; Sie müssen es nicht neu kaufen. Ihre Links, Entwürfe und geplanten Erinnerungen bleiben unverändert.',
+      'Seit über 72 Stunden kein Kontakt zum Server. Sobald die Verbindung steht, gilt Pro wieder, ohne neuen Kauf. Links, Entwürfe und geplante Erinnerungen bleiben erhalten.',
     legalPages: {
       terms: 'Nutzungs\u00ADbedingungen',
       privacy: 'Datenschutz\u00ADerklärung',

@@ -7,7 +7,7 @@ export const scanner = defineTranslations({
       'Lay the paper flat in good light. The scanner finds its edges, and the text is read on this phone.',
     deniedTitle: 'Camera access is off',
     deniedMessage:
-      'Scanning paper needs the camera. Allow it in your phone’s settings, or import a PDF instead.',
+      'Scanning paper needs the camera. Allow it in your phone’s settings, or import photos or a PDF.',
     allowCamera: 'Allow the camera in settings',
     scanPages: 'Scan pages',
     scanMorePages: 'Scan more pages',
@@ -46,7 +46,7 @@ export const scanner = defineTranslations({
       'Legen Sie das Blatt flach in gutes Licht. Der Scanner findet die Ränder, und der Text wird auf diesem Telefon gelesen.',
     deniedTitle: 'Kein Zugriff auf die Kamera',
     deniedMessage:
-      'Zum Scannen wird die Kamera benötigt. Erlauben Sie den Zugriff in den Einstellungen oder importieren Sie ein PDF.',
+      'Zum Scannen wird die Kamera benötigt. Erlauben Sie den Zugriff in den Einstellungen oder importieren Sie Fotos oder ein PDF.',
     allowCamera: 'Kamera in den Einstellungen erlauben',
     scanPages: 'Seiten scannen',
     scanMorePages: 'Weitere Seiten scannen',

@@ -71,6 +71,7 @@ export const settings = defineTranslations({
     export: {
       label: 'Export my data',
       hint: 'A ZIP with all your PDFs and records',
+      runningHint: 'Exporting. Please keep the app open.',
       progress: 'Export progress',
       incompleteTitle: 'The export will be incomplete',
       incompleteMessage: 'An export contains only what is backed up.',
@@ -158,6 +159,7 @@ export const settings = defineTranslations({
     export: {
       label: 'Meine Daten exportieren',
       hint: 'Eine ZIP-Datei mit allen PDFs und Einträgen',
+      runningHint: 'Der Export läuft. Bitte lassen Sie die App geöffnet.',
       progress: 'Fortschritt des Exports',
       incompleteTitle: 'Der Export wird unvollständig sein',
       incompleteMessage: 'Ein Export enthält nur, was gesichert ist.',
