@@ -22,6 +22,7 @@ function createProject(platform, testMatch) {
     transform: { '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/setup/transformer.js' },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     setupFilesAfterEnv: [
+      '<rootDir>/test/setup/disable-act-warnings.ts',
       '<rootDir>/test/setup/fail-on-console.ts',
       '<rootDir>/test/setup/reset-time-zone.ts',
     ],

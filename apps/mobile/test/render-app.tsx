@@ -18,11 +18,6 @@ const phones: FakePlatform[] = [];
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Sync updates the store whenever a response arrives, so no `act` scope can enclose all updates.
-beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
-
 afterEach(async () => {
   await cleanupAsync();
   for (const phone of phones.splice(0)) await phone.dispose();
