@@ -54,8 +54,11 @@ export function createS3Client({ endpoint, bucket, timeoutMs, ...credentials }: 
 
   /** The timeout runs only during a read, so a slow consumer does not trigger it. */
   async function* readChunks(response: Response, controller: AbortController) {
-    const reader: ReadableStreamDefaultReader<Uint8Array> | undefined = response.body?.getReader();
-    if (!reader) return;
+    if (!response.body) return;
+    // With `redirect: 'error'`, fetch ignores `signal` once its Request is garbage-collected.
+    const reader = response.body
+      .pipeThrough(new TransformStream<Uint8Array, Uint8Array>(), { signal: controller.signal })
+      .getReader();
     for (;;) {
       const { done, value } = await awaitWithTimeout(reader.read(), controller);
       if (done) return;

@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { describeFileStoreContract, readOpenedFile } from '../../test/file-store-suite';
 import { assertFileStoreReachable, createConfiguredFileStore } from './configured-file-store';
@@ -14,6 +16,11 @@ const TIMEOUT_MS = 1000;
 async function readBytes(fileStore: FileStore, key: string): Promise<Buffer | null> {
   const file = await fileStore.openFile(key);
   return file && readOpenedFile(file);
+}
+
+function collectGarbage(): void {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc()');
 }
 
 if (process.env.S3_ENDPOINT) {
@@ -101,6 +108,17 @@ describe('on a faulty server', () => {
     const fileStore = await createStore(handleRequest);
 
     await expect(readBytes(fileStore, 'a/1.pdf')).rejects.toThrow('exceeded timeoutMs 1000');
+  });
+
+  it('times out in a stalled body after a garbage collection', async () => {
+    const fileStore = await createStore((_request, response) => response.write('part'));
+    const file = await fileStore.openFile('a/1.pdf');
+    if (!file) throw new Error('openFile resolved to null');
+
+    await sleep(0);
+    collectGarbage();
+
+    await expect(readOpenedFile(file)).rejects.toThrow('exceeded timeoutMs 1000');
   });
 
   it('fails a read whose connection ends early', async () => {
