@@ -1,10 +1,12 @@
 import { configureStore, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
+import { appendFailure } from '../async/failure-order';
 import type { LocalData } from '../database/local-data';
 import type { Failure } from '../errors/app-error';
 
 interface EditFailure {
-  entryId: string;
+  /** The id of the outbox entry. */
+  id: string;
   failure: Failure;
 }
 
@@ -52,8 +54,7 @@ const activitySlice = createSlice({
       Object.assign(state, payload);
     },
     editFailed(state, { payload }: PayloadAction<EditFailure>) {
-      const otherFailures = state.editFailures.filter(({ entryId }) => entryId !== payload.entryId);
-      state.editFailures = [...otherFailures, payload];
+      state.editFailures = appendFailure(state.editFailures, payload);
     },
   },
 });

@@ -17,7 +17,7 @@ export function isDeviceFailure({ code }: Failure): boolean {
 
 function findEditFailure({ activity }: RootState, entries: OutboxEntry[]): Failure | null {
   const pendingIds = new Set(entries.filter(isPending).map(({ id }) => id));
-  return activity.editFailures.find(({ entryId }) => pendingIds.has(entryId))?.failure ?? null;
+  return activity.editFailures.find(({ id }) => pendingIds.has(id))?.failure ?? null;
 }
 
 /** The failure of an edit that awaits its automatic retry. */

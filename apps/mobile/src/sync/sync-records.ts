@@ -1,4 +1,5 @@
 import { fetchSnapshot, sendMutation } from '../api/records-api';
+import { sortFailedLast } from '../async/failure-order';
 import type { OutboxEntry, QueueItem } from '../database/queue-items';
 import { isRefusal, toFailure } from '../errors/app-error';
 import type { AccountServices } from '../store/local-store';
@@ -42,25 +43,19 @@ async function sendOutbox(services: AccountServices): Promise<void> {
   const { commitChanges, store } = services;
   const failedIds = new Set<string>();
   while (failedIds.size < MAX_FAILED_EDITS_PER_RUN) {
-    const entry = findNextEntry(store.getState());
+    const { activity, data } = store.getState();
+    const [entry] = sortFailedLast(findReadyEntries(data.outbox), activity.editFailures);
     if (!entry || failedIds.has(entry.id)) return;
     try {
       const outcome = await sendEntry(services, entry);
       await commitChanges(({ outbox }) => ({ outbox: updateQueueItem(outbox, entry.id, outcome) }));
     } catch (error) {
       failedIds.add(entry.id);
-      store.dispatch(editFailed({ entryId: entry.id, failure: toFailure(error) }));
+      store.dispatch(editFailed({ id: entry.id, failure: toFailure(error) }));
       // Rejects during an outage, so the other entries follow only while the API responds.
       await refreshSnapshot(services);
     }
   }
-}
-
-/** Entries that have failed go last and take turns, so that none blocks another record. */
-function findNextEntry({ activity, data }: RootState): OutboxEntry | undefined {
-  const getFailureIndex = ({ id }: OutboxEntry) =>
-    activity.editFailures.findIndex(({ entryId }) => entryId === id);
-  return findReadyEntries(data.outbox).sort((a, b) => getFailureIndex(a) - getFailureIndex(b))[0];
 }
 
 async function sendEntry(
