@@ -1,11 +1,10 @@
 import { buildBlobWrite } from '../../src/database/blobs';
-import { migrateDatabase } from '../../src/database/migrations';
-import { openUserDatabase } from '../../src/database/user-database';
 import { buildFileIndexWrite } from '../../src/indexing/file-indexes';
 import { writeStoredSession } from '../../src/session/stored-session';
 import { loadLocalStore } from '../../src/store/local-store';
 import type { FakePlatform } from '../fakes/fake-platform';
 import { createJpeg, createPdf } from '../fixtures/files';
+import { openMigratedDatabase } from '../migrated-database';
 import { createRecognizedPage } from '../scanner/recognized-pages';
 import type { VaultContent } from './generated-vault';
 
@@ -25,8 +24,7 @@ export async function storeOfflineVault(
     }),
   ]);
 
-  const connection = await openUserDatabase(phone, userId);
-  await migrateDatabase(connection);
+  const connection = await openMigratedDatabase(phone, userId);
   const { commitChanges } = await loadLocalStore(connection);
   await commitChanges(
     () => ({ server: { snapshot, etag: 'etag' }, fileSha256s: [...textsBySha256.keys()] }),

@@ -1,5 +1,6 @@
-import { createFakePlatform, type FakePlatform } from '../../../test/fakes/fake-platform';
-import { migrateDatabase } from '../../database/migrations';
+import type { FakePlatform } from '../../../test/fakes/fake-platform';
+import { openMigratedDatabase } from '../../../test/migrated-database';
+import { createHeadlessPhone } from '../../../test/sync/headless-app';
 import type { SqlConnection } from '../../platform/sql';
 import {
   appendDraftPage,
@@ -12,9 +13,8 @@ let platform: FakePlatform;
 let connection: SqlConnection;
 
 beforeEach(async () => {
-  platform = await createFakePlatform({ apiUrl: 'http://api.invalid' });
-  connection = await platform.sqlDriver.openDatabase('test.db', 'key');
-  await migrateDatabase(connection);
+  platform = await createHeadlessPhone();
+  connection = await openMigratedDatabase(platform, 'user');
   for (const id of ['first', 'second']) {
     await appendDraftPage(
       connection,
@@ -23,11 +23,6 @@ beforeEach(async () => {
       { jpegBase64Chunks: ['AAAA'], thumbnailBase64: 'AAAA' },
     );
   }
-});
-
-afterEach(async () => {
-  await connection.close();
-  await platform.dispose();
 });
 
 it('keeps nothing of discarded pages in the database', async () => {

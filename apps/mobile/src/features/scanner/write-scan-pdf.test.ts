@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { createFakePlatform, type FakePlatform } from '../../../test/fakes/fake-platform';
+import type { FakePlatform } from '../../../test/fakes/fake-platform';
 import { loadSharp } from '../../../test/fakes/lazy-modules';
 import { createJpeg } from '../../../test/fixtures/files';
-import { migrateDatabase } from '../../database/migrations';
+import { openMigratedDatabase } from '../../../test/migrated-database';
+import { createHeadlessPhone } from '../../../test/sync/headless-app';
 import type { SqlConnection } from '../../platform/sql';
 import { readScanDraft, type DraftPage } from './scan-draft';
 import { storeCapturedPage } from './store-captured-page';
@@ -13,14 +14,8 @@ let platform: FakePlatform;
 let connection: SqlConnection;
 
 beforeEach(async () => {
-  platform = await createFakePlatform({ apiUrl: 'http://api.invalid' });
-  connection = await platform.sqlDriver.openDatabase('test.db', 'key');
-  await migrateDatabase(connection);
-});
-
-afterEach(async () => {
-  await connection.close();
-  await platform.dispose();
+  platform = await createHeadlessPhone();
+  connection = await openMigratedDatabase(platform, 'user');
 });
 
 async function capturePages(...images: Uint8Array[]): Promise<DraftPage[]> {
