@@ -5,6 +5,7 @@ import { activityChanged } from '../store/store';
 import { watchState } from '../store/watch-state';
 import { saveDeviceSettings } from './device-settings';
 import { findReadyEntries, findReadyUploads } from './queue-order';
+import { findUnsentRestrictions } from './restrictions';
 import {
   createDownloadLoop,
   createRecordLoop,
@@ -42,13 +43,16 @@ export function startSyncEngine(services: AccountServices): SyncEngine {
     for (const loop of loops) loop.restartBackoff();
   }
 
+  function requestRecordRun(unsentItems: unknown[]): void {
+    if (unsentItems.length > 0) recordLoop.requestRun();
+  }
+
   const subscriptions = [
+    watchState(store, ({ data }) => findReadyEntries(data.outbox), requestRecordRun),
     watchState(
       store,
-      ({ data }) => findReadyEntries(data.outbox),
-      (entries) => {
-        if (entries.length > 0) recordLoop.requestRun();
-      },
+      ({ data }) => findUnsentRestrictions(data.outbox).map(({ id }) => id),
+      requestRecordRun,
     ),
     watchState(store, ({ data }) => findReadyUploads(data), uploadLoop.requestRun),
     watchState(store, ({ data }) => data.server, downloadLoop.requestRun),

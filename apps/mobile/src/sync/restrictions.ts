@@ -1,5 +1,6 @@
 import { isPrivateCategory, type DocumentPatch, type Mutation } from '@vault/domain';
 import type { OutboxEntry } from '../database/queue-items';
+import { hasEffect } from '../store/record-edits';
 
 /**
  * Returns the mutation of `entry` with the restrictions of its document's later edits. Otherwise a
@@ -15,6 +16,15 @@ export function includeLaterRestrictions(entry: OutboxEntry, outbox: OutboxEntry
     }
   }
   return { ...entry.mutation, body };
+}
+
+/** Returns the unacknowledged entries that restrict a document, without their other fields. */
+export function findUnsentRestrictions(outbox: OutboxEntry[]): OutboxEntry[] {
+  return outbox.flatMap((entry) => {
+    if (entry.isAcknowledged || entry.mutation.type !== 'updateDocument') return [];
+    const mutation = { ...entry.mutation, body: addRestrictions({}, entry.mutation.body) };
+    return hasEffect(mutation) ? [{ ...entry, mutation }] : [];
+  });
 }
 
 function addRestrictions(patch: DocumentPatch, laterPatch: DocumentPatch): DocumentPatch {
