@@ -89,6 +89,7 @@ export function createFakePurchases(): FakePurchases {
     getEntitlement: () =>
       callStore(() => ({
         unfinishedTransactions: [...unfinishedTransactions.values()],
+        hasPendingPurchase: pendingOrders.length > 0,
         managementUrl: 'https://store.example/subscriptions',
       })),
     finishedReceipts,

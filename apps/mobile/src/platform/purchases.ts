@@ -20,6 +20,8 @@ export type PurchaseResult =
 /** The store's view of this device. The API's tier is the source of truth. */
 interface StoreEntitlement {
   unfinishedTransactions: StoreTransaction[];
+  /** Always `false` on iOS, because StoreKit lists no purchase that awaits approval. */
+  hasPendingPurchase: boolean;
   /** The store's page for changing or cancelling a subscription. */
   managementUrl: string;
 }

@@ -50,7 +50,7 @@ export function throwStoreError(error: unknown): never {
   throw new AppError('store_unavailable', String(error));
 }
 
-/** Redeems an earlier payment first, so that the user is not charged a second time. */
+/** Looks for an earlier payment first, so that the user is not charged a second time. */
 async function purchasePlan(account: Account, plan: Plan): Promise<PurchaseOutcome> {
   const previousPlan = selectProfile(account.store.getState()).tierSource;
   const entitlement = await account.platform.purchases.getEntitlement().catch(() => null);
@@ -62,6 +62,7 @@ async function purchasePlan(account: Account, plan: Plan): Promise<PurchaseOutco
 
   const { tier, tierSource } = selectProfile(account.store.getState());
   if (tier === 'pro' && tierSource !== previousPlan) return 'purchased';
+  if (entitlement?.hasPendingPurchase) return 'pending';
   return purchaseFromStore(account, plan);
 }
 

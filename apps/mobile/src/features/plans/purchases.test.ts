@@ -66,6 +66,19 @@ describe.each(['pending', 'scheduled'] as const)('after a %s purchase', (outcome
   });
 });
 
+it('starts no second purchase after a restart while the first is pending', async () => {
+  const phone = await renderPlans();
+  phone.purchases.setNextOutcome('pending');
+  await pressButton(/^Get Pro/);
+  await screen.findByText(/^Your purchase is waiting/);
+  await restartApp(phone);
+  await openPlans();
+
+  await pressButton(/^Get Pro/);
+
+  expect(await screen.findByText(/^Your purchase is waiting/)).toBeOnTheScreen();
+});
+
 it('explains a failed purchase', async () => {
   const phone = await renderPlans();
   phone.purchases.setStoreAvailable(false);

@@ -9,6 +9,7 @@ import {
   type ProductOrSubscription,
   type Purchase,
   purchaseErrorListener,
+  type PurchaseState,
   purchaseUpdatedListener,
   requestPurchase,
   restorePurchases,
@@ -31,14 +32,14 @@ async function getProducts(): Promise<ProductOrSubscription[]> {
   return (await fetchProducts({ skus: Object.values(PRODUCT_IDS), type: 'all' })) ?? [];
 }
 
-async function getActivePurchases(): Promise<Purchase[]> {
+async function getPurchasesInState(state: PurchaseState): Promise<Purchase[]> {
   const availablePurchases = await getAvailablePurchases();
-  return availablePurchases.filter(({ purchaseState }) => purchaseState === 'purchased');
+  return availablePurchases.filter(({ purchaseState }) => purchaseState === state);
 }
 
 async function getUnfinishedPurchases(): Promise<Purchase[]> {
   if (Platform.OS === 'ios') return getPendingTransactionsIOS();
-  const activePurchases = await getActivePurchases();
+  const activePurchases = await getPurchasesInState('purchased');
   return activePurchases.filter(
     (purchase) => !('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid),
   );
@@ -65,7 +66,10 @@ export function createPurchases(): Purchases {
     },
     async purchase(plan, userId) {
       await connectToStore();
-      const [products, activePurchases] = await Promise.all([getProducts(), getActivePurchases()]);
+      const [products, activePurchases] = await Promise.all([
+        getProducts(),
+        getPurchasesInState('purchased'),
+      ]);
       const request = createPurchaseRequest(plan, userId, { products, activePurchases });
       const outcome = await runPurchaseFlow(PRODUCT_IDS[plan], () => requestPurchase(request));
       if (typeof outcome === 'string') return { status: outcome };
@@ -74,12 +78,13 @@ export function createPurchases(): Purchases {
     async restore() {
       await connectToStore();
       await restorePurchases();
-      return (await getActivePurchases()).map(createTransaction);
+      return (await getPurchasesInState('purchased')).map(createTransaction);
     },
     async getEntitlement() {
       await connectToStore();
       const unfinishedTransactions = (await getUnfinishedPurchases()).map(createTransaction);
-      return { unfinishedTransactions, managementUrl: MANAGEMENT_URL };
+      const hasPendingPurchase = (await getPurchasesInState('pending')).length > 0;
+      return { unfinishedTransactions, hasPendingPurchase, managementUrl: MANAGEMENT_URL };
     },
   };
 }
