@@ -1,5 +1,12 @@
-import { describe, expect, it } from 'vitest';
-import { getSnapshot, signIn, updateProfile } from '../../../test/factories';
+import pg from 'pg';
+import { describe, expect, it, vi } from 'vitest';
+import {
+  createLink,
+  createProUser,
+  getSnapshot,
+  signIn,
+  updateProfile,
+} from '../../../test/factories';
 import { shareDocument } from '../../../test/recipient/share';
 import { createTestServer } from '../../../test/test-server';
 import { finishRestore } from '../admin/restore';
@@ -16,6 +23,31 @@ describe('a change of the time zone from Europe/Berlin', () => {
     await updateProfile(owner, { timeZone });
 
     expect((await getSnapshot(owner)).links).toMatchObject([{ lastDay: '2027-03-31', expiresAt }]);
+  });
+
+  it('gives each link its own expiry', async () => {
+    const owner = await createProUser(server);
+    await createLink(owner, { expiresAt: '2027-01-31' });
+    server.clock.advanceBy({ seconds: 1 });
+    await createLink(owner, { expiresAt: '2027-03-31' });
+
+    await updateProfile(owner, { timeZone: 'Asia/Tokyo' });
+
+    expect((await getSnapshot(owner)).links).toMatchObject([
+      { expiresAt: '2027-03-31T15:00:00.000Z' },
+      { expiresAt: '2027-01-31T15:00:00.000Z' },
+    ]);
+  });
+
+  it('updates all links in one statement', async () => {
+    const owner = await createProUser(server);
+    await createLink(owner);
+    await createLink(owner);
+    const { calls } = vi.spyOn(pg.Client.prototype, 'query').mock;
+
+    await updateProfile(owner, { timeZone: 'Asia/Tokyo' });
+
+    expect(calls.filter(([statement]) => /update "links"/i.test(statement))).toHaveLength(1);
   });
 
   it('keeps the last day on the recipient page', async () => {

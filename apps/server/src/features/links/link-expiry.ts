@@ -6,18 +6,12 @@ import {
   getLinkExpiry,
   isAllowedLastDay,
   MAX_LINK_DURATION_DAYS,
-  type CalendarDate,
 } from '@vault/domain';
 import type { LinkRow } from '../../database/tables/links';
 import { ApiError } from '../../http/api-error';
 import type { MutationContext } from '../sync/mutation';
 import { getLinkRowState } from './link-record';
-import { listLinks, updateLink } from './links.repository';
-
-interface LinkExpiry {
-  expiresAt: Date;
-  lastDay: CalendarDate;
-}
+import { listLinks, setLinkExpiries, type LinkExpiry } from './links.repository';
 
 /** `requestedExpiry` is a calendar date, a timestamp, or absent for the default duration. */
 export function resolveLinkExpiry(
@@ -43,11 +37,13 @@ export async function updateLinkExpiries(
   { transaction, user, now }: MutationContext,
   previousTimeZone: string,
 ): Promise<void> {
-  for (const link of await listLinks(transaction, user.id)) {
-    if (getLinkRowState(link, now) !== 'active') continue;
-    const requestedExpiry = getRequestedExpiry(link, previousTimeZone);
-    await updateLink(transaction, link, parseExpiry(requestedExpiry, user.timeZone));
-  }
+  const expiries = (await listLinks(transaction, user.id))
+    .filter((link) => getLinkRowState(link, now) === 'active')
+    .map((link) => ({
+      id: link.id,
+      ...parseExpiry(getRequestedExpiry(link, previousTimeZone), user.timeZone),
+    }));
+  await setLinkExpiries(transaction, expiries);
 }
 
 /** Returns the last day of a link that expires at midnight in `timeZone`, or else its timestamp. */

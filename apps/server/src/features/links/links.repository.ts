@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@vault/domain';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database, Tables } from '../../database/database';
 import type { LinkRow } from '../../database/tables/links';
@@ -6,6 +7,11 @@ import { createNotFoundError } from '../../http/api-error';
 export interface LinkWithContents extends LinkRow {
   documentIds: string[];
   positionIds: string[];
+}
+
+export interface LinkExpiry {
+  expiresAt: Date;
+  lastDay: CalendarDate;
 }
 
 function selectLinks(database: Database, userId: string) {
@@ -61,4 +67,15 @@ export async function updateLink(
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
   await database.updateTable('links').set(changes).where('id', '=', id).execute();
+}
+
+export async function setLinkExpiries(
+  database: Database,
+  expiries: (LinkExpiry & { id: string })[],
+): Promise<void> {
+  await sql`
+    update "links" set "expiresAt" = "expiry"."expiresAt", "lastDay" = "expiry"."lastDay"
+    from json_populate_recordset(null::"links", ${JSON.stringify(expiries)}) as "expiry"
+    where "links"."id" = "expiry"."id"
+  `.execute(database);
 }
