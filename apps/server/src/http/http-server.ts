@@ -4,7 +4,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { ApiError } from './api-error';
 import { sendJsonError } from './error-handler';
-import { assertFieldSpelling, parseInput } from './validation';
+import { compileFieldSpellingAssertion, parseInput } from './validation';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const SOCKET_IDLE_TIMEOUT_MS = 180_000;
@@ -44,9 +44,12 @@ export function createHttpServer(
   }).withTypeProvider<ZodTypeProvider>();
 
   server.removeContentTypeParser('text/plain');
-  server.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: unknown) => {
-    if (httpPart === 'body') assertFieldSpelling(schema, input);
-    return { value: parseInput(schema, input) };
+  server.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => {
+    const assertFieldSpelling = compileFieldSpellingAssertion(schema);
+    return (input: unknown) => {
+      if (httpPart === 'body') assertFieldSpelling(input);
+      return { value: parseInput(schema, input) };
+    };
   });
   server.setSerializerCompiler<z.ZodType>(({ schema }) => {
     // Parsing strips the fields that `schema` does not declare.

@@ -41,17 +41,19 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 }
 
 /** Unknown fields are ignored, but ignoring `is_private` or `PIN` would expose documents. */
-export function assertFieldSpelling(schema: z.ZodType, body: unknown): void {
-  if (!(schema instanceof z.ZodObject) || typeof body !== 'object' || body === null) return;
-
-  const fieldNames = Object.keys(schema.shape);
+export function compileFieldSpellingAssertion(schema: z.ZodType): (body: unknown) => void {
+  const fieldNames = schema instanceof z.ZodObject ? Object.keys(schema.shape) : [];
   const namesByFoldedName = new Map(fieldNames.map((name) => [foldFieldName(name), name]));
-  for (const name of Object.keys(body)) {
-    const expectedName = namesByFoldedName.get(foldFieldName(name)) ?? name;
-    if (name !== expectedName) {
-      throw new ApiError('invalid_request', `${name}: expected the field name ${expectedName}`);
+
+  return function assertFieldSpelling(body) {
+    if (typeof body !== 'object' || body === null) return;
+    for (const name of Object.keys(body)) {
+      const expectedName = namesByFoldedName.get(foldFieldName(name)) ?? name;
+      if (name !== expectedName) {
+        throw new ApiError('invalid_request', `${name}: expected the field name ${expectedName}`);
+      }
     }
-  }
+  };
 }
 
 function foldFieldName(name: string): string {
