@@ -2,8 +2,10 @@ import { expect, it, vi } from 'vitest';
 import {
   assertSuccess,
   createDocument,
+  createEmail,
   createLink,
   createUser,
+  requestCode,
   sendRequest,
   signIn,
   type Owner,
@@ -94,6 +96,16 @@ it("keeps another account's files", async () => {
   await runDueJobs(server);
 
   expect(getOutcome(await sendRequest(other, 'GET', `/v1/documents/${id}/file`))).toBe('200');
+});
+
+it("keeps another address's one-time code", async () => {
+  const email = createEmail();
+  const code = await requestCode(server, email);
+
+  assertSuccess(await deleteAccount(await createUser(server)));
+
+  const response = await server.app.inject().post('/v1/auth/sessions').body({ email, code });
+  expect(getOutcome(response)).toBe('200');
 });
 
 it('deletes a file that a request in progress wrote after the first job', async () => {
