@@ -1,3 +1,6 @@
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
 import type { Database } from '../../database/database';
 import { iterateUserAccessEvents } from '../access-log/access-log.repository';
 import type { ZipEntry } from './zip-stream';
@@ -5,29 +8,33 @@ import type { ZipEntry } from './zip-stream';
 const MIN_CHUNK_LENGTH = 64 * 1024;
 
 /**
- * The log has no size limit, so it is read twice instead of held in memory: once for its size and
- * once for its content. If an older event changes length in between, the download fails.
+ * Holds a copy of the log, because the ZIP announces its size and the log can change during the
+ * download. The log has no size limit, so the copy is compressed, to about 16 bytes per event.
  */
 export async function createAccessLogEntry(
   database: Database,
   userId: string,
   exportedAt: Date,
 ): Promise<ZipEntry> {
-  async function* readChunks(): AsyncGenerator<Buffer> {
-    let json = '[';
-    let separator = '\n  ';
-    for await (const event of iterateUserAccessEvents(database, userId)) {
-      if (Date.parse(event.at) > exportedAt.getTime()) continue;
-      json += separator + JSON.stringify(event);
-      separator = ',\n  ';
-      if (json.length < MIN_CHUNK_LENGTH) continue;
-      yield Buffer.from(json);
-      json = '';
-    }
-    yield Buffer.from(`${json}\n]`);
-  }
+  const gzip = createGzip();
+  const compressedJson = await pipeline(readJsonChunks(database, userId), gzip, buffer);
+  return {
+    path: 'access-log.json',
+    sizeBytes: gzip.bytesWritten,
+    modifiedAt: exportedAt,
+    readChunks: () => createGunzip().end(compressedJson),
+  };
+}
 
-  let sizeBytes = 0;
-  for await (const chunk of readChunks()) sizeBytes += chunk.length;
-  return { path: 'access-log.json', sizeBytes, modifiedAt: exportedAt, readChunks };
+async function* readJsonChunks(database: Database, userId: string): AsyncGenerator<string> {
+  let json = '[';
+  let separator = '\n  ';
+  for await (const event of iterateUserAccessEvents(database, userId)) {
+    json += separator + JSON.stringify(event);
+    separator = ',\n  ';
+    if (json.length < MIN_CHUNK_LENGTH) continue;
+    yield json;
+    json = '';
+  }
+  yield `${json}\n]`;
 }
