@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { rm, utimes } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { unzipSync, type Unzipped } from 'fflate';
@@ -14,11 +14,13 @@ import {
   createUser,
   sendFakeReceipt,
   sendRequest,
+  signIn,
   uploadFile,
   type Owner,
 } from '../../../test/factories';
-import { runDueJobs } from '../../../test/jobs';
+import { runDueJobs, runJob } from '../../../test/jobs';
 import { createTextPdf } from '../../../test/pdf/create-pdf';
+import { CONTACT_FORM, createVisitor } from '../../../test/recipient/visitor';
 import { getOutcome } from '../../../test/responses';
 import {
   flipBitInFile,
@@ -51,6 +53,10 @@ async function startExport(owner: Owner): Promise<Readable> {
 
 function parseJson(file: Uint8Array | undefined): unknown {
   return JSON.parse(new TextDecoder().decode(file));
+}
+
+async function readAccessLog(zip: Readable): Promise<unknown[]> {
+  return parseJson(unzipSync(await buffer(zip))['access-log.json']) as unknown[];
 }
 
 async function insertOpenEvents(linkId: string, eventCount: number): Promise<void> {
@@ -139,11 +145,33 @@ it('holds a long access log without the events that arrive during the download',
   const olderLink = await createLink(owner);
   server.clock.advanceBy({ seconds: 1 });
   const zip = await startExport(owner);
-  server.clock.advanceBy({ seconds: 1 });
 
   await insertOpenEvents(olderLink.id, 1);
 
-  expect(parseJson(unzipSync(await buffer(zip))['access-log.json'])).toHaveLength(5000);
+  expect(await readAccessLog(zip)).toHaveLength(5000);
+});
+
+it('holds the previous label of a visitor who sends a contact during the download', async () => {
+  const owner = await createProUser(server);
+  const visitor = createVisitor(server, await createLink(owner, { isFair: true }));
+  await visitor.openLink();
+  server.clock.advanceBy({ seconds: 1 });
+  const zip = await startExport(owner);
+
+  await visitor.postForm('/contacts', CONTACT_FORM);
+
+  expect((await readAccessLog(zip)).at(-1)).toMatchObject({ viewerLabel: 'Visitor 1' });
+});
+
+it('holds an event whose retention ends during the download', async () => {
+  const owner = await createProUser(server);
+  await insertOpenEvents((await createLink(owner, { expiresAt: '2027-01-31' })).id, 1);
+  server.clock.setNow('2028-02-01T02:23Z');
+  const zip = await startExport(await signIn(server, owner.email));
+
+  await runJob(server, 'deleteExpiredEvents');
+
+  expect(await readAccessLog(zip)).toHaveLength(5001);
 });
 
 it.each<[string, (owner: Owner, documentId: string) => Promise<unknown>]>([
@@ -157,6 +185,19 @@ it.each<[string, (owner: Owner, documentId: string) => Promise<unknown>]>([
 
   await changeDocument(owner, id);
   await runDueJobs(server);
+
+  expect(unzipSync(await buffer(zip))['documents/First aid.pdf']).toEqual(new Uint8Array(pdf));
+});
+
+it('holds an old file that is deleted before the orphan job runs during the download', async () => {
+  const owner = await createUser(server);
+  const pdf = await createTextPdf(['First aid']);
+  const { id } = await createDocument(owner, { title: 'First aid', pdf });
+  await utimes(getOriginalPath(owner, id), 0, 0);
+  const zip = await startExport(owner);
+
+  await sendRequest(owner, 'DELETE', `/v1/documents/${id}`);
+  await runJob(server, 'deleteOrphanedFiles');
 
   expect(unzipSync(await buffer(zip))['documents/First aid.pdf']).toEqual(new Uint8Array(pdf));
 });

@@ -12,7 +12,7 @@ const MAX_ORPHAN_COUNT = 10;
 const MAX_ORPHAN_RATIO = 0.01;
 
 /**
- * Deletes the files to which no document has referred for 7 days, and returns their count. An
+ * Deletes the files older than 7 days to which no document refers, and returns their count. An
  * implausible count is refused unless it is at most `confirmedCount`.
  */
 export async function deleteOrphanedFiles(
@@ -54,19 +54,15 @@ async function wasRestoredAfter(database: Database, time: Date): Promise<boolean
 }
 
 /** A file of an unknown account is no orphan, so an empty or foreign database finds none. */
-async function findOrphans(
-  { database, fileStore }: DataDependencies,
-  prefix: string,
-  cutoff: Date,
-) {
+async function findOrphans(dependencies: DataDependencies, prefix: string, cutoff: Date) {
   const orphanKeys: string[] = [];
   let fileCount = 0;
   let previousUserId: string | undefined;
   let referencedKeys: Set<string> | null = null;
 
-  for await (const { key, modifiedAt } of fileStore.listFiles(prefix)) {
+  for await (const { key, modifiedAt } of dependencies.fileStore.listFiles(prefix)) {
     const [userId = ''] = key.split('/');
-    if (userId !== previousUserId) referencedKeys = await findReferencedKeys(database, userId);
+    if (userId !== previousUserId) referencedKeys = await findReferencedKeys(dependencies, userId);
     previousUserId = userId;
     fileCount += 1;
     if (referencedKeys && !referencedKeys.has(key) && modifiedAt <= cutoff) orphanKeys.push(key);
@@ -74,9 +70,14 @@ async function findOrphans(
   return { orphanKeys, fileCount };
 }
 
-/** Resolves to `null` if `userId` names no account. */
-async function findReferencedKeys(database: Database, userId: string): Promise<Set<string> | null> {
+/** Resolves to `null` if `userId` names no account, or one whose files an export retains. */
+async function findReferencedKeys(
+  { clock, database }: DataDependencies,
+  userId: string,
+): Promise<Set<string> | null> {
   if (!idSchema.safeParse(userId).success) return null;
-  if (!(await findUser(database, userId))) return null;
+  const user = await findUser(database, userId);
+  if (!user) return null;
+  if (user.filesRetainedUntil && new Date(user.filesRetainedUntil) > clock.getNow()) return null;
   return new Set((await listStoredVersions(database, userId)).flatMap(listReferencedKeys));
 }
