@@ -144,7 +144,9 @@ it('refuses a PDF that inflates past the memory limit while another upload succe
   });
 
   const outcomes = await Promise.all(
-    [inflatingPdf, pdf].map(async (body) => finishUpload(await startUpload(body.length), body)),
+    [inflatingPdf, pdf].map(async (body) =>
+      finishUpload(await startUpload(body.length, { 'content-length': body.length }), body),
+    ),
   );
 
   expect(outcomes).toEqual(['422 pdf_too_complex', '200']);

@@ -30,7 +30,7 @@ export function registerUnlockRoute(server: HttpServer, dependencies: Dependenci
         const { user } = getSession(request);
         await rateLimiter.consumeLimit(UNLOCKS_PER_USER, user.id);
         const password = unescape(request.headers[PDF_PASSWORD_HEADER]);
-        await runWithPdfBody(dependencies, request, user.id, async (pdf) =>
+        await runWithPdfBody(dependencies, request.raw, user.id, async (pdf) =>
           sendPdfBytes(reply, 'unlocked', await pdfProcessor.unlockPdf(pdf, password)),
         );
       },

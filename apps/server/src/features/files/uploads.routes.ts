@@ -47,7 +47,7 @@ export function registerUploadRoutes(server: HttpServer, dependencies: Dependenc
       async (request) => {
         const { user } = getSession(request);
         const ticket = await redeemUploadTicket(dependencies, user.id, request.params.ticket);
-        return runWithPdfBody(dependencies, request, user.id, (pdf) =>
+        return runWithPdfBody(dependencies, request.raw, user.id, (pdf) =>
           retryOnStaleFile(() => storeUpload(dependencies, user, ticket, pdf)),
         );
       },
