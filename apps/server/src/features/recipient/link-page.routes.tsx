@@ -28,8 +28,13 @@ const CONTACTS_PER_CLIENT: RateLimit = {
   windowSeconds: 3600,
 };
 
-/** A link that was pasted with what followed it in a sentence, such as "." or ")". */
-const TOKEN_WITH_SUFFIX = /^([A-Za-z\d]{32})[^A-Za-z\d]/;
+/** A link that was pasted with what followed it in a sentence, such as "." or "/)". */
+const TOKEN_WITH_SUFFIX = /^([A-Za-z\d]{32})(?!\/[A-Za-z\d])[^A-Za-z\d]/;
+
+/** `path` is what follows `/s/` in the URL. */
+export function findTokenBeforeSuffix(path: string): string | undefined {
+  return TOKEN_WITH_SUFFIX.exec(path)?.[1];
+}
 
 export function registerLinkPageRoutes(
   server: HttpServer,
@@ -38,7 +43,7 @@ export function registerLinkPageRoutes(
   const { config, database } = dependencies;
 
   server.get<LinkRoute>('/s/:token', async (request, reply) => {
-    const token = TOKEN_WITH_SUFFIX.exec(request.params.token)?.[1];
+    const token = findTokenBeforeSuffix(request.params.token);
     if (token) return reply.redirect(getLinkPath(token), 303);
 
     const visit = await authorizeVisit(dependencies, request);

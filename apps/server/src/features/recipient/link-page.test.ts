@@ -75,7 +75,7 @@ describe('the recipient page', () => {
     expect(body).toContain('Verfügbar bis 6. Februar 2027.');
   });
 
-  it.each(['.', ').', '%3E', '%20Best%20regards', '%E2%80%8B'])(
+  it.each(['.', ').', '%3E', '%20Best%20regards', '%E2%80%8B', '/)', '/).', '/%3E'])(
     'redirects a link that ends in "%s" to the link',
     async (suffix) => {
       const { link, visitor } = await shareDocument(server);

@@ -1,12 +1,17 @@
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/http-server';
 import { registerPageScope } from '../../pages/page-scope';
+import { getLinkPath } from '../links/link-record';
 import type { LinkRoute } from './access/authorize-visit';
 import { registerPreviewRoute } from './access/owner-preview.routes';
 import { registerPinRoute } from './access/pin.routes';
 import { sendRecipientError, sendUnavailablePage } from './error-pages';
 import { registerSharedDownloadRoutes, registerViewRoutes } from './files/files.routes';
-import { registerContactFormRoute, registerLinkPageRoutes } from './link-page.routes';
+import {
+  findTokenBeforeSuffix,
+  registerContactFormRoute,
+  registerLinkPageRoutes,
+} from './link-page.routes';
 import { createRecipientDependencies } from './recipient-dependencies';
 import { limitRequestsPerAddress } from './request-limit';
 
@@ -28,7 +33,10 @@ export function registerRecipientRoutes(server: HttpServer, dependencies: Depend
     registerPinRoute(scope, recipientDependencies);
     registerPreviewRoute(scope, recipientDependencies);
     for (const url of ['/s', '/s/*']) {
-      scope.all(url, (_request, reply) => sendUnavailablePage(reply, config));
+      scope.all<{ Params: { '*'?: string } }>(url, (request, reply) => {
+        const token = findTokenBeforeSuffix(request.params['*'] ?? '');
+        return token ? reply.redirect(getLinkPath(token), 303) : sendUnavailablePage(reply, config);
+      });
     }
   });
 }

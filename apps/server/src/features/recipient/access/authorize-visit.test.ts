@@ -57,6 +57,7 @@ describe('an unavailable link', () => {
   it.each([
     '/s/',
     '/s/token/unknown/path',
+    `/s/${'a'.repeat(32)}/unknown`,
     '/s/token/pin',
     '/s/token/preview',
     '/s/%00',
