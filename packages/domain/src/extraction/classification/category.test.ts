@@ -13,6 +13,12 @@ describe('category', () => {
     ['Meldebescheinigung zur Sozialversicherung', 'payslip'],
     ['Renteninformation', 'payslip'],
     ['Bulletin de paie', 'payslip'],
+    ['Rentenbezugsbescheinigung', 'payslip'],
+    ['Tax Credit Certificate', 'payslip'],
+    ['Gehaltsanpassung', 'payslip'],
+    ['Ledigkeitsbescheinigung', 'id'],
+    ['Certificate of Sponsorship', 'id'],
+    ['Ausweis S', 'id'],
     ['PERSONALAUSWEIS', 'id'],
     ['CERTIFICAT DE NAȘTERE', 'id'],
     ['Kimlik Kartı', 'id'],
@@ -144,6 +150,7 @@ describe('category', () => {
       'He has been with us since 2019.',
       'His gross salary is £34,500.00 a year, with',
       'overtime of £2,140.50 and a bonus of £1,200.00 paid in the last tax year.',
+      'We recommend him without hesitation.',
     ]);
 
     expect(fields.category).toBe('reference');
@@ -196,6 +203,56 @@ describe('category', () => {
       '# Teilnahmebestätigung',
       'Anna Roth',
       'Themen: SGB IX, Grad der Behinderung, Merkzeichen, Versorgungsamt.',
+    ]);
+
+    expect(fields.category).toBe('certificate');
+  });
+
+  it.each([
+    ['a benefit', 'payslip', 'Sie hat Arbeitslosengeld in Höhe von 7.912 Euro bezogen.'],
+    ['a Swiss pension', 'payslip', 'Sie bezieht von uns eine Altersrente von Fr. 840.- im Monat.'],
+    ['tax data', 'payslip', 'Steuerklasse 1, Kinderfreibeträge 0, Kirchensteuerabzug'],
+    ['a residence status', 'id', 'Ihr Aufenthalt gilt als erlaubt.'],
+    ['a citizenship', 'id', 'Sie besitzt die österreichische Staatsbürgerschaft.'],
+    ['a need for care', 'id', 'Es liegt der Pflegegrad 2 vor.'],
+  ])('of an attestation of %s is %s', (_subject, expected, row) => {
+    const fields = extractFromRows(['# Bescheinigung', row, 'Gültig bis 30.09.2027']);
+
+    expect(fields.category).toBe(expected);
+  });
+
+  it.each([
+    ['# Bescheid', 'Ihnen wird Elterngeld in Höhe von 1.240 Euro bewilligt.'],
+    ['# To whom it may concern', 'He receives Universal Credit at £393 a month.'],
+    ['Dear Ms Roth,', 'Please note that your State Pension will be £221 a week.'],
+  ])('of a benefit notice that starts with %j is payslip', (firstRow, row) => {
+    expect(extractFromRows([firstRow, 'Leeds', row]).category).toBe('payslip');
+  });
+
+  it('is payslip for a confirmation of employment that states the net pay', () => {
+    const fields = extractFromRows([
+      '# Arbeitgeberbescheinigung',
+      'Er ist seit 2019 bei uns in einem ungekündigten Arbeitsverhältnis.',
+      'Sein Nettogehalt beträgt zurzeit monatlich 2.410 Euro.',
+    ]);
+
+    expect(fields.category).toBe('payslip');
+  });
+
+  it('is certificate for a course about net pay that states its fee', () => {
+    const fields = extractFromRows([
+      '# Teilnahmebescheinigung',
+      'Vom Bruttolohn zum Nettolohn',
+      'Gebühr: 390,00 €',
+    ]);
+
+    expect(fields.category).toBe('certificate');
+  });
+
+  it('is certificate for an attestation of a course about asylum law', () => {
+    const fields = extractFromRows([
+      '# Bescheinigung',
+      'Anna Roth hat am Seminar zum Asylverfahren teilgenommen.',
     ]);
 
     expect(fields.category).toBe('certificate');

@@ -1,11 +1,12 @@
 import type { CategoryKeywords } from '../keywords/category-keywords';
 import { CONCLUSIVE_IDENTITY_TERMS } from '../keywords/identity-documents';
+import { PAYSLIP } from '../keywords/payslips';
 import { isLargeText, joinFoldedText, type TextLine } from '../layout/text-lines';
 import { sumWeights } from '../scoring';
 import { joinAlternatives, joinSequence } from '../text/patterns';
 import { isProse } from '../text/words';
 import { findCertType } from './cert-type';
-import { countPayAmounts } from './private-structure';
+import { countPayAmounts, hasAmountAndTerm } from './private-structure';
 
 const STRONG_TERM_SCORE = 2;
 
@@ -14,8 +15,10 @@ const IDENTITY_WEIGHTS = { hasConclusiveTerm: 4, hasLicenceFields: 2 };
 const LICENCE_FIELD_PATTERN = /\b4[ab][.,] ?\d/;
 
 /** A payroll course or a payroll clerk's reference has the terms, but no table of amounts. */
-const PAYSLIP_FACTOR_WITHOUT_AMOUNTS = 0.4;
+const PAYSLIP_FACTOR_WITHOUT_TABLE = 0.4;
 const MAX_AMOUNT_COUNT = 5;
+/** A benefit notice or an earnings certificate states its amount in a sentence. */
+const STATED_PAY_SCORE = 2;
 
 const CAREER_PERIOD_SCORE = 3;
 const MAX_CAREER_PERIOD_COUNT = 3;
@@ -45,8 +48,9 @@ function scoreIdentityMarks(foldedText: string): number {
 /** Each amount after the first scores 1, so a pay slip in an unknown language scores too. */
 function scorePayslip(lines: readonly TextLine[], termScore: number): number {
   const amountCount = countPayAmounts(lines);
-  if (amountCount === 0) return termScore * PAYSLIP_FACTOR_WITHOUT_AMOUNTS;
-  return termScore + Math.min(amountCount, MAX_AMOUNT_COUNT) - 1;
+  if (amountCount > 0) return termScore + Math.min(amountCount, MAX_AMOUNT_COUNT) - 1;
+  const statedPayScore = hasAmountAndTerm(lines, PAYSLIP.strongTerms) ? STATED_PAY_SCORE : 0;
+  return termScore * PAYSLIP_FACTOR_WITHOUT_TABLE + statedPayScore;
 }
 
 /** School reports list periods too, so periods count only together with the terms of a CV. */

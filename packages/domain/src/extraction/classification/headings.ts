@@ -3,6 +3,7 @@ import { CATEGORY_KEYWORDS } from '../keywords/categories';
 import {
   ID_CHECK_LABELS,
   MENTION_WORDS,
+  NEUTRAL_HEADINGS,
   NUMBER_LABELS,
   TRAINING_CARD_WORDS,
 } from '../keywords/headings';
@@ -15,6 +16,8 @@ import { cleanFieldText, getWords, joinSpacedLetters } from '../text/words';
 export interface Heading {
   line: TextLine;
   category: DocumentCategory;
+  /** True for `Bescheinigung`, which does not say whether the document is public. */
+  isNeutral: boolean;
 }
 
 const HEADER_LINE_COUNT = 5;
@@ -46,17 +49,19 @@ function isFieldLabel(foldedText: string, keyword: TextRange): boolean {
   );
 }
 
-function findHeadingCategory(line: TextLine): DocumentCategory | undefined {
+function parseHeading(line: TextLine): Heading | undefined {
   if (isPartOfSentence(line)) return undefined;
   const text = joinSpacedLetters(line.foldedText);
   const keywords = CATEGORY_KEYWORDS.find(({ headings }) => headings.hasMatch(text));
   const match = keywords?.headings.findMatches(text)[0];
   if (!match || MENTION_WORDS.hasMatch(text.slice(0, match.startIndex))) return undefined;
   if (isFieldLabel(text, match) && !isLargeText(line)) return undefined;
-  if (keywords.category !== 'id') return keywords.category;
 
-  if (TRAINING_CARD_WORDS.hasMatch(text)) return 'certificate';
-  return ID_CHECK_LABELS.hasMatch(findLineLeft(line)?.foldedText ?? '') ? undefined : 'id';
+  const isNeutral = NEUTRAL_HEADINGS.hasOnlyMatches(text.slice(match.startIndex, match.endIndex));
+  const heading = { line, category: keywords.category, isNeutral };
+  if (heading.category !== 'id') return heading;
+  if (TRAINING_CARD_WORDS.hasMatch(text)) return { ...heading, category: 'certificate' };
+  return ID_CHECK_LABELS.hasMatch(findLineLeft(line)?.foldedText ?? '') ? undefined : heading;
 }
 
 /** A document's own name is large or near its start, unlike a list entry or a field label. */
@@ -71,10 +76,7 @@ function scoreProminence({ line }: Heading): number {
 
 /** Returns the lines that name a kind of document, the most prominent first. */
 export function findHeadings(lines: readonly TextLine[]): Heading[] {
-  const headings = lines.flatMap((line) => {
-    const category = findHeadingCategory(line);
-    return category ? [{ line, category }] : [];
-  });
+  const headings = lines.flatMap((line) => parseHeading(line) ?? []);
   return rankByScore(headings, scoreProminence, -Infinity);
 }
 

@@ -9,4 +9,6 @@ export interface CategoryKeywords {
   strongTerms: Keywords;
   /** Wording that is typical, but also occurs in other categories. */
   weakTerms: Keywords;
+  /** Weak terms that private documents use as often, so that they never count against those. */
+  neutralTerms?: Keywords;
 }

@@ -16,6 +16,11 @@ export const GENERIC_HEADING_WORDS = defineKeywords(`
   qualifikationsnachweis, befähigungsnachweis, certificate, of, attendance, completion,
   training, achievement, participation, competence`);
 
+/** The heading keywords of public categories that private documents use as often. */
+export const NEUTRAL_HEADINGS = defineKeywords(`
+  bescheinigung, bestätigung, urkunde, nachweis, ausweis, schein, pass, bescheid, certificate,
+  certification, certified, card, to whom it may concern, mitgliedsbescheinigung`);
+
 /** At a line break, these words join a heading and the line below it. */
 export const HEADING_CONNECTORS = defineKeywords('über, für, zum, zur, of, in, for');
 
@@ -36,4 +41,6 @@ export const DECISIVE_HEADINGS = defineKeywords(`
   *zertifikat, teilnahme*, schulungs*, fortbildungs*, weiterbildungs*, kursbe*, prüfungszeugnis,
   abschlusszeugnis, arbeitszeugnis, dienstzeugnis, zwischenzeugnis, ausbildungszeugnis,
   praktikumszeugnis, *lebenslauf, of attendance, of completion, of participation, of achievement,
-  of proficiency, of competence, of training, training certificate, curriculum vitae`);
+  of proficiency, of competence, of training, training certificate, curriculum vitae, *vertrag,
+  employment contract, contract of employment, employment agreement, offer of employment, job offer,
+  offer letter`);
