@@ -46,6 +46,15 @@ it('unlinks the documents of a deleted position and keeps them', async () => {
   );
 });
 
+it('says why the deletion failed', async () => {
+  const { phone } = await openPosition();
+  phone.disk.setFull(true);
+
+  await pressButton('Delete position');
+
+  expect(await screen.findByText(/^Your phone’s storage is full/)).toBeOnTheScreen();
+});
+
 it('keeps the position when the deletion is cancelled', async () => {
   const { phone } = await openPosition();
   phone.dialogs.queueAnswer(false);

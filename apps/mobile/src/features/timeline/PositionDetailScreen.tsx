@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { suggestPosition, type VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
-import { ActionRow } from '../../errors/ActionRow';
+import { FailureBanner } from '../../errors/FailureBanner';
 import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectDocuments, selectPosition, selectPositionDocuments } from '../../store/selectors';
@@ -9,6 +9,7 @@ import { useAppSelector } from '../../store/store';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/controls/Button';
 import { TextButton } from '../../ui/controls/TextButton';
+import { ListRow } from '../../ui/rows/ListRow';
 import { RowActions } from '../../ui/rows/RowActions';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
@@ -65,11 +66,15 @@ export function PositionDetailScreen({ navigation, route }: ScreenProps<'Positio
     <Screen
       isScrollable={false}
       footer={
-        <Button
-          icon="scan-line"
-          label={t('timeline.addDocument')}
-          onPress={() => navigation.navigate('Scanner', { positionId })}
-        />
+        <>
+          {/* Below its row, which ends the screen, the banner would be out of view. */}
+          <FailureBanner failure={deleteAction.failure} />
+          <Button
+            icon="scan-line"
+            label={t('timeline.addDocument')}
+            onPress={() => navigation.navigate('Scanner', { positionId })}
+          />
+        </>
       }
     >
       <SheetSectionList
@@ -89,11 +94,11 @@ export function PositionDetailScreen({ navigation, route }: ScreenProps<'Positio
         }
         ListFooterComponent={
           <Sheet>
-            <ActionRow
+            <ListRow
               icon="trash"
               title={t('timeline.deletePosition')}
               isDestructive
-              action={deleteAction}
+              onPress={deleteAction.start}
             />
           </Sheet>
         }

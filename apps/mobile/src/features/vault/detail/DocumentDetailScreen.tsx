@@ -1,7 +1,7 @@
 import type { VaultDocument } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionRow } from '../../../errors/ActionRow';
+import { FailureBanner } from '../../../errors/FailureBanner';
 import { MissingRecordScreen } from '../../../navigation/MissingRecordScreen';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { selectDocument } from '../../../store/selectors';
@@ -25,10 +25,9 @@ import { RenewalRow } from './RenewalRow';
 import { SharedInSheet } from './SharedInSheet';
 import { useDeleteDocument } from './use-delete-document';
 
-function ActionsSheet({ document }: { document: VaultDocument }) {
+function ActionsSheet({ document, onDelete }: { document: VaultDocument; onDelete: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const deleteAction = useDeleteDocument(document);
   return (
     <Sheet>
       <RedactionRow document={document} />
@@ -39,22 +38,27 @@ function ActionsSheet({ document }: { document: VaultDocument }) {
         hasChevron
         onPress={() => navigation.navigate('Scanner', { replacedDocumentId: document.id })}
       />
-      <ActionRow icon="trash" title={t('common.delete')} isDestructive action={deleteAction} />
+      <ListRow icon="trash" title={t('common.delete')} isDestructive onPress={onDelete} />
     </Sheet>
   );
 }
 
-export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>) {
+function DocumentDetail({ document }: { document: VaultDocument }) {
   const { t } = useTranslation();
-  const { documentId } = route.params;
-  const document = useAppSelector((state) => selectDocument(state, documentId));
-  const pendingRemoval = usePendingRemoval(documentId);
-  if (!document) return <MissingRecordScreen />;
+  const pendingRemoval = usePendingRemoval(document.id);
+  const deleteAction = useDeleteDocument(document);
 
+  const footer = (
+    <>
+      {/* Below its row, which ends the screen, the banner would be out of view. */}
+      <FailureBanner failure={deleteAction.failure} />
+      <SendPdfButton document={document} />
+    </>
+  );
   return (
-    <Screen footer={<SendPdfButton document={document} />}>
+    <Screen footer={footer}>
       {pendingRemoval && <PendingRemovalBanner removal={pendingRemoval} />}
-      <BackupFailureBanner documentId={documentId} />
+      <BackupFailureBanner documentId={document.id} />
       <Sheet title={t(`review.categories.${document.category}`)}>
         <SheetContent>
           <View style={styles.summary}>
@@ -74,9 +78,14 @@ export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>) {
           message={t('vault.signedMessage')}
         />
       )}
-      <ActionsSheet document={document} />
+      <ActionsSheet document={document} onDelete={deleteAction.start} />
     </Screen>
   );
+}
+
+export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>) {
+  const document = useAppSelector((state) => selectDocument(state, route.params.documentId));
+  return document ? <DocumentDetail document={document} /> : <MissingRecordScreen />;
 }
 
 const styles = StyleSheet.create({

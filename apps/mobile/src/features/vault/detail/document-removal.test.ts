@@ -46,6 +46,16 @@ it('deletes the document on the server after the confirmation', async () => {
   await waitFor(async () => expect((await getSnapshot(owner)).documents).toEqual([]));
 });
 
+it('says why the deletion failed', async () => {
+  const { phone } = await openSharedDocument({ isConnected: true });
+  await screen.findByRole('button', { name: 'Preview of the first page', busy: false });
+  phone.disk.setFull(true);
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/^Your phone’s storage is full/)).toBeOnTheScreen();
+});
+
 it('keeps the document when the confirmation is cancelled', async () => {
   const { phone } = await openSharedDocument({ isConnected: true });
   phone.dialogs.queueAnswer(false);
