@@ -35,6 +35,7 @@ export const vault = defineTranslations({
       replacementQueued: 'Recipients get the new file once it is backed up.',
     },
     quotedLabel: '“{{label}}”',
+    truncatedLabels: '{{labels}} and {{remainingCount}} others',
     stillShared: '“{{title}}” is still shared',
     privacyQueued_one:
       'You made it private, but the link {{labels}} still shows it until this change reaches the server.',
@@ -87,6 +88,7 @@ export const vault = defineTranslations({
       replacementQueued: 'Empfänger erhalten die neue Datei, sobald sie gesichert ist.',
     },
     quotedLabel: '„{{label}}“',
+    truncatedLabels: '{{labels}} und {{remainingCount}} weitere',
     stillShared: '„{{title}}“ wird noch geteilt',
     privacyQueued_one:
       'Sie haben das Dokument als privat markiert. Der Link {{labels}} zeigt es aber noch, bis die Änderung den Server erreicht.',

@@ -65,6 +65,22 @@ it('keeps the document when the confirmation is cancelled', async () => {
   expect(screen.getByRole('heading', { name: 'Reference' })).toBeVisible();
 });
 
+it.each([
+  [['A', 'B', 'C'], /The links “.”, “.”, “.” still show it/],
+  [['A', 'B', 'C', 'D'], /The links “.”, “.” and 2 others still show it/],
+])('names at most three of the links %j in the notice', async (labels, expectedText) => {
+  const owner = await createOwner({ tier: 'pro' });
+  const { id } = await createDocument(owner, { title: 'Reference' });
+  for (const label of labels) await createLink(owner, { label, documentIds: [id] });
+  const phone = await renderSignedInApp(owner);
+  phone.device.setConnected(false);
+  await openDocument('Reference');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('alert', { name: NOTICE_TITLE })).toHaveTextContent(expectedText);
+});
+
 describe.each([
   { change: 'a deletion', saveChange: () => pressButton('Delete') },
   { change: '"make private"', saveChange: makePrivate },
