@@ -52,6 +52,15 @@ describe('pages that a full disk refuses', () => {
     expect(phone.disk.listFiles()).toEqual([]);
   });
 
+  it('are kept when the user cancels Discard', async () => {
+    phone.dialogs.queueAnswer(false);
+
+    await pressButton('Discard');
+
+    expect(phone.dialogs.confirmations).toMatchObject([{ title: 'Discard 2 pages?' }]);
+    expect(phone.disk.listFiles()).toHaveLength(2);
+  });
+
   it('are deleted by Discard', async () => {
     await pressButton('Discard');
 
