@@ -90,6 +90,8 @@ export function LineEditor({ editor }: { editor: Editor }) {
   return (
     <>
       <SheetSectionList
+        // Resets the scroll offset, which would hide the suggestions of the next page.
+        key={editor.pageIndex}
         sections={sections.filter(({ data }) => data.length > 0)}
         ListHeaderComponent={
           lines.length === 0 ? <Banner message={t('redaction.editor.noLines')} /> : null

@@ -19,6 +19,7 @@ import { inspectFirstPage } from '../../../../test/redaction/inspect-first-page'
 import { matchNumbers } from '../../../../test/redaction/match-numbers';
 import { createRedactedDocument } from '../../../../test/redaction/redaction-actions';
 import { renderWithRecognizedPage } from '../../../../test/render-app';
+import { createRecognizedPage } from '../../../../test/scanner/recognized-pages';
 import { leaveScreen, pressButton, pressControl } from '../../../../test/user-actions';
 import { openDocument, waitForDocumentRequest } from '../../../../test/vault/vault-actions';
 
@@ -146,6 +147,14 @@ describe('by touch', () => {
       matchNumbers({ pageIndex: 1, top: 0.188 }),
     ]);
   });
+
+  it('quotes only the first spelling of the birth date in its chip', async () => {
+    const page = createRecognizedPage('geboren am 23.08.1994', 'geboren am 23. August 1994');
+
+    await openEditor({ page });
+
+    expect(await screen.findByText('Black out “23.08.1994”, …')).toBeOnTheScreen();
+  });
 });
 
 describe('in the list of lines', () => {
@@ -188,6 +197,16 @@ describe('in the list of lines', () => {
     expect(
       await screen.findByRole('checkbox', { name: 'Arbeitszeugnis', checked: true }),
     ).toBeDisabled();
+  });
+
+  it('mounts a new list for the next page, which resets the scroll offset', async () => {
+    await openLineList({ page: PERSONAL_PAGE });
+    const firstPageHeading = await screen.findByText('Suggestions');
+
+    await pressButton('Next page');
+
+    expect(firstPageHeading).not.toBeOnTheScreen();
+    expect(screen.getByText('Suggestions')).toBeOnTheScreen();
   });
 
   it('says when a page has no recognised text', async () => {

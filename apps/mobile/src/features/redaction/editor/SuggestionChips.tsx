@@ -6,6 +6,9 @@ import { quoteRegions } from '../detection/quote-regions';
 import { groupByKind } from '../detection/sensitive-data';
 import type { Editor } from './use-editor';
 
+/** With more quotes, the first chip fills a narrow screen and hides the second. */
+const MAX_QUOTE_COUNT = 1;
+
 export function SuggestionChips({ editor }: { editor: Editor }) {
   const { t } = useTranslation();
   return (
@@ -19,7 +22,7 @@ export function SuggestionChips({ editor }: { editor: Editor }) {
         <Chip
           key={kind}
           icon="highlighter"
-          label={t('redaction.cover', { quotes: quoteRegions(regions, t) })}
+          label={t('redaction.cover', { quotes: quoteRegions(regions, t, MAX_QUOTE_COUNT) })}
           onPress={() => editor.acceptSuggestions(kind)}
         />
       ))}
