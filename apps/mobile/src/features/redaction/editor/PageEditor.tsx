@@ -46,7 +46,11 @@ export function PageEditor({ pdfPath, editor }: { pdfPath: string; editor: Edito
         style={styles.canvasArea}
         onLayout={({ nativeEvent }) => setCanvas(nativeEvent.layout)}
       >
-        {failure && <FileFailureBanner failure={failure} onRetry={retryLoad} />}
+        {failure && (
+          <View style={styles.failure}>
+            <FileFailureBanner failure={failure} onRetry={retryLoad} />
+          </View>
+        )}
         {!failure && !image && <LoadingState />}
         {canvas && image && (
           <PageCanvas
@@ -83,6 +87,7 @@ export function PageEditor({ pdfPath, editor }: { pdfPath: string; editor: Edito
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   canvasArea: { flex: 1, backgroundColor: colors.surfaceMuted },
+  failure: { padding: spacing.lg },
 }));
