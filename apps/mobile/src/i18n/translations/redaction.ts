@@ -164,7 +164,7 @@ export const redaction = defineTranslations({
       zoomOut: 'Verkleinern',
       undo: 'Rückgängig',
       removeSelectedBox: 'Balken entfernen',
-      confirm: 'Schwärzungen bestätigen',
+      confirm: 'Bestätigen',
       uncoveredTitle: 'Persönliche Angaben lesbar lassen?',
       uncoveredMessage: 'Die neue Datei nennt noch {{quotes}}.',
       confirmAnyway: 'Lesbar lassen',

@@ -116,7 +116,8 @@ export const review = defineTranslations({
     alwaysPrivateHint: 'Gehaltsabrechnungen und Ausweise sind immer privat.',
     willAppearIn: 'Erscheint in',
     savedAsPrivate: 'Wird als privat gespeichert',
-    selectedLinks_one: 'Wird über „{{label}}“ geteilt',
+    // The verb precedes `label`, because `VisibilityNote` truncates the end.
+    selectedLinks_one: 'Wird geteilt über „{{label}}“',
     selectedLinks_other: 'Wird über {{count}} Links geteilt',
     saveAndScanNext: 'Speichern und weiterscannen',
     saveAndImportNext: 'Speichern und nächstes PDF',
