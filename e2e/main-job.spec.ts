@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import { createTextPdf } from '../apps/server/test/pdf/create-pdf';
 import { extractPageTexts } from '../apps/server/test/pdf/read-pdf';
 import { captureMailedCode } from '../apps/server/test/test-api';
@@ -8,6 +8,8 @@ import { closeScreen, enterText, getButton, openPreview, selectPdf } from './sup
 
 // Vite's first build and text recognition take minutes on a slow machine.
 const TEST_TIMEOUT_MS = 600_000;
+
+const POSITION_TITLE = 'Electrician';
 
 async function createAccount(app: Page): Promise<void> {
   const email = `${randomUUID()}@example.com`;
@@ -17,28 +19,30 @@ async function createAccount(app: Page): Promise<void> {
   await app.keyboard.press('Enter');
 }
 
-async function addPosition(app: Page, title: string): Promise<void> {
+async function addPosition(app: Page): Promise<void> {
   await getButton(app, 'Add first position').click();
-  await enterText(app, 'Title', title);
+  await enterText(app, 'Title', POSITION_TITLE);
   await getButton(app, 'Start month').click();
   await getButton(app, '2019').click();
   await getButton(app, 'Mar').click();
   await getButton(app, 'Save').click();
 }
 
-async function importPdf(app: Page, positionTitle: string, pdf: Buffer): Promise<void> {
-  await getButton(app, positionTitle).click();
+async function importPdf(app: Page, title: string, pdf: Buffer): Promise<void> {
+  await getButton(app, POSITION_TITLE).click();
   await getButton(app, 'Add document').click();
   await selectPdf(getButton(app, 'Import PDF'), pdf);
   await app.getByText(/^Text read|^Nothing was recognised/).waitFor();
-  await enterText(app, 'Title', 'Reference');
-  const upload = app.waitForResponse(
+  await enterText(app, 'Title', title);
+  await getButton(app, /^Save$/).click();
+  await getButton(app, title).waitFor();
+  await closeScreen(app);
+}
+
+async function waitForUpload(app: Page): Promise<void> {
+  await app.waitForResponse(
     (response) => response.request().method() === 'PUT' && response.url().includes('/v1/uploads/'),
   );
-  await getButton(app, /^Save$/).click();
-  await upload;
-  await getButton(app, 'Reference').waitFor();
-  await closeScreen(app);
 }
 
 async function purchasePro(app: Page): Promise<void> {
@@ -61,11 +65,8 @@ async function shareLink(app: Page, recipientName: string): Promise<Page> {
   return popup;
 }
 
-async function downloadPdf(recipientPage: Page): Promise<Buffer> {
-  const [download] = await Promise.all([
-    recipientPage.waitForEvent('download'),
-    recipientPage.getByRole('link', { name: 'Download PDF' }).click(),
-  ]);
+async function downloadPdf(control: Locator): Promise<Buffer> {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
   return readFile(await download.path());
 }
 
@@ -75,17 +76,32 @@ async function withdrawLink(app: Page): Promise<void> {
   await app.getByText('Nobody can open this link any more.').waitFor();
 }
 
-test('a new user shares a watermarked PDF until the link is withdrawn', async ({ page: app }) => {
+async function createApplicationPdf(app: Page): Promise<Buffer> {
+  await app.getByTestId('tab-Vault').click();
+  await getButton(app, 'Application PDF').click();
+  await getButton(app, 'Select all except private').click();
+  await getButton(app, 'Continue').click();
+  await getButton(app, 'Create PDF').click();
+  return downloadPdf(getButton(app, 'Share PDF'));
+}
+
+test.beforeEach(async ({ page: app }) => {
   test.setTimeout(TEST_TIMEOUT_MS);
   await openPreview(app);
   await createAccount(app);
-  await addPosition(app, 'Electrician');
-  await importPdf(app, 'Electrician', await createTextPdf(['One', 'Two', 'Three']));
+  await addPosition(app);
+});
+
+test('a new user shares a watermarked PDF until the link is withdrawn', async ({ page: app }) => {
+  const upload = waitForUpload(app);
+  await importPdf(app, 'Reference', await createTextPdf(['One', 'Two', 'Three']));
+  await upload;
   await purchasePro(app);
 
   const recipientPage = await shareLink(app, 'Jane Doe');
+  const pdf = await downloadPdf(recipientPage.getByRole('link', { name: 'Download PDF' }));
 
-  expect(await extractPageTexts(await downloadPdf(recipientPage))).toEqual(
+  expect(await extractPageTexts(pdf)).toEqual(
     Array(3).fill(expect.stringContaining('Shared with Jane Doe')),
   );
 
@@ -93,4 +109,15 @@ test('a new user shares a watermarked PDF until the link is withdrawn', async ({
   await recipientPage.reload();
 
   await expect(recipientPage.getByRole('heading')).toHaveText('This link is no longer available');
+});
+
+test('an application PDF includes a PDF imported offline', async ({ context, page: app }) => {
+  await importPdf(app, 'Reference', await createTextPdf(['Online']));
+  await context.setOffline(true);
+  await importPdf(app, 'Licence', await createTextPdf(['Offline']));
+  await context.setOffline(false);
+
+  const pdf = await createApplicationPdf(app);
+
+  expect(await extractPageTexts(pdf)).toContain('Offline');
 });

@@ -1,4 +1,5 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
+import { getDocument, GlobalWorkerOptions, PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerPath from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import type { PdfRenderer } from '../../src/platform/pdf-renderer';
 import type { MemoryDisk } from '../memory-disk';
@@ -6,15 +7,18 @@ import { createCanvas, saveJpeg } from './canvas-image-encoder';
 
 const JPEG_QUALITY = 85;
 
+GlobalWorkerOptions.workerSrc = workerPath;
+// By default pdf.js loads a worker for each document, and never recovers from a load while offline.
+const worker = new PDFWorker();
+
 export async function openPdf<Result>(
   data: Uint8Array,
   readPdf: (pdf: PDFDocumentProxy) => Result | Promise<Result>,
 ): Promise<Result> {
-  const { getDocument, GlobalWorkerOptions } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  GlobalWorkerOptions.workerSrc = workerPath;
   const packageUrl = new URL('../../', location.origin + workerPath).href;
   const loadingTask = getDocument({
     data,
+    worker,
     cMapUrl: `${packageUrl}cmaps/`,
     standardFontDataUrl: `${packageUrl}standard_fonts/`,
     wasmUrl: `${packageUrl}wasm/`,
