@@ -1,5 +1,7 @@
 import type { Link, VaultDocument } from '@vault/domain';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SectionList } from 'react-native';
 import { MissingRecordScreen } from '../../../navigation/MissingRecordScreen';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/store';
@@ -50,6 +52,12 @@ function LinkDetail({ link, newPin }: { link: Link; newPin: string | null | unde
   const navigation = useAppNavigation();
   const state = useLinkState(link);
   const documents = useSelectedDocuments(state === 'withdrawn' ? [] : link.documentIds);
+  const listRef = useRef<SectionList<VaultDocument, { title: string }>>(null);
+
+  // `newPin` is shown only once, at the top, but Link Editor returns to the previous scroll offset.
+  useEffect(() => {
+    if (newPin) listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [newPin]);
 
   const footerByState = {
     active: (
@@ -88,6 +96,7 @@ function LinkDetail({ link, newPin }: { link: Link; newPin: string | null | unde
   return (
     <Screen isScrollable={false} footer={footerByState[state]}>
       <SheetSectionList
+        ref={listRef}
         sections={documents.length > 0 ? [{ title: t('links.documents'), data: documents }] : []}
         renderRow={(document) => <SharedDocumentRow document={document} />}
         ListHeaderComponent={header}

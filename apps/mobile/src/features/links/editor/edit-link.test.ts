@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   callApi,
   createDocument,
@@ -45,6 +46,20 @@ describe('Edit', () => {
     await submitLink('Save');
 
     expect((await getNewestLink(owner)).documentIds).toEqual([licence.id]);
+  });
+
+  it('scrolls Link Detail to the notice of a new PIN', async () => {
+    const owner = await createNamedOwner('pro');
+    await renderLinkDetail(owner, await createLink(owner));
+    await pressButton('Edit');
+    await pressControl('switch', 'PIN protection');
+    // In React Native's Jest preset, `getScrollResponder` returns `undefined`.
+    jest.spyOn(ScrollView.prototype, 'getScrollResponder').mockReturnThis();
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+    await submitLink('Save');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false }));
   });
 
   it('saves an expired link without extending it', async () => {
