@@ -17,7 +17,7 @@ export function LinkSummary({ link }: { link: Link }) {
     .join('\n');
   const positionTitles = useAppSelector(selectPositions)
     .filter(({ id }) => link.positionIds.includes(id))
-    .map(({ title }) => title)
+    .map(({ title }) => `•\u00A0${title}`)
     .join('\n');
   const profileVisibility = [
     t(link.hideAge ? 'links.detail.ageHidden' : 'links.detail.ageShown'),

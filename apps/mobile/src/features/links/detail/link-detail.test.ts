@@ -62,7 +62,7 @@ it('lists what the link shows', async () => {
     await createLink(owner, { documentIds: [reference.id], hideAge: false }),
   );
 
-  expect(screen.root).toHaveTextContent(/Age shown Gender hidden.*Electrician.*Reference/);
+  expect(screen.root).toHaveTextContent(/Age shown Gender hidden.*• Electrician.*Reference/);
   expect(screen.queryByText('Licence')).toBeNull();
 });
 
