@@ -17,18 +17,23 @@ import { ExportButtons } from './ExportButtons';
 import { getFairName } from './fair-name';
 import { useContacts } from './use-contacts';
 
-function OutdatedContactsNotice({ failure }: { failure: Failure | null }) {
+interface OutdatedContactsNoticeProps {
+  failure: Failure | null;
+  onRetry: () => void;
+}
+
+function OutdatedContactsNotice({ failure, onRetry }: OutdatedContactsNoticeProps) {
   const { t } = useTranslation();
-  if (failure?.code !== 'network') return <FailureBanner failure={failure} />;
+  if (failure?.code !== 'network') return <FailureBanner failure={failure} onRetry={onRetry} />;
   return <Banner icon="cloud-off" message={t('fair.contactsOffline')} />;
 }
 
 export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
   const { t } = useTranslation();
   const link = useAppSelector((state) => selectLink(state, route.params.linkId));
-  const { contacts, failure, removeContact } = useContacts(route.params.linkId);
+  const { contacts, failure, removeContact, retryLoad } = useContacts(route.params.linkId);
   if (!link) return <MissingRecordScreen />;
-  if (!contacts) return <PendingListScreen failure={failure} />;
+  if (!contacts) return <PendingListScreen failure={failure} onRetry={retryLoad} />;
 
   const fairName = getFairName(link);
   return (
@@ -47,7 +52,7 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
                 {t('fair.contactCount', { count: contacts.length })}
               </Text>
             </View>
-            <OutdatedContactsNotice failure={failure} />
+            <OutdatedContactsNotice failure={failure} onRetry={retryLoad} />
           </>
         }
         ListEmptyComponent={

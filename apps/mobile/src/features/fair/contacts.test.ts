@@ -35,6 +35,19 @@ it('shows company, name, e-mail, time and note after an offline start', async ()
   expect(screen.root).toHaveTextContent(/Nordwerk.*Jane Doe.*jane@example\.com.*\d\d:\d\d.*Hall 4/);
 });
 
+it('shows the loading state on Retry after a failure', async () => {
+  const owner = await createNamedOwner('pro');
+  await createFairLink(owner);
+  const { network } = await renderFairMode(owner);
+  network.loseRequest({ path: /\/contacts/ });
+  network.holdRequest({ path: /\/contacts/ });
+  await pressButton('Contacts');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(/^Loading/)).toBeOnTheScreen();
+});
+
 it('deletes a contact on the server', async () => {
   const { owner, link } = await renderContacts();
 

@@ -20,6 +20,7 @@ interface ContactList {
   /** Why `contacts` can be outdated. */
   failure: Failure | null;
   removeContact: (contact: Contact) => Promise<void>;
+  retryLoad: () => void;
 }
 
 /** Starts with the copy on the phone, and polls the API while the screen is focused and online. */
@@ -70,5 +71,15 @@ export function useContacts(linkId: string): ContactList {
     return () => clearInterval(timer);
   }, [isConnected, isFocused]);
 
-  return { contacts, failure: isConnected ? failure : { code: 'network' }, removeContact };
+  function retryLoad(): void {
+    setFailure(null);
+    refreshAction.start([]);
+  }
+
+  return {
+    contacts,
+    failure: isConnected ? failure : { code: 'network' },
+    removeContact,
+    retryLoad,
+  };
 }

@@ -9,7 +9,7 @@ import { Screen } from '../../ui/screen/Screen';
 interface PendingListScreenProps {
   /** `null` while the request is running. */
   failure: Failure | null;
-  onRetry?: () => void;
+  onRetry: () => void;
 }
 
 /** Replaces a list that comes from the API until its first response. */
@@ -26,7 +26,7 @@ export function PendingListScreen({ failure, onRetry }: PendingListScreenProps) 
 
   const isUnreachable = failure.code === 'network';
   return (
-    <Screen footer={onRetry && <Button label={t('common.retry')} onPress={onRetry} />}>
+    <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
       <EmptyState
         icon={isUnreachable ? 'wifi-off' : 'circle-alert'}
         title={t(isUnreachable ? 'common.needsConnection' : 'links.loadFailed')}
