@@ -1,17 +1,21 @@
+import type { Link } from '@vault/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/controls/Button';
 import { StatusNote } from '../links/StatusNote';
+import { useLinkState } from '../links/use-link-state';
 import { useContacts } from './use-contacts';
 
-export function ContactCounter({ linkId, onPress }: { linkId: string; onPress: () => void }) {
+export function ContactCounter({ link, onPress }: { link: Link; onPress: () => void }) {
   const { t } = useTranslation();
-  const { contacts, failure } = useContacts(linkId);
+  const { contacts, failure } = useContacts(link.id);
+  const isActive = useLinkState(link) === 'active';
+  const isOffline = failure?.code === 'network';
   return (
     <>
       {failure && (
         <StatusNote
           icon="cloud-off"
-          message={t(failure.code === 'network' ? 'fair.counterOffline' : 'fair.counterOutdated')}
+          message={t(isOffline && isActive ? 'fair.counterOffline' : 'fair.counterOutdated')}
         />
       )}
       <Button

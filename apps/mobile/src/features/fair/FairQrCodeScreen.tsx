@@ -25,7 +25,15 @@ function FairContent({ link, onExtend }: { link: Link; onExtend: () => void }) {
   const state = useLinkState(link);
   const isFairModeAvailable = hasFeature(useTier(), 'fairMode');
 
-  if (state === 'withdrawn') return <EmptyState icon="ban" title={t('fair.withdrawnTitle')} />;
+  if (state === 'withdrawn') {
+    return (
+      <EmptyState
+        icon="ban"
+        title={t('fair.withdrawnTitle')}
+        message={t('fair.withdrawnMessage')}
+      />
+    );
+  }
   if (state === 'expired') {
     return (
       <EmptyState icon="clock" title={t('fair.expiredTitle')} message={t('fair.expiredMessage')}>
@@ -69,7 +77,7 @@ export function FairQrCodeScreen({ navigation, route }: ScreenProps<'FairQrCode'
       <IconButton icon="x" label={t('fair.leave')} onPress={() => navigation.goBack()} />
     </View>
   );
-  const footer = link && <ContactCounter linkId={linkId} onPress={() => openScreen('Contacts')} />;
+  const footer = link && <ContactCounter link={link} onPress={() => openScreen('Contacts')} />;
   return (
     <Screen hasTopInset header={header} footer={footer}>
       <FailureBanner failure={leaveAction.failure} />

@@ -98,6 +98,17 @@ it('replaces the QR code when its link expires', async () => {
   expect(screen.queryByRole('img')).toBeNull();
 });
 
+it('stops saying offline that the QR code works when its link expires', async () => {
+  const { link, phone } = await renderQrCode();
+  phone.device.setConnected(false);
+  await screen.findByText('Offline. The QR code still works.');
+
+  expireLinkOnPhone(phone, link);
+
+  await screen.findByText('The counter is not up to date.');
+  expect(screen.queryByText('Offline. The QR code still works.')).toBeNull();
+});
+
 it('offers to extend an expired fair link instead of its QR code', async () => {
   const owner = await createNamedOwner('pro');
   const link = await createFairLink(owner);
