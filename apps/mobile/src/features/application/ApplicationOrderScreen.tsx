@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectDocument, selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import { selectIsConnected } from '../../store/sync-selectors';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/controls/Button';
 import { moveItem } from '../../ui/move-item';
 import { Screen } from '../../ui/screen/Screen';
@@ -57,6 +58,7 @@ export function ApplicationOrderScreen({ navigation, route }: ScreenProps<'Appli
         ListHeaderComponent={
           <SizeLimitSheet maxSizeBytes={maxSizeBytes} onChange={setMaxSizeBytes} />
         }
+        ListEmptyComponent={<Banner message={t('application.noDocumentLeft')} />}
         ListFooterComponent={<SensitiveDataNotice documents={documents} {...hidingOptions} />}
         renderRow={(document, index) => (
           <OrderRow

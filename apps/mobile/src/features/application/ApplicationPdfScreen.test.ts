@@ -191,7 +191,7 @@ describe('creation', () => {
     await pressButton('Create PDF');
     await pressButton('Change documents or limit');
 
-    expect(await screen.findByText('0 documents · 0 pages')).toBeOnTheScreen();
+    expect(await screen.findByText(/^No document is left for this PDF/)).toBeOnTheScreen();
   });
 
   it('creates no PDF from a file that another phone has replaced', async () => {

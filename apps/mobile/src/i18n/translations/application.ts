@@ -31,6 +31,7 @@ export const application = defineTranslations({
     moveUp: 'Move {{title}} up',
     moveDown: 'Move {{title}} down',
     leaveOut: 'Leave out {{title}}',
+    noDocumentLeft: 'No document is left for this PDF. Go back and select again.',
     create: 'Create PDF',
     progress: 'Progress',
     stages: {
@@ -77,6 +78,8 @@ export const application = defineTranslations({
     moveUp: '{{title}} nach oben verschieben',
     moveDown: '{{title}} nach unten verschieben',
     leaveOut: '{{title}} weglassen',
+    noDocumentLeft:
+      'Für dieses PDF ist kein Dokument übrig. Gehen Sie zurück und wählen Sie neu aus.',
     create: 'PDF erstellen',
     progress: 'Fortschritt',
     stages: {
