@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { LinksScreen } from '../features/links/LinksScreen';
 import { RemindersScreen } from '../features/reminders/RemindersScreen';
 import { useReminderNotifications } from '../features/reminders/use-reminder-notifications';
@@ -16,6 +17,7 @@ import { useTheme } from '../ui/theme/use-theme';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** In the order of the tab bar. */
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Timeline: 'milestone',
   Vault: 'folder-lock',
@@ -23,6 +25,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Reminders: 'bell',
   Profile: 'user',
 };
+const TAB_NAMES = Object.keys(TAB_ICONS);
 
 export function TabNavigator() {
   const { t } = useTranslation();
@@ -31,11 +34,22 @@ export function TabNavigator() {
   useInterruptedScan();
   useReminderNotifications();
 
+  // React Navigation's label for iOS is always English. TalkBack reads the role by itself.
+  function getAccessibilityLabel(name: keyof TabParamList): string | undefined {
+    if (Platform.OS !== 'ios') return undefined;
+    return t('navigation.tabLabel', {
+      title: t(`navigation.titles.${name}`),
+      tabNumber: TAB_NAMES.indexOf(name) + 1,
+      tabCount: TAB_NAMES.length,
+    });
+  }
+
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
         ...getTabScreenOptions(theme),
         title: t(`navigation.titles.${route.name}`),
+        tabBarAccessibilityLabel: getAccessibilityLabel(route.name),
         tabBarButtonTestID: `tab-${route.name}`,
         tabBarIcon: ({ focused }) => (
           <TabBarIcon name={TAB_ICONS[route.name]} isFocused={focused} />
