@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { useAction } from '../../errors/use-action';
+import { RowFooter } from '../../ui/rows/RowFooter';
 import { SwitchRow } from '../../ui/rows/SwitchRow';
 import { useAppLock } from './AppLockContext';
 import { useHasScreenLock } from './use-has-screen-lock';
@@ -13,15 +14,20 @@ export function AppLockRow() {
   const switchAction = useAction(setEnabled);
 
   return (
-    <SwitchRow
-      icon="shield-check"
-      title={t('lock.title')}
-      subtitle={hasScreenLock ? t('lock.hint') : t('lock.needsScreenLock')}
-      value={isEnabled}
-      isDisabled={!hasScreenLock && !isEnabled}
-      onChange={switchAction.start}
-    >
-      <FailureBanner failure={switchAction.failure} />
-    </SwitchRow>
+    <>
+      <SwitchRow
+        icon="shield-check"
+        title={t('lock.title')}
+        subtitle={hasScreenLock ? t('lock.hint') : t('lock.needsScreenLock')}
+        value={isEnabled}
+        isDisabled={!hasScreenLock && !isEnabled}
+        onChange={switchAction.start}
+      />
+      {switchAction.failure && (
+        <RowFooter>
+          <FailureBanner failure={switchAction.failure} />
+        </RowFooter>
+      )}
+    </>
   );
 }

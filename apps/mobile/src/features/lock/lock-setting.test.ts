@@ -43,7 +43,7 @@ describe('the switch', () => {
     await toggleAppLock();
 
     expect(getLockSwitch()).not.toBeChecked();
-    expect(getLockSwitch()).toHaveTextContent(/storage is full/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/storage is full/);
   });
 
   it('is disabled until the device has a screen lock', async () => {

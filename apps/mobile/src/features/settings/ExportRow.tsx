@@ -4,6 +4,7 @@ import { useAccount } from '../../account/AccountContext';
 import { ActionRow } from '../../errors/ActionRow';
 import { useAction } from '../../errors/use-action';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { RowFooter } from '../../ui/rows/RowFooter';
 import { useConfirmation } from '../../ui/use-confirmation';
 import { downloadExport } from './download-export';
 import { describeUnsentChanges } from './unsent-changes';
@@ -38,15 +39,20 @@ export function ExportRow() {
   });
 
   return (
-    <ActionRow
-      icon="download"
-      title={t('settings.export.label')}
-      subtitle={t(exportAction.isRunning ? 'settings.export.runningHint' : 'settings.export.hint')}
-      action={exportAction}
-    >
+    <>
+      <ActionRow
+        icon="download"
+        title={t('settings.export.label')}
+        subtitle={t(
+          exportAction.isRunning ? 'settings.export.runningHint' : 'settings.export.hint',
+        )}
+        action={exportAction}
+      />
       {exportAction.isRunning && (
-        <ProgressBar progress={progress} label={t('settings.export.progress')} />
+        <RowFooter>
+          <ProgressBar progress={progress} label={t('settings.export.progress')} />
+        </RowFooter>
       )}
-    </ActionRow>
+    </>
   );
 }

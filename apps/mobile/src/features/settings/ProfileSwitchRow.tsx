@@ -6,6 +6,7 @@ import { saveMutation } from '../../store/record-edits';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import type { IconName } from '../../ui/icons';
+import { RowFooter } from '../../ui/rows/RowFooter';
 import { SwitchRow } from '../../ui/rows/SwitchRow';
 
 interface ProfileSwitchRowProps {
@@ -27,13 +28,18 @@ export function ProfileSwitchRow({ field, ...rowProps }: ProfileSwitchRowProps) 
   );
 
   return (
-    <SwitchRow
-      {...rowProps}
-      title={t(`settings.${field}`)}
-      value={value}
-      onChange={saveAction.start}
-    >
-      <FailureBanner failure={saveAction.failure} />
-    </SwitchRow>
+    <>
+      <SwitchRow
+        {...rowProps}
+        title={t(`settings.${field}`)}
+        value={value}
+        onChange={saveAction.start}
+      />
+      {saveAction.failure && (
+        <RowFooter>
+          <FailureBanner failure={saveAction.failure} />
+        </RowFooter>
+      )}
+    </>
   );
 }

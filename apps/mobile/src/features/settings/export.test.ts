@@ -36,6 +36,18 @@ it('shows a progress bar during the download', async () => {
   expect(screen.getByRole('progressbar', { name: 'Export progress' })).toBeOnTheScreen();
 });
 
+it('renders the progress bar outside the button, where VoiceOver can reach it', async () => {
+  const phone = await renderProfileTab(await createOwner());
+  const heldRequest = phone.network.holdRequest(EXPORT_REQUEST);
+
+  await pressButton(/^Export my data/);
+  await heldRequest.arrival;
+
+  expect(screen.getByRole('button', { name: /^Export my data/ })).not.toContainElement(
+    screen.getByRole('progressbar', { name: 'Export progress' }),
+  );
+});
+
 it('opens the share sheet only when the user is back on the screen', async () => {
   const phone = await renderProfileTab(await createOwner());
   const heldRequest = phone.network.holdRequest(EXPORT_REQUEST);
