@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardConfirmation } from '../../navigation/use-discard-confirmation';
 import { saveMutation } from '../../store/record-edits';
 import { selectCertTypes } from '../../store/selectors';
+import { WRAPPING_INPUT_PROPS } from '../../ui/form/input-props';
 import { NumberField } from '../../ui/form/NumberField';
 import { TextField } from '../../ui/form/TextField';
 import { useZodForm } from '../../ui/form/use-zod-form';
@@ -54,7 +55,12 @@ export function CertTypeFormScreen({ navigation, route }: ScreenProps<'CertTypeF
           {original && isDefaultCertType(original.code) ? (
             <Text variant="heading">{original.name}</Text>
           ) : (
-            <TextField control={control} name="name" label={t('reminders.certTypes.name')} />
+            <TextField
+              control={control}
+              name="name"
+              label={t('reminders.certTypes.name')}
+              {...WRAPPING_INPUT_PROPS}
+            />
           )}
           <NumberField
             control={control}

@@ -60,11 +60,10 @@ function CertTypeRow({ certType }: { certType: CertType }) {
     <ListRow
       title={certType.name}
       subtitle={t('reminders.certTypes.months', { count: certType.validityMonths })}
-      trailing={
-        hasEditedPeriod(certType) && <Badge tone="accent" label={t('reminders.certTypes.edited')} />
-      }
       hasChevron
       onPress={() => navigation.navigate('CertTypeForm', { code: certType.code })}
-    />
+    >
+      {hasEditedPeriod(certType) && <Badge tone="accent" label={t('reminders.certTypes.edited')} />}
+    </ListRow>
   );
 }

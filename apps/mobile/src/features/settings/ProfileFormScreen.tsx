@@ -9,7 +9,7 @@ import { useDiscardConfirmation } from '../../navigation/use-discard-confirmatio
 import { saveMutation } from '../../store/record-edits';
 import { selectProfile } from '../../store/selectors';
 import { DateField } from '../../ui/form/DateField';
-import { EMAIL_INPUT_PROPS } from '../../ui/form/input-props';
+import { EMAIL_INPUT_PROPS, WRAPPING_INPUT_PROPS } from '../../ui/form/input-props';
 import { TextField } from '../../ui/form/TextField';
 import { useToday } from '../../ui/form/use-today';
 import { useZodForm } from '../../ui/form/use-zod-form';
@@ -49,6 +49,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
           <TextField {...getFieldProps('displayName')} autoCapitalize="words" autoComplete="name" />
           <TextField
             {...getFieldProps('headline')}
+            {...WRAPPING_INPUT_PROPS}
             placeholder={t('settings.profile.headlineExample')}
           />
           <TextField
