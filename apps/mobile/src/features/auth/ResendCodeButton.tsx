@@ -15,8 +15,8 @@ export function ResendCodeButton({ sendCode }: { sendCode: () => Promise<void> }
 
   return (
     <>
-      <AuthButton variant="plain" label={t('auth.resendCode')} action={resendAction} />
       {isSent && <Banner icon="mail" message={t('auth.codeResent')} />}
+      <AuthButton variant="plain" label={t('auth.resendCode')} action={resendAction} />
     </>
   );
 }
