@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppSelector } from '../../store/store';
 import { selectDiscardableEntry, selectSyncFailure } from '../../store/sync-selectors';
 import { spacing } from '../../ui/theme/tokens';
@@ -12,13 +12,21 @@ export function SyncBanner() {
   if (!failure && !refusedEntry) return null;
 
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
+      style={styles.container}
+      contentContainerStyle={styles.content}
+    >
       {failure && <SyncFailureNotice failure={failure} />}
       {refusedEntry && <RefusedEditBanner key={refusedEntry.id} entry={refusedEntry} />}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  // A long record name or large text would otherwise push the list and the actions off the screen.
+  container: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
