@@ -1,5 +1,6 @@
 import type { Mutation } from '@vault/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   callApi,
   createOwner,
@@ -9,7 +10,7 @@ import {
 } from '../../../test/api-owner';
 import { renderApp, renderSignedInApp } from '../../../test/render-app';
 import { createPhoneWithOfflineEdit } from '../../../test/sync/offline-phones';
-import { pressButton } from '../../../test/user-actions';
+import { openTab, pressButton } from '../../../test/user-actions';
 import { saveMutation } from '../../store/record-edits';
 
 const SNAPSHOTS = { path: '/v1/snapshot', count: Infinity };
@@ -48,6 +49,20 @@ it('names a full disk', async () => {
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.queryByText(/offline/)).toBeNull();
+});
+
+it('announces a failure once although two tabs are mounted', async () => {
+  const phone = await renderSignedInApp(await createOwner());
+  await openTab('Profile');
+  const announceMessage = jest
+    .spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions')
+    .mockClear();
+  phone.secretStore.setAvailable(false);
+  phone.network.respondWithStatus(SNAPSHOTS, 401, { code: 'unauthorized', message: '' });
+
+  phone.device.setAppState('active');
+
+  await waitFor(() => expect(announceMessage).toHaveBeenCalledTimes(1));
 });
 
 it('names a Keychain error', async () => {
