@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { callApi, createEmail, createOwner } from '../../../test/api-owner';
 import {
   enterMailedCode,
@@ -27,6 +28,16 @@ describe('changing the password', () => {
     });
 
     expect(tokens).toMatchObject({ userId });
+  });
+
+  it('announces the success to VoiceOver', async () => {
+    const announceMessage = jest
+      .spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions')
+      .mockClear();
+
+    await setPassword('copper kettle lantern');
+
+    expect(announceMessage).toHaveBeenCalledWith('Password saved', { queue: true });
   });
 
   it('keeps this phone signed in and syncing', async () => {
