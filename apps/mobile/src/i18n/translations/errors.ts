@@ -15,7 +15,7 @@ export const errors = defineTranslations({
     email_in_use: 'Another account already uses this e-mail address.',
     expiry_out_of_range: 'Choose a date between today and {{maxDayCount}} days from now.',
     file_not_stored: 'This document’s file has not been backed up yet.',
-    file_too_large: 'This file is {{size}} MB. The limit is {{maxSize}} MB.',
+    file_too_large: 'This file is {{size}}\u00A0MB. The limit is {{maxSize}}\u00A0MB.',
     file_version_conflict:
       'This file was replaced on another phone. Yours is kept as a new document.',
     forbidden: 'This is not allowed.',
@@ -70,7 +70,7 @@ export const errors = defineTranslations({
     email_in_use: 'Diese E-Mail-Adresse gehört bereits zu einem anderen Konto.',
     expiry_out_of_range: 'Wählen Sie ein Datum zwischen heute und in {{maxDayCount}} Tagen.',
     file_not_stored: 'Die Datei dieses Dokuments ist noch nicht gesichert.',
-    file_too_large: 'Diese Datei ist {{size}} MB groß. Erlaubt sind {{maxSize}} MB.',
+    file_too_large: 'Diese Datei ist {{size}}\u00A0MB groß. Erlaubt sind {{maxSize}}\u00A0MB.',
     file_version_conflict:
       'Diese Datei wurde auf einem anderen Telefon ersetzt. Ihre bleibt als neues Dokument erhalten.',
     forbidden: 'Das ist nicht erlaubt.',
