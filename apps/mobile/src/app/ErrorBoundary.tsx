@@ -1,8 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/controls/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/screen/Screen';
+import { FailureScreen } from './FailureScreen';
 
 /** Restarting mounts the children again, which reopens the account from its database. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
@@ -21,12 +20,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
   return (
-    <Screen hasTopInset footer={<Button label={t('start.restart')} onPress={onRestart} />}>
-      <EmptyState
-        icon="triangle-alert"
-        title={t('start.crashTitle')}
-        message={t('start.crashMessage')}
-      />
-    </Screen>
+    <FailureScreen
+      icon="triangle-alert"
+      title={t('start.crashTitle')}
+      message={t('start.crashMessage')}
+      footer={<Button label={t('start.restart')} onPress={onRestart} />}
+    />
   );
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createOwner } from '../../test/api-owner';
 import { createSignedInPhone, renderApp } from '../../test/render-app';
 import { pressButton } from '../../test/user-actions';
@@ -10,6 +11,18 @@ async function renderFailedFirstSync() {
   await screen.findByText('Your vault could not be loaded');
   return phone;
 }
+
+it('announces the failure to VoiceOver', async () => {
+  const announceMessage = jest
+    .spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions')
+    .mockClear();
+
+  await renderFailedFirstSync();
+
+  await waitFor(() =>
+    expect(announceMessage).toHaveBeenCalledWith('Your vault could not be loaded', { queue: true }),
+  );
+});
 
 it('opens the Timeline once the API answers', async () => {
   const phone = await renderFailedFirstSync();

@@ -6,9 +6,9 @@ import { useFailureMessage } from '../errors/use-failure-message';
 import { endCurrentSession } from '../features/settings/account-api';
 import { useAppSelector } from '../store/store';
 import { Button } from '../ui/controls/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
 import { Screen } from '../ui/screen/Screen';
+import { FailureScreen } from './FailureScreen';
 
 export function FirstSyncScreen() {
   const { t } = useTranslation();
@@ -39,12 +39,11 @@ export function FirstSyncScreen() {
     </>
   );
   return (
-    <Screen hasTopInset footer={footer}>
-      <EmptyState
-        icon="cloud-off"
-        title={t('start.firstSyncFailed')}
-        message={getFailureMessage(failure)}
-      />
-    </Screen>
+    <FailureScreen
+      icon="cloud-off"
+      title={t('start.firstSyncFailed')}
+      message={getFailureMessage(failure)}
+      footer={footer}
+    />
   );
 }

@@ -3,9 +3,8 @@ import { useAccountManager } from '../account/AccountContext';
 import type { Failure } from '../errors/app-error';
 import { useFailureMessage } from '../errors/use-failure-message';
 import { Button } from '../ui/controls/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/screen/Screen';
 import { useConfirmation } from '../ui/use-confirmation';
+import { FailureScreen } from './FailureScreen';
 
 export function StartFailureScreen({ failure }: { failure: Failure }) {
   const { t } = useTranslation();
@@ -39,12 +38,11 @@ export function StartFailureScreen({ failure }: { failure: Failure }) {
       </>
     );
   return (
-    <Screen hasTopInset footer={footer}>
-      <EmptyState
-        icon="triangle-alert"
-        title={t('start.openFailed')}
-        message={getFailureMessage(failure)}
-      />
-    </Screen>
+    <FailureScreen
+      icon="triangle-alert"
+      title={t('start.openFailed')}
+      message={getFailureMessage(failure)}
+      footer={footer}
+    />
   );
 }

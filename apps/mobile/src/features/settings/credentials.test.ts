@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { callApi, createEmail, createOwner } from '../../../test/api-owner';
 import {
@@ -37,7 +37,9 @@ describe('changing the password', () => {
 
     await setPassword('copper kettle lantern');
 
-    expect(announceMessage).toHaveBeenCalledWith('Password saved', { queue: true });
+    await waitFor(() =>
+      expect(announceMessage).toHaveBeenCalledWith('Password saved', { queue: true }),
+    );
   });
 
   it('keeps this phone signed in and syncing', async () => {
