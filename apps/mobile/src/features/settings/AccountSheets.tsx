@@ -11,12 +11,14 @@ import { AppLockRow } from '../lock/AppLockRow';
 import { requestOwnCode } from './account-api';
 import { ExportRow } from './ExportRow';
 import { SignOutOtherPhonesRow, SignOutRow } from './SignOutRows';
+import { useExportAction } from './use-export-action';
 
 export function AccountSheets() {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useAppNavigation();
   const { email, hasPassword } = useAppSelector(selectProfile);
+  const exportAction = useExportAction();
   const passwordAction = useAction(async () => {
     await requestOwnCode(account);
     if (navigation.isFocused()) navigation.navigate('ChangePassword');
@@ -42,12 +44,13 @@ export function AccountSheets() {
         <SignOutOtherPhonesRow />
       </Sheet>
       <Sheet title={t('settings.account')}>
-        <ExportRow />
+        <ExportRow action={exportAction} />
         <SignOutRow />
         <ListRow
           icon="trash"
           title={t('navigation.titles.DeleteAccount')}
           isDestructive
+          isDisabled={exportAction.isRunning}
           hasChevron
           onPress={() => navigation.navigate('DeleteAccount')}
         />

@@ -15,6 +15,7 @@ import { ManageSubscriptionRow } from '../plans/StoreRows';
 import { deleteAccount } from './account-api';
 import { ExportRow } from './ExportRow';
 import { Reauthentication } from './Reauthentication';
+import { useExportAction, type ExportAction } from './use-export-action';
 
 type Step = 'explanation' | 'reauthentication' | 'deletion';
 
@@ -24,6 +25,7 @@ export function DeleteAccountScreen() {
   const account = useAccount();
   const manager = useAccountManager();
   const [step, setStep] = useState<Step>('explanation');
+  const exportAction = useExportAction();
   const deleteAction = useAction(async () => {
     setStep('deletion');
     const isConfirmed = await requestConfirmation({
@@ -43,28 +45,31 @@ export function DeleteAccountScreen() {
   });
 
   if (step === 'reauthentication') return <Reauthentication onSuccess={deleteAction.start} />;
+  // Deleting the account would also erase the ZIP of a running export.
   const footer =
     step === 'explanation' ? (
       <Button
         variant="destructive"
         label={t('common.continue')}
+        isDisabled={exportAction.isRunning}
         onPress={() => setStep('reauthentication')}
       />
     ) : (
       <AuthButton
         variant="destructive"
         label={t('settings.deletion.confirm')}
+        isDisabled={exportAction.isRunning}
         action={deleteAction}
       />
     );
   return (
     <Screen footer={footer}>
-      <Explanation />
+      <Explanation exportAction={exportAction} />
     </Screen>
   );
 }
 
-function Explanation() {
+function Explanation({ exportAction }: { exportAction: ExportAction }) {
   const { t } = useTranslation();
   return (
     <>
@@ -77,7 +82,7 @@ function Explanation() {
         />
       </Sheet>
       <Sheet title={t('settings.deletion.exportTitle')}>
-        <ExportRow />
+        <ExportRow action={exportAction} />
       </Sheet>
       <Sheet title={t('settings.deletion.billingTitle')}>
         <SheetContent>

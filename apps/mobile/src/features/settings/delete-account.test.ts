@@ -9,6 +9,7 @@ import {
 import { enterText, pressButton } from '../../../test/user-actions';
 
 const DELETION_REQUEST = { method: 'DELETE', path: '/v1/account' };
+const EXPORT_REQUEST = { path: '/v1/account/export' };
 
 async function startDeletion(owner: Owner) {
   const phone = await renderProfileTab(owner);
@@ -24,6 +25,41 @@ it('first offers the export and explains store billing', async () => {
 
   expect(await screen.findByText(/does not stop the store’s billing/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Export my data/ })).toBeEnabled();
+});
+
+it('cannot be opened during an export', async () => {
+  const phone = await renderProfileTab(await createOwner());
+  const heldRequest = phone.network.holdRequest(EXPORT_REQUEST);
+
+  await pressButton(/^Export my data/);
+  await heldRequest.arrival;
+
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
+
+it('cannot continue during an export', async () => {
+  const phone = await renderProfileTab(await createOwner());
+  const heldRequest = phone.network.holdRequest(EXPORT_REQUEST);
+  await pressButton('Delete account');
+
+  await pressButton(/^Export my data/);
+  await heldRequest.arrival;
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+it('cannot be confirmed during an export', async () => {
+  const owner = await createOwner();
+  const phone = await startDeletion(owner);
+  const heldRequest = phone.network.holdRequest(EXPORT_REQUEST);
+  phone.dialogs.queueAnswer(false);
+  await reauthenticateWithCode(owner.email);
+  await screen.findByRole('button', { name: 'Delete permanently', disabled: false });
+
+  await pressButton(/^Export my data/);
+  await heldRequest.arrival;
+
+  expect(screen.getByRole('button', { name: 'Delete permanently' })).toBeDisabled();
 });
 
 it('ends the links after a sign-in by code', async () => {
