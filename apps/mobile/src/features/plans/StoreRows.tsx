@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../errors/ActionRow';
 import { useAction } from '../../errors/use-action';
@@ -14,6 +15,8 @@ export function RestorePurchasesRow() {
     setOutcome(null);
     setOutcome(await processor.restorePurchases());
   });
+  // The Profile tab stays mounted, and a purchase on another screen makes `outcome` stale.
+  useFocusEffect(useCallback(() => () => setOutcome(null), []));
 
   return (
     <ActionRow

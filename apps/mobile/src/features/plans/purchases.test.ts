@@ -220,3 +220,15 @@ it('changes nothing on an empty restore', async () => {
 
   expect((await getSnapshot(owner)).profile.tierSource).toBe('lifetime');
 });
+
+it('removes the result of an empty restore after a purchase', async () => {
+  await renderProfileTab(await createOwner());
+  await pressButton('Restore purchases');
+  await screen.findByText(/no active purchase/);
+
+  await openPlans();
+  await pressButton(/^Get Pro/);
+  await screen.findByRole('button', { name: 'Change plan' });
+
+  expect(screen.queryByText(/no active purchase/)).toBeNull();
+});
