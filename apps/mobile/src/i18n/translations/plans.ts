@@ -67,7 +67,7 @@ export const plans = defineTranslations({
     currentPlan: 'Your plan',
     free: 'Free plan',
     freeLimits:
-      'Unlimited timeline, {{maxDocumentCount}} documents and {{maxLinkCount}} link. Never expires.',
+      'Unlimited timeline, {{maxDocumentCount}}\u00A0documents and {{maxLinkCount}}\u00A0link. Never expires.',
     pro: 'Pro · {{plan}}',
     periodEnd: 'Current period ends on {{date}}',
     restore: 'Restore purchases',
@@ -156,7 +156,7 @@ export const plans = defineTranslations({
     currentPlan: 'Ihr Tarif',
     free: 'Kostenloser Tarif',
     freeLimits:
-      'Unbegrenzter Werdegang, {{maxDocumentCount}} Dokumente und {{maxLinkCount}} Link. Läuft nie ab.',
+      'Unbegrenzter Werdegang, {{maxDocumentCount}}\u00A0Dokumente und {{maxLinkCount}}\u00A0Link. Läuft nie ab.',
     pro: 'Pro · {{plan}}',
     periodEnd: 'Aktuelle Laufzeit endet am {{date}}',
     restore: 'Käufe wiederherstellen',
