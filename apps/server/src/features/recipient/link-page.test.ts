@@ -117,6 +117,13 @@ describe('the recipient page', () => {
     expect((await visitor.openLink()).body).toContain(`href="tel:${expected}"`);
   });
 
+  it('shows a contactPhone without digits as text', async () => {
+    const { owner, visitor } = await shareDocument(server);
+    await updateProfile(owner, { contactPhone: 'on request' });
+
+    expect((await visitor.openLink()).body).toContain('<p>on request</p>');
+  });
+
   it('says when no document is shared', async () => {
     const { visitor } = await shareDiploma({ documentIds: [] });
 

@@ -17,17 +17,14 @@ export function ProfileHeader({ profile, locale }: { profile: ProfileView; local
           <a href={`mailto:${contactEmail}`}>{contactEmail}</a>
         </p>
       )}
-      {contactPhone && (
-        <p>
-          <a href={toPhoneUrl(contactPhone)}>{contactPhone}</a>
-        </p>
-      )}
+      {contactPhone && <PhoneNumber text={contactPhone} />}
     </header>
   );
 }
 
-/** Dials the first number of `text`, without the "(0)" of "+49 (0) 421 …". */
-function toPhoneUrl(text: string): string {
-  const [phoneNumber = ''] = /[+\d][\d\s()./–-]*/.exec(text) ?? [];
-  return `tel:${phoneNumber.replace(/(?<=\d)\s*\(0\)|[^\d+]/g, '')}`;
+/** Dials the first number of `text`, if it has one, without the "(0)" of "+49 (0) 421 …". */
+function PhoneNumber({ text }: { text: string }) {
+  const [firstNumber = ''] = /[+\d][\d\s()./–-]*/.exec(text) ?? [];
+  const dialledNumber = firstNumber.replace(/(?<=\d)\s*\(0\)|[^\d+]/g, '');
+  return <p>{dialledNumber ? <a href={`tel:${dialledNumber}`}>{text}</a> : text}</p>;
 }
