@@ -7,6 +7,7 @@ import {
   setAppState,
   suspendApp,
 } from '../../../test/lock/lock-actions';
+import { openMigratedDatabase } from '../../../test/migrated-database';
 import {
   createSignedInPhone,
   renderApp,
@@ -14,9 +15,7 @@ import {
   restartApp,
 } from '../../../test/render-app';
 import { enterText, pressButton } from '../../../test/user-actions';
-import { migrateDatabase } from '../../database/migrations';
 import { writeSetting } from '../../database/settings';
-import { openUserDatabase } from '../../database/user-database';
 
 const LOCKED_TITLE = 'Your vault is locked';
 
@@ -34,8 +33,7 @@ describe('at start', () => {
   it('locks when its setting cannot be read', async () => {
     const owner = await createOwner();
     const phone = await createSignedInPhone(owner);
-    const connection = await openUserDatabase(phone, owner.userId);
-    await migrateDatabase(connection);
+    const connection = await openMigratedDatabase(phone, owner.userId);
     await writeSetting(connection, { name: 'isAppLockEnabled', schema: z.string() }, 'invalid');
     await connection.close();
     phone.deviceAuthenticator.setResult('failure');
