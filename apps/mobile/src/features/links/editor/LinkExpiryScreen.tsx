@@ -13,10 +13,12 @@ import { ListRow } from '../../../ui/rows/ListRow';
 import { Screen } from '../../../ui/screen/Screen';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { SheetContent } from '../../../ui/sheet/SheetContent';
+import { SensitiveDataSummary } from '../../redaction/detection/SensitiveDataSummary';
 import { selectLink } from '../link-selectors';
 import { LinkBadges } from '../LinkBadges';
 import { updateLink } from '../links-api';
 import { OnlineActionButton } from '../OnlineActionButton';
+import { useSelectedDocuments } from '../use-selected-documents';
 import { extendLastDay } from './extend-last-day';
 import { LastDayField } from './LastDayField';
 import { createLastDaySchema } from './link-form';
@@ -31,6 +33,8 @@ function ExpiryForm({ link }: { link: Link }) {
   const account = useAccount();
   const navigation = useAppNavigation();
   const today = useToday();
+  const { documentIds, hideAge, hideGender } = link;
+  const documents = useSelectedDocuments(documentIds);
   const { control, formState, handleSubmit } = useZodForm(
     z.object({ lastDay: createLastDaySchema(today) }),
     { lastDay: extendLastDay(link.lastDay, DEFAULT_LINK_DURATION_DAYS, today) },
@@ -44,8 +48,14 @@ function ExpiryForm({ link }: { link: Link }) {
     }),
   );
 
+  const footer = (
+    <>
+      <SensitiveDataSummary documents={documents} hideAge={hideAge} hideGender={hideGender} />
+      <OnlineActionButton label={t('common.save')} action={saveAction} />
+    </>
+  );
   return (
-    <Screen footer={<OnlineActionButton label={t('common.save')} action={saveAction} />}>
+    <Screen footer={footer}>
       <Sheet>
         <ListRow title={link.label} subtitle={t('links.editor.extendHint')}>
           <LinkBadges link={link} />

@@ -15,7 +15,9 @@ import {
   submitLink,
 } from '../../../../test/links/link-actions';
 import { createNamedOwner, getNewestLink } from '../../../../test/links/link-owner';
-import { enterText, pressButton, pressControl } from '../../../../test/user-actions';
+import { PERSONAL_PAGE } from '../../../../test/redaction/fixtures';
+import { renderWithRecognizedPage } from '../../../../test/render-app';
+import { enterText, openTab, pressButton, pressControl } from '../../../../test/user-actions';
 
 describe('Edit', () => {
   it('sends only the changed field', async () => {
@@ -154,5 +156,19 @@ describe('Extend expiry', () => {
 
     expect(await screen.findByText('Active')).toBeOnTheScreen();
     expect(screen.getByText(link.url)).toBeOnTheScreen();
+  });
+
+  it('warns of a printed birth date before an expired link becomes active', async () => {
+    const owner = await createNamedOwner('free');
+    const link = await createLink(owner, { documentIds: [(await createDocument(owner)).id] });
+    const phone = await renderWithRecognizedPage(owner, PERSONAL_PAGE);
+    await openTab('Links');
+    await pressButton(link.label);
+    expireLinkOnPhone(phone, link);
+    await screen.findByText('Expired');
+
+    await pressButton('Extend expiry');
+
+    expect(await screen.findByText(/^1 document still shows your age/)).toBeOnTheScreen();
   });
 });
