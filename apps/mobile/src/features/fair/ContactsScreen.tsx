@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Failure } from '../../errors/app-error';
+import { isRefusal, type Failure } from '../../errors/app-error';
 import { FailureBanner } from '../../errors/FailureBanner';
 import { MissingRecordScreen } from '../../navigation/MissingRecordScreen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,14 +18,16 @@ import { getFairName } from './fair-name';
 import { useContacts } from './use-contacts';
 
 interface OutdatedContactsNoticeProps {
-  failure: Failure | null;
+  failure: Failure;
   onRetry: () => void;
 }
 
 function OutdatedContactsNotice({ failure, onRetry }: OutdatedContactsNoticeProps) {
   const { t } = useTranslation();
-  if (failure?.code !== 'network') return <FailureBanner failure={failure} onRetry={onRetry} />;
-  return <Banner icon="cloud-off" message={t('fair.contactsOffline')} />;
+  if (failure.code === 'network') {
+    return <Banner icon="cloud-off" message={t('fair.contactsOffline')} />;
+  }
+  return <FailureBanner failure={failure} onRetry={isRefusal(failure) ? undefined : onRetry} />;
 }
 
 export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
@@ -52,7 +54,7 @@ export function ContactsScreen({ route }: ScreenProps<'Contacts'>) {
                 {t('fair.contactCount', { count: contacts.length })}
               </Text>
             </View>
-            <OutdatedContactsNotice failure={failure} onRetry={retryLoad} />
+            {failure && <OutdatedContactsNotice failure={failure} onRetry={retryLoad} />}
           </>
         }
         ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { callApi, createDocument } from '../../../test/api-owner';
+import { callApi, createDocument, setPurchaseState } from '../../../test/api-owner';
 import { renderFairMode, submitLink } from '../../../test/links/link-actions';
 import { createFairLink, createNamedOwner, getNewestLink } from '../../../test/links/link-owner';
 import { submitContact, submitContacts } from '../../../test/links/recipient';
@@ -46,6 +46,18 @@ it('shows the loading state on Retry after a failure', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText(/^Loading/)).toBeOnTheScreen();
+});
+
+it('offers no Retry when the server has ended Pro', async () => {
+  const owner = await createNamedOwner('pro');
+  await createFairLink(owner);
+  await renderFairMode(owner);
+  await setPurchaseState(owner, 'revoked');
+
+  await pressButton('Contacts');
+
+  await screen.findByText('This needs Pro.');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 it('deletes a contact on the server', async () => {

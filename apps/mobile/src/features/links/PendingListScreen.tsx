@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../../errors/app-error';
+import { isRefusal, type Failure } from '../../errors/app-error';
 import { useFailureMessage } from '../../errors/use-failure-message';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -26,7 +26,7 @@ export function PendingListScreen({ failure, onRetry }: PendingListScreenProps) 
 
   const isUnreachable = failure.code === 'network';
   return (
-    <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
+    <Screen footer={!isRefusal(failure) && <Button label={t('common.retry')} onPress={onRetry} />}>
       <EmptyState
         icon={isUnreachable ? 'wifi-off' : 'circle-alert'}
         title={t(isUnreachable ? 'common.needsConnection' : 'links.loadFailed')}
