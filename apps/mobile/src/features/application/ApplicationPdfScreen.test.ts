@@ -266,6 +266,16 @@ describe('above the size limit', () => {
     expect(screen.root).toHaveTextContent(/Largest documentsPortfolio/);
   });
 
+  it('does not leave out the only document', async () => {
+    await createOversizedPdf();
+    await pressButton('Leave out Diploma');
+
+    await pressButton('Create PDF');
+
+    await screen.findByText('Largest documents');
+    expect(screen.getByRole('button', { name: 'Leave out Portfolio' })).toBeDisabled();
+  });
+
   it('creates the PDF without a document that is left out', async () => {
     const phone = await createOversizedPdf();
 

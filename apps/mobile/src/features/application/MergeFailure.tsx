@@ -47,6 +47,7 @@ function LargestDocuments({ failure, documents }: Omit<MergeFailureProps, 'onRet
               <IconButton
                 icon="x"
                 label={t('application.leaveOut', { title: document.title })}
+                isDisabled={documents.length === 1}
                 onPress={() => removeDocument(document.id)}
               />
             }
