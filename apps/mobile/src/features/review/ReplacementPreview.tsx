@@ -52,19 +52,20 @@ export function ReplacementPreview({ route, pdf, document }: ReplacementPreviewP
   const isPrivacyOffered =
     !isPrivateDocument(document) &&
     (hasPrivateDuplicate || isPrivateCategory(recognition.result?.fields.category ?? 'other'));
+  const becomesPrivate = isPrivacyOffered && isPrivacyAccepted;
   const sharedLinks = useSharedLinks(document.id);
+  const remainingLinks = becomesPrivate ? [] : sharedLinks;
   const replacedDocument = {
     ...document,
     fileSha256: pdf.fileSha256,
     redactedFileSha256: getRedactedFileSha256(document, pdf.fileSha256),
   };
   const pages = recognition.result && recognition.pages;
-  const reviewRedactions = useReviewRedactions(replacedDocument, pages, sharedLinks);
+  const reviewRedactions = useReviewRedactions(replacedDocument, pages, remainingLinks);
   // Links must not get a file before it is known not to be a pay slip or an identity document.
   const isAwaitingRecognition = sharedLinks.length > 0 && recognition.isRunning;
 
   const replaceAction = useAction(async () => {
-    const becomesPrivate = isPrivacyOffered && isPrivacyAccepted;
     const body = { ...reviewRedactions.patch, ...(becomesPrivate && { isPrivate: true }) };
     await saveMutation(account, { type: 'updateDocument', recordId: document.id, body });
     indexer.setRecognizedPages(pdf.fileSha256, recognition.pages);

@@ -19,6 +19,7 @@ import {
   waitForRedactedDocument,
 } from '../../../../test/redaction/redaction-actions';
 import { renderSignedInApp, renderWithRecognizedPage } from '../../../../test/render-app';
+import { createRecognizedPage } from '../../../../test/scanner/recognized-pages';
 import { importPdf, sharePdf, waitForRecognition } from '../../../../test/scanner/scanner-actions';
 import { openTab, pressButton, pressControl, selectOption } from '../../../../test/user-actions';
 import { openDocument, waitForDocumentRequest } from '../../../../test/vault/vault-actions';
@@ -135,6 +136,29 @@ it.each([
     });
   },
 );
+
+describe('when a pay slip replaces a shared file', () => {
+  beforeEach(async () => {
+    const page = createRecognizedPage('Gehaltsabrechnung', 'Geburtsdatum: 23.08.1994');
+    const { id } = await createDocument(owner, { title: 'Diploma' });
+    await createLink(owner, { documentIds: [id], hideAge: true });
+    const phone = await renderWithRecognizedPage(owner, page);
+    await openDocument('Diploma');
+    await pressButton(/^Replace/);
+    await importPdf(phone, await createPdf());
+    await screen.findByText('This looks like a pay slip or an identity document.');
+  });
+
+  it('offers no box, because the private document leaves its links', () => {
+    expect(screen.queryByText('Black out “23.08.1994”')).not.toBeOnTheScreen();
+  });
+
+  it('offers a box when the owner declines Private', async () => {
+    await pressControl('switch', 'Private');
+
+    expect(await screen.findByText('Black out “23.08.1994”')).toBeOnTheScreen();
+  });
+});
 
 it('covers the birth date in the renewal of a shared certificate', async () => {
   const { id } = await createDocument(owner, { certType: 'first_aid', issueDate: '2022-05-01' });
