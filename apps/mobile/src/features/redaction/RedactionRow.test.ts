@@ -157,4 +157,12 @@ describe('after Replace with a one-page file', () => {
 
     expect(await screen.findByText(/^The file was replaced\. Links hide it/)).toBeOnTheScreen();
   });
+
+  it('says above the links that recipients do not get the unconfirmed file', async () => {
+    await replaceFile([TEXT_BOX]);
+
+    await leaveScreen('Confirm boxes');
+
+    expect(await screen.findByText(/^Recipients get the new file only after/)).toBeOnTheScreen();
+  });
 });

@@ -32,6 +32,7 @@ export const vault = defineTranslations({
       private: 'Private documents never appear in a link.',
       notShared: 'No link shows this document.',
       fileQueued: 'Recipients will see this document once its file is backed up.',
+      redactionsOutdated: 'Recipients get the new file only after you confirm its black boxes.',
       replacementQueued: 'Recipients get the new file once it is backed up.',
     },
     quotedLabel: '“{{label}}”',
@@ -85,6 +86,8 @@ export const vault = defineTranslations({
       private: 'Private Dokumente erscheinen nie in einem Link.',
       notShared: 'Kein Link zeigt dieses Dokument.',
       fileQueued: 'Empfänger sehen dieses Dokument, sobald die Datei gesichert ist.',
+      redactionsOutdated:
+        'Empfänger erhalten die neue Datei erst, wenn Sie die Schwärzungen bestätigt haben.',
       replacementQueued: 'Empfänger erhalten die neue Datei, sobald sie gesichert ist.',
     },
     quotedLabel: '„{{label}}“',

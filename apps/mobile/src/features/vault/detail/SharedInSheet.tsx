@@ -1,4 +1,4 @@
-import { isPrivateDocument, type VaultDocument } from '@vault/domain';
+import { hasOutdatedRedactions, isPrivateDocument, type VaultDocument } from '@vault/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../store/store';
@@ -15,6 +15,7 @@ const COLLAPSED_LINK_COUNT = 5;
 function getNoteKey(document: VaultDocument, linkCount: number, hasQueuedFile: boolean) {
   if (linkCount === 0) return isPrivateDocument(document) ? 'private' : 'notShared';
   if (document.fileVersion === 0) return 'fileQueued';
+  if (hasOutdatedRedactions(document)) return 'redactionsOutdated';
   return hasQueuedFile ? 'replacementQueued' : null;
 }
 
