@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner';
-import { getTruncatedLinkLabelValues } from './link-labels';
+import { getLinkLabelValues } from './link-labels';
 import type { PendingRemoval } from './pending-removals';
 
 export function PendingRemovalBanner({ removal }: { removal: PendingRemoval }) {
   const { t } = useTranslation();
-  const values = getTruncatedLinkLabelValues(removal.links, t);
+  const values = getLinkLabelValues(removal.links, t);
   return (
     <Banner
       tone="danger"
