@@ -73,6 +73,7 @@ export const links = defineTranslations({
       preview: 'Preview as recipient',
       duplicate: 'Duplicate',
       withdraw: 'Withdraw',
+      withdrawFailed: 'The link may still work.',
       withdrawTitle: 'Withdraw “{{label}}”?',
       withdrawMessage:
         'The link stops working at once and for good. Files that were already downloaded stay with the recipient.',
@@ -183,6 +184,7 @@ export const links = defineTranslations({
       preview: 'Als Empfänger ansehen',
       duplicate: 'Duplizieren',
       withdraw: 'Zurückziehen',
+      withdrawFailed: 'Der Link funktioniert womöglich noch.',
       withdrawTitle: '„{{label}}“ zurückziehen?',
       withdrawMessage:
         'Der Link wird sofort und endgültig ungültig. Bereits heruntergeladene Dateien bleiben beim Empfänger.',

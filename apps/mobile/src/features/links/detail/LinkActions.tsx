@@ -9,10 +9,11 @@ import { SheetContent } from '../../../ui/sheet/SheetContent';
 import { withdrawLink } from '../links-api';
 import { OnlineActionButton } from '../OnlineActionButton';
 import { PaidFeatureRow } from '../PaidFeatureRow';
+import { StatusNote } from '../StatusNote';
 import { useOpenNewLink } from '../use-open-new-link';
 import { useWithdrawConfirmation } from '../use-withdraw-confirmation';
 
-function WithdrawButton({ link }: { link: Link }) {
+function WithdrawButton({ link, state }: { link: Link; state: LinkState }) {
   const { t } = useTranslation();
   const account = useAccount();
   const confirmWithdrawal = useWithdrawConfirmation();
@@ -21,6 +22,13 @@ function WithdrawButton({ link }: { link: Link }) {
   });
   return (
     <SheetContent>
+      {withdrawAction.failure && state === 'active' && (
+        <StatusNote
+          icon="triangle-alert"
+          color="danger"
+          message={t('links.detail.withdrawFailed')}
+        />
+      )}
       <OnlineActionButton
         variant="destructive"
         icon="ban"
@@ -82,7 +90,7 @@ export function LinkActions({ link, state }: { link: Link; state: LinkState }) {
         hasChevron
         onPress={() => openNewLink({ sourceLinkId: link.id })}
       />
-      {state !== 'withdrawn' && <WithdrawButton link={link} />}
+      {state !== 'withdrawn' && <WithdrawButton link={link} state={state} />}
     </Sheet>
   );
 }

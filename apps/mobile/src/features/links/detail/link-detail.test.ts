@@ -99,6 +99,15 @@ describe('Withdraw', () => {
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
+  it('says that the link may still work when the request is lost', async () => {
+    const { phone } = await renderActiveLink();
+    phone.network.loseRequest(WITHDRAW_REQUEST);
+
+    await pressButton('Withdraw');
+
+    expect(await screen.findByText('The link may still work.')).toBeOnTheScreen();
+  });
+
   it('shows the withdrawal when only the response is lost', async () => {
     const { phone } = await renderActiveLink();
     phone.network.loseResponse(WITHDRAW_REQUEST);
