@@ -18,6 +18,7 @@ import { LinkBadges } from '../links/LinkBadges';
 import { LinkWarnings } from '../links/LinkWarnings';
 import { useLinkState } from '../links/use-link-state';
 import { useOpenNewLink } from '../links/use-open-new-link';
+import { useAppLock } from '../lock/AppLockContext';
 import { getFairName } from './fair-name';
 
 const selectFairLinks = createSelector([selectUnwithdrawnLinks], (links) =>
@@ -76,6 +77,7 @@ function FairModeActions({ linkId, onNewLink }: { linkId: string; onNewLink: () 
 export function FairModeScreen() {
   const { t } = useTranslation();
   const { clock } = usePlatform();
+  const { isEnabled: isAppLockEnabled } = useAppLock();
   const openNewLink = useOpenNewLink();
   const openNewFairLink = () => openNewLink({ isFair: true });
   const links = useAppSelector(selectFairLinks);
@@ -109,7 +111,7 @@ export function FairModeScreen() {
         )}
         ListHeaderComponent={
           <Text variant="secondary" color="textMuted">
-            {t('fair.offlineHint')}
+            {t('fair.offlineHint')} {!isAppLockEnabled && t('fair.lockHint')}
           </Text>
         }
         ListFooterComponent={

@@ -24,6 +24,15 @@ async function renderQrCode() {
   return { link, phone };
 }
 
+it('recommends the app lock while it is off', async () => {
+  const owner = await createNamedOwner('pro');
+  await createFairLink(owner);
+
+  await renderFairMode(owner);
+
+  expect(await screen.findByText(/turn on the app lock under Profile/)).toBeOnTheScreen();
+});
+
 it('creates a fair link and shows its QR code', async () => {
   const owner = await createNamedOwner('pro');
   await renderFairMode(owner);

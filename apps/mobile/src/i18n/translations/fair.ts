@@ -6,6 +6,7 @@ export const fair = defineTranslations({
     introduction:
       'Companies scan your QR code, see your documents and can leave their contact details. Create the link before the fair, and you can show its code offline too.',
     offlineHint: 'Your phone needs no reception to show the QR code.',
+    lockHint: 'Before you hand your phone over, turn on the app lock under Profile.',
     linkDetails: 'Link details',
     newLink: 'New fair link',
     showQrCode: 'Show the QR code',
@@ -36,6 +37,8 @@ export const fair = defineTranslations({
     introduction:
       'Unternehmen scannen Ihren QR-Code, sehen Ihre Unterlagen und können Kontaktdaten hinterlassen. Erstellen Sie den Link vor der Messe, dann können Sie den Code auch offline zeigen.',
     offlineHint: 'Den QR-Code können Sie auch ohne Empfang zeigen.',
+    lockHint:
+      'Schalten Sie unter „Profil“ die App-Sperre ein, bevor Sie Ihr Telefon aus der Hand geben.',
     linkDetails: 'Details zum Link',
     newLink: 'Neuer Messe-Link',
     showQrCode: 'QR-Code zeigen',
