@@ -9,23 +9,32 @@ export interface Action<Parameters extends unknown[] = []> {
   failure: Failure | null;
 }
 
-/** Tracks asynchronous work that the user starts. */
+/**
+ * Tracks asynchronous work that the user starts. Actions that share a banner pass the same
+ * `onFailureChange`, which receives `null` at each start.
+ */
 export function useAction<Parameters extends unknown[]>(
   runAction: (...parameters: Parameters) => Promise<unknown>,
+  onFailureChange?: (failure: Failure | null) => void,
 ): Action<Parameters> {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
 
+  function updateFailure(newFailure: Failure | null): void {
+    setFailure(newFailure);
+    onFailureChange?.(newFailure);
+  }
+
   async function trackAction(parameters: Parameters): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    setFailure(null);
+    updateFailure(null);
     try {
       await runAction(...parameters);
     } catch (error) {
-      setFailure(toFailure(error));
+      updateFailure(toFailure(error));
     }
     isRunningRef.current = false;
     setIsRunning(false);

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOwner, createPosition, downloadOriginal, type Owner } from '../../../test/api-owner';
 import type { FakePlatform } from '../../../test/fakes/fake-platform';
-import { createJpeg } from '../../../test/fixtures/files';
+import { createJpeg, createPdf } from '../../../test/fixtures/files';
 import { renderSignedInApp, restartApp } from '../../../test/render-app';
 import {
   createJpegs,
+  importPdf,
   scanImages,
   startScan,
   waitForUpload,
@@ -176,4 +177,16 @@ describe('plaintext', () => {
 
     await waitFor(() => expect(phone.disk.listFiles()).toEqual([]));
   });
+});
+
+it('removes the failure of an import after a successful scan', async () => {
+  await pressButton('Scan document');
+  phone.disk.setFull(true);
+  await importPdf(phone, await createPdf());
+  await screen.findByText(/^Your phone’s storage is full/);
+  phone.disk.setFull(false);
+
+  await scanImages(phone, await createJpegs(1));
+
+  expect(screen.queryByText(/^Your phone’s storage is full/)).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAccount } from '../../account/AccountContext';
+import type { Failure } from '../../errors/app-error';
 import { useAction } from '../../errors/use-action';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ImportedFile } from '../../platform/pdf-source';
@@ -30,21 +31,22 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
     draftPageCount: pages.length,
     onPageStored: reloadDraft,
   });
+  const [actionFailure, setActionFailure] = useState<Failure | null>(null);
   const captureAction = useAction(async (source: PageSource) => {
     const isComplete = await capture.addPages(source);
     // The platform's scanner has shown the pages, so the next document of a series skips this list.
     const isNextInSeries = previousDocument?.source === 'scan' && pages.length === 0;
     if (isNextInSeries && isComplete && navigation.isFocused()) openReview();
-  });
+  }, setActionFailure);
   const discardAction = useAction(capture.discardFailedPages);
   const importAction = useAction(async () => {
     const importedFile = await platform.pdfSource.pickPdf();
     if (importedFile) openReview(importedFile);
-  });
+  }, setActionFailure);
   const editAction = useAction(async (updatePages: DraftPagesUpdate) => {
     await updateDraftPages(connection, updatePages);
     await reloadDraft();
-  });
+  }, setActionFailure);
   const leaveFailure = useLeaveScannerConfirmation(pages.length, capture);
 
   const isReady = initialPageIds !== null && permission !== 'pending';
@@ -65,12 +67,7 @@ export function useScanner({ navigation, route }: ScreenProps<'Scanner'>) {
     pages,
     isLoaded: draft !== null,
     hasEarlierPages: pages.some(({ id }) => initialPageIds?.includes(id)),
-    failure:
-      readFailure ??
-      editAction.failure ??
-      importAction.failure ??
-      captureAction.failure ??
-      leaveFailure,
+    failure: readFailure ?? actionFailure ?? leaveFailure,
     captureAction,
     discardAction,
     importAction,

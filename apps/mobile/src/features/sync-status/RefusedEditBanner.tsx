@@ -1,7 +1,9 @@
 import type { Mutation } from '@vault/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
 import type { OutboxEntry } from '../../database/queue-items';
+import type { Failure } from '../../errors/app-error';
 import { useAction } from '../../errors/use-action';
 import { useFailureMessage } from '../../errors/use-failure-message';
 import { discardOutboxEntry } from '../../store/record-edits';
@@ -29,7 +31,11 @@ export function RefusedEditBanner({ entry }: { entry: OutboxEntry }) {
   const account = useAccount();
   const getFailureMessage = useFailureMessage();
   const title = useRefusalTitle(entry.mutation);
-  const retryAction = useAction(() => account.sync.retryRecord(entry.mutation.recordId));
+  const [actionFailure, setActionFailure] = useState<Failure | null>(null);
+  const retryAction = useAction(
+    () => account.sync.retryRecord(entry.mutation.recordId),
+    setActionFailure,
+  );
   const discardAction = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('sync.discardTitle'),
@@ -38,8 +44,8 @@ export function RefusedEditBanner({ entry }: { entry: OutboxEntry }) {
       isDestructive: true,
     });
     if (isConfirmed) await discardOutboxEntry(account, entry.id);
-  });
-  const failure = discardAction.failure ?? retryAction.failure ?? entry.refusal;
+  }, setActionFailure);
+  const failure = actionFailure ?? entry.refusal;
   if (!failure) return null;
 
   return (
