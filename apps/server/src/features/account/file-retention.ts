@@ -1,3 +1,4 @@
+import type { UserRow } from '../../database/tables/accounts';
 import type { DataDependencies } from '../../dependencies';
 import { createJobHandler, enqueueJob, type JobHandler, type JobType } from '../../jobs/job';
 import { findUser } from '../users/users.repository';
@@ -27,6 +28,13 @@ export function createFileRetainer(
   };
 }
 
+/** Returns `null` unless the user's files are retained at `now`. */
+export function findRetentionEnd({ filesRetainedUntil }: UserRow, now: Date): Date | null {
+  if (!filesRetainedUntil) return null;
+  const retentionEnd = new Date(filesRetainedUntil);
+  return retentionEnd > now ? retentionEnd : null;
+}
+
 /** Like `createJobHandler`, but the job is postponed while the user's files are retained. */
 export function createFileDeletionHandler<Payload extends { userId: string }>(
   { clock, database }: DataDependencies,
@@ -34,10 +42,9 @@ export function createFileDeletionHandler<Payload extends { userId: string }>(
   deleteFiles: (payload: Payload) => Promise<void>,
 ): JobHandler {
   return createJobHandler(jobType, async (payload) => {
-    const retainedUntil = (await findUser(database, payload.userId))?.filesRetainedUntil;
-    if (retainedUntil && new Date(retainedUntil) > clock.getNow()) {
-      return enqueueJob(database, jobType, payload, { runAt: new Date(retainedUntil) });
-    }
+    const user = await findUser(database, payload.userId);
+    const retentionEnd = user && findRetentionEnd(user, clock.getNow());
+    if (retentionEnd) return enqueueJob(database, jobType, payload, { runAt: retentionEnd });
     return deleteFiles(payload);
   });
 }

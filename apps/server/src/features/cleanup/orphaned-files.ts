@@ -2,6 +2,7 @@ import { idSchema } from '@vault/domain';
 import type { Database } from '../../database/database';
 import type { DataDependencies } from '../../dependencies';
 import { StartupError } from '../../startup-error';
+import { findRetentionEnd } from '../account/file-retention';
 import { listReferencedKeys } from '../files/file-keys';
 import { listStoredVersions } from '../files/files.repository';
 import { findUser } from '../users/users.repository';
@@ -77,7 +78,6 @@ async function findReferencedKeys(
 ): Promise<Set<string> | null> {
   if (!idSchema.safeParse(userId).success) return null;
   const user = await findUser(database, userId);
-  if (!user) return null;
-  if (user.filesRetainedUntil && new Date(user.filesRetainedUntil) > clock.getNow()) return null;
+  if (!user || findRetentionEnd(user, clock.getNow())) return null;
   return new Set((await listStoredVersions(database, userId)).flatMap(listReferencedKeys));
 }
