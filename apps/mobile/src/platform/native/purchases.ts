@@ -9,7 +9,6 @@ import {
   type ProductOrSubscription,
   type Purchase,
   purchaseErrorListener,
-  type PurchaseState,
   purchaseUpdatedListener,
   requestPurchase,
   restorePurchases,
@@ -32,14 +31,17 @@ async function getProducts(): Promise<ProductOrSubscription[]> {
   return (await fetchProducts({ skus: Object.values(PRODUCT_IDS), type: 'all' })) ?? [];
 }
 
-async function getPurchasesInState(state: PurchaseState): Promise<Purchase[]> {
-  const availablePurchases = await getAvailablePurchases();
-  return availablePurchases.filter(({ purchaseState }) => purchaseState === state);
+function isActive({ purchaseState }: Purchase): boolean {
+  return purchaseState === 'purchased';
 }
 
-async function getUnfinishedPurchases(): Promise<Purchase[]> {
+async function getActivePurchases(): Promise<Purchase[]> {
+  return (await getAvailablePurchases()).filter(isActive);
+}
+
+async function getUnfinishedPurchases(availablePurchases: Purchase[]): Promise<Purchase[]> {
   if (Platform.OS === 'ios') return getPendingTransactionsIOS();
-  const activePurchases = await getPurchasesInState('purchased');
+  const activePurchases = availablePurchases.filter(isActive);
   return activePurchases.filter(
     (purchase) => !('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid),
   );
@@ -66,10 +68,7 @@ export function createPurchases(): Purchases {
     },
     async purchase(plan, userId) {
       await connectToStore();
-      const [products, activePurchases] = await Promise.all([
-        getProducts(),
-        getPurchasesInState('purchased'),
-      ]);
+      const [products, activePurchases] = await Promise.all([getProducts(), getActivePurchases()]);
       const request = createPurchaseRequest(plan, userId, { products, activePurchases });
       const outcome = await runPurchaseFlow(PRODUCT_IDS[plan], () => requestPurchase(request));
       if (typeof outcome === 'string') return { status: outcome };
@@ -78,13 +77,16 @@ export function createPurchases(): Purchases {
     async restore() {
       await connectToStore();
       await restorePurchases();
-      return (await getPurchasesInState('purchased')).map(createTransaction);
+      return (await getActivePurchases()).map(createTransaction);
     },
     async getEntitlement() {
       await connectToStore();
-      const unfinishedTransactions = (await getUnfinishedPurchases()).map(createTransaction);
-      const hasPendingPurchase = (await getPurchasesInState('pending')).length > 0;
-      return { unfinishedTransactions, hasPendingPurchase, managementUrl: MANAGEMENT_URL };
+      const purchases = await getAvailablePurchases();
+      return {
+        unfinishedTransactions: (await getUnfinishedPurchases(purchases)).map(createTransaction),
+        hasPendingPurchase: purchases.some(({ purchaseState }) => purchaseState === 'pending'),
+        managementUrl: MANAGEMENT_URL,
+      };
     },
   };
 }
