@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../errors/FailureBanner';
+import { RowFailure } from '../../errors/RowFailure';
 import { useAction } from '../../errors/use-action';
-import { RowFooter } from '../../ui/rows/RowFooter';
 import { SwitchRow } from '../../ui/rows/SwitchRow';
 import { useAppLock } from './AppLockContext';
 import { useHasScreenLock } from './use-has-screen-lock';
@@ -23,11 +22,7 @@ export function AppLockRow() {
         isDisabled={!hasScreenLock && !isEnabled}
         onChange={switchAction.start}
       />
-      {switchAction.failure && (
-        <RowFooter>
-          <FailureBanner failure={switchAction.failure} />
-        </RowFooter>
-      )}
+      <RowFailure failure={switchAction.failure} />
     </>
   );
 }

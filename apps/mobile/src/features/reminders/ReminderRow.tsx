@@ -10,7 +10,7 @@ import {
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
-import { FailureBanner } from '../../errors/FailureBanner';
+import { RowFailure } from '../../errors/RowFailure';
 import { useAction } from '../../errors/use-action';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -20,7 +20,6 @@ import { Badge } from '../../ui/Badge';
 import { TextButton } from '../../ui/controls/TextButton';
 import { ListRow } from '../../ui/rows/ListRow';
 import { RowActions } from '../../ui/rows/RowActions';
-import { RowFooter } from '../../ui/rows/RowFooter';
 import { Text } from '../../ui/Text';
 import { WrapRow } from '../../ui/WrapRow';
 import type { Certificate } from './group-reminders';
@@ -103,11 +102,7 @@ export const ReminderRow = memo(function ReminderRow({ certificate, today }: Rem
           />
         )}
       </RowActions>
-      {updateAction.failure && (
-        <RowFooter>
-          <FailureBanner failure={updateAction.failure} />
-        </RowFooter>
-      )}
+      <RowFailure failure={updateAction.failure} />
     </>
   );
 });

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/AccountContext';
-import { FailureBanner } from '../../errors/FailureBanner';
+import { RowFailure } from '../../errors/RowFailure';
 import { useAction } from '../../errors/use-action';
 import { saveMutation } from '../../store/record-edits';
 import { selectProfile } from '../../store/selectors';
 import { useAppSelector } from '../../store/store';
 import type { IconName } from '../../ui/icons';
-import { RowFooter } from '../../ui/rows/RowFooter';
 import { SwitchRow } from '../../ui/rows/SwitchRow';
 
 interface ProfileSwitchRowProps {
@@ -35,11 +34,7 @@ export function ProfileSwitchRow({ field, ...rowProps }: ProfileSwitchRowProps) 
         value={value}
         onChange={saveAction.start}
       />
-      {saveAction.failure && (
-        <RowFooter>
-          <FailureBanner failure={saveAction.failure} />
-        </RowFooter>
-      )}
+      <RowFailure failure={saveAction.failure} />
     </>
   );
 }
